@@ -1,0 +1,15 @@
+import { createRoot } from 'react-dom/client'
+
+import { App } from '../../src/App'
+import { navigationRef } from '../../src/navigation/RootNavigator'
+import { startRuntime } from '../../src/store/runtime'
+import { createPreviewServices } from './createPreviewServices'
+import { loadFonts } from './loadFonts'
+
+const [{ services, controls }] = await Promise.all([createPreviewServices(), loadFonts()])
+const { store } = await startRuntime(services)
+
+// The control panel and the end-to-end tests drive the fakes through this.
+window.gustline = { services, controls, store, navigationRef }
+
+createRoot(document.getElementById('root')).render(<App services={services} />)

@@ -1,0 +1,10 @@
+// Fills a running development server through its API: `tsx dev/seed/index.js API_URL`.
+
+/** Each step takes the API's address, and does nothing if its data is already there. */
+const SEED_STEPS = []
+
+async function seedServer(apiUrl) {
+  for (const runStep of SEED_STEPS) await runStep(apiUrl)
+}
+
+seedServer(process.argv[2])

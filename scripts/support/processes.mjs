@@ -1,0 +1,65 @@
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+import { existsSync } from 'node:fs'
+import { createServer } from 'node:net'
+import { setTimeout as sleep } from 'node:timers/promises'
+
+// npm runs every script in the project's root.
+export const SERVER_DIRECTORY = `${process.cwd()}/server`
+export const PYTHON_PATH = `${SERVER_DIRECTORY}/.venv/bin/python`
+
+const POLL_INTERVAL_MS = 200
+
+export function exitUnlessVirtualEnvironmentExists() {
+  if (existsSync(PYTHON_PATH)) return
+  console.error(
+    "The server's packages are missing: python3 -m venv server/.venv && server/.venv/bin/pip install -r server/requirements-dev.txt",
+  )
+  process.exit(1)
+}
+
+export async function findFreePort() {
+  const server = createServer().listen(0, '127.0.0.1')
+  await once(server, 'listening')
+  const { port } = server.address()
+  await once(server.close(), 'close')
+  return port
+}
+
+export function startProcess(command, args, options) {
+  return spawn(command, args, { stdio: ['ignore', 'inherit', 'inherit'], ...options })
+}
+
+export async function runProcess(command, args, options) {
+  const [exitCode] = await once(startProcess(command, args, options), 'exit')
+  if (exitCode !== 0) throw new Error(`${command} ${args.join(' ')} exited with code ${exitCode}`)
+}
+
+export async function stopProcess(child) {
+  if (child.exitCode !== null || child.signalCode !== null) return
+  child.kill()
+  await once(child, 'exit')
+}
+
+/** Starts `server/dev` and resolves once it answers. `flags` are its command-line options. */
+export async function startDevServer({ port, flags }) {
+  const url = `http://127.0.0.1:${port}`
+  const child = startProcess(PYTHON_PATH, ['-m', 'dev', '--port', String(port), ...flags], { cwd: SERVER_DIRECTORY })
+  while (!(await isHealthy(url))) {
+    if (child.exitCode !== null) throw new Error(`the server exited with code ${child.exitCode}`)
+    await sleep(POLL_INTERVAL_MS)
+  }
+  return { url, child }
+}
+
+/** Uploads the demo sessions and the rest of the demo data through the API. A second run changes nothing. */
+export function seedDemoData(apiUrl) {
+  return runProcess('node_modules/.bin/tsx', ['dev/seed/index.js', apiUrl])
+}
+
+function isHealthy(url) {
+  return fetch(`${url}/api/health`).then(
+    (response) => response.ok,
+    () => false,
+  )
+}

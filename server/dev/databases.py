@@ -1,0 +1,35 @@
+"""Creates and drops the databases of development, tests and benchmarks."""
+
+import os
+
+from sqlalchemy import NullPool, create_engine, make_url, text
+
+from gustline.database import parse_database_url
+
+DEFAULT_DATABASE_URL = "postgresql:///gustline_dev"
+
+
+def get_dev_database_url() -> str:
+    return os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+
+
+def build_database_url(database_name: str) -> str:
+    """Return the address of `database_name` on the server that holds the dev database."""
+    return make_url(get_dev_database_url()).set(database=database_name).render_as_string(hide_password=False)
+
+
+def create_database_if_missing(database_url: str) -> None:
+    name = make_url(database_url).database
+    if not _execute_on_server(database_url, "SELECT 1 FROM pg_database WHERE datname = :name", name=name):
+        _execute_on_server(database_url, f"CREATE DATABASE \"{name}\" ENCODING 'UTF8' TEMPLATE template0")
+
+
+def drop_database(database_url: str) -> None:
+    _execute_on_server(database_url, f'DROP DATABASE IF EXISTS "{make_url(database_url).database}" WITH (FORCE)')
+
+
+def _execute_on_server(database_url: str, statement: str, **parameters: object) -> int:
+    """Run `statement` in the maintenance database and return its row count."""
+    maintenance_url = parse_database_url(database_url).set(database="postgres")
+    with create_engine(maintenance_url, poolclass=NullPool, isolation_level="AUTOCOMMIT").connect() as connection:
+        return connection.execute(text(statement), parameters).rowcount

@@ -1,0 +1,71 @@
+"""Every route requires an access token unless its view is marked `@allow_anonymous`."""
+
+from collections.abc import Callable
+from datetime import timedelta
+from typing import Any, TypeVar
+from uuid import UUID
+
+from flask import Flask, current_app, g, request
+from flask_jwt_extended import JWTManager, create_access_token, decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+from sqlalchemy import select
+
+from gustline.accounts.models import Login, User
+from gustline.database import get_db
+from gustline.errors import UnauthorizedError
+
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+
+View = TypeVar("View", bound=Callable[..., Any])
+
+
+def init_authentication(app: Flask) -> None:
+    JWTManager(app)
+    app.before_request(_authenticate_request)
+
+
+def allow_anonymous(view: View) -> View:
+    view.__dict__["is_anonymous"] = True
+    return view
+
+
+def is_anonymous_view(view: Callable[..., Any]) -> bool:
+    return getattr(view, "is_anonymous", False)
+
+
+def get_current_user() -> User:
+    user: User = g.user
+    return user
+
+
+def get_current_login() -> Login:
+    login: Login = g.login
+    return login
+
+
+def issue_access_token(login: Login) -> str:
+    token: str = create_access_token(identity=str(login.id), expires_delta=ACCESS_TOKEN_LIFETIME)
+    return token
+
+
+def authenticate_token(token: str, *, token_type: str = "access") -> tuple[User, Login]:
+    """Return the user and login of `token`. Raise UnauthorizedError if it is invalid, expired or revoked."""
+    signed_out_error = UnauthorizedError("signed_out", "Please sign in again.")
+    try:
+        claims = decode_token(token)
+    except (PyJWTError, JWTExtendedException) as error:
+        raise signed_out_error from error
+    query = select(User, Login).join(Login).where(Login.id == UUID(claims["sub"]), User.deleted_at.is_(None))
+    row = get_db().execute(query).first()
+    if row is None or claims["type"] != token_type:
+        raise signed_out_error
+    return row.User, row.Login
+
+
+def _authenticate_request() -> None:
+    if request.endpoint is None or request.method == "OPTIONS":
+        return
+    if request.endpoint != "static" and not is_anonymous_view(current_app.view_functions[request.endpoint]):
+        token = request.headers.get("Authorization", "").removeprefix("Bearer ")
+        g.user, g.login = authenticate_token(token)

@@ -1,0 +1,45 @@
+"""The application factory."""
+
+from typing import Any
+
+from apiflask import APIFlask
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from gustline.accounts.authentication import init_authentication
+from gustline.database import init_database
+from gustline.errors import init_error_handlers
+from gustline.features import import_feature_modules
+from gustline.openapi import init_openapi
+from gustline.request_log import describe_request, init_request_log
+from gustline.services import Services
+from gustline.settings import Settings
+
+# An upload route raises this for its own request through `request.max_content_length`.
+MAX_REQUEST_BYTES = 2 * 1024 * 1024
+
+
+class GustlineApp(APIFlask):
+    def log_exception(self, exc_info: Any) -> None:
+        """Log the route pattern in place of Flask's default, the path, which can hold a token."""
+        self.logger.error("%s failed", describe_request(), exc_info=exc_info)
+
+
+def create_app(settings: Settings, services: Services) -> APIFlask:
+    app = GustlineApp("gustline", title="Gustline", version="1.0.0", spec_path=None, docs_path=None)
+    app.config.update(SECRET_KEY=settings.secret_key.get_secret_value(), MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES)
+    app.extensions.update(settings=settings, services=services)
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+
+    init_request_log(app)
+    init_database(app, settings)
+    init_error_handlers(app)
+    init_authentication(app)
+    init_openapi(app)
+
+    import_feature_modules("models")
+    for module in import_feature_modules("routes"):
+        app.register_blueprint(module.blueprint)
+    for module in import_feature_modules("commands"):
+        app.cli.add_command(module.commands)
+    return app

@@ -1,0 +1,26 @@
+"""The base class and shared field types of request and response schemas."""
+
+from typing import Annotated, Literal
+
+from pydantic import BaseModel, ConfigDict, Field, StringConstraints
+from pydantic.alias_generators import to_camel
+
+
+class ApiModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel, validate_by_name=True, from_attributes=True, allow_inf_nan=False
+    )
+
+
+# Text that PostgreSQL can store: it rejects NUL. Use it for every request string that reaches a query.
+StorableText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
+Visibility = Literal["public", "followers", "private"]
+Language = Literal["en", "fr", "es", "de"]
+
+
+class ErrorResponse(ApiModel):
+    code: str
+    message: str
+    fields: dict[str, str]

@@ -1,0 +1,33 @@
+"""The server's settings."""
+
+from pathlib import Path
+from typing import Literal
+
+from flask import current_app
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings
+
+
+class Settings(BaseSettings):
+    """Each field is read from the environment variable of the same name in upper case."""
+
+    database_url: str
+    database_pool_size: int = Field(default=10, ge=1)
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: str = "http://localhost:8000"
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    media_directory: Path = Path("var/media")
+    tile_archive_path: Path = Path(__file__).parent.parent / "data" / "spots.pmtiles"
+    smtp_host: str = "localhost"
+    smtp_port: int = 587
+    smtp_security: Literal["none", "starttls", "tls"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_sender: str = "Gustline <no-reply@localhost>"
+    terms_url: str | None = None
+    privacy_url: str | None = None
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings

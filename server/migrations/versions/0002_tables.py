@@ -1,0 +1,48 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002_tables"
+down_revision = "0001_extensions"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("email_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("avatar_media_id", sa.Uuid(), nullable=True),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("premium_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("units_water", sa.Text(), nullable=False),
+        sa.Column("units_land", sa.Text(), nullable=False),
+        sa.Column("appearance", sa.Text(), nullable=False),
+        sa.Column("default_visibility", sa.Text(), nullable=False),
+        sa.Column("requires_follow_approval", sa.Boolean(), nullable=False),
+        sa.Column("sport_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("home_name", sa.Text(), nullable=True),
+        sa.Column("home_lat", sa.Double(), nullable=True),
+        sa.Column("home_lon", sa.Double(), nullable=True),
+        sa.Column("notify_prefs", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("onboarded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "logins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_logins_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_logins")),
+    )
+    op.create_index(op.f("ix_logins_user_id"), "logins", ["user_id"], unique=False)

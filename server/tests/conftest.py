@@ -1,0 +1,60 @@
+"""Each test process gets a database of its own, built by the migrations and emptied after each test."""
+
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import text
+
+from dev.databases import build_database_url, create_database_if_missing, drop_database
+from dev.fakes import FakeBilling, FakeMailer, FakePush
+from gustline.app import create_app
+from gustline.database import Base
+from gustline.migration.service import upgrade_database
+from gustline.services import Services
+from gustline.settings import Settings
+from tests.support.riders import create_rider
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    url = build_database_url(f"gustline_test_{uuid4().hex}")
+    create_database_if_missing(url)
+    upgrade_database(url)
+    yield url
+    drop_database(url)
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return Settings(
+        database_url=database_url,
+        secret_key="test-secret-key-of-32-characters",
+        public_url="https://gustline.example",
+        media_directory=tmp_path / "media",
+    )
+
+
+@pytest.fixture
+def services():
+    return Services(mailer=FakeMailer(), push=FakePush(), billing=FakeBilling())
+
+
+@pytest.fixture
+def app(settings, services):
+    app = create_app(settings, services)
+    yield app
+    engine = app.extensions["engine"]
+    with engine.begin() as connection:
+        connection.execute(text(";".join(f'DELETE FROM "{table.name}"' for table in Base.metadata.sorted_tables[::-1])))
+    engine.dispose()
+
+
+@pytest.fixture
+def client(app):
+    """An anonymous client."""
+    return app.test_client()
+
+
+@pytest.fixture
+def rider(app):
+    return create_rider(app)

@@ -1,0 +1,74 @@
+import logging
+
+import pytest
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+from pydantic import ValidationError
+from sqlalchemy import func, select
+
+from gustline.accounts.models import User
+from gustline.database import Base, get_db, run_after_commit
+from gustline.errors import ConflictError
+from gustline.settings import Settings
+
+
+def test_health_answers_without_a_token(client):
+    assert client.get("/api/health").json == {"status": "ok"}
+
+
+def test_unknown_route_has_the_error_shape(client):
+    assert client.get("/api/unknown").json == {"code": "not_found", "message": "We could not find that.", "fields": {}}
+
+
+def test_new_route_requires_a_token_by_default(app, client):
+    app.add_url_rule("/probe", "probe", lambda: "secret")
+
+    assert client.get("/probe").status_code == 401
+
+
+def test_refused_request_commits_nothing(app, rider):
+    def add_user_then_refuse():
+        get_db().add(User(email="second@example.com", display_name="Second"))
+        get_db().flush()
+        raise ConflictError("conflict", "Refused.")
+
+    app.add_url_rule("/probe", view_func=add_user_then_refuse)
+
+    rider.get("/probe")
+
+    with app.app_context():
+        assert get_db().scalar(select(func.count()).select_from(User)) == 1
+
+
+def test_after_commit_callback_runs_after_a_successful_request(app, rider):
+    calls = []
+    app.add_url_rule("/probe", "probe", lambda: run_after_commit(lambda: calls.append("called")) or "")
+
+    rider.get("/probe")
+
+    assert calls == ["called"]
+
+
+def test_log_of_a_failed_request_holds_no_token(app, rider, caplog):
+    app.add_url_rule("/probe/<token>", "probe", lambda token: 1 / 0)
+
+    with caplog.at_level(logging.INFO):
+        rider.get("/probe/path-secret?key=query-secret")
+
+    assert "GET /probe/<token> 500" in caplog.text
+    assert "-secret" not in caplog.text
+
+
+@pytest.mark.parametrize("variable", ["DATABASE_URL", "SECRET_KEY"])
+def test_settings_require_variable(monkeypatch, variable):
+    monkeypatch.setenv("DATABASE_URL", "postgresql:///gustline")
+    monkeypatch.setenv("SECRET_KEY", "0" * 32)
+    monkeypatch.delenv(variable)
+
+    with pytest.raises(ValidationError, match=variable.lower()):
+        Settings()
+
+
+def test_migrations_build_the_schema_of_the_models(app):
+    with app.extensions["engine"].connect() as connection:
+        assert compare_metadata(MigrationContext.configure(connection), Base.metadata) == []

@@ -1,0 +1,35 @@
+import accounts from './accounts.json'
+import common from './common.json'
+import community from './community.json'
+import gpx from './gpx.json'
+import live from './live.json'
+import logbook from './logbook.json'
+import maps from './maps.json'
+import media from './media.json'
+import messages from './messages.json'
+import notifications from './notifications.json'
+import recording from './recording.json'
+import safety from './safety.json'
+import sessions from './sessions.json'
+import settings from './settings.json'
+import spots from './spots.json'
+import wind from './wind.json'
+
+export const englishBundles = [
+  accounts,
+  common,
+  community,
+  gpx,
+  live,
+  logbook,
+  maps,
+  media,
+  messages,
+  notifications,
+  recording,
+  safety,
+  sessions,
+  settings,
+  spots,
+  wind,
+]

@@ -1,0 +1,8 @@
+/**
+ * The tabs, in order. `pane` is explained in `splitRoutes.js`; `selectBadgeCount` is an optional selector.
+ * For example `{ name: 'Feed', component: FeedScreen, labelKey: 'tabs.feed', icon: 'home', pane: 'list' }`.
+ */
+export const TAB_ROUTES = []
+
+/** The screens of a signed-in rider. `pane` defaults to `detail`; other keys are native-stack options. */
+export const STACK_ROUTES = []

@@ -1,0 +1,21 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const authSlice = createSlice({
+  name: 'auth',
+  // After a 401 the user stays, with `isTokenRevoked` set, so that a ride in progress keeps its owner.
+  initialState: { user: null, isTokenRevoked: false },
+  reducers: {
+    signedIn: (_state, { payload: user }) => ({ user, isTokenRevoked: false }),
+    signedOut: () => ({ user: null, isTokenRevoked: false }),
+    userUpdated: (state, { payload: changes }) => ({ ...state, user: { ...state.user, ...changes } }),
+    tokenRevoked: (state) => ({ ...state, isTokenRevoked: true }),
+  },
+  selectors: {
+    selectUser: (state) => state.user,
+    selectUserId: (state) => state.user?.id ?? null,
+    selectIsTokenRevoked: (state) => state.isTokenRevoked,
+  },
+})
+
+export const { signedIn, signedOut, userUpdated, tokenRevoked } = authSlice.actions
+export const { selectUser, selectUserId, selectIsTokenRevoked } = authSlice.selectors

@@ -1,0 +1,8 @@
+import { keyValueMigration } from './keyValueStorage'
+
+/**
+ * In order of application. A migration that has been released is never edited: add another.
+ *
+ * @type {{ name: string, statements: string[] }[]}
+ */
+export const MIGRATIONS = [keyValueMigration]

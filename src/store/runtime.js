@@ -1,0 +1,63 @@
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit'
+import { persistReducer, persistStore } from 'redux-persist'
+
+import { createI18n } from '../i18n/i18n'
+import { baseApi } from './api/baseApi'
+import { createKeyValueStorage } from './db/keyValueStorage'
+import { localApi } from './db/localApi'
+import { migrateDatabase } from './db/migrateDatabase'
+import { MIGRATIONS } from './db/migrations'
+import { PERSISTED_SLICES, TRANSIENT_SLICES } from './slices'
+import { STARTUP_TASKS } from './startupTasks'
+
+/**
+ * The third argument of every thunk. A startup task may add the process that it starts, such as `recorder`.
+ *
+ * @typedef {{ services: import('../services/interfaces/services').Services, i18n: import('i18next').i18n }} ThunkExtra
+ */
+
+const runtimesByServices = new WeakMap()
+
+/**
+ * Starts the part of the app that needs no screen, once per `services`: `<App>` and Android's headless task share it.
+ *
+ * @returns {Promise<{ store: object, persistor: object, i18n: import('i18next').i18n }>}
+ */
+export function startRuntime(services) {
+  if (!runtimesByServices.has(services)) {
+    const runtime = createRuntime(services)
+    runtimesByServices.set(services, runtime)
+    runtime.catch(() => runtimesByServices.delete(services))
+  }
+  return runtimesByServices.get(services)
+}
+
+async function createRuntime(services) {
+  await migrateDatabase(services.database, MIGRATIONS)
+  const i18n = createI18n()
+  const store = createStore({ services, i18n })
+  const persistor = await new Promise((resolve) => {
+    const loadingPersistor = persistStore(store, null, () => resolve(loadingPersistor))
+  })
+  for (const startupTask of STARTUP_TASKS) await store.dispatch(startupTask())
+  return { store, persistor, i18n }
+}
+
+function createStore(extra) {
+  const persistConfig = {
+    key: 'root',
+    storage: createKeyValueStorage(extra.services.database),
+    whitelist: PERSISTED_SLICES.map((slice) => slice.reducerPath),
+    timeout: 0,
+  }
+  return configureStore({
+    reducer: persistReducer(persistConfig, combineSlices(...PERSISTED_SLICES, ...TRANSIENT_SLICES)),
+    // The two development checks walk the whole state on every action, which is too slow with a track in it.
+    middleware: (getDefaults) =>
+      getDefaults({ thunk: { extraArgument: extra }, immutableCheck: false, serializableCheck: false })
+        .prepend(createListenerMiddleware({ extra }).middleware)
+        .concat(baseApi.middleware, localApi.middleware),
+    // The default batching waits for an animation frame, and a locked phone draws none.
+    enhancers: (getDefaults) => getDefaults({ autoBatch: { type: 'tick' } }),
+  })
+}

@@ -1,0 +1,9 @@
+import { baseApi } from './api/baseApi'
+import { authSlice } from './auth/authSlice'
+import { localApi } from './db/localApi'
+import { toastSlice } from './toast/toastSlice'
+
+/** These survive a restart. */
+export const PERSISTED_SLICES = [authSlice]
+
+export const TRANSIENT_SLICES = [baseApi, localApi, toastSlice]

@@ -1,0 +1,17 @@
+import { ListRow } from './ListRow'
+import { Sheet } from './Sheet'
+
+/** A menu of `actions`, each ListRow props with `onPress`. Falsy entries are left out. It closes on a choice. */
+export function ActionSheet({ actions, onClose, ...props }) {
+  const runAction = (action) => {
+    onClose()
+    action.onPress()
+  }
+  return (
+    <Sheet isFlush onClose={onClose} {...props}>
+      {actions.filter(Boolean).map((action) => (
+        <ListRow key={action.title} trailing={null} {...action} onPress={() => runAction(action)} />
+      ))}
+    </Sheet>
+  )
+}

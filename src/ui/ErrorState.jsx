@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next'
+
+import { describeError } from '../i18n/describeError'
+import { Button } from './Button'
+import { EmptyState } from './EmptyState'
+
+export function ErrorState({ error, onRetry }) {
+  const { t } = useTranslation()
+  const icon = error.code === 'offline' ? 'cloud-off-outline' : 'alert-circle-outline'
+  return (
+    <EmptyState icon={icon} title={t('common.loadFailed')} message={describeError(t, error)}>
+      <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={onRetry} />
+    </EmptyState>
+  )
+}

@@ -1,0 +1,18 @@
+import { Pressable, StyleSheet } from 'react-native'
+
+/** The base of everything that can be pressed: it dims while pressed and when disabled. */
+export function Touchable({ role = 'button', disabled, style, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+})
