@@ -13,6 +13,8 @@ import safety from './safety.json'
 import sessions from './sessions.json'
 import settings from './settings.json'
 import spots from './spots.json'
+import stats from './stats.json'
+import units from './units.json'
 import wind from './wind.json'
 
 export const englishBundles = [
@@ -31,5 +33,7 @@ export const englishBundles = [
   sessions,
   settings,
   spots,
+  stats,
+  units,
   wind,
 ]
