@@ -13,6 +13,7 @@ from gustline.migration.service import upgrade_database
 from gustline.services import Services
 from gustline.settings import Settings
 from tests.support.riders import create_rider
+from tests.support.sockets import serve_sockets
 
 
 @pytest.fixture(scope="session")
@@ -58,3 +59,10 @@ def client(app):
 @pytest.fixture
 def rider(app):
     return create_rider(app)
+
+
+@pytest.fixture
+def socket_server(app):
+    """Serves `app` on a loopback port; `socket_server.connect(rider)` opens an authenticated socket."""
+    with serve_sockets(app) as server:
+        yield server

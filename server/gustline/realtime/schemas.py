@@ -1,0 +1,5 @@
+from gustline.schemas import ApiModel
+
+
+class AuthenticationFrame(ApiModel):
+    token: str
