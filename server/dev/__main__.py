@@ -7,13 +7,16 @@ from contextlib import ExitStack
 from uuid import uuid4
 
 import click
+from apscheduler.schedulers.background import BackgroundScheduler
 from sqlalchemy.exc import OperationalError, ProgrammingError
 from werkzeug.serving import make_server
 
 from dev.app import create_dev_app
 from dev.databases import build_database_url, create_database_if_missing, drop_database, get_dev_database_url
-from dev.seed import seed_database
+from dev.seed import DEV_JOBS, seed_database
 from gustline.migration.service import upgrade_database
+from gustline.scheduler.polling import start_polling
+from gustline.scheduler.service import list_jobs
 
 
 @click.command()
@@ -35,6 +38,9 @@ def run_dev_server(host: str, port: int, temporary_database: bool, log_requests:
         upgrade_database(database_url)
         app = create_dev_app(database_url=database_url, public_url=f"http://{host}:{port}")
         seed_database(app)
+        scheduler = BackgroundScheduler(timezone="UTC")
+        start_polling(scheduler, app, [*list_jobs(), *DEV_JOBS])
+        cleanup.callback(scheduler.shutdown)
         make_server(host, port, app, threaded=True).serve_forever()
 
 

@@ -5,8 +5,13 @@ from collections.abc import Callable
 from flask import Flask
 
 from gustline.database import open_transaction
+from gustline.scheduler.service import Job
 
 SEED_STEPS: list[Callable[[], None]] = []
+
+
+# These run beside the release jobs, to keep the demo data current.
+DEV_JOBS: list[Job] = []
 
 
 def seed_database(app: Flask) -> None:

@@ -10,6 +10,12 @@ down_revision = "0001_extensions"
 
 def upgrade() -> None:
     op.create_table(
+        "job_claims",
+        sa.Column("job_name", sa.Text(), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("job_name", name=op.f("pk_job_claims")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -46,6 +52,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_logins")),
     )
     op.create_index(op.f("ix_logins_user_id"), "logins", ["user_id"], unique=False)
+    op.create_table(
+        "outbox_entries",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("channel", sa.Text(), nullable=False),
+        sa.Column("payload", sa.LargeBinary(), nullable=False),
+        sa.Column("is_urgent", sa.Boolean(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_outbox_entries_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_entries")),
+    )
+    op.create_index(
+        "ix_outbox_entries_order",
+        "outbox_entries",
+        [sa.literal_column("is_urgent DESC"), "next_attempt_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_outbox_entries_user_id"), "outbox_entries", ["user_id"], unique=False)
     op.create_table(
         "socket_leases",
         sa.Column("id", sa.Uuid(), nullable=False),
