@@ -53,6 +53,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_logins_user_id"), "logins", ["user_id"], unique=False)
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("link", sa.Text(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False)
+    op.create_index(op.f("ix_notifications_user_id_id"), "notifications", ["user_id", "id"], unique=False)
+    op.create_table(
         "outbox_entries",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -71,6 +89,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_outbox_entries_user_id"), "outbox_entries", ["user_id"], unique=False)
+    op.create_table(
+        "push_devices",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("login_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["login_id"], ["logins.id"], name=op.f("fk_push_devices_login_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_devices")),
+    )
+    op.create_index(op.f("ix_push_devices_login_id"), "push_devices", ["login_id"], unique=False)
     op.create_table(
         "socket_leases",
         sa.Column("id", sa.Uuid(), nullable=False),

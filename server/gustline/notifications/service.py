@@ -1,0 +1,135 @@
+"""Delivers a notification by every channel: inbox, socket, push and mail."""
+
+import json
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import any_, delete, exists, insert, select
+from sqlalchemy.dialects.postgresql import insert as upsert
+
+from gustline.accounts.models import Login, User
+from gustline.database import get_db
+from gustline.mail.service import MailAction, queue_mail
+from gustline.notifications.models import Notification, PushDevice
+from gustline.notifications.preferences import NotificationKind, is_kind_enabled, is_mail_enabled
+from gustline.notifications.unsubscribe import build_unsubscribe_url
+from gustline.outbox.service import OutboxDraft, queue_drafts
+from gustline.realtime.service import publish_event
+from gustline.services import PushMessage, get_services
+
+
+@dataclass(frozen=True, kw_only=True)
+class NotificationDraft:
+    """`title` and `body` are in the user's language. `link` is an app link such as `spots/los-lances`."""
+
+    user: User
+    kind: NotificationKind
+    title: str
+    body: str
+    link: str
+    actor_id: UUID | None = None
+    is_silent: bool = False
+    sends_mail: bool = False
+    mail_action: MailAction | None = None
+
+
+def notify_user(
+    *,
+    user: User,
+    kind: NotificationKind,
+    title: str,
+    body: str,
+    link: str,
+    actor_id: UUID | None = None,
+    is_silent: bool = False,
+    sends_mail: bool = False,
+    mail_action: MailAction | None = None,
+) -> None:
+    """Notify one user. A repeated follow or like is dropped, and a conversation keeps one inbox row."""
+    same_subject = (Notification.user_id == user.id, Notification.kind == kind, Notification.link == link)
+    if kind in ("follow", "like") and get_db().scalar(
+        select(exists().where(*same_subject, Notification.actor_id == actor_id, Notification.title == title))
+    ):
+        return
+    if kind == "message":
+        get_db().execute(delete(Notification).where(*same_subject))
+    draft = NotificationDraft(
+        user=user,
+        kind=kind,
+        title=title,
+        body=body,
+        link=link,
+        actor_id=actor_id,
+        is_silent=is_silent,
+        sends_mail=sends_mail,
+        mail_action=mail_action,
+    )
+    notify_users([draft])
+
+
+def notify_users(drafts: Sequence[NotificationDraft]) -> None:
+    """Deliver each draft that its user's settings allow, with a constant number of queries apart from mail."""
+    drafts = [draft for draft in drafts if draft.user.deleted_at is None and is_kind_enabled(draft.user, draft.kind)]
+    if not drafts:
+        return
+    get_db().execute(insert(Notification), [_build_row(draft) for draft in drafts])
+    _publish_events(drafts)
+    if get_services().push is not None:
+        _queue_push_messages(drafts)
+    for draft in drafts:
+        if draft.sends_mail and is_mail_enabled(draft.user, draft.kind):
+            _queue_notification_mail(draft)
+
+
+def register_push_device(*, login: Login, token: str) -> None:
+    statement = upsert(PushDevice).values(token=token, login_id=login.id)
+    get_db().execute(statement.on_conflict_do_update(index_elements=[PushDevice.token], set_={"login_id": login.id}))
+
+
+def _build_row(draft: NotificationDraft) -> dict[str, object]:
+    return {
+        "user_id": draft.user.id,
+        "actor_id": draft.actor_id,
+        "kind": draft.kind,
+        "title": draft.title,
+        "body": draft.body,
+        "link": draft.link,
+    }
+
+
+def _publish_events(drafts: Sequence[NotificationDraft]) -> None:
+    """The event holds no text, which could exceed the size of a NOTIFY payload; the app fetches its inbox."""
+    for is_silent in {draft.is_silent for draft in drafts}:
+        user_ids = list({draft.user.id for draft in drafts if draft.is_silent == is_silent})
+        publish_event(user_ids=user_ids, event_type="notification.new", payload={"isSilent": is_silent})
+
+
+def _queue_push_messages(drafts: Sequence[NotificationDraft]) -> None:
+    query = (
+        select(Login.user_id, PushDevice.token)
+        .join(Login)
+        .where(Login.user_id == any_([draft.user.id for draft in drafts]))
+    )
+    tokens_by_user_id = defaultdict(list)
+    for user_id, token in get_db().execute(query):
+        tokens_by_user_id[user_id].append(token)
+    queue_drafts([_build_push_draft(draft, token) for draft in drafts for token in tokens_by_user_id[draft.user.id]])
+
+
+def _build_push_draft(draft: NotificationDraft, device_token: str) -> OutboxDraft:
+    message = PushMessage(device_token, draft.title, draft.body, draft.link, draft.is_silent)
+    return OutboxDraft("push", draft.user.id, json.dumps(vars(message)), is_urgent=draft.kind in ("safety", "message"))
+
+
+def _queue_notification_mail(draft: NotificationDraft) -> None:
+    queue_mail(
+        recipient=draft.user.email,
+        language=draft.user.language,
+        subject=draft.title,
+        paragraphs=draft.body.splitlines(),
+        action=draft.mail_action,
+        user_id=draft.user.id,
+        unsubscribe_url=None if draft.kind == "safety" else build_unsubscribe_url(draft.user),
+    )
