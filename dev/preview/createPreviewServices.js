@@ -1,7 +1,9 @@
 import { createFakeServices } from '../fakes/createFakeServices'
 import { createFakeNetworkStatus } from '../fakes/fakeNetwork'
 import { createFakeFileSystem, createFakeSecureStorage } from '../fakes/fakeStorage'
+import { createBrowserBasemap } from './browserBasemap'
 import { BrowserDateTimePicker } from './BrowserDateTimePicker'
+import { BrowserMapView } from './BrowserMapView'
 import { chooseFiles, pickMedia } from './browserPickers'
 import { openBrowserStorage } from './browserStorage'
 import { BrowserVideoPlayer } from './BrowserVideoPlayer'
@@ -28,6 +30,8 @@ export async function createPreviewServices() {
       getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
       usesMetricSystem: () => navigator.language !== 'en-US',
     },
+    basemap: createBrowserBasemap(),
+    MapView: BrowserMapView,
     DateTimePicker: BrowserDateTimePicker,
     VideoPlayer: BrowserVideoPlayer,
   })
