@@ -5,6 +5,7 @@ import { navigationRef } from '../../src/navigation/RootNavigator'
 import { startRuntime } from '../../src/store/runtime'
 import { createPreviewServices } from './createPreviewServices'
 import { loadFonts } from './loadFonts'
+import { lockHiddenOverflow } from './lockHiddenOverflow'
 
 const [{ services, controls }] = await Promise.all([createPreviewServices(), loadFonts()])
 const { store } = await startRuntime(services)
@@ -12,4 +13,5 @@ const { store } = await startRuntime(services)
 // The control panel and the end-to-end tests drive the fakes through this.
 window.gustline = { services, controls, store, navigationRef }
 
+lockHiddenOverflow()
 createRoot(document.getElementById('root')).render(<App services={services} />)

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import any_, delete, exists, insert, select
+from sqlalchemy import delete, exists, insert, select
 from sqlalchemy.dialects.postgresql import insert as upsert
 
 from gustline.accounts.models import Login, User
@@ -110,7 +110,7 @@ def _queue_push_messages(drafts: Sequence[NotificationDraft]) -> None:
     query = (
         select(Login.user_id, PushDevice.token)
         .join(Login)
-        .where(Login.user_id == any_([draft.user.id for draft in drafts]))
+        .where(Login.user_id.in_({draft.user.id for draft in drafts}))
     )
     tokens_by_user_id = defaultdict(list)
     for user_id, token in get_db().execute(query):
