@@ -1,3 +1,4 @@
+import { sessionsMigration } from '../sessions/sessionsMigration'
 import { keyValueMigration } from './keyValueStorage'
 
 /**
@@ -5,4 +6,4 @@ import { keyValueMigration } from './keyValueStorage'
  *
  * @type {{ name: string, statements: string[] }[]}
  */
-export const MIGRATIONS = [keyValueMigration]
+export const MIGRATIONS = [keyValueMigration, sessionsMigration]
