@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client'
 import { App } from '../../src/App'
 import { navigationRef } from '../../src/navigation/RootNavigator'
 import { startRuntime } from '../../src/store/runtime'
+import { createAccountControls } from './accountControls'
 import { createPreviewServices } from './createPreviewServices'
 import { loadFonts } from './loadFonts'
 import { lockHiddenOverflow } from './lockHiddenOverflow'
@@ -11,7 +12,7 @@ const [{ services, controls }] = await Promise.all([createPreviewServices(), loa
 const { store } = await startRuntime(services)
 
 // The control panel and the end-to-end tests drive the fakes through this.
-window.gustline = { services, controls, store, navigationRef }
+window.gustline = { services, controls, store, navigationRef, accounts: createAccountControls(store) }
 
 lockHiddenOverflow()
 createRoot(document.getElementById('root')).render(<App services={services} />)

@@ -5,6 +5,8 @@ import { createTestServices } from './testServices'
 export const TEST_USER = {
   id: '00000000-0000-4000-8000-000000000001',
   email: 'rider@example.com',
+  isEmailVerified: true,
+  hasPassword: true,
   displayName: 'Test Rider',
   avatarMediaId: null,
   role: 'rider',

@@ -4,6 +4,7 @@ from apiflask import APIFlask
 from flask import Response, request
 from pydantic import SecretStr
 
+from dev import account_routes
 from dev.fakes import FakeBilling, FakeMailer, FakePush
 from dev.routes import blueprint
 from gustline.app import create_app
@@ -14,9 +15,15 @@ DEV_SECRET_KEY = "development-only-secret-key-000000"
 
 
 def create_dev_app(*, database_url: str, public_url: str) -> APIFlask:
-    settings = Settings(database_url=database_url, public_url=public_url, secret_key=SecretStr(DEV_SECRET_KEY))
+    settings = Settings(
+        database_url=database_url,
+        public_url=public_url,
+        secret_key=SecretStr(DEV_SECRET_KEY),
+        rate_limits_enabled=False,
+    )
     app = create_app(settings, Services(mailer=FakeMailer(), push=FakePush(), billing=FakeBilling()))
     app.register_blueprint(blueprint)
+    app.register_blueprint(account_routes.blueprint)
     app.after_request(_allow_cross_origin_request)
     return app
 

@@ -4,10 +4,13 @@ from collections.abc import Callable
 
 from flask import Flask
 
+from dev.demo_riders import seed_demo_riders
 from gustline.database import open_transaction
 from gustline.scheduler.service import Job
 
-SEED_STEPS: list[Callable[[], None]] = []
+SEED_STEPS: list[Callable[[], None]] = [
+    seed_demo_riders,
+]
 
 
 # These run beside the release jobs, to keep the demo data current.

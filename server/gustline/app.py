@@ -10,6 +10,7 @@ from gustline.database import init_database
 from gustline.errors import init_error_handlers
 from gustline.features import import_feature_modules
 from gustline.openapi import init_openapi
+from gustline.rate_limits.service import init_rate_limits
 from gustline.request_log import describe_request, init_request_log
 from gustline.services import Services
 from gustline.settings import Settings
@@ -35,6 +36,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     init_database(app, settings)
     init_error_handlers(app)
     init_authentication(app)
+    init_rate_limits(app)
     init_openapi(app)
 
     import_feature_modules("models")

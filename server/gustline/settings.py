@@ -16,6 +16,7 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     public_url: str = "http://localhost:8000"
     trusted_proxy_count: int = Field(default=0, ge=0)
+    rate_limits_enabled: bool = True
     media_directory: Path = Path("var/media")
     tile_archive_path: Path = Path(__file__).parent.parent / "data" / "spots.pmtiles"
     smtp_host: str = "localhost"

@@ -3,6 +3,7 @@ import { persistReducer, persistStore } from 'redux-persist'
 
 import { createI18n } from '../i18n/i18n'
 import { baseApi } from './api/baseApi'
+import { createTokenStore } from './auth/tokenStore'
 import { createKeyValueStorage } from './db/keyValueStorage'
 import { localApi } from './db/localApi'
 import { migrateDatabase } from './db/migrateDatabase'
@@ -13,7 +14,7 @@ import { STARTUP_TASKS } from './startupTasks'
 /**
  * The third argument of every thunk. A startup task may add the process that it starts, such as `recorder`.
  *
- * @typedef {{ services: import('../services/interfaces/services').Services, i18n: import('i18next').i18n }} ThunkExtra
+ * @typedef {{ services: import('../services/interfaces/services').Services, i18n: import('i18next').i18n, tokenStore: object }} ThunkExtra
  */
 
 const runtimesByServices = new WeakMap()
@@ -35,7 +36,7 @@ export function startRuntime(services) {
 async function createRuntime(services) {
   await migrateDatabase(services.database, MIGRATIONS)
   const i18n = createI18n()
-  const store = createStore({ services, i18n })
+  const store = createStore({ services, i18n, tokenStore: createTokenStore(services) })
   const persistor = await new Promise((resolve) => {
     const loadingPersistor = persistStore(store, null, () => resolve(loadingPersistor))
   })

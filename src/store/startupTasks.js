@@ -1,5 +1,7 @@
+import { startCacheReset } from './auth/authThunks'
+
 /**
  * Thunks that are dispatched and awaited once, in order, after the stored state is loaded and before the first screen.
  * Each starts a process that lives outside React, and must not wait for the network.
  */
-export const STARTUP_TASKS = []
+export const STARTUP_TASKS = [startCacheReset]

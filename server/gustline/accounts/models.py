@@ -39,6 +39,18 @@ class User(Base):
     deleted_at: Mapped[datetime | None]
 
     @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
+
+    @property
+    def is_email_verified(self) -> bool:
+        return self.email_verified_at is not None
+
+    @property
+    def is_onboarded(self) -> bool:
+        return self.onboarded_at is not None
+
+    @property
     def is_premium(self) -> bool:
         return self.premium_until is not None and self.premium_until > get_now()
 
@@ -51,3 +63,5 @@ class Login(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     last_used_at: Mapped[datetime] = mapped_column(default=get_now)
+    # Set if a magic link created the login, which may then set a password without the current one for a short time.
+    link_redeemed_at: Mapped[datetime | None]

@@ -1,10 +1,10 @@
 import { createApi } from '@reduxjs/toolkit/query/react'
 
-import { sendApiRequest } from './sendApiRequest'
+import { requestApi } from './requestApi'
 
 /** The endpoints are injected by `generated/api.js`. */
 export const baseApi = createApi({
   reducerPath: 'api',
-  baseQuery: (request, { extra }) => sendApiRequest(extra.services, request),
+  baseQuery: (request, { dispatch }) => dispatch(requestApi(request)),
   endpoints: () => ({}),
 })

@@ -1,0 +1,139 @@
+from datetime import datetime
+from functools import cache
+from typing import Annotated, Literal
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from email_validator import validate_email
+from pydantic import AfterValidator, Field, StringConstraints, field_validator
+
+from gustline.schemas import ApiModel, Language, Latitude, Longitude, StorableText, Visibility
+from gustline.sports.schemas import SportId
+
+
+def normalize_email(email: str) -> str:
+    """Return the ASCII, lower-case form of `email`. Raise ValueError if it is not an address."""
+    return str(validate_email(email, check_deliverability=False, allow_smtputf8=False).ascii_email).lower()
+
+
+@cache
+def _list_time_zones() -> set[str]:
+    return available_timezones()
+
+
+def _check_time_zone(time_zone: str) -> str:
+    if time_zone not in _list_time_zones():
+        raise ValueError("timeZone is not an IANA time zone name")
+    return time_zone
+
+
+Email = Annotated[str, StringConstraints(strip_whitespace=True, max_length=254), AfterValidator(normalize_email)]
+Password = Annotated[str, StringConstraints(min_length=1, max_length=200)]
+NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=200)]
+# One line of text: a name goes into mail subjects and notification titles.
+DisplayName = Annotated[
+    str,
+    StringConstraints(
+        strip_whitespace=True, min_length=1, max_length=50, pattern=r"^[^\x00-\x1f\x7f-\x9f\u2028\u2029]*$"
+    ),
+]
+TimeZone = Annotated[str, AfterValidator(_check_time_zone)]
+UnitsWater = Literal["kmh", "knots", "mph", "ms"]
+UnitsLand = Literal["kmh", "mph", "pace_km", "pace_mi"]
+Appearance = Literal["system", "light", "dark"]
+Role = Literal["rider", "moderator"]
+
+
+class AccountResponse(ApiModel):
+    """What a rider sees of their own account. It never goes to another user."""
+
+    id: UUID
+    email: str
+    is_email_verified: bool
+    has_password: bool
+    display_name: str
+    avatar_media_id: UUID | None
+    role: Role
+    premium_until: datetime | None
+    language: Language
+    time_zone: str
+    units_water: UnitsWater
+    units_land: UnitsLand
+    appearance: Appearance
+    default_visibility: Visibility
+    requires_follow_approval: bool
+    sport_ids: list[str]
+    home_name: str | None
+    home_lat: float | None
+    home_lon: float | None
+    notify_prefs: dict[str, bool]
+    is_onboarded: bool
+
+
+class AccountChanges(ApiModel):
+    """An absent field is left as it is. `notifyPrefs` is merged into the stored toggles."""
+
+    display_name: DisplayName | None = None
+    avatar_media_id: UUID | None = None
+    language: Language | None = None
+    time_zone: TimeZone | None = None
+    units_water: UnitsWater | None = None
+    units_land: UnitsLand | None = None
+    appearance: Appearance | None = None
+    default_visibility: Visibility | None = None
+    requires_follow_approval: bool | None = None
+    sport_ids: Annotated[list[SportId], Field(max_length=100)] | None = None
+    home_name: Annotated[StorableText, Field(max_length=200)] | None = None
+    home_lat: Latitude | None = None
+    home_lon: Longitude | None = None
+    notify_prefs: Annotated[dict[Annotated[str, Field(pattern=r"^\w{1,40}$")], bool], Field(max_length=30)] | None = (
+        None
+    )
+    is_onboarded: Literal[True] | None = None
+
+    @field_validator(
+        "display_name",
+        "language",
+        "time_zone",
+        "units_water",
+        "units_land",
+        "appearance",
+        "default_visibility",
+        "requires_follow_approval",
+        "sport_ids",
+        "notify_prefs",
+        "is_onboarded",
+    )
+    @classmethod
+    def reject_null(cls, value: object) -> object:
+        if value is None:
+            raise ValueError("this field may be absent but not null")
+        return value
+
+
+class SignUpRequest(ApiModel):
+    email: Email
+    password: NewPassword
+    display_name: DisplayName
+    language: Language = "en"
+
+
+class SignInRequest(ApiModel):
+    email: Email
+    password: Password
+
+
+class RefreshTokenRequest(ApiModel):
+    refresh_token: Annotated[str, Field(max_length=2000)]
+
+
+class TokenResponse(ApiModel):
+    access_token: str
+    access_token_lifetime_sec: int
+    refresh_token: str
+
+
+class SignInResponse(ApiModel):
+    tokens: TokenResponse
+    user: AccountResponse
+    should_choose_password: bool = False

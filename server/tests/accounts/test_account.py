@@ -1,0 +1,31 @@
+import pytest
+
+
+def test_update_changes_only_the_fields_that_it_names(rider):
+    before = rider.get("/api/me").json
+
+    rider.patch("/api/me", json={"unitsLand": "pace_km"})
+
+    assert rider.get("/api/me").json == {**before, "unitsLand": "pace_km"}
+
+
+def test_client_cannot_write_role_premium_or_email(rider):
+    before = rider.get("/api/me").json
+
+    rider.patch("/api/me", json={"role": "moderator", "premiumUntil": "2099-01-01T00:00:00Z", "email": "b@example.com"})
+
+    assert rider.get("/api/me").json == before
+
+
+@pytest.mark.parametrize(
+    "changes",
+    [
+        {"language": None},
+        {"timeZone": "Mars/Olympus"},
+        {"sportIds": ["quidditch"]},
+        {"homeLat": 91},
+        {"unitsWater": "x"},
+    ],
+)
+def test_update_refuses_an_invalid_value(rider, changes):
+    assert rider.patch("/api/me", json=changes).status_code == 422
