@@ -20,6 +20,7 @@
  * @property {number} startT
  * @property {number} endT
  * @property {number | null} manualDistanceM The distance of a segment without points.
+ * @property {boolean} [isMergeBoundary] True for the first segment of the later session of a merge.
  */
 
 /**

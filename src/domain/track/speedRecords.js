@@ -1,0 +1,79 @@
+import { forEachIndex, runTask } from '../tasks'
+import { METERS_PER_NAUTICAL_MILE } from '../units/units'
+import { findBestAlpha } from './alphaRecord'
+import { computeSpeedSamples, computeWindowSpeedMs, TIME_TOLERANCE_MS } from './speedFilter'
+
+const HOUR_MS = 3_600_000
+const AVERAGED_WINDOW_COUNT = 5
+
+/**
+ * `runs` are inclusive ranges of point indexes: five for `best5x10s`, else one.
+ *
+ * @typedef {{ speedMs: number, runs: { startIndex: number, endIndex: number }[] }} SpeedRecord
+ */
+
+const lastsAtLeast = (durationMs) => (start, end) => end.point.t - start.point.t >= durationMs - TIME_TOLERANCE_MS
+const coversAtLeast = (distanceM) => (start, end) => end.distanceM >= start.distanceM + distanceM
+
+// Tries the shortest valid window from each start that satisfies `isLongEnough` and overlaps no excluded window.
+function* findBestWindow(samples, isLongEnough, excludedWindows = []) {
+  let best = null
+  let end = 0
+  const overlapsExcluded = (start) => excludedWindows.some((other) => end > other.start && start < other.end)
+  yield* forEachIndex(samples.length, (start) => {
+    while (end < samples.length && !isLongEnough(samples[start], samples[end])) end += 1
+    if (end === samples.length || samples[end].rejectedCount !== samples[start].rejectedCount) return
+    const speedMs = computeWindowSpeedMs(samples[start], samples[end])
+    if ((!best || speedMs > best.speedMs) && !overlapsExcluded(start)) best = { speedMs, start, end }
+  })
+  return best
+}
+
+function* findBest10sWindows(samples) {
+  const windows = []
+  while (windows.length < AVERAGED_WINDOW_COUNT) {
+    const nextWindow = yield* findBestWindow(samples, lastsAtLeast(10_000), windows)
+    if (!nextWindow) break
+    windows.push(nextWindow)
+  }
+  return windows
+}
+
+// Unlike the other windows, the hour may span stops, gaps and spikes, which add time and no distance.
+function* findBestHour(samples) {
+  if (samples.length === 0 || samples[samples.length - 1].point.t - samples[0].point.t < HOUR_MS) return null
+  let best = null
+  let end = 0
+  yield* forEachIndex(samples.length, (start) => {
+    while (samples[end + 1]?.point.t <= samples[start].point.t + HOUR_MS + TIME_TOLERANCE_MS) end += 1
+    const speedMs = (samples[end].distanceM - samples[start].distanceM) / (HOUR_MS / 1000)
+    if (speedMs > (best?.speedMs ?? 0)) best = { speedMs, start, end }
+  })
+  return best
+}
+
+/** A Task that returns a SpeedRecord, or null if no window qualifies, for each speedsurfing category. */
+export function* findSpeedRecords({ samples, pointIndexes }) {
+  function createRecord(...windows) {
+    if (!windows[0]) return null
+    return {
+      speedMs: windows.reduce((sum, { speedMs }) => sum + speedMs, 0) / windows.length,
+      runs: windows.map(({ start, end }) => ({ startIndex: pointIndexes[start], endIndex: pointIndexes[end] })),
+    }
+  }
+  const windows10s = yield* findBest10sWindows(samples)
+  return {
+    best2s: createRecord(yield* findBestWindow(samples, lastsAtLeast(2000))),
+    best10s: createRecord(windows10s[0]),
+    best5x10s: windows10s.length === AVERAGED_WINDOW_COUNT ? createRecord(...windows10s) : null,
+    best500m: createRecord(yield* findBestWindow(samples, coversAtLeast(500))),
+    bestNauticalMile: createRecord(yield* findBestWindow(samples, coversAtLeast(METERS_PER_NAUTICAL_MILE))),
+    best1h: createRecord(yield* findBestHour(samples)),
+    alpha500: createRecord(yield* findBestAlpha(samples)),
+  }
+}
+
+/** @returns {Record<string, SpeedRecord | null>} Keyed like `TrackSummary.speedRecordsMs`. */
+export function computeSpeedRecords(points) {
+  return runTask(findSpeedRecords(runTask(computeSpeedSamples(points))))
+}

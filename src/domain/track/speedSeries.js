@@ -1,0 +1,68 @@
+import { computeStepDistanceM } from './distance'
+import { forEachIndex, runTask } from '../tasks'
+import { computeSpeedSamples, isSpeedGap } from './speedFilter'
+
+const SHADE_COUNT = 18
+
+/**
+ * @typedef {object} SpeedSeries
+ * @property {(number | null)[]} speedsMs One per point, within the range. All null if the track has no speeds.
+ * @property {number | null} minSpeedMs
+ * @property {number | null} maxSpeedMs
+ */
+
+function* findSpeedRange(count, getSpeedMs) {
+  let range = null
+  yield* forEachIndex(count, (index) => {
+    const speedMs = getSpeedMs(index)
+    if (speedMs === null) return
+    range ??= { minSpeedMs: speedMs, maxSpeedMs: speedMs }
+    range.minSpeedMs = Math.min(range.minSpeedMs, speedMs)
+    range.maxSpeedMs = Math.max(range.maxSpeedMs, speedMs)
+  })
+  return range
+}
+
+/** A Task that returns the range of the 2 s speeds in `samples`, or null. Its maximum is the top speed. */
+export function findWindowSpeedRange(samples) {
+  return findSpeedRange(samples.length, (index) => samples[index].windowSpeedMs)
+}
+
+function computeGapSpeedMs(from, to) {
+  if (from?.segmentIndex !== to.segmentIndex || !isSpeedGap(from, to)) return null
+  return (computeStepDistanceM(from, to) * 1000) / (to.t - from.t)
+}
+
+/** A Task that returns the SpeedSeries. A gap shows its mean speed, and a spike the speed before it. */
+export function* buildSpeedSeries(pointCount, { samples, pointIndexes }) {
+  const getSpeedMs = (index) =>
+    samples[index].windowSpeedMs ?? computeGapSpeedMs(samples[index - 1]?.point, samples[index].point)
+  const range = (yield* findWindowSpeedRange(samples)) ?? (yield* findSpeedRange(samples.length, getSpeedMs))
+  const speedsMs = new Array(pointCount).fill(null)
+  if (!range) return { speedsMs, minSpeedMs: null, maxSpeedMs: null }
+
+  let firstSpeedMs = null
+  yield* forEachIndex(samples.length, (index) => {
+    const speedMs = getSpeedMs(index)
+    if (speedMs === null) return
+    speedsMs[pointIndexes[index]] = Math.min(range.maxSpeedMs, Math.max(range.minSpeedMs, speedMs))
+    firstSpeedMs ??= speedsMs[pointIndexes[index]]
+  })
+  yield* forEachIndex(pointCount, (index) => {
+    speedsMs[index] ??= speedsMs[index - 1] ?? firstSpeedMs
+  })
+  return { speedsMs, ...range }
+}
+
+/** @returns {SpeedSeries} */
+export function computeSpeedSeries(points) {
+  return runTask(buildSpeedSeries(points.length, runTask(computeSpeedSamples(points))))
+}
+
+/** Returns the shade, 0 to 17, of `speedMs` in a speed range. An empty range and a null speed use the first. */
+export function getShadeIndex(speedMs, { minSpeedMs, maxSpeedMs }) {
+  // Rounding noise in a constant speed is not a range.
+  if (speedMs == null || !(maxSpeedMs - minSpeedMs > 1e-6)) return 0
+  const shadeIndex = Math.floor((SHADE_COUNT * (speedMs - minSpeedMs)) / (maxSpeedMs - minSpeedMs))
+  return Math.max(0, Math.min(SHADE_COUNT - 1, shadeIndex))
+}
