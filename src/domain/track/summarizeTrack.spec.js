@@ -135,7 +135,7 @@ describe('shades and preview', () => {
   })
 
   test('the preview of a long track has 600 vertices', () => {
-    const points = buildPoints(10_000, (index) => ({ northM: index / 5, eastM: 400 * Math.sin(index / 30) }))
+    const points = buildPoints(10_000, (index) => ({ northM: index * 5, eastM: 400 * Math.sin(index / 30) }))
     expect(summarizeRun(points).preview.flat()).toHaveLength(600)
   })
 })
