@@ -1,0 +1,73 @@
+import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { computeBounds } from '../../domain/geo'
+import { IconButton } from '..'
+import { freezeWhileHidden } from './freezeWhileHidden'
+import { buildPositionMarker } from './PositionMarker'
+import { buildFittingCamera, TraceMap } from './TraceMap'
+
+// The whole trace is rebuilt when it has grown by this share, which keeps the mean cost of a fix constant.
+const REBUILD_GROWTH_RATIO = 0.01
+const MIN_REBUILD_POINT_COUNT = 10
+const FOLLOWED_POINT_COUNT = 600
+// The camera's bounds snap outwards to this step, so that it moves now and then instead of at every fix.
+const BOUNDS_STEP_DEG = 0.001
+const PADDING = 44
+
+/**
+ * A TraceMap of a ride in progress, which follows `position` until the rider moves the map.
+ * `points` may be one array that grows in place.
+ */
+export const LiveTraceMap = freezeWhileHidden(function LiveTraceMap({ points, position, children, ...props }) {
+  const { t } = useTranslation()
+  const [settledPoints, setSettledPoints] = useState(() => points.slice())
+  const newPointCount = points.length - settledPoints.length
+  const maxNewPointCount = Math.max(MIN_REBUILD_POINT_COUNT, settledPoints.length * REBUILD_GROWTH_RATIO)
+  if (points[0]?.t !== settledPoints[0]?.t || newPointCount > maxNewPointCount) setSettledPoints(points.slice())
+
+  const [pinnedCamera, setPinnedCamera] = useState(null)
+  const followedPositions = points.slice(-FOLLOWED_POINT_COUNT).concat(position ?? [])
+  const camera = useFollowingCamera(followedPositions, pinnedCamera, props.bottomInset)
+
+  return (
+    <TraceMap
+      {...props}
+      points={settledPoints}
+      tailPoints={points.slice(Math.max(0, settledPoints.length - 1))}
+      camera={camera}
+      markers={position ? [buildPositionMarker(position)] : []}
+      onViewportChange={({ isUserGesture }) => isUserGesture && setPinnedCamera(camera)}
+    >
+      {pinnedCamera && (
+        <IconButton
+          variant="floating"
+          icon="crosshairs-gps"
+          label={t('map.recenter')}
+          onPress={() => setPinnedCamera(null)}
+          style={styles.recenterButton}
+        />
+      )}
+      {children}
+    </TraceMap>
+  )
+})
+
+function useFollowingCamera(positions, pinnedCamera, bottomInset = 0) {
+  const bounds = computeBounds(positions)
+  const snapEdge = (edge, round) => bounds && round(bounds[edge] / BOUNDS_STEP_DEG) * BOUNDS_STEP_DEG
+  const west = snapEdge('west', Math.floor)
+  const south = snapEdge('south', Math.floor)
+  const east = snapEdge('east', Math.ceil)
+  const north = snapEdge('north', Math.ceil)
+  return useMemo(() => {
+    if (pinnedCamera || west === null) return pinnedCamera
+    const padding = { top: PADDING, right: PADDING, bottom: PADDING + bottomInset, left: PADDING }
+    return buildFittingCamera({ west, south, east, north }, padding)
+  }, [pinnedCamera, west, south, east, north, bottomInset])
+}
+
+const styles = StyleSheet.create({
+  recenterButton: { position: 'absolute', top: 12, right: 12 },
+})
