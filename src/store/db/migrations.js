@@ -1,3 +1,4 @@
+import { storedResponsesMigration } from '../api/storedResponses'
 import { sessionsMigration } from '../sessions/sessionsMigration'
 import { keyValueMigration } from './keyValueStorage'
 
@@ -6,4 +7,4 @@ import { keyValueMigration } from './keyValueStorage'
  *
  * @type {{ name: string, statements: string[] }[]}
  */
-export const MIGRATIONS = [keyValueMigration, sessionsMigration]
+export const MIGRATIONS = [keyValueMigration, storedResponsesMigration, sessionsMigration]
