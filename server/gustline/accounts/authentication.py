@@ -13,7 +13,7 @@ from sqlalchemy import select
 
 from gustline.accounts.models import Login, User
 from gustline.database import get_db
-from gustline.errors import UnauthorizedError
+from gustline.errors import ForbiddenError, UnauthorizedError
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 
@@ -44,6 +44,11 @@ def get_current_login() -> Login:
     return login
 
 
+def require_moderator(user: User) -> None:
+    if user.role != "moderator":
+        raise ForbiddenError("moderators_only", "Only moderators can do that.")
+
+
 def issue_access_token(login: Login) -> str:
     token: str = create_access_token(identity=str(login.id), expires_delta=ACCESS_TOKEN_LIFETIME)
     return token
@@ -58,9 +63,16 @@ def authenticate_token(token: str, *, token_type: str = "access") -> tuple[User,
         raise signed_out_error from error
     query = select(User, Login).join(Login).where(Login.id == UUID(claims["sub"]), User.deleted_at.is_(None))
     row = get_db().execute(query).first()
+    if row is None and "user_id" in claims and _is_account_deleted(UUID(claims["user_id"])):
+        raise UnauthorizedError("account_deleted", "This account has been deleted.")
     if row is None or claims["type"] != token_type:
         raise signed_out_error
     return row.User, row.Login
+
+
+def _is_account_deleted(user_id: UUID) -> bool:
+    """False for an unknown `user_id`: phones must keep their data when the database has lost the account."""
+    return get_db().scalar(select(User.deleted_at).where(User.id == user_id)) is not None
 
 
 def _authenticate_request() -> None:

@@ -10,6 +10,7 @@ from gustline.accounts.models import Login, User
 from gustline.accounts.schemas import AccountResponse, SignInResponse, TokenResponse
 from gustline.clock import get_now
 from gustline.database import get_db
+from gustline.realtime.service import close_revoked_sockets
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=60)
 
@@ -35,16 +36,22 @@ def renew_login(*, refresh_token: str) -> TokenResponse:
 def revoke_login(*, refresh_token: str) -> None:
     _, login = authenticate_token(refresh_token, token_type="refresh")
     get_db().delete(login)
+    close_revoked_sockets(user_id=login.user_id)
 
 
 def revoke_user_logins(*, user: User, kept_login: Login | None = None) -> None:
     statement = delete(Login).where(Login.user_id == user.id)
     get_db().execute(statement.where(Login.id != kept_login.id) if kept_login else statement)
+    close_revoked_sockets(user_id=user.id)
 
 
 def _issue_tokens(login: Login) -> TokenResponse:
     return TokenResponse(
         access_token=issue_access_token(login),
         access_token_lifetime_sec=int(ACCESS_TOKEN_LIFETIME.total_seconds()),
-        refresh_token=create_refresh_token(identity=str(login.id), expires_delta=REFRESH_TOKEN_LIFETIME),
+        refresh_token=create_refresh_token(
+            identity=str(login.id),
+            expires_delta=REFRESH_TOKEN_LIFETIME,
+            additional_claims={"user_id": str(login.user_id)},
+        ),
     )

@@ -65,3 +65,18 @@ class Login(Base):
     last_used_at: Mapped[datetime] = mapped_column(default=get_now)
     # Set if a magic link created the login, which may then set a password without the current one for a short time.
     link_redeemed_at: Mapped[datetime | None]
+
+
+class MailCode(Base):
+    """The code of a magic link or a verification link."""
+
+    __tablename__ = "mail_codes"
+
+    code_hash: Mapped[str] = mapped_column(primary_key=True)
+    purpose: Mapped[str]
+    email: Mapped[str] = mapped_column(index=True)
+    # Null for a sign-up link, whose account is created from `email`, `display_name` and `language`.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    display_name: Mapped[str | None]
+    language: Mapped[str]
+    expires_at: Mapped[datetime]

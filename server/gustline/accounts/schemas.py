@@ -1,12 +1,13 @@
 from datetime import datetime
 from functools import cache
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 from zoneinfo import available_timezones
 
 from email_validator import validate_email
-from pydantic import AfterValidator, Field, StringConstraints, field_validator
+from pydantic import AfterValidator, Field, StringConstraints, field_validator, model_validator
 
+from gustline.notifications.preferences import NotificationToggle
 from gustline.schemas import ApiModel, Language, Latitude, Longitude, StorableText, Visibility
 from gustline.sports.schemas import SportId
 
@@ -86,9 +87,7 @@ class AccountChanges(ApiModel):
     home_name: Annotated[StorableText, Field(max_length=200)] | None = None
     home_lat: Latitude | None = None
     home_lon: Longitude | None = None
-    notify_prefs: Annotated[dict[Annotated[str, Field(pattern=r"^\w{1,40}$")], bool], Field(max_length=30)] | None = (
-        None
-    )
+    notify_prefs: dict[NotificationToggle, bool] | None = None
     is_onboarded: Literal[True] | None = None
 
     @field_validator(
@@ -121,6 +120,39 @@ class SignUpRequest(ApiModel):
 class SignInRequest(ApiModel):
     email: Email
     password: Password
+
+
+class MagicLinkRequest(ApiModel):
+    email: Email
+    purpose: Literal["signIn", "signUp", "resetPassword"]
+    display_name: DisplayName | None = None
+    language: Language = "en"
+
+    @model_validator(mode="after")
+    def require_name_for_sign_up(self) -> Self:
+        if self.purpose == "signUp" and self.display_name is None:
+            raise ValueError("displayName is required when purpose is signUp")
+        return self
+
+
+class MailCodeRequest(ApiModel):
+    code: Annotated[str, Field(min_length=1, max_length=100)]
+
+
+class MagicLinkRedemption(MailCodeRequest):
+    """A phone that has an account sends its address as `expectedEmail`, so that a link cannot switch accounts."""
+
+    expected_email: Email | None = None
+
+
+class PasswordChange(ApiModel):
+    current_password: Password | None = None
+    new_password: NewPassword
+
+
+class LegalLinks(ApiModel):
+    terms_url: str | None
+    privacy_url: str | None
 
 
 class RefreshTokenRequest(ApiModel):

@@ -5,13 +5,17 @@ from gustline.accounts.logins import create_login
 from gustline.accounts.models import User
 from gustline.accounts.passwords import hash_password, verify_password
 from gustline.accounts.schemas import AccountChanges, SignInResponse, SignUpRequest
+from gustline.accounts.verification import send_verification_link
 from gustline.clock import get_now
 from gustline.database import get_db
 from gustline.errors import ConflictError, UnauthorizedError
+from gustline.realtime.service import publish_event
 
 
 def find_user_by_email(email: str) -> User | None:
-    return get_db().scalar(select(User).where(User.email == email, User.deleted_at.is_(None)))
+    """Lock the row, so that a sign-in cannot overlap the revocation of the password that it used."""
+    query = select(User).where(User.email == email, User.deleted_at.is_(None))
+    return get_db().scalar(query.with_for_update(key_share=True))
 
 
 def create_user(*, email: str, display_name: str, language: str, password_hash: str | None = None) -> User:
@@ -32,6 +36,7 @@ def sign_up_with_password(*, details: SignUpRequest) -> SignInResponse:
         language=details.language,
         password_hash=hash_password(details.password),
     )
+    send_verification_link(user=user)
     return create_login(user=user)
 
 
@@ -51,4 +56,10 @@ def apply_account_changes(*, user: User, changes: AccountChanges) -> User:
         user.notify_prefs = user.notify_prefs | changes.notify_prefs
     if changes.is_onboarded and not user.is_onboarded:
         user.onboarded_at = get_now()
+    publish_account_update(user=user)
     return user
+
+
+def publish_account_update(*, user: User) -> None:
+    """Tell the rider's devices to fetch the account again."""
+    publish_event(user_ids=[user.id], event_type="account.update", payload={})

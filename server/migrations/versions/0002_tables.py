@@ -52,6 +52,21 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "bug_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("screenshot_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("app_version", sa.Text(), nullable=False),
+        sa.Column("device_description", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bug_reports_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bug_reports")),
+        sa.UniqueConstraint("number", name=op.f("uq_bug_reports_number")),
+    )
+    op.create_index(op.f("ix_bug_reports_user_id"), "bug_reports", ["user_id"], unique=False)
+    op.create_table(
         "logins",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -61,6 +76,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_logins")),
     )
     op.create_index(op.f("ix_logins_user_id"), "logins", ["user_id"], unique=False)
+    op.create_table(
+        "mail_codes",
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("purpose", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=True),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_mail_codes_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("code_hash", name=op.f("pk_mail_codes")),
+    )
+    op.create_index(op.f("ix_mail_codes_email"), "mail_codes", ["email"], unique=False)
+    op.create_index(op.f("ix_mail_codes_user_id"), "mail_codes", ["user_id"], unique=False)
     op.create_table(
         "notifications",
         sa.Column("id", sa.BigInteger(), nullable=False),

@@ -29,3 +29,19 @@ def test_client_cannot_write_role_premium_or_email(rider):
 )
 def test_update_refuses_an_invalid_value(rider, changes):
     assert rider.patch("/api/me", json=changes).status_code == 422
+
+
+def test_update_keeps_the_notification_toggles_that_it_does_not_name(rider):
+    rider.patch("/api/me", json={"notifyPrefs": {"like": False}})
+
+    response = rider.patch("/api/me", json={"notifyPrefs": {"mail": False}})
+
+    assert response.json["notifyPrefs"] == {"like": False, "mail": False}
+
+
+def test_update_reaches_the_other_devices(rider, socket_server):
+    socket = socket_server.connect(rider)
+
+    rider.patch("/api/me", json={"appearance": "dark"})
+
+    assert socket.receive_payload("account.update") == {}

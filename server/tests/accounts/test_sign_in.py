@@ -8,11 +8,6 @@ from gustline.clock import get_now
 from tests.accounts.helpers import EMAIL, build_headers, refresh_tokens, sign_in, sign_up
 
 
-@pytest.fixture
-def tokens(client):
-    return sign_up(client).json["tokens"]
-
-
 def test_sign_up_signs_the_rider_in(client, tokens):
     assert client.get("/api/me", headers=build_headers(tokens)).json["email"] == EMAIL
 

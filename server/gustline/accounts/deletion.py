@@ -1,0 +1,33 @@
+"""Deletion revokes access and hides the rider's content at once. The purge removes their rows and files later."""
+
+from datetime import datetime, timedelta
+
+from sqlalchemy import delete, select
+
+from gustline.accounts.logins import revoke_user_logins
+from gustline.accounts.mail_codes import revoke_mail_codes
+from gustline.accounts.models import User
+from gustline.clock import get_now
+from gustline.database import get_db
+from gustline.outbox.models import OutboxEntry
+
+# Until the purge, a token refresh tells the rider's other phones to wipe their copy.
+PURGE_DELAY = timedelta(days=7)
+PURGE_BATCH_SIZE = 50
+
+
+def mark_account_deleted(*, user: User) -> None:
+    revoke_mail_codes(email=user.email)
+    get_db().execute(delete(OutboxEntry).where(OutboxEntry.user_id == user.id))
+    user.deleted_at = get_now()
+    user.password_hash = None
+    # This frees the address for a new account.
+    user.email = f"{user.id}@deleted.invalid"
+    revoke_user_logins(user=user)
+
+
+def purge_deleted_accounts(scheduled_at: datetime) -> None:
+    """Every foreign key to `users` cascades, so deleting the user deletes their rows."""
+    query = select(User.id).where(User.deleted_at <= scheduled_at - PURGE_DELAY).limit(PURGE_BATCH_SIZE)
+    for user_id in get_db().scalars(query).all():
+        get_db().execute(delete(User).where(User.id == user_id))
