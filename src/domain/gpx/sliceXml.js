@@ -1,0 +1,116 @@
+import { GpxError } from './GpxError'
+
+const SLICE_LENGTH = 20_000
+const MAX_DEPTH = 50
+const MAX_POINT_COUNT = 500_000
+// A slice ends only directly inside these elements, so that it never divides a point.
+const CONTAINER_NAMES = new Set(['gpx', 'trk', 'trkseg', 'rte'])
+const UNPARSED_SECTIONS = [
+  { opening: '<!--', closing: '-->' },
+  { opening: '<![CDATA[', closing: ']]>' },
+  { opening: '<?', closing: '?>' },
+]
+const [SPACE, DOUBLE_QUOTE, SINGLE_QUOTE, SLASH, GREATER_THAN] = [...' "\'/>'].map((text) => text.charCodeAt(0))
+
+/** The attribute that marks an element which an earlier slice opened. */
+export const CONTINUED_ATTRIBUTE = 'continuedFromPreviousSlice'
+
+const getLocalName = (name) => name.slice(name.indexOf(':') + 1)
+
+// Regular expressions take quadratic time over a long string on Hermes, so the scanner reads characters.
+function findNameEnd(text, startIndex) {
+  let index = startIndex
+  let code = text.charCodeAt(index)
+  while (code > SPACE && code !== SLASH && code !== GREATER_THAN) code = text.charCodeAt((index += 1))
+  return index
+}
+
+// Returns the index after the tag's `>`, or 0 if the text ends first.
+function findTagEnd(text, startIndex) {
+  for (let index = startIndex; index < text.length; index += 1) {
+    const code = text.charCodeAt(index)
+    if (code === GREATER_THAN) return index + 1
+    if (code === DOUBLE_QUOTE || code === SINGLE_QUOTE) index = text.indexOf(text[index], index + 1)
+    if (index === -1) break
+  }
+  return 0
+}
+
+// Returns the index after the comment, CDATA section or processing instruction, or 0 if the text ends first.
+function findSectionEnd(text, startIndex) {
+  const section = UNPARSED_SECTIONS.find(({ opening }) => text.startsWith(opening, startIndex))
+  if (section) {
+    const closingIndex = text.indexOf(section.closing, startIndex + section.opening.length)
+    return closingIndex === -1 ? 0 : closingIndex + section.closing.length
+  }
+  const isGpxDoctype = /^<!DOCTYPE\s+(\w+:)?gpx/i.test(text.slice(startIndex, startIndex + 100))
+  throw new GpxError(isGpxDoctype ? 'gpx_doctype' : 'gpx_not_gpx', `Declaration at index ${startIndex} is not allowed`)
+}
+
+/** Checks the nesting of tags, and records the slices. */
+function createScanner(text) {
+  const openNames = []
+  const slices = []
+  let slice = null
+  let pointCount = 0
+
+  function openElement(name, startIndex) {
+    const localName = getLocalName(name)
+    if (!slice && localName !== 'gpx') throw new GpxError('gpx_not_gpx', 'The root element is not gpx')
+    slice ??= { startIndex, prefix: '' }
+    if (localName === 'trkpt') pointCount += 1
+    if (pointCount > MAX_POINT_COUNT) throw new GpxError('gpx_too_many_points', `More than ${MAX_POINT_COUNT} points`)
+    if (openNames.push(name) > MAX_DEPTH) throw new GpxError('gpx_malformed', `Nesting is deeper than ${MAX_DEPTH}`)
+  }
+
+  function closeElement(name, endIndex) {
+    if (openNames.pop() !== name) throw new GpxError('gpx_malformed', `Unexpected closing tag before index ${endIndex}`)
+    if (openNames.length > 0 && endIndex - slice.startIndex < SLICE_LENGTH) return
+    const localNames = openNames.map(getLocalName)
+    if (!localNames.every((localName) => CONTAINER_NAMES.has(localName))) return
+    const suffix = localNames.reduce((tags, localName) => `</${localName}>${tags}`, '')
+    slices.push({ ...slice, endIndex, suffix })
+    const prefix = localNames.map((localName) => `<${localName} ${CONTINUED_ATTRIBUTE}="1">`).join('')
+    // A further document in the same file starts at its own root element.
+    slice = openNames.length > 0 ? { startIndex: endIndex, prefix } : null
+  }
+
+  // Returns the index after the markup at `startIndex`, or 0 if the text ends inside it.
+  function readMarkup(startIndex) {
+    const marker = text[startIndex + 1]
+    if (marker === '!' || marker === '?') return findSectionEnd(text, startIndex)
+    const nameStart = startIndex + (marker === '/' ? 2 : 1)
+    const nameEnd = findNameEnd(text, nameStart)
+    const endIndex = findTagEnd(text, nameEnd)
+    const name = text.slice(nameStart, nameEnd)
+    if (marker !== '/') openElement(name, startIndex)
+    if (endIndex > 0 && (marker === '/' || text[endIndex - 2] === '/')) closeElement(name, endIndex)
+    return endIndex
+  }
+
+  /** Reads the markup from `startIndex` for one slice's length. Returns the index of the next markup, or -1. */
+  function readChunk(startIndex) {
+    let index = startIndex
+    while (index !== -1 && index < startIndex + SLICE_LENGTH) {
+      const endIndex = readMarkup(index)
+      index = endIndex === 0 ? -1 : text.indexOf('<', endIndex)
+    }
+    return index
+  }
+
+  return { readChunk, slices, isComplete: () => openNames.length === 0 }
+}
+
+/**
+ * A Task that divides a GPX document into slices short enough to parse without blocking the UI. For each slice,
+ * `prefix + text.slice(startIndex, endIndex) + suffix` is a document of its own.
+ *
+ * @throws {GpxError}
+ */
+export function* sliceXml(text) {
+  const scanner = createScanner(text)
+  for (let index = text.indexOf('<'); index !== -1; index = scanner.readChunk(index)) yield
+  if (!scanner.isComplete()) throw new GpxError('gpx_truncated', 'The text ends inside an element')
+  if (scanner.slices.length === 0) throw new GpxError('gpx_not_gpx', 'The text has no gpx element')
+  return scanner.slices
+}
