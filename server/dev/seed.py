@@ -5,11 +5,13 @@ from collections.abc import Callable
 from flask import Flask
 
 from dev.demo_riders import seed_demo_riders
+from dev.demo_spots import seed_starter_spots
 from gustline.database import open_transaction
 from gustline.scheduler.service import Job
 
 SEED_STEPS: list[Callable[[], None]] = [
     seed_demo_riders,
+    seed_starter_spots,
 ]
 
 

@@ -1,7 +1,8 @@
 import { startCacheReset } from './auth/authThunks'
+import { startSpotDownloads } from './spots/spotDownloads'
 
 /**
  * Thunks that are dispatched and awaited once, in order, after the stored state is loaded and before the first screen.
  * Each starts a process that lives outside React, and must not wait for the network.
  */
-export const STARTUP_TASKS = [startCacheReset]
+export const STARTUP_TASKS = [startCacheReset, startSpotDownloads]

@@ -1,10 +1,11 @@
 import { storedResponsesMigration } from '../api/storedResponses'
 import { sessionsMigration } from '../sessions/sessionsMigration'
 import { keyValueMigration } from './keyValueStorage'
+import { spotsMigration } from '../spots/spotsDb'
 
 /**
  * In order of application. A migration that has been released is never edited: add another.
  *
  * @type {{ name: string, statements: string[] }[]}
  */
-export const MIGRATIONS = [keyValueMigration, storedResponsesMigration, sessionsMigration]
+export const MIGRATIONS = [keyValueMigration, storedResponsesMigration, sessionsMigration, spotsMigration,]

@@ -1,0 +1,76 @@
+import { computeDistanceM, RADIANS_PER_DEGREE } from '../../domain/geo'
+
+export const spotsMigration = {
+  name: 'spots',
+  statements: [
+    `CREATE TABLE spots (
+      user_id TEXT NOT NULL, id TEXT NOT NULL, x REAL NOT NULL, y REAL NOT NULL, z REAL NOT NULL,
+      search_text TEXT NOT NULL, json TEXT NOT NULL, PRIMARY KEY (user_id, id))`,
+    `CREATE TABLE stored_responses (
+      user_id TEXT NOT NULL, key TEXT NOT NULL, stored_t INTEGER NOT NULL, json TEXT NOT NULL,
+      PRIMARY KEY (user_id, key))`,
+  ],
+}
+
+const MAX_STORED_RESPONSE_COUNT = 400
+
+export function writeSpots({ database, userId }, spots) {
+  return database.executeBatch(
+    spots.map((spot) => [
+      'INSERT OR REPLACE INTO spots VALUES (?, ?, ?, ?, ?, ?, ?)',
+      [
+        userId,
+        spot.id,
+        ...computeUnitVector(spot),
+        normalizeSearchText(`${spot.name} ${spot.region}`),
+        JSON.stringify(spot),
+      ],
+    ]),
+  )
+}
+
+/** Returns the cached spots whose name or region contains `text`: nearest to `position` first, else by name. */
+export async function readSpots({ database, userId }, { position, text = '', limit }) {
+  // The dot product of two unit vectors falls as their distance grows, across the antimeridian too.
+  const order = position ? 'x * ? + y * ? + z * ? DESC' : 'search_text'
+  const rows = await database.query(
+    `SELECT json FROM spots WHERE user_id = ? AND instr(' ' || search_text, ?) > 0 ORDER BY ${order} LIMIT ?`,
+    [userId, normalizeSearchText(text) || ' ', ...(position ? computeUnitVector(position) : []), limit],
+  )
+  return rows
+    .map((row) => JSON.parse(row.json))
+    .map((spot) => ({ ...spot, distanceM: position ? computeDistanceM(position, spot) : null }))
+}
+
+/** Stores `data` under `key`, and drops the oldest responses beyond MAX_STORED_RESPONSE_COUNT. */
+export function writeStoredResponse({ database, services, userId }, { key, data }) {
+  return database.executeBatch([
+    [
+      'INSERT OR REPLACE INTO stored_responses VALUES (?, ?, ?, ?)',
+      [userId, key, services.clock.now(), JSON.stringify(data)],
+    ],
+    [
+      `DELETE FROM stored_responses WHERE rowid NOT IN (
+        SELECT rowid FROM stored_responses ORDER BY stored_t DESC LIMIT ${MAX_STORED_RESPONSE_COUNT})`,
+    ],
+  ])
+}
+
+export async function readStoredResponse({ database, userId }, key) {
+  const sql = 'SELECT stored_t, json FROM stored_responses WHERE user_id = ? AND key = ?'
+  const [row] = await database.query(sql, [userId, key])
+  return row && { data: JSON.parse(row.json), storedT: row.stored_t }
+}
+
+function computeUnitVector({ lat, lon }) {
+  const [latRad, lonRad] = [lat * RADIANS_PER_DEGREE, lon * RADIANS_PER_DEGREE]
+  return [Math.cos(latRad) * Math.cos(lonRad), Math.cos(latRad) * Math.sin(lonRad), Math.sin(latRad)]
+}
+
+function normalizeSearchText(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim()
+}

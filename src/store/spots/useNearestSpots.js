@@ -1,0 +1,32 @@
+import { skipToken } from '@reduxjs/toolkit/query'
+import { useEffect } from 'react'
+import { useDispatch } from 'react-redux'
+
+import { spotCacheApi } from './spotCacheApi'
+import { downloadSpotsAround } from './spotDownloads'
+
+const MAX_SUGGESTION_DISTANCE_M = 3000
+const SPOT_COUNT = 20
+const NO_SPOTS = []
+
+const roundTo = (degrees, fractionDigits) => Number(degrees.toFixed(fractionDigits))
+
+/**
+ * Returns the spots nearest to `position` (`{ lat, lon }` or null) from the offline cache, each with `distanceM`, and
+ * refreshes the cache when the server can be reached. `suggestedSpot` is the nearest within 3 km, or null.
+ */
+export function useNearestSpots(position) {
+  const dispatch = useDispatch()
+  // Rounding keeps GPS noise from repeating the read (about 10 m) and the download (about 10 km).
+  const search = position && { position: { lat: roundTo(position.lat, 4), lon: roundTo(position.lon, 4) } }
+  const [areaLat, areaLon] = position ? [roundTo(position.lat, 1), roundTo(position.lon, 1)] : []
+  const { data, isLoading } = spotCacheApi.useListCachedSpotsQuery(
+    search ? { ...search, limit: SPOT_COUNT } : skipToken,
+  )
+  useEffect(() => {
+    if (areaLat != null) dispatch(downloadSpotsAround({ lat: areaLat, lon: areaLon }))
+  }, [dispatch, areaLat, areaLon])
+
+  const spots = (position && data) || NO_SPOTS
+  return { spots, suggestedSpot: spots[0]?.distanceM <= MAX_SUGGESTION_DISTANCE_M ? spots[0] : null, isLoading }
+}

@@ -1,0 +1,78 @@
+import { skipToken } from '@reduxjs/toolkit/query'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { useSearchSpotsQuery } from '../../store/api/generated/api'
+import { spotCacheApi } from '../../store/spots/spotCacheApi'
+import { selectHomePosition } from '../../store/spots/spotDownloads'
+import { AppText, Icon, ListRow, SearchField, Sheet, useStyles } from '..'
+import { useFormatters } from '../useFormatters'
+
+const SPOT_COUNT = 20
+
+/**
+ * Lists spots nearest to `position` first, or to the home region without one. `value` is a spot id or null, and
+ * `onChange` receives the spot, or null for "No spot". It works offline, from the cached spots.
+ */
+export function SpotPickerSheet({ isVisible, position, value, onChange, onClose }) {
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  const { formatDistance } = useFormatters()
+  const [text, setText] = useState('')
+  const { spots, isSearching } = useSpotChoices({ isVisible, position, text: text.trim() })
+
+  const selectSpot = (spot) => {
+    onChange(spot)
+    onClose()
+    setText('')
+  }
+  const getChoiceProps = (spot) => {
+    const isSelected = (spot?.id ?? null) === (value ?? null)
+    const trailing = isSelected ? <Icon name="check" color="primary" /> : null
+    return { role: 'radio', 'aria-checked': isSelected, trailing, onPress: () => selectSpot(spot) }
+  }
+
+  return (
+    <Sheet
+      isFlush
+      isVisible={isVisible}
+      onClose={onClose}
+      title={t('spots.picker.title')}
+      header={<SearchField placeholder={t('spots.search')} value={text} onChangeText={setText} style={styles.search} />}
+    >
+      <ListRow icon="map-marker-off-outline" title={t('spots.picker.noSpot')} {...getChoiceProps(null)} />
+      {spots.map((spot) => (
+        <ListRow
+          key={spot.id}
+          icon="windsock"
+          title={spot.name}
+          subtitle={spot.region}
+          value={position ? formatDistance(spot.distanceM, spot.distanceM < 100_000 ? 1 : 0).text : null}
+          {...getChoiceProps(spot)}
+        />
+      ))}
+      {spots.length === 0 && !isSearching && (
+        <AppText color="textSecondary" style={styles.message}>
+          {text ? t('spots.picker.noMatch') : t('spots.picker.noneCached')}
+        </AppText>
+      )}
+    </Sheet>
+  )
+}
+
+/** Shows the cached matches until, and unless, the server answers. */
+function useSpotChoices({ isVisible, position, text }) {
+  const home = useSelector(selectHomePosition)
+  const origin = position ? { lat: position.lat, lon: position.lon } : home
+  const cached = spotCacheApi.useListCachedSpotsQuery(
+    isVisible ? { position: origin, text, limit: SPOT_COUNT } : skipToken,
+  )
+  const remote = useSearchSpotsQuery(isVisible ? { ...origin, text, limit: SPOT_COUNT } : skipToken)
+  return { spots: remote.currentData?.items ?? cached.data ?? [], isSearching: cached.isFetching || remote.isFetching }
+}
+
+const createStyles = ({ spacing }) => ({
+  search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  message: { padding: spacing.lg, textAlign: 'center' },
+})
