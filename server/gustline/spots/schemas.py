@@ -99,8 +99,8 @@ class SpotSearchQuery(ApiModel):
     lat: Latitude | None = None
     lon: Longitude | None = None
     max_distance_km: float | None = Field(default=None, gt=0, le=20_100)
-    water_types: Annotated[list[WaterType], BeforeValidator(_split_on_commas), Field(max_length=4)] = []
-    levels: Annotated[list[SpotLevel], BeforeValidator(_split_on_commas), Field(max_length=3)] = []
+    water_types: Annotated[list[WaterType], BeforeValidator(_split_on_commas)] = Field(default=[], max_length=4)
+    levels: Annotated[list[SpotLevel], BeforeValidator(_split_on_commas)] = Field(default=[], max_length=3)
     is_open_now: bool = False
     limit: int = Field(default=30, ge=1, le=500)
 
