@@ -24,6 +24,41 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_rate_limit_counters_expires_at"), "rate_limit_counters", ["expires_at"], unique=False)
     op.create_table(
+        "spot_clusters",
+        sa.Column("grid_level", sa.SmallInteger(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("spot_count", sa.Integer(), nullable=False),
+        sa.Column("first_spot_id", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("grid_level", "lat", "lon", name=op.f("pk_spot_clusters")),
+    )
+    op.create_table(
+        "spot_words",
+        sa.Column("word", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("word", name=op.f("pk_spot_words")),
+    )
+    op.create_index(
+        "ix_spot_words_word",
+        "spot_words",
+        ["word"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"word": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
+        "tide_stations",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("chart_datum", sa.Text(), nullable=False),
+        sa.Column("datum_offset_m", sa.Double(), nullable=False),
+        sa.Column("constituents", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("attribution", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tide_stations")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -127,6 +162,53 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_outbox_entries_user_id"), "outbox_entries", ["user_id"], unique=False)
+    op.create_table(
+        "spots",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("water_type", sa.Text(), nullable=False),
+        sa.Column("level", sa.Text(), nullable=False),
+        sa.Column("ideal_dirs_deg", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("ideal_min_kn", sa.Double(), nullable=False),
+        sa.Column("ideal_max_kn", sa.Double(), nullable=False),
+        sa.Column("hazards", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("open_periods", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("open_months", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("has_tide", sa.Boolean(), nullable=False),
+        sa.Column("tide_station_id", sa.Text(), nullable=True),
+        sa.Column("is_confirmed", sa.Boolean(), nullable=False),
+        sa.Column("country_names", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("normalize_search_text(name || ' ' || region || ' ' || country_names)", persisted=True),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["tide_station_id"], ["tide_stations.id"], name=op.f("fk_spots_tide_station_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_spots")),
+    )
+    op.create_index("ix_spots_lat_lon", "spots", ["lat", "lon"], unique=False)
+    op.create_index(
+        "ix_spots_position",
+        "spots",
+        [sa.literal_column("unit_vector(lat, lon)")],
+        unique=False,
+        postgresql_using="gist",
+    )
+    op.create_index(
+        "ix_spots_search_text",
+        "spots",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
     op.create_table(
         "push_devices",
         sa.Column("token", sa.Text(), nullable=False),

@@ -8,4 +8,4 @@ import { spotsMigration } from '../spots/spotsDb'
  *
  * @type {{ name: string, statements: string[] }[]}
  */
-export const MIGRATIONS = [keyValueMigration, storedResponsesMigration, sessionsMigration, spotsMigration,]
+export const MIGRATIONS = [keyValueMigration, storedResponsesMigration, sessionsMigration, spotsMigration]
