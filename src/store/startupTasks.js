@@ -1,8 +1,9 @@
 import { startCacheReset } from './auth/authThunks'
 import { startSpotDownloads } from './spots/spotDownloads'
+import { startSync } from './sync/syncThunks'
 
 /**
  * Thunks that are dispatched and awaited once, in order, after the stored state is loaded and before the first screen.
  * Each starts a process that lives outside React, and must not wait for the network.
  */
-export const STARTUP_TASKS = [startCacheReset, startSpotDownloads]
+export const STARTUP_TASKS = [startCacheReset, startSpotDownloads, startSync]

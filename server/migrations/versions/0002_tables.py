@@ -87,6 +87,16 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id_blocker_id"), "blocks", ["blocked_id", "blocker_id"], unique=False)
+    op.create_table(
         "bug_reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), sa.Identity(always=False), nullable=False),
@@ -101,6 +111,24 @@ def upgrade() -> None:
         sa.UniqueConstraint("number", name=op.f("uq_bug_reports_number")),
     )
     op.create_index(op.f("ix_bug_reports_user_id"), "bug_reports", ["user_id"], unique=False)
+    op.create_table(
+        "change_counters",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_change_counters_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_change_counters")),
+    )
+    op.create_table(
+        "follows",
+        sa.Column("follower_id", sa.Uuid(), nullable=False),
+        sa.Column("followee_id", sa.Uuid(), nullable=False),
+        sa.Column("is_approved", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["followee_id"], ["users.id"], name=op.f("fk_follows_followee_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["follower_id"], ["users.id"], name=op.f("fk_follows_follower_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("follower_id", "followee_id", name=op.f("pk_follows")),
+    )
+    op.create_index(op.f("ix_follows_followee_id_follower_id"), "follows", ["followee_id", "follower_id"], unique=False)
     op.create_table(
         "logins",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -162,6 +190,102 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_outbox_entries_user_id"), "outbox_entries", ["user_id"], unique=False)
+    op.create_table(
+        "point_batches",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("track_id", sa.Uuid(), nullable=False),
+        sa.Column("batch_index", sa.Integer(), nullable=False),
+        sa.Column("point_count", sa.Integer(), nullable=False),
+        sa.Column("encoded_points", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_point_batches_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "session_id", "track_id", "batch_index", name=op.f("pk_point_batches")),
+    )
+    op.create_table(
+        "session_deletions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_session_deletions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "session_id", name=op.f("pk_session_deletions")),
+    )
+    op.create_index(
+        op.f("ix_session_deletions_user_id_change_number"),
+        "session_deletions",
+        ["user_id", "change_number"],
+        unique=False,
+    )
+    op.create_table(
+        "session_operations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("is_undone", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_session_operations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_session_operations")),
+    )
+    op.create_table(
+        "session_successors",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("successor_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_session_successors_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "session_id", "successor_id", name=op.f("pk_session_successors")),
+    )
+    op.create_table(
+        "sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Uuid(), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("visibility", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("spot_id", sa.Text(), nullable=True),
+        sa.Column("spot_name", sa.Text(), nullable=True),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("wind", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("track_id", sa.Uuid(), nullable=False),
+        sa.Column("sport_id", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("point_count", sa.Integer(), nullable=False),
+        sa.Column("moving_sec", sa.Double(), nullable=False),
+        sa.Column("distance_m", sa.Double(), nullable=False),
+        sa.Column("avg_speed_ms", sa.Double(), nullable=False),
+        sa.Column("max_speed_ms", sa.Double(), nullable=True),
+        sa.Column("elev_gain_m", sa.Double(), nullable=False),
+        sa.Column("jump_count", sa.Integer(), nullable=False),
+        sa.Column("best_jump_height_m", sa.Double(), nullable=True),
+        sa.Column("best_airtime_sec", sa.Double(), nullable=True),
+        sa.Column("speed_records_ms", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("best_efforts_sec", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("segments", postgresql.JSON(astext_type=sa.Text()), nullable=False),
+        sa.Column("jumps", postgresql.JSON(astext_type=sa.Text()), nullable=False),
+        sa.Column("preview", postgresql.JSON(astext_type=sa.Text()), nullable=False),
+        sa.Column("endpoints", postgresql.JSON(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sessions_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
+    )
+    op.create_index(
+        "ix_sessions_feed",
+        "sessions",
+        ["start_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("visibility <> 'private'"),
+    )
+    op.create_index(op.f("ix_sessions_photo_ids"), "sessions", ["photo_ids"], unique=False, postgresql_using="gin")
+    op.create_index(op.f("ix_sessions_spot_id"), "sessions", ["spot_id"], unique=False)
+    op.create_index(op.f("ix_sessions_user_id_change_number"), "sessions", ["user_id", "change_number"], unique=False)
+    op.create_index(op.f("ix_sessions_user_id_start_at_id"), "sessions", ["user_id", "start_at", "id"], unique=False)
     op.create_table(
         "spots",
         sa.Column("id", sa.Text(), nullable=False),

@@ -14,6 +14,7 @@ import sessions from './sessions.json'
 import settings from './settings.json'
 import spots from './spots.json'
 import stats from './stats.json'
+import sync from './sync.json'
 import units from './units.json'
 import wind from './wind.json'
 
@@ -34,6 +35,7 @@ export const englishBundles = [
   settings,
   spots,
   stats,
+  sync,
   units,
   wind,
 ]

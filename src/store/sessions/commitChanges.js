@@ -1,5 +1,11 @@
 import { applyOperation } from './applyOperation'
-import { buildOperationInsert, getNewTracks, getSessionIds, listSessionOperations } from './operationRows'
+import {
+  buildOperationInsert,
+  getNewTracks,
+  getSessionIds,
+  listSessionOperations,
+  readBaseSessions,
+} from './operationRows'
 import { buildPlaceholders, buildSessionInsert, querySessions } from './sessionRows'
 import { buildTrackCompletion, buildTrackDeletion } from './trackRows'
 
@@ -69,13 +75,10 @@ async function readState(context, initialSessionIds) {
   const queuedIds = operations.flatMap(getSessionIds)
   if (queuedIds.some((id) => !sessionIds.includes(id))) return readState(context, [...sessionIds, ...queuedIds])
 
-  const idCondition = `id IN (${buildPlaceholders(sessionIds)})`
-  const sessions = await querySessions(context, idCondition, sessionIds)
-  const baseSql = `SELECT session FROM base_sessions WHERE user_id = ? AND ${idCondition}`
-  const baseRows = await context.database.query(baseSql, [context.userId, ...sessionIds])
+  const sessions = await querySessions(context, `id IN (${buildPlaceholders(sessionIds)})`, sessionIds)
   const bases = [
     ...sessions.filter((session) => session.syncState === 'synced' && !queuedIds.includes(session.id)),
-    ...baseRows.map((row) => JSON.parse(row.session)),
+    ...(await readBaseSessions(context, sessionIds)),
   ]
   return { sessionIds, operations, basesById: indexById(bases), sessionsById: indexById(sessions) }
 }

@@ -34,6 +34,15 @@ export async function queryOperations({ database, userId }, condition, parameter
   return rows.map((row) => ({ ...row, error: JSON.parse(row.error), body: JSON.parse(row.body) }))
 }
 
+/** Lists the whole queue in order, without the bodies. */
+export function listOperationHeaders({ database, userId }) {
+  return database.query(
+    `SELECT id, session_id AS sessionId, other_session_id AS otherSessionId, error IS NOT NULL AS isRejected
+    FROM session_operations WHERE user_id = ? ORDER BY sequence_number`,
+    [userId],
+  )
+}
+
 export function listSessionOperations(context, sessionIds) {
   const placeholders = buildPlaceholders(sessionIds)
   const condition = `session_id IN (${placeholders}) OR other_session_id IN (${placeholders})`
@@ -45,4 +54,10 @@ export function buildOperationInsert(userId, { id, kind, sessionId, otherSession
     'INSERT INTO session_operations (id, user_id, kind, session_id, other_session_id, body) VALUES (?, ?, ?, ?, ?, ?)',
     [id, userId, kind, sessionId, otherSessionId ?? null, JSON.stringify(body)],
   ]
+}
+
+/** Returns the server's version of those of `sessionIds` that have queued operations. */
+export async function readBaseSessions({ database, userId }, sessionIds) {
+  const sql = `SELECT session FROM base_sessions WHERE user_id = ? AND id IN (${buildPlaceholders(sessionIds)})`
+  return (await database.query(sql, [userId, ...sessionIds])).map((row) => JSON.parse(row.session))
 }

@@ -97,12 +97,17 @@ function serializeField(field, value) {
 }
 
 function getYearAndMonth({ startAt, timeZone }) {
-  if (!monthFormatsByTimeZone.has(timeZone)) {
-    monthFormatsByTimeZone.set(
-      timeZone,
-      new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: 'numeric' }),
-    )
-  }
+  if (!monthFormatsByTimeZone.has(timeZone)) monthFormatsByTimeZone.set(timeZone, createMonthFormat(timeZone))
   const [month, year] = monthFormatsByTimeZone.get(timeZone).format(new Date(startAt)).match(/\d+/g).map(Number)
   return { year, month }
+}
+
+function createMonthFormat(timeZone) {
+  const options = { year: 'numeric', month: 'numeric' }
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...options, timeZone })
+  } catch {
+    // An old phone can lack the zone of a session from a newer one, which must not stop the pull.
+    return new Intl.DateTimeFormat('en-US', { ...options, timeZone: 'UTC' })
+  }
 }

@@ -1,0 +1,44 @@
+"""Hides where a land session starts and ends, which is often the rider's home."""
+
+import hashlib
+import hmac
+import math
+from collections.abc import Iterable, Sequence
+from uuid import UUID
+
+from gustline.settings import get_settings
+from gustline.sports.catalogue import SPORTS_BY_ID
+
+MASK_RADIUS_M = 450
+MAX_CENTRE_OFFSET_M = 150
+
+_METRES_PER_DEGREE = 111_195
+
+
+class Mask:
+    """Circles around `[lon, lat]` endpoints, displaced so that their edges do not reveal the endpoints."""
+
+    def __init__(self, *, owner_id: UUID, endpoints: Iterable[Sequence[float]]) -> None:
+        self._endpoints = [(lon, lat, math.cos(math.radians(lat))) for lon, lat in endpoints]
+        self._offset_east_m, self._offset_north_m = _derive_offset_m(owner_id)
+
+    def covers(self, *, lat: float, lon: float) -> bool:
+        for endpoint_lon, endpoint_lat, lon_scale in self._endpoints:
+            north_m = (lat - endpoint_lat) * _METRES_PER_DEGREE - self._offset_north_m
+            east_m = ((lon - endpoint_lon + 180) % 360 - 180) * lon_scale * _METRES_PER_DEGREE - self._offset_east_m
+            if math.hypot(east_m, north_m) <= MASK_RADIUS_M:
+                return True
+        return False
+
+
+def is_masked_sport(sport_id: str) -> bool:
+    return SPORTS_BY_ID[sport_id].surface == "land_snow"
+
+
+def _derive_offset_m(user_id: UUID) -> tuple[float, float]:
+    """Return a secret (east, north) offset. It is fixed for the user, so many sessions cannot average it out."""
+    secret_key = get_settings().secret_key.get_secret_value().encode()
+    digest = hmac.digest(secret_key, b"mask-offset" + user_id.bytes, hashlib.sha256)
+    angle_fraction, area_fraction = (int.from_bytes(part) / 2**64 for part in (digest[:8], digest[8:16]))
+    angle, distance_m = angle_fraction * math.tau, MAX_CENTRE_OFFSET_M * math.sqrt(area_fraction)
+    return distance_m * math.cos(angle), distance_m * math.sin(angle)

@@ -1,0 +1,29 @@
+"""Who may see a session. A `viewer_id` of None is anonymous."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, false, or_, select
+
+from gustline.access.riders import is_in_audience, is_rider_visible
+from gustline.database import get_db
+from gustline.errors import NotFoundError
+from gustline.sessions.models import SportSession
+
+
+def is_session_visible(viewer_id: UUID | None) -> ColumnElement[bool]:
+    """Return the SQL condition on `SportSession`. Add `visibility != 'private'` to use the feed's index."""
+    is_owner = SportSession.user_id == viewer_id if viewer_id else false()
+    is_shared = and_(~SportSession.is_hidden, is_in_audience(viewer_id, SportSession.user_id, SportSession.visibility))
+    return and_(or_(is_owner, is_shared), is_rider_visible(viewer_id, SportSession.user_id))
+
+
+def find_visible_session(*, viewer_id: UUID | None, session_id: UUID) -> SportSession | None:
+    return get_db().scalar(select(SportSession).where(SportSession.id == session_id, is_session_visible(viewer_id)))
+
+
+def get_visible_session(*, viewer_id: UUID | None, session_id: UUID) -> SportSession:
+    """Raise the same NotFoundError for a session that is absent and one that the viewer may not see."""
+    session = find_visible_session(viewer_id=viewer_id, session_id=session_id)
+    if session is None:
+        raise NotFoundError("not_found", "We could not find that session.")
+    return session

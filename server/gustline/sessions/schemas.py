@@ -1,0 +1,133 @@
+from typing import Annotated, Literal
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, Field
+
+from gustline.schemas import ApiModel, StorableText, Visibility
+from gustline.sessions.track_schemas import (
+    MAX_SEGMENT_COUNT,
+    Jump,
+    PointColumns,
+    PointCount,
+    Segment,
+    TrackDescription,
+)
+
+MAX_PHOTO_COUNT = 100
+
+_TIME_ZONES = available_timezones()
+
+# A zone that this server does not know must not block an upload.
+SessionTimeZone = Annotated[str, AfterValidator(lambda name: name if name in _TIME_ZONES else "UTC")]
+Title = Annotated[StorableText, Field(max_length=120)]
+PhotoIds = Annotated[list[UUID], Field(max_length=MAX_PHOTO_COUNT)]
+
+
+class SessionSpot(ApiModel):
+    spot_id: Annotated[StorableText, Field(max_length=200)] | None = None
+    spot_name: Annotated[StorableText, Field(max_length=200)] | None = None
+
+
+class OperationRequest(ApiModel):
+    operation_id: UUID
+
+
+class SessionCreateRequest(OperationRequest, SessionSpot):
+    title: Title
+    visibility: Visibility
+    time_zone: SessionTimeZone
+    photo_ids: PhotoIds = Field(default_factory=list)
+    track: TrackDescription
+
+
+class SessionUpdateRequest(OperationRequest):
+    """A field that is absent stays as it is. `track` replaces the track `baseTrackId`."""
+
+    base_revision: UUID
+    title: Title | None = None
+    visibility: Visibility | None = None
+    spot: SessionSpot | None = None
+    added_photo_ids: PhotoIds = Field(default_factory=list)
+    removed_photo_ids: PhotoIds = Field(default_factory=list)
+    base_track_id: UUID | None = None
+    track: TrackDescription | None = None
+
+
+class SessionDeleteRequest(OperationRequest):
+    """The counts describe the session as the phone knew it. `baseRevision` is null if it was never saved."""
+
+    base_revision: UUID | None
+    point_count: PointCount
+    segment_count: int = Field(ge=0, le=MAX_SEGMENT_COUNT)
+
+
+class SessionSplitRequest(OperationRequest):
+    base_revision: UUID
+    other_session_id: UUID
+    track: TrackDescription
+    other_track: TrackDescription
+
+
+class SessionMergeRequest(OperationRequest):
+    base_revision: UUID
+    other_session_id: UUID
+    other_base_revision: UUID
+    track: TrackDescription
+
+
+class SessionWind(ApiModel):
+    wind_kn: float
+    gust_kn: float | None
+    dir_deg: float | None
+    source: str
+
+
+class SessionResponse(TrackDescription, SessionSpot):
+    id: UUID
+    user_id: UUID
+    state: Literal["saved"] = "saved"
+    revision: UUID
+    title: str
+    visibility: Visibility
+    time_zone: str
+    photo_ids: list[UUID]
+    wind: SessionWind | None
+
+
+class SessionOwner(ApiModel):
+    id: UUID
+    display_name: str
+    avatar_media_id: UUID | None
+
+
+class SessionView(SessionResponse):
+    """A session as one viewer may see it."""
+
+    owner: SessionOwner
+
+
+class TrackResponse(ApiModel):
+    track_id: UUID
+    points: PointColumns
+    segments: list[Segment]
+    jumps: list[Jump]
+
+
+class OperationResponse(ApiModel):
+    """The present state of the operation's sessions. `isUndone` means that a conflict stopped it."""
+
+    is_undone: bool
+    sessions: list[SessionResponse]
+    deleted_ids: list[UUID]
+
+
+class SessionChangesQuery(ApiModel):
+    after: int = Field(default=0, ge=0, lt=2**53)
+
+
+class SessionChanges(ApiModel):
+    sessions: list[SessionResponse]
+    deleted_ids: list[UUID]
+    change_number: int
+    has_more: bool

@@ -1,0 +1,77 @@
+"""Creates, updates and deletes sessions. Each function runs inside `run_operation`."""
+
+from uuid import UUID, uuid4
+
+from gustline.accounts.models import User
+from gustline.database import get_db
+from gustline.sessions.changes import record_change, record_deletion
+from gustline.sessions.conflicts import restrict_visibility
+from gustline.sessions.models import SportSession
+from gustline.sessions.operations import check_id_is_free, find_own_session, is_deleted
+from gustline.sessions.schemas import SessionCreateRequest, SessionDeleteRequest, SessionUpdateRequest
+from gustline.sessions.tracks import delete_session_tracks, delete_track, set_track
+
+
+def apply_creation(user: User, session_id: UUID, request: SessionCreateRequest) -> bool:
+    if is_deleted(user.id, session_id):
+        return True
+    check_id_is_free(session_id)
+    session = SportSession(
+        id=session_id,
+        user_id=user.id,
+        revision=request.operation_id,
+        endpoints=[],
+        **request.model_dump(exclude={"operation_id", "track"}),
+    )
+    set_track(session, request.track)
+    # A ride that was trimmed before it was saved has left the batches of its first track.
+    delete_session_tracks(user_id=user.id, session_id=session_id, kept_track_id=session.track_id)
+    record_change(session)
+    get_db().add(session)
+    return True
+
+
+def apply_update(user: User, session_id: UUID, request: SessionUpdateRequest) -> bool:
+    """Return False if the new track is refused because another device has replaced the one it was made from."""
+    session = find_own_session(user.id, session_id)
+    is_current = session is not None and session.revision == request.base_revision
+    if request.visibility and not is_current:
+        restrict_visibility(user_id=user.id, session_id=session_id, visibility=request.visibility)
+    if session is None:
+        return request.track is None
+
+    _update_details(session, request)
+    if request.visibility and is_current:
+        session.visibility = request.visibility
+    is_applied = request.track is None or request.base_track_id == session.track_id
+    if request.track and is_applied:
+        set_track(session, request.track)
+    elif request.track and request.track.track_id != session.track_id:
+        delete_track(user_id=user.id, session_id=session_id, track_id=request.track.track_id)
+    session.revision = request.operation_id if is_current else uuid4()
+    record_change(session)
+    return is_applied
+
+
+def apply_deletion(user: User, session_id: UUID, request: SessionDeleteRequest) -> bool:
+    """Return False, and keep the session as private, if it holds more than the rider saw when deleting it."""
+    session = get_db().get(SportSession, session_id)
+    if session is None or session.user_id != user.id or session.revision != request.base_revision:
+        restrict_visibility(user_id=user.id, session_id=session_id, visibility="private")
+        if session and session.user_id == user.id and _holds_more_than(session, request):
+            return False
+    record_deletion(user_id=user.id, session_id=session_id)
+    return True
+
+
+def _holds_more_than(session: SportSession, request: SessionDeleteRequest) -> bool:
+    return session.point_count > request.point_count or len(session.segments) > request.segment_count
+
+
+def _update_details(session: SportSession, request: SessionUpdateRequest) -> None:
+    if request.title is not None:
+        session.title = request.title
+    if request.spot:
+        session.spot_id, session.spot_name = request.spot.spot_id, request.spot.spot_name
+    photo_ids = dict.fromkeys(session.photo_ids + request.added_photo_ids)
+    session.photo_ids = [photo_id for photo_id in photo_ids if photo_id not in request.removed_photo_ids]

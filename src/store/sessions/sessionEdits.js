@@ -1,0 +1,125 @@
+import { v4 as generateUuid } from 'uuid'
+
+import { findMergeRefusal, mergeTracks } from '../../domain/track/editTrack'
+import { applyPhotoChanges } from './applyOperation'
+import { commitChanges } from './commitChanges'
+import { loadTrack, requireSameTrack } from './loadTrack'
+import { getNewTracks, listSessionOperations, readBaseSessions } from './operationRows'
+import { limitTitle, storeTrack } from './sessionCreation'
+import { createSessionError, readSession, requireSession } from './sessionQueries'
+
+/**
+ * Queues those of `title`, `visibility`, `spotId` with `spotName`, and `photoIds` that differ from the stored session.
+ * A `track` or another `sportId` replaces the track, and the statistics are recomputed.
+ */
+export async function updateSession(context, { id, sportId, track, ...details }) {
+  const session = await requireSession(context, id)
+  const options = { source: session.source, sportId: sportId ?? session.sportId }
+  const replacesTrack = track || options.sportId !== session.sportId
+  const description =
+    replacesTrack && (await storeTrack(context, track ?? (await loadTrack(context, session)), options))
+
+  await commitChanges(context, async () => {
+    const currentSession = await (replacesTrack ? requireSameTrack(context, session) : requireSession(context, id))
+    const changes = {
+      ...findChangedDetails(currentSession, details),
+      ...(replacesTrack && { baseTrackId: session.trackId, track: description }),
+    }
+    if (Object.keys(changes).length === 0) return {}
+    const lastOperation = (await listSessionOperations(context, [id])).at(-1)
+    if (lastOperation?.error && !lastOperation.otherSessionId && lastOperation.kind !== 'delete') {
+      return { removedOperations: [lastOperation], addedOperation: amendOperation(lastOperation, changes) }
+    }
+    const body = { ...changes, baseRevision: currentSession.revision }
+    return { addedOperation: { id: generateUuid(), kind: 'update', sessionId: id, body } }
+  })
+  return id
+}
+
+/** Deletes a session, saved or not. */
+export async function deleteSession(context, sessionId) {
+  await commitChanges(context, async () => {
+    const session = await readSession(context, sessionId)
+    if (!session) return {}
+    // Uploading these first would publish a session that the rider has already deleted. Operations on both sides of
+    // a queued split or merge stay, since the other session depends on them.
+    const operations = await listSessionOperations(context, [sessionId])
+    const removedOperations = operations.some(({ otherSessionId }) => otherSessionId) ? [] : operations
+    // Without them, the server may hold any of the session's earlier tracks.
+    const knownTracks = [
+      session,
+      ...removedOperations.flatMap(getNewTracks),
+      ...(removedOperations.length > 0 ? await readBaseSessions(context, [sessionId]) : []),
+    ]
+    const body = {
+      baseRevision: removedOperations[0]?.body.baseRevision ?? session.revision,
+      pointCount: Math.max(...knownTracks.map(({ pointCount }) => pointCount)),
+      segmentCount: Math.max(...knownTracks.map(({ segments }) => segments.length)),
+    }
+    return { removedOperations, addedOperation: { id: generateUuid(), kind: 'delete', sessionId, body } }
+  })
+  return sessionId
+}
+
+/** Replaces a session by the two `tracks` of `splitTrack`, and returns the ids of both halves. */
+export async function splitSession(context, { id, tracks }) {
+  const session = await requireSession(context, id)
+  const options = { source: session.source, sportId: session.sportId }
+  const track = await storeTrack(context, tracks[0], options)
+  const otherTrack = await storeTrack(context, tracks[1], options)
+  const otherSessionId = generateUuid()
+  await commitChanges(context, async () => {
+    const body = { baseRevision: (await requireSameTrack(context, session)).revision, track, otherTrack }
+    return { addedOperation: { id: generateUuid(), kind: 'split', sessionId: id, otherSessionId, body } }
+  })
+  return [id, otherSessionId]
+}
+
+/** Returns the id of the merged session, which is that of the earlier one. */
+export async function mergeSessions(context, { id, otherId }) {
+  const sessions = [await requireSession(context, id), await requireSession(context, otherId)]
+  const [earlier, later] = sessions.sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt))
+  const refusal = findMergeRefusal(earlier, later)
+  if (refusal) throw createSessionError(`merge_${refusal}`, `sessions ${id} and ${otherId} cannot be merged`)
+
+  const mergedTrack = mergeTracks(await loadTrack(context, earlier), await loadTrack(context, later))
+  const source = earlier.source === 'manual' ? later.source : earlier.source
+  const track = await storeTrack(context, mergedTrack, { source, sportId: earlier.sportId })
+  await commitChanges(context, async () => {
+    const body = {
+      baseRevision: (await requireSameTrack(context, earlier)).revision,
+      otherBaseRevision: (await requireSameTrack(context, later)).revision,
+      track,
+    }
+    return {
+      addedOperation: { id: generateUuid(), kind: 'merge', sessionId: earlier.id, otherSessionId: later.id, body },
+    }
+  })
+  return earlier.id
+}
+
+function findChangedDetails(session, { title, visibility, spotId, spotName = null, photoIds = session.photoIds }) {
+  const addedPhotoIds = photoIds.filter((photoId) => !session.photoIds.includes(photoId))
+  const removedPhotoIds = session.photoIds.filter((photoId) => !photoIds.includes(photoId))
+  return {
+    ...(title !== undefined && title !== session.title && { title: limitTitle(title) }),
+    ...(visibility !== undefined && visibility !== session.visibility && { visibility }),
+    ...(spotId !== undefined && spotId !== session.spotId && { spot: { spotId, spotName } }),
+    ...(addedPhotoIds.length > 0 && { addedPhotoIds }),
+    ...(removedPhotoIds.length > 0 && { removedPhotoIds }),
+  }
+}
+
+/** Folds `changes` into a creation or update that the server has rejected, so that an edit can remove the cause. */
+function amendOperation({ error, body, ...operation }, changes) {
+  const { spot, addedPhotoIds, removedPhotoIds = [], baseTrackId, ...fields } = changes
+  if (operation.kind === 'create') {
+    return { ...operation, body: { ...body, ...fields, ...spot, photoIds: applyPhotoChanges(body.photoIds, changes) } }
+  }
+  const combinedChanges = {
+    baseTrackId: body.baseTrackId ?? baseTrackId,
+    addedPhotoIds: applyPhotoChanges(body.addedPhotoIds ?? [], changes),
+    removedPhotoIds: [...(body.removedPhotoIds ?? []), ...removedPhotoIds],
+  }
+  return { ...operation, body: { ...body, ...changes, ...combinedChanges } }
+}
