@@ -1,4 +1,4 @@
-import { http, HttpResponse } from 'msw'
+import { http, HttpResponse, passthrough } from 'msw'
 import { setupServer } from 'msw/node'
 
 import { TEST_API_URL } from './testServices'
@@ -8,7 +8,9 @@ import { TEST_API_URL } from './testServices'
  * `respond('get', '/api/sports', body)` adds a handler; `body` may be an msw resolver.
  */
 export function setUpMockApi() {
-  const server = setupServer(http.all('*', () => HttpResponse.error()))
+  // The fake file system reads its files by fetching data URIs.
+  const refuseRequest = ({ request }) => (request.url.startsWith('data:') ? passthrough() : HttpResponse.error())
+  const server = setupServer(http.all('*', refuseRequest))
   beforeAll(() => server.listen())
   afterEach(() => server.resetHandlers())
   afterAll(() => server.close())

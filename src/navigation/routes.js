@@ -1,3 +1,4 @@
+import { MediaViewerScreen } from '../screens/MediaViewerScreen/MediaViewerScreen'
 import { YouScreen } from '../screens/YouScreen/YouScreen'
 
 /**
@@ -9,4 +10,4 @@ export const TAB_ROUTES = [
 ]
 
 /** The screens of a signed-in rider. `pane` defaults to `detail`; other keys are native-stack options. */
-export const STACK_ROUTES = []
+export const STACK_ROUTES = [{ name: 'MediaViewer', component: MediaViewerScreen, pane: 'main', animation: 'fade' }]

@@ -154,6 +154,20 @@ def upgrade() -> None:
     op.create_index(op.f("ix_mail_codes_email"), "mail_codes", ["email"], unique=False)
     op.create_index(op.f("ix_mail_codes_user_id"), "mail_codes", ["user_id"], unique=False)
     op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("duration_sec", sa.Double(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_table(
         "notifications",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),

@@ -1,4 +1,5 @@
 import { storedResponsesMigration } from '../api/storedResponses'
+import { mediaMigration } from '../media/mediaRows'
 import { sessionsMigration } from '../sessions/sessionsMigration'
 import { keyValueMigration } from './keyValueStorage'
 import { spotsMigration } from '../spots/spotsDb'
@@ -8,4 +9,10 @@ import { spotsMigration } from '../spots/spotsDb'
  *
  * @type {{ name: string, statements: string[] }[]}
  */
-export const MIGRATIONS = [keyValueMigration, storedResponsesMigration, sessionsMigration, spotsMigration]
+export const MIGRATIONS = [
+  keyValueMigration,
+  storedResponsesMigration,
+  sessionsMigration,
+  spotsMigration,
+  mediaMigration,
+]

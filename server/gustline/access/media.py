@@ -1,0 +1,52 @@
+"""Who may download a photo or video: its owner, and whoever may see a record of that owner's that uses it.
+
+Each function returns a condition on `Media`. A record that names another user's media id grants nothing.
+"""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, and_, false, or_, select, true
+from sqlalchemy.orm import InstrumentedAttribute, aliased
+from sqlalchemy.types import ARRAY
+
+from gustline.accounts.models import User
+from gustline.media.models import Media
+
+
+@dataclass(frozen=True)
+class MediaParent:
+    """A kind of record that uses media. `media_column` holds one id or an array of ids."""
+
+    media_column: InstrumentedAttribute[Any]
+    owner_column: InstrumentedAttribute[Any]
+    is_visible: Callable[[User | None], ColumnElement[bool]]
+
+    def select_records(self) -> Select[Any]:
+        is_array = isinstance(self.media_column.type, ARRAY)
+        uses_media = Media.id == (self.media_column.any_() if is_array else self.media_column)
+        return select(self.owner_column).where(self.owner_column == Media.owner_id, uses_media).correlate(Media)
+
+
+def _is_avatar_visible(viewer: User | None) -> ColumnElement[bool]:
+    return true() if viewer else false()
+
+
+MEDIA_PARENTS = [
+    MediaParent(User.avatar_media_id, User.id, _is_avatar_visible),
+]
+
+
+def is_media_visible(viewer: User | None) -> ColumnElement[bool]:
+    owner = aliased(User)
+    has_active_owner = select(owner.id).where(owner.id == Media.owner_id, owner.deleted_at.is_(None)).exists()
+    is_owner = Media.owner_id == viewer.id if viewer else false()
+    has_visible_parents = [
+        parent.select_records().where(parent.is_visible(viewer)).exists() for parent in MEDIA_PARENTS
+    ]
+    return and_(has_active_owner, or_(is_owner, *has_visible_parents))
+
+
+def is_media_attached() -> ColumnElement[bool]:
+    return or_(*(parent.select_records().exists() for parent in MEDIA_PARENTS))

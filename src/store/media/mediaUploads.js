@@ -1,0 +1,96 @@
+import { addListener, createAction, isAnyOf } from '@reduxjs/toolkit'
+import { v4 as createUuid } from 'uuid'
+
+import { describeError } from '../../i18n/describeError'
+import { requestApi } from '../api/requestApi'
+import { isRetryableError } from '../api/sendApiRequest'
+import { selectUserId, signedIn } from '../auth/authSlice'
+import { matchRealtimeEvent, realtimeConnected } from '../realtime/realtimeActions'
+import { createRetryLoop } from '../sync/createRetryLoop'
+import { toastShown } from '../toast/toastSlice'
+import { mediaApi } from './mediaApi'
+import {
+  deleteSignedPaths,
+  insertPendingUpload,
+  listPendingUploads,
+  markUploadRejected,
+  saveUploadedMedia,
+} from './mediaRows'
+
+export const MAX_VIDEO_DURATION_SEC = 60
+const MEGABYTE = 1024 * 1024
+const RULES_BY_KIND = {
+  photo: { maxByteCount: 10 * MEGABYTE, extension: 'jpg', timeoutMs: 180_000 },
+  video: { maxByteCount: 50 * MEGABYTE, extension: 'mp4', timeoutMs: 900_000 },
+}
+
+/** The server has accepted or rejected the upload whose id is the payload. */
+export const uploadSettled = createAction('media/uploadSettled')
+
+/**
+ * Stores a picked file and queues its upload. Resolves to its id, or to null after telling the rider why it cannot go.
+ *
+ * @param {import('../../services/interfaces/storage').PickedMedia} picked
+ */
+export function queueUpload(picked) {
+  return async (dispatch, getState, { services, i18n, mediaUploads }) => {
+    const showRefusal = (code) => {
+      dispatch(toastShown(describeError(i18n.t, { code })))
+      return null
+    }
+    if (Math.round(picked.durationSec) > MAX_VIDEO_DURATION_SEC) return showRefusal('video_too_long')
+    if (picked.byteCount > RULES_BY_KIND[picked.kind].maxByteCount) return showRefusal(`${picked.kind}_too_large`)
+
+    const id = createUuid()
+    const fileName = `${id}.${RULES_BY_KIND[picked.kind].extension}`
+    try {
+      await services.fileSystem.storeFile(picked.uri, fileName)
+      await insertPendingUpload({ services, userId: selectUserId(getState()) }, { ...picked, id, fileName })
+    } catch {
+      return showRefusal('storage')
+    }
+    mediaUploads.wake()
+    return id
+  }
+}
+
+export function startMediaUploads() {
+  return (dispatch, _getState, extra) => {
+    const refetchMedia = (tag) => dispatch(mediaApi.util.invalidateTags([tag]))
+    const listen = (matcher, effect) => dispatch(addListener({ matcher, effect }))
+    listen(signedIn.match, () => deleteSignedPaths(extra.services.database).then(() => refetchMedia('Media')))
+    listen(uploadSettled.match, ({ payload: id }) => refetchMedia({ type: 'Media', id }))
+    listen(isAnyOf(realtimeConnected, matchRealtimeEvent('media.ready')), () => refetchMedia('MissingMedia'))
+    extra.mediaUploads = dispatch(createRetryLoop({ runAttempt: (userId) => dispatch(uploadPendingFiles(userId)) }))
+  }
+}
+
+function uploadPendingFiles(userId) {
+  return async (dispatch, _getState, { services }) => {
+    const outcomes = []
+    for (const upload of await listPendingUploads({ services, userId }))
+      outcomes.push(await dispatch(uploadFile(userId, upload)))
+    return outcomes.every(Boolean)
+  }
+}
+
+/** Resolves to false if the upload must be tried again. */
+function uploadFile(userId, { id, kind, fileName, mimeType }) {
+  return async (dispatch, _getState, { services, i18n }) => {
+    const file = { uri: services.fileSystem.getStoredFileUri(fileName), name: fileName, type: mimeType }
+    const { timeoutMs } = RULES_BY_KIND[kind]
+    const { data, error } = await dispatch(
+      requestApi({ url: `/api/media/${id}`, method: 'PUT', params: { kind }, form: { file }, timeoutMs, userId }),
+    )
+    if (error && isRetryableError(error)) return false
+    if (error) {
+      await markUploadRejected({ services, userId }, id, error.code ?? 'unknown')
+      dispatch(toastShown(describeError(i18n.t, error)))
+    } else {
+      await saveUploadedMedia({ services, userId }, data)
+    }
+    dispatch(uploadSettled(id))
+    await services.fileSystem.deleteStoredFile(fileName)
+    return true
+  }
+}

@@ -1,0 +1,58 @@
+import { waitFor } from '@testing-library/react-native'
+import { HttpResponse } from 'msw'
+
+import { setUpMockApi } from '../../../dev/test/mockApi'
+import { buildPickedPhoto, respondToUpload } from '../../../dev/test/testMedia'
+import { startTestRuntime, TEST_USER } from '../../../dev/test/testRuntime'
+import { selectToastMessage } from '../toast/toastSlice'
+import { readMedia } from './mediaRows'
+import { queueUpload } from './mediaUploads'
+
+const mockApi = setUpMockApi()
+
+const readOwnMedia = ({ services }, id) => readMedia({ services, userId: TEST_USER.id }, id)
+const waitForState = (runtime, id, state) =>
+  waitFor(async () => expect((await readOwnMedia(runtime, id)).state).toBe(state))
+
+async function queueOfflineUploads(count) {
+  const runtime = await startTestRuntime()
+  runtime.services.networkStatus.setOnline(false)
+  const ids = []
+  while (ids.length < count) ids.push(await runtime.store.dispatch(queueUpload(buildPickedPhoto())))
+  return { runtime, ids }
+}
+
+test('a queued photo is shown from its local file', async () => {
+  const { runtime, ids } = await queueOfflineUploads(1)
+  expect(await readOwnMedia(runtime, ids[0])).toMatchObject({ state: 'pending', thumbnailUri: buildPickedPhoto().uri })
+})
+
+test('a queued photo is uploaded after a restart, and its local file is deleted', async () => {
+  const { runtime, ids } = await queueOfflineUploads(1)
+  mockApi.respond('put', '/api/media/:id', respondToUpload)
+  const { database, fileSystem } = runtime.services
+  await waitForState(await startTestRuntime({ services: { database, fileSystem } }), ids[0], 'uploaded')
+  await waitFor(() => expect(fileSystem.getStoredFileUri(`${ids[0]}.jpg`)).toBeUndefined())
+})
+
+test('a rejected upload is sent once, explained, and does not stop the queue', async () => {
+  const { runtime, ids } = await queueOfflineUploads(2)
+  const rejectUpload = jest.fn(() => HttpResponse.json({ code: 'photo_unreadable' }, { status: 422 }))
+  mockApi.respond('put', '/api/media/:id', respondToUpload)
+  mockApi.respond('put', `/api/media/${ids[0]}`, rejectUpload)
+  runtime.services.networkStatus.setOnline(true)
+  await waitForState(runtime, ids[1], 'uploaded')
+  await waitForState(runtime, await runtime.store.dispatch(queueUpload(buildPickedPhoto())), 'uploaded')
+  expect(rejectUpload).toHaveBeenCalledTimes(1)
+  expect(selectToastMessage(runtime.store.getState())).toMatch(/damaged/)
+})
+
+test.each([
+  [{ byteCount: 10 * 1024 * 1024 + 1 }, 'A photo can be up to 10 MB.'],
+  [{ kind: 'video', byteCount: 50 * 1024 * 1024 + 1 }, 'A video can be up to 50 MB.'],
+  [{ kind: 'video', durationSec: 61 }, 'Videos can be up to 60 seconds long.'],
+])('%j is refused before it is queued', async (changes, expectedMessage) => {
+  const { store } = await startTestRuntime()
+  expect(await store.dispatch(queueUpload(buildPickedPhoto(changes)))).toBeNull()
+  expect(selectToastMessage(store.getState())).toBe(expectedMessage)
+})
