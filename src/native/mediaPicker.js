@@ -1,0 +1,53 @@
+import { Image } from 'react-native'
+import { getVideoMetaData, Image as ImageCompressor, Video as VideoCompressor } from 'react-native-compressor'
+import RNFS from 'react-native-fs'
+import { launchImageLibrary } from 'react-native-image-picker'
+
+import { convertUriToPath } from './fileUris'
+
+const PHOTO_OPTIONS = { compressionMethod: 'manual', maxWidth: 2048, maxHeight: 2048, quality: 0.8, output: 'jpg' }
+const VIDEO_OPTIONS = { compressionMethod: 'auto', maxSize: 1280 }
+
+/** @type {import('../services/interfaces/storage').MediaPicker} */
+export const mediaPicker = {
+  async pickMedia({ allowsVideo, maxCount, maxDurationSec = Infinity }) {
+    const { didCancel, errorCode, errorMessage, assets } = await launchImageLibrary({
+      mediaType: allowsVideo ? 'mixed' : 'photo',
+      selectionLimit: maxCount,
+      // JPEG and H.264 in place of HEIC and HEVC.
+      assetRepresentationMode: 'compatible',
+    })
+    if (didCancel) return []
+    if (errorCode) throw new Error(`launchImageLibrary failed with ${errorCode}: ${errorMessage}`)
+
+    const media = []
+    // Older Android pickers ignore selectionLimit. Compressing one file at a time bounds the memory.
+    for (const asset of assets.slice(0, maxCount)) {
+      const item = await (asset.type?.startsWith('video/') ? prepareVideo(asset, maxDurationSec) : preparePhoto(asset))
+      const { size } = await RNFS.stat(convertUriToPath(item.uri))
+      media.push({ ...item, byteCount: Number(size) })
+    }
+    return media
+  },
+}
+
+async function preparePhoto(asset) {
+  const uri = await ImageCompressor.compress(asset.uri, PHOTO_OPTIONS)
+  const { width, height } = await Image.getSize(uri)
+  return { kind: 'photo', uri, mimeType: 'image/jpeg', width, height, durationSec: null }
+}
+
+async function prepareVideo({ uri, type, width, height, duration }, maxDurationSec) {
+  if (duration > maxDurationSec) return { kind: 'video', uri, mimeType: type, width, height, durationSec: duration }
+  const compressedUri = await VideoCompressor.compress(uri, VIDEO_OPTIONS)
+  // Android's picker truncates the duration to whole seconds.
+  const metadata = await getVideoMetaData(compressedUri)
+  return {
+    kind: 'video',
+    uri: compressedUri,
+    mimeType: 'video/mp4',
+    width: Number(metadata.width),
+    height: Number(metadata.height),
+    durationSec: Number(metadata.duration),
+  }
+}
