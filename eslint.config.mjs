@@ -46,6 +46,21 @@ const ALLOWED_IMPORTS = {
 
 const MISSING_IN_HERMES = 'Hermes does not have it.'
 const MISSING_INTL_APIS = ['RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Locale', 'Segmenter']
+const MISSING_METHODS = ['toSorted', 'union', 'intersection', 'difference', 'symmetricDifference', 'isSubsetOf']
+const MISSING_STATIC_METHODS = {
+  AbortSignal: ['timeout', 'any'],
+  Array: ['fromAsync'],
+  crypto: ['randomUUID', 'subtle'],
+  Intl: [...MISSING_INTL_APIS, 'DurationFormat', 'supportedValuesOf'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['withResolvers', 'try'],
+}
+// The browser globals that Hermes, React Native and src/native/polyfills.js provide. src/ may use no other.
+const PHONE_GLOBALS =
+  `AbortController AbortSignal atob Blob btoa cancelAnimationFrame clearInterval clearTimeout console
+  crypto fetch FormData performance queueMicrotask requestAnimationFrame setInterval setTimeout TextEncoder URL
+  URLSearchParams WebSocket XMLHttpRequest`.split(/\s+/)
 const SPEC_FILES = ['**/*.spec.{js,jsx}']
 
 export default [
@@ -95,18 +110,17 @@ export default [
       'no-restricted-imports': ['error', ...DEVICE_LIBRARIES],
       'no-restricted-globals': [
         'error',
-        ...['TextDecoder', 'structuredClone', 'document', 'window'].map((name) => ({
-          name,
-          message: MISSING_IN_HERMES,
-        })),
+        ...Object.keys(globals.browser)
+          .filter((name) => !PHONE_GLOBALS.includes(name))
+          .map((name) => ({ name, message: MISSING_IN_HERMES })),
         { name: 'fetch', message: 'It never settles on a locked Android phone. Use services.transport.' },
       ],
       'no-restricted-properties': [
         'error',
-        { property: 'toSorted', message: MISSING_IN_HERMES },
-        { object: 'Object', property: 'groupBy', message: MISSING_IN_HERMES },
-        { object: 'Map', property: 'groupBy', message: MISSING_IN_HERMES },
-        ...MISSING_INTL_APIS.map((property) => ({ object: 'Intl', property, message: MISSING_IN_HERMES })),
+        ...MISSING_METHODS.map((property) => ({ property, message: MISSING_IN_HERMES })),
+        ...Object.entries(MISSING_STATIC_METHODS).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property, message: MISSING_IN_HERMES })),
+        ),
       ],
       'no-restricted-syntax': [
         'error',
@@ -114,6 +128,16 @@ export default [
           selector:
             "BinaryExpression:has(MemberExpression[object.name='Platform']) > Literal[value='web'], CallExpression[callee.object.name='Platform'] Property[key.name='web']",
           message: 'src/ does not know about the browser preview. Hand a service in.',
+        },
+        {
+          selector:
+            "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|take|drop|toArray)$/]",
+          message: 'Hermes has no iterator helpers. Spread the iterator into an array.',
+        },
+        {
+          selector:
+            "Property[key.name=/^(notation|signDisplay|unitDisplay)$/], Property[key.name='style'][value.value='unit']",
+          message: "Hermes's Intl.NumberFormat does not support this option on both platforms.",
         },
       ],
     },

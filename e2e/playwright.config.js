@@ -1,15 +1,6 @@
 import { defineConfig } from '@playwright/test'
-import { existsSync } from 'node:fs'
-import { delimiter, join } from 'node:path'
 
-function findChromium() {
-  const candidates = process.env.PATH.split(delimiter).flatMap((directory) =>
-    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(directory, name)),
-  )
-  const path = process.env.CHROMIUM_PATH ?? candidates.find(existsSync)
-  if (!path) throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH')
-  return path
-}
+import { findChromium } from '../scripts/support/findChromium.mjs'
 
 export default defineConfig({
   testIgnore: 'screenshots/**',

@@ -2,6 +2,8 @@
 import { chromium } from '@playwright/test'
 import { readFileSync } from 'node:fs'
 
+import { findChromium } from './support/findChromium.mjs'
+
 const IOS_DIRECTORY = 'ios/Gustline/Images.xcassets'
 const ANDROID_SCALES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 }
 const TRANSPARENT_CSS = '#background { display: none }'
@@ -21,7 +23,7 @@ const images = [
 ]
 
 const svg = readFileSync('assets/icon/icon.svg', 'utf8')
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium' })
+const browser = await chromium.launch({ executablePath: findChromium() })
 const page = await browser.newPage()
 for (const { path, size, css } of images) {
   await page.setViewportSize({ width: size, height: size })

@@ -42,7 +42,9 @@ jest.mock('react-native-compressor', () => ({
   getVideoMetaData: jest.fn(),
 }))
 jest.mock('@maplibre/maplibre-react-native', () => ({
-  ...Object.fromEntries(['Map', 'Camera', 'GeoJSONSource', 'ImageSource', 'Layer', 'Marker'].map((name) => [name, name])),
+  ...Object.fromEntries(
+    ['Map', 'Camera', 'GeoJSONSource', 'ImageSource', 'Layer', 'Marker'].map((name) => [name, name]),
+  ),
   OfflineManager: mockFunctions('setMaximumAmbientCacheSize'),
 }))
 jest.mock('@react-native-clipboard/clipboard', () => mockFunctions('setString'))

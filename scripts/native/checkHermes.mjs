@@ -8,7 +8,7 @@ const HERMES_PATHS = { linux: 'linux64-bin/hermes', darwin: 'osx-bin/hermes', wi
 
 /**
  * Runs hermesProbe.js on standalone Hermes 0.12. It is older than the app's Hermes and, unlike Node, has no
- * TextDecoder, Buffer or Intl, so a library that depends on one of them fails here.
+ * TextDecoder, Buffer or Intl.PluralRules, so a library that depends on one of them fails here.
  */
 export async function checkHermes() {
   const [{ output }] = await build({
@@ -16,13 +16,19 @@ export async function checkHermes() {
     logLevel: 'error',
     define: { 'process.env.NODE_ENV': '"production"' },
     resolve: { conditions: ['react-native'] },
-    build: { write: false, minify: false, lib: { entry: 'scripts/native/hermesProbe.js', formats: ['iife'], name: 'probe' } },
+    build: {
+      write: false,
+      minify: false,
+      lib: { entry: 'scripts/native/hermesProbe.js', formats: ['iife'], name: 'probe' },
+    },
   })
   const { code } = transformSync(output[0].code, {
     configFile: false,
     filename: 'probe.js',
     compact: true,
-    presets: [['module:@react-native/babel-preset', { unstable_transformProfile: 'default', enableBabelRuntime: false }]],
+    presets: [
+      ['module:@react-native/babel-preset', { unstable_transformProfile: 'default', enableBabelRuntime: false }],
+    ],
   })
   const probePath = `${OUTPUT_DIRECTORY}/probe.js`
   writeFileSync(probePath, code)

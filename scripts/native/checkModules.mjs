@@ -27,7 +27,9 @@ export function checkAutolinking() {
 export function checkCodegen() {
   const outputPath = `${OUTPUT_DIRECTORY}/codegen`
   runReactNative(['codegen', '--platform', 'all', '--outputPath', outputPath])
-  const specPath = readdirSync(outputPath, { recursive: true }).find((path) => path.endsWith('NativeLiveStatusSpec.java'))
+  const specPath = readdirSync(outputPath, { recursive: true }).find((path) =>
+    path.endsWith('NativeLiveStatusSpec.java'),
+  )
   if (!specPath) return ['codegen did not generate NativeLiveStatusSpec.java']
 
   const methodNames = [...readText(`${outputPath}/${specPath}`).matchAll(/public abstract void (\w+)\(/g)].map(

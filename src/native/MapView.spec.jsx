@@ -33,7 +33,11 @@ function renderMap(props) {
 it('keeps the order of layers across sources', () => {
   renderMap()
   const positions = screen.UNSAFE_getAllByType('Layer').map(({ props }) => [props.id, props.beforeId, props.afterId])
-  expect(positions).toEqual([['grid', 'land', undefined], ['line', undefined, 'wind'], ['wind', undefined, undefined]])
+  expect(positions).toEqual([
+    ['grid', 'land', undefined],
+    ['line', undefined, 'wind'],
+    ['wind', undefined, undefined],
+  ])
 })
 
 it('renders an image source', () => {
@@ -72,5 +76,10 @@ it('reports east above 180 across the antimeridian', () => {
   renderMap({ onViewportChange })
   const nativeEvent = { center: [180, -17], zoom: 7, bounds: [179, -18, -179, -16], userInteraction: true }
   getProps('Map').onRegionDidChange({ nativeEvent })
-  expect(onViewportChange).toHaveBeenCalledWith({ center: [180, -17], zoom: 7, bounds: [179, -18, 181, -16], isUserGesture: true })
+  expect(onViewportChange).toHaveBeenCalledWith({
+    center: [180, -17],
+    zoom: 7,
+    bounds: [179, -18, 181, -16],
+    isUserGesture: true,
+  })
 })

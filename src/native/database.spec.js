@@ -17,12 +17,17 @@ it('returns the rows of a query', async () => {
 
 it('sends statements as one batch', async () => {
   await createDatabase().executeBatch([['DELETE FROM t'], ['INSERT INTO t VALUES (?)', [1]]])
-  expect(connection.sqlBatch).toHaveBeenCalledWith([['DELETE FROM t', []], ['INSERT INTO t VALUES (?)', [1]]])
+  expect(connection.sqlBatch).toHaveBeenCalledWith([
+    ['DELETE FROM t', []],
+    ['INSERT INTO t VALUES (?)', [1]],
+  ])
 })
 
 it('converts a plain rejection to an Error', async () => {
   connection.sqlBatch.mockRejectedValueOnce({ message: 'database or disk is full', code: 13 })
-  await expect(createDatabase().executeBatch([['DELETE FROM t']])).rejects.toStrictEqual(new Error('database or disk is full'))
+  await expect(createDatabase().executeBatch([['DELETE FROM t']])).rejects.toStrictEqual(
+    new Error('database or disk is full'),
+  )
 })
 
 it('opens the database again only after a failure', async () => {

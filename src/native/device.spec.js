@@ -8,7 +8,10 @@ import { getLocales } from 'react-native-localize'
 import { clipboard, keepAwake, locale, vibration } from './device'
 
 it('lists language tags in order of preference', () => {
-  getLocales.mockReturnValue([{ languageCode: 'fr', languageTag: 'fr-CH' }, { languageCode: 'de', languageTag: 'de-CH' }])
+  getLocales.mockReturnValue([
+    { languageCode: 'fr', languageTag: 'fr-CH' },
+    { languageCode: 'de', languageTag: 'de-CH' },
+  ])
   expect(locale.getLanguageTags()).toEqual(['fr-CH', 'de-CH'])
 })
 

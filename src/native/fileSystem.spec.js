@@ -8,7 +8,9 @@ import { fileSystem } from './fileSystem'
 const PICKED_FILE = { uri: 'content://documents/7', name: 'ride.gpx', byteCount: 3 }
 
 it('lists the picked files', async () => {
-  pick.mockResolvedValue([{ uri: 'content://documents/7', name: 'ride.gpx', size: 3, type: 'application/octet-stream' }])
+  pick.mockResolvedValue([
+    { uri: 'content://documents/7', name: 'ride.gpx', size: 3, type: 'application/octet-stream' },
+  ])
   expect(await fileSystem.pickFiles()).toEqual([PICKED_FILE])
 })
 

@@ -114,7 +114,9 @@ describe('tracking', () => {
 
   it('reads stored fixes after afterT across pages', async () => {
     const stored = Array.from({ length: 2500 }, (_, index) => buildLocation({ t: NOW_T + index * 1000 }))
-    BackgroundGeolocation.getLocations.mockImplementation(async ({ offset, limit }) => stored.slice(offset, offset + limit))
+    BackgroundGeolocation.getLocations.mockImplementation(async ({ offset, limit }) =>
+      stored.slice(offset, offset + limit),
+    )
     const fixes = await createLocation().readStoredFixes(NOW_T + 99_000)
     expect([fixes.length, fixes[0].t]).toEqual([2400, NOW_T + 100_000])
   })

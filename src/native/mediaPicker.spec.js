@@ -25,16 +25,28 @@ beforeEach(() => {
 
 it('describes the compressed photo', async () => {
   expect(await pickMedia({ assets: [PHOTO] })).toEqual([
-    { kind: 'photo', uri: 'file:///tmp/b.jpg', mimeType: 'image/jpeg', byteCount: 5000, width: 2048, height: 1536, durationSec: null },
+    {
+      kind: 'photo',
+      uri: 'file:///tmp/b.jpg',
+      mimeType: 'image/jpeg',
+      byteCount: 5000,
+      width: 2048,
+      height: 1536,
+      durationSec: null,
+    },
   ])
 })
 
 it('reports the exact duration of a video that Android truncated', async () => {
-  expect(await pickMedia({ assets: [VIDEO] })).toMatchObject([{ kind: 'video', mimeType: 'video/mp4', durationSec: 60.9 }])
+  expect(await pickMedia({ assets: [VIDEO] })).toMatchObject([
+    { kind: 'video', mimeType: 'video/mp4', durationSec: 60.9 },
+  ])
 })
 
 it('does not compress a video longer than maxDurationSec', async () => {
-  expect(await pickMedia({ assets: [{ ...VIDEO, duration: 600 }] })).toMatchObject([{ uri: VIDEO.uri, durationSec: 600 }])
+  expect(await pickMedia({ assets: [{ ...VIDEO, duration: 600 }] })).toMatchObject([
+    { uri: VIDEO.uri, durationSec: 600 },
+  ])
 })
 
 it('returns at most maxCount items', async () => {

@@ -13,8 +13,8 @@
  * @typedef {{ id: string, position: number[], anchor: 'center' | 'bottom', element: import('react').ReactElement }} Marker
  * @typedef {object} MapViewProps
  * @property {object} mapStyle A style-spec document that rarely changes.
- * @property {Record<string, object>} sources Style-spec `geojson` and `image` sources by id.
- * @property {object[]} layers Style-spec layers of those sources, bottom first.
+ * @property {Record<string, object>} sources Style-spec `geojson` and `image` sources by id. An image needs an http(s) URL.
+ * @property {object[]} layers Style-spec layers of those sources, bottom first. One with `beforeId` goes below that layer of `mapStyle`.
  * @property {Marker[]} markers React Native views pinned to positions.
  * @property {Camera} camera The map moves whenever this is a new object.
  * @property {boolean} isInteractive

@@ -35,7 +35,8 @@
  * @property {number} height
  * @property {number | null} durationSec
  * @typedef {object} MediaPicker
- * @property {(options: { allowsVideo: boolean, maxCount: number }) => Promise<PickedMedia[]>} pickMedia
+ * @property {(options: { allowsVideo: boolean, maxCount: number, maxDurationSec?: number }) => Promise<PickedMedia[]>} pickMedia
+ *   A video longer than `maxDurationSec` is returned uncompressed, for the caller to refuse.
  */
 
 /**
