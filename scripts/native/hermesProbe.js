@@ -1,4 +1,3 @@
-/* global print */
 // Runs on Hermes, and prints one line for each library call with a wrong result.
 import './hermesGlobals.js'
 import 'intl-pluralrules'
