@@ -1,11 +1,11 @@
 import { v4 as createUuid } from 'uuid'
 
+import { computeJumpHeightM } from '../../src/domain/jumps/createJumpDetector'
 import { getSport } from '../../src/domain/sports'
 import { RIDE_LOCATIONS } from './rideLocations'
 import { simulateLoop, simulateReaches } from './rideMotion'
 
 const METRES_PER_DEGREE = 111_195
-const GRAVITY_MS2 = 9.80665
 // A typical cruising speed, as a share of the sport's highest plausible speed.
 const CRUISE_SHARE = { water: 0.35, foot: 0.36, land: 0.27 }
 const MEAN_JUMP_INTERVAL_SEC = 150
@@ -61,7 +61,7 @@ function simulateJumps({ points, cruiseSpeedMs, maxAirtimeSec, random }) {
     const hasRecovered = t - (jumps.at(-1)?.takeoffT ?? -Infinity) > MIN_JUMP_INTERVAL_SEC * 1000
     if (speedMs < cruiseSpeedMs * 0.85 || !hasRecovered || random() > 1 / MEAN_JUMP_INTERVAL_SEC) continue
     const airtimeSec = roundTo(MIN_AIRTIME_SEC + (maxAirtimeSec - MIN_AIRTIME_SEC) * random(), 1)
-    const heightM = roundTo((GRAVITY_MS2 * airtimeSec ** 2) / 8, 2)
+    const heightM = roundTo(computeJumpHeightM(airtimeSec), 2)
     const distanceM = roundTo(speedMs * airtimeSec, 1)
     jumps.push({ id: createJumpId(t, random), takeoffT: t, airtimeSec, heightM, distanceM, lat, lon })
   }

@@ -7,9 +7,11 @@ import { createAccountControls } from './accountControls'
 import { createPreviewServices } from './createPreviewServices'
 import { loadFonts } from './loadFonts'
 import { lockHiddenOverflow } from './lockHiddenOverflow'
+import { startRidePlayer } from './startRidePlayer'
 
 const [{ services, controls }] = await Promise.all([createPreviewServices(), loadFonts()])
 const { store } = await startRuntime(services)
+controls.ride = startRidePlayer({ services, store })
 
 // The control panel and the end-to-end tests drive the fakes through this.
 window.gustline = { services, controls, store, navigationRef, accounts: createAccountControls(store) }

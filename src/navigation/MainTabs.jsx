@@ -1,6 +1,7 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs'
 import { useNavigationState } from '@react-navigation/native'
 
+import { RecordingBar } from '../ui/recording/RecordingBar'
 import { ScreenVisibilityContext, useIsScreenVisible } from '../ui/screenVisibility'
 import { TAB_ROUTES } from './routes'
 import { TabBar } from './TabBar'
@@ -11,7 +12,12 @@ export function MainTabs() {
   return (
     <Tabs.Navigator
       tabBarPosition="bottom"
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <RecordingBar />
+          <TabBar {...props} />
+        </>
+      )}
       screenOptions={{ swipeEnabled: false, animationEnabled: false, lazy: true }}
       screenLayout={({ route, children }) => <TabVisibility routeKey={route.key}>{children}</TabVisibility>}
     >

@@ -1,9 +1,11 @@
 import { baseApi } from './api/baseApi'
 import { authSlice } from './auth/authSlice'
 import { localApi } from './db/localApi'
+import { recentSportsSlice } from './recording/recentSportsSlice'
+import { recordingSlice } from './recording/recordingSlice'
 import { toastSlice } from './toast/toastSlice'
 
 /** These survive a restart. */
-export const PERSISTED_SLICES = [authSlice]
+export const PERSISTED_SLICES = [authSlice, recentSportsSlice]
 
-export const TRANSIENT_SLICES = [baseApi, localApi, toastSlice]
+export const TRANSIENT_SLICES = [baseApi, localApi, toastSlice, recordingSlice]

@@ -1,6 +1,7 @@
 import { startCacheReset } from './auth/authThunks'
 import { startMediaUploads } from './media/mediaUploads'
 import { startRealtimeClient } from './realtime/realtimeClient'
+import { startRideRecovery } from './recording/recordingThunks'
 import { startSpotDownloads } from './spots/spotDownloads'
 import { startSync } from './sync/syncThunks'
 
@@ -8,4 +9,11 @@ import { startSync } from './sync/syncThunks'
  * Thunks that are dispatched and awaited once, in order, after the stored state is loaded and before the first screen.
  * Each starts a process that lives outside React, and must not wait for the network.
  */
-export const STARTUP_TASKS = [startCacheReset, startSpotDownloads, startSync, startMediaUploads, startRealtimeClient]
+export const STARTUP_TASKS = [
+  startCacheReset,
+  startSpotDownloads,
+  startSync,
+  startMediaUploads,
+  startRealtimeClient,
+  startRideRecovery,
+]

@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client'
 
 import { DeviceSection } from './DeviceSection'
 import { OutputSection } from './OutputSection'
+import { RideSection } from './RideSection'
 
 const REFRESH_INTERVAL_MS = 500
 
@@ -17,6 +18,7 @@ function ControlPanel() {
   if (!phone) return null
   return (
     <div onChange={refresh}>
+      <RideSection phone={phone} />
       <DeviceSection phone={phone} />
       <OutputSection phone={phone} />
     </div>

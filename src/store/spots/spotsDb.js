@@ -6,7 +6,7 @@ export const spotsMigration = {
     `CREATE TABLE spots (
       user_id TEXT NOT NULL, id TEXT NOT NULL, x REAL NOT NULL, y REAL NOT NULL, z REAL NOT NULL,
       search_text TEXT NOT NULL, json TEXT NOT NULL, PRIMARY KEY (user_id, id))`,
-    `CREATE TABLE stored_responses (
+    `CREATE TABLE spot_responses (
       user_id TEXT NOT NULL, key TEXT NOT NULL, stored_t INTEGER NOT NULL, json TEXT NOT NULL,
       PRIMARY KEY (user_id, key))`,
   ],
@@ -46,18 +46,18 @@ export async function readSpots({ database, userId }, { position, text = '', lim
 export function writeStoredResponse({ database, services, userId }, { key, data }) {
   return database.executeBatch([
     [
-      'INSERT OR REPLACE INTO stored_responses VALUES (?, ?, ?, ?)',
+      'INSERT OR REPLACE INTO spot_responses VALUES (?, ?, ?, ?)',
       [userId, key, services.clock.now(), JSON.stringify(data)],
     ],
     [
-      `DELETE FROM stored_responses WHERE rowid NOT IN (
-        SELECT rowid FROM stored_responses ORDER BY stored_t DESC LIMIT ${MAX_STORED_RESPONSE_COUNT})`,
+      `DELETE FROM spot_responses WHERE rowid NOT IN (
+        SELECT rowid FROM spot_responses ORDER BY stored_t DESC LIMIT ${MAX_STORED_RESPONSE_COUNT})`,
     ],
   ])
 }
 
 export async function readStoredResponse({ database, userId }, key) {
-  const sql = 'SELECT stored_t, json FROM stored_responses WHERE user_id = ? AND key = ?'
+  const sql = 'SELECT stored_t, json FROM spot_responses WHERE user_id = ? AND key = ?'
   const [row] = await database.query(sql, [userId, key])
   return row && { data: JSON.parse(row.json), storedT: row.stored_t }
 }

@@ -1,0 +1,28 @@
+const MAX_BRIDGED_GAP_MS = 5000
+// After a longer outage the ride is probably over, so recording waits for movement or for the rider.
+const MAX_UNPAUSED_OUTAGE_MS = 30 * 60_000
+
+/**
+ * Brings a `ride` that was loaded after a crash up to `nowT`, with the fixes that the location library kept meanwhile.
+ * Time without fixes is not moving time: it falls between two segments.
+ */
+export async function replayStoredFixes({ ride, location, nowT }) {
+  function skipOutageUntil(t) {
+    const outageMs = t - ride.getEndT()
+    if (ride.isPaused() || outageMs <= MAX_BRIDGED_GAP_MS) return
+    ride.pause(ride.getEndT())
+    if (outageMs <= MAX_UNPAUSED_OUTAGE_MS) ride.resume(t)
+  }
+
+  const lastStoredT = ride.track.points.at(-1)?.t ?? ride.track.segments[0].startT
+  const fixes = await location.readStoredFixes(lastStoredT).catch((error) => {
+    console.warn('location.readStoredFixes failed; recovering the committed points only', error)
+    return []
+  })
+  for (const fix of fixes) {
+    skipOutageUntil(fix.t)
+    ride.addFix(fix)
+    ride.extendSegment(fix.t)
+  }
+  skipOutageUntil(nowT)
+}

@@ -1,0 +1,116 @@
+import { getSport } from '../domain/sports'
+import { GPS_LOST_AFTER_MS } from './createRide'
+import { createTrackWriter } from './createTrackWriter'
+
+/**
+ * Feeds `ride` from the location service, the sensors and the ticker until `stop`, and keeps it on disk.
+ * It uses no JS timer, so it runs with the screen locked. The caller starts and stops location tracking.
+ *
+ * @param {object} options
+ * @param {import('./types').RecordingSession} options.session
+ * @param {ReturnType<typeof import('./createRide').createRide>} options.ride
+ * @param {number} options.storedPointCount How many of the ride's points are already on disk.
+ * @param {(changes: import('./types').TrackChanges) => Promise<void>} options.writeChanges
+ * @param {(snapshot: import('./types').RecorderSnapshot) => void} options.onChange
+ * @param {() => void} options.onAutoResume
+ */
+export function startRecorder({ session, ride, storedPointCount, services, writeChanges, onChange, onAutoResume }) {
+  const { clock, location, sensors } = services
+  const writer = createTrackWriter({ ride, storedPointCount, clock, writeChanges, onResult: handleWriteResult })
+  let lastFix = null
+  let lastAcceptedT = clock.now()
+  let hasStorageError = false
+  let isStopped = false
+  let isFinishing = false
+
+  function publishSnapshot() {
+    if (isStopped) return
+    const isGpsLost = clock.now() - lastAcceptedT >= GPS_LOST_AFTER_MS
+    onChange({
+      session,
+      isPaused: ride.isPaused(),
+      isGpsLost,
+      hasStorageError,
+      lastFix,
+      speedMs: isGpsLost ? null : ride.getSpeedMs(),
+      totals: ride.getTotals(),
+      jumps: ride.track.jumps,
+    })
+  }
+
+  function commitAndPublish() {
+    if (!isFinishing) writer.commit(ride.isPaused() ? 'paused' : 'recording')
+    publishSnapshot()
+  }
+
+  function handleWriteResult(hasFailed) {
+    if (hasFailed === hasStorageError) return
+    hasStorageError = hasFailed
+    publishSnapshot()
+  }
+
+  function handleFix(fix) {
+    if (isFinishing) return
+    const wasPaused = ride.isPaused()
+    lastFix = fix
+    if (ride.addFix(fix)) lastAcceptedT = clock.now()
+    const hasResumed = wasPaused && !ride.isPaused()
+    if (hasResumed) onAutoResume()
+    if (hasResumed || isCommitDue()) commitAndPublish()
+    else publishSnapshot()
+  }
+
+  function handleTick() {
+    ride.extendSegment(clock.now())
+    if (isCommitDue()) commitAndPublish()
+    else publishSnapshot()
+  }
+
+  function isCommitDue() {
+    const hasChanges = !ride.isPaused() || hasStorageError
+    return hasChanges && writer.hasIntervalElapsed()
+  }
+
+  function handleAcceleration(sample) {
+    if (ride.addAcceleration(sample)) commitAndPublish()
+  }
+
+  function stop() {
+    if (isStopped) return
+    isStopped = true
+    subscriptions.forEach((unsubscribe) => unsubscribe())
+  }
+
+  const subscriptions = [
+    clock.keepTicking(),
+    clock.onTick(handleTick),
+    location.onFix(handleFix),
+    sensors.onPressure(ride.addPressure),
+  ]
+  if (getSport(session.sportId).detectsJumps) subscriptions.push(sensors.onAcceleration(handleAcceleration))
+  commitAndPublish()
+
+  return {
+    session,
+    track: ride.track,
+    stop,
+    pause() {
+      ride.pause(clock.now())
+      commitAndPublish()
+    },
+    resume() {
+      ride.resume(clock.now())
+      commitAndPublish()
+    },
+    /** Resolves with whether the whole ride is on disk. If it is not, the recorder stays paused and keeps retrying. */
+    async finish() {
+      ride.pause(clock.now())
+      isFinishing = true
+      const isStored = await writer.commit('finished')
+      isFinishing = false
+      if (isStored) stop()
+      else publishSnapshot()
+      return isStored
+    },
+  }
+}

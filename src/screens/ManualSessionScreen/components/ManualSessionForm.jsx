@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native'
+import { useForm, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { getSport } from '../../../domain/sports'
+import { getUnits } from '../../../domain/units/units'
+import { useServices } from '../../../services/ServicesContext'
+import { selectUser } from '../../../store/auth/authSlice'
+import { selectSuggestedSportIds } from '../../../store/recording/recentSportsSlice'
+import { useCreateSessionMutation, useUpdateSessionMutation } from '../../../store/sessions/sessionsApi'
+import { Button, Screen, SectionHeader, useToast } from '../../../ui'
+import { fromDetailsValues, SessionDetailsFields, toDetailsValues } from '../../../ui/session/SessionDetailsFields'
+import { useDiscardPrompt } from '../../../ui/useDiscardPrompt'
+import {
+  buildBlankValues,
+  buildManualTrack,
+  buildStoredValues,
+  parseAmount,
+  parseDurationMs,
+} from '../manualSessionValues'
+import { AmountFields } from './AmountFields'
+import { SportAndStartFields } from './SportAndStartFields'
+
+/** Edits `session`, or creates one if it is undefined. */
+export function ManualSessionForm({ session, initialSportId }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const toast = useToast()
+  const { clock, locale } = useServices()
+  const user = useSelector(selectUser)
+  const [suggestedSportId] = useSelector(selectSuggestedSportIds)
+  const [createSession] = useCreateSessionMutation()
+  const [updateSession] = useUpdateSessionMutation()
+  const getDistanceUnitM = (id) => getUnits(user, getSport(id).surface).distance.size
+
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: {
+      sportId: session?.sportId ?? initialSportId ?? suggestedSportId,
+      ...(session ? buildStoredValues(session, getDistanceUnitM(session.sportId)) : buildBlankValues(clock.now())),
+      ...toDetailsValues(session ?? { visibility: user.defaultVisibility }),
+    },
+  })
+  const { isDirty, dirtyFields, isSubmitting } = formState
+  const sportId = useWatch({ control, name: 'sportId' })
+  const { discardSheet, allowLeaving } = useDiscardPrompt(isDirty)
+
+  // The fields show rounded figures, so one that the rider left alone keeps its stored value.
+  function buildChangedTrack(values) {
+    const distanceUnitM = getDistanceUnitM(sportId)
+    const keepsDuration = session && !dirtyFields.hours && !dirtyFields.minutes
+    const keepsDistance = session && !dirtyFields.distance && distanceUnitM === getDistanceUnitM(session.sportId)
+    if (keepsDuration && keepsDistance && !dirtyFields.startT) return null
+    return buildManualTrack({
+      startT: values.startT,
+      durationMs: keepsDuration ? Math.round(session.movingSec * 1000) : parseDurationMs(values),
+      distanceM: keepsDistance ? session.distanceM : parseAmount(values.distance) * distanceUnitM,
+    })
+  }
+
+  const submitForm = handleSubmit(async (values) => {
+    const track = buildChangedTrack(values)
+    const fields = { sportId, ...fromDetailsValues(values), ...(track && { track }) }
+    const { data: createdId, error } = await (session
+      ? updateSession({ id: session.id, ...fields })
+      : createSession({ source: 'manual', timeZone: locale.getTimeZone(), ...fields }))
+    if (error) return toast.showError(error)
+    allowLeaving()
+    if (session) navigation.goBack()
+    else navigation.replace('SessionDetail', { sessionId: createdId })
+  })
+
+  return (
+    <Screen
+      title={session ? t('manualSession.editTitle') : t('manualSession.title')}
+      footer={<Button label={t('manualSession.save')} isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      <SportAndStartFields control={control} />
+      <AmountFields control={control} sport={getSport(sportId)} />
+      <SectionHeader title={t('manualSession.details')} />
+      <SessionDetailsFields control={control} titlePlaceholder={t(`sports.${sportId}`)} />
+      {discardSheet}
+    </Screen>
+  )
+}

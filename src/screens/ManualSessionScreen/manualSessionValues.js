@@ -1,0 +1,39 @@
+import { parseDecimal } from '../../domain/units/parseDecimal'
+
+export const MAX_DISTANCE_M = 1_000_000
+export const MAX_DURATION_HOURS = 240
+const HOUR_MS = 3_600_000
+const MINUTE_MS = 60_000
+const START_ROUNDING_MS = 15 * MINUTE_MS
+
+/** An empty field counts as zero. Returns null for text that is not a number, or is negative. */
+export function parseAmount(text) {
+  const amount = text.trim() === '' ? 0 : parseDecimal(text)
+  return amount === null || amount < 0 ? null : amount
+}
+
+export function parseDurationMs({ hours, minutes }) {
+  return Math.round(parseAmount(hours) * HOUR_MS + parseAmount(minutes) * MINUTE_MS)
+}
+
+/** Returns the start, duration and distance fields of a new session. */
+export function buildBlankValues(nowT) {
+  const startT = Math.floor((nowT - HOUR_MS) / START_ROUNDING_MS) * START_ROUNDING_MS
+  return { startT, hours: '', minutes: '', distance: '' }
+}
+
+/** Returns the same fields for a stored session. `distanceUnitM` is the length of the rider's distance unit. */
+export function buildStoredValues(session, distanceUnitM) {
+  const minuteCount = Number((session.movingSec / 60).toFixed(2))
+  return {
+    startT: Date.parse(session.startAt),
+    hours: String(Math.floor(minuteCount / 60)),
+    minutes: String(Number((minuteCount % 60).toFixed(2))),
+    distance: String(Number((session.distanceM / distanceUnitM).toFixed(2))),
+  }
+}
+
+/** @returns {import('../../domain/track/types').Track} */
+export function buildManualTrack({ startT, durationMs, distanceM }) {
+  return { points: [], segments: [{ startT, endT: startT + durationMs, manualDistanceM: distanceM }], jumps: [] }
+}

@@ -1,0 +1,67 @@
+import { useEffect, useState } from 'react'
+import { useDispatch } from 'react-redux'
+
+import { useServices } from '../../services/ServicesContext'
+import { useGetLocationPermissionQuery } from '../../store/recording/recordingApi'
+import { startRecording } from '../../store/recording/recordingThunks'
+import { useIsScreenVisible, useToast } from '../../ui'
+import { useIsAppActive } from '../../ui/recording/useIsAppActive'
+
+/** The steps from Start to a ride: our disclosure, the system's prompt, and an explanation if location is unusable. */
+export function useRideStart({ sportId, onStarted }) {
+  const dispatch = useDispatch()
+  const toast = useToast()
+  const { location, liveStatus } = useServices()
+  const { permission, reloadPermission } = useLocationPermission()
+  const [isStarting, setIsStarting] = useState(false)
+  // `permission` and `startsRide` outlive `sheet`, so that a sheet keeps its text while it fades out.
+  const [prompt, setPrompt] = useState({ sheet: null, permission: 'denied', startsRide: false })
+  const closeSheet = () => setPrompt((current) => ({ ...current, sheet: null }))
+
+  async function continueWith(readPermission, startsRide) {
+    setIsStarting(startsRide)
+    try {
+      const currentPermission = await readPermission()
+      reloadPermission()
+      if (currentPermission === 'undetermined') setPrompt({ ...prompt, sheet: 'disclosure', startsRide })
+      else if (currentPermission !== 'granted') setPrompt({ sheet: 'problem', permission: currentPermission })
+      else if (startsRide) await beginRecording()
+    } catch (error) {
+      toast.showError(error)
+    }
+    setIsStarting(false)
+  }
+
+  async function beginRecording() {
+    await liveStatus.requestPermission()
+    await dispatch(startRecording(sportId))
+    onStarted()
+  }
+
+  return {
+    permission,
+    isStarting,
+    startRide: () => continueWith(location.getPermission, true),
+    enableLocation: () => continueWith(location.getPermission, false),
+    disclosure: {
+      isVisible: prompt.sheet === 'disclosure',
+      onClose: closeSheet,
+      onAccept() {
+        closeSheet()
+        continueWith(location.requestPermission, prompt.startsRide)
+      },
+    },
+    problem: { isVisible: prompt.sheet === 'problem', permission: prompt.permission, onClose: closeSheet },
+  }
+}
+
+/** Reads the permission again whenever the rider comes back, perhaps from the system settings. */
+function useLocationPermission() {
+  const { data: permission, refetch } = useGetLocationPermissionQuery()
+  const isScreenVisible = useIsScreenVisible()
+  const isAppActive = useIsAppActive()
+  useEffect(() => {
+    if (isScreenVisible && isAppActive) refetch()
+  }, [isScreenVisible, isAppActive, refetch])
+  return { permission, reloadPermission: refetch }
+}

@@ -1,0 +1,33 @@
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { summarizeTrack } from '../../../domain/track/summarizeTrack'
+import { Card, MetricGrid } from '../../../ui'
+import { TraceMap } from '../../../ui/map/TraceMap'
+import { listDetailMetrics } from '../../../ui/session/sessionMetrics'
+import { useFormatters } from '../../../ui/useFormatters'
+
+const MAX_METRIC_COUNT = 3
+
+export function RideSummary({ session, track, sport }) {
+  const { t } = useTranslation()
+  const formatters = useFormatters(sport)
+  const summary = useMemo(() => summarizeTrack(track, sport), [track, sport])
+  const metrics = listDetailMetrics({ session: { ...session, ...summary }, sport, formatters, t })
+  return (
+    <Card isFlush>
+      {track.points.length > 0 && (
+        <TraceMap points={track.points} jumps={track.jumps} sport={sport} isInteractive={false} style={styles.map} />
+      )}
+      <View style={styles.metrics}>
+        <MetricGrid metrics={metrics.slice(0, MAX_METRIC_COUNT)} />
+      </View>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  map: { height: 220 },
+  metrics: { paddingHorizontal: 16, paddingVertical: 12 },
+})

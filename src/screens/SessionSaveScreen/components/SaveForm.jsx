@@ -1,0 +1,99 @@
+import { useEffect, useMemo, useState } from 'react'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { getSport } from '../../../domain/sports'
+import { trimTrack } from '../../../domain/track/editTrack'
+import { findImplausibleEnd } from '../../../domain/track/findImplausibleEnd'
+import { selectRecordingSession } from '../../../store/recording/recordingSlice'
+import { Banner, Button, ConfirmSheet, Screen } from '../../../ui'
+import { fromDetailsValues, SessionDetailsFields, toDetailsValues } from '../../../ui/session/SessionDetailsFields'
+import { useFormatters } from '../../../ui/useFormatters'
+import { useDraftActions } from '../useDraftActions'
+import { RideSummary } from './RideSummary'
+import { TrimProposal } from './TrimProposal'
+
+export function SaveForm({ session, track, suggestedSpot }) {
+  const { t } = useTranslation()
+  const sport = getSport(session.sportId)
+  const { formatDateTime } = useFormatters(sport)
+  const isRecordingAnotherRide = useSelector((state) => selectRecordingSession(state) !== null)
+  const { control, handleSubmit, getValues, setValue, formState } = useForm({ defaultValues: toDetailsValues(session) })
+  const { saveDraft, isSaving, continueDraft, discardDraft } = useDraftActions(session.id, getValues)
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
+  const [isTrimmed, setIsTrimmed] = useState(false)
+  const trimmedTrack = useMemo(() => trimImplausibleEnd(track, sport), [track, sport])
+
+  const isSpotChosen = Boolean(session.spotId || formState.touchedFields.spot)
+  useEffect(() => {
+    if (suggestedSpot && !isSpotChosen) setValue('spot', { id: suggestedSpot.id, name: suggestedSpot.name })
+  }, [suggestedSpot, isSpotChosen, setValue])
+
+  const submitForm = handleSubmit((values) =>
+    saveDraft({ ...fromDetailsValues(values), ...(isTrimmed && { track: trimmedTrack }) }),
+  )
+
+  return (
+    <Screen
+      title={t('sessionSave.title')}
+      subtitle={`${t(`sports.${sport.id}`)} · ${formatDateTime(session.startAt, session.timeZone)}`}
+      footer={<Button label={t('sessionSave.save')} isLoading={isSaving} onPress={submitForm} />}
+    >
+      <RideSummary session={session} track={isTrimmed ? trimmedTrack : track} sport={sport} />
+      {track.points.length === 0 && (
+        <Banner
+          icon="crosshairs-off"
+          title={t('sessionSave.noPoints.title')}
+          message={t('sessionSave.noPoints.message')}
+        />
+      )}
+      {trimmedTrack && (
+        <TrimProposal
+          endT={trimmedTrack.segments.at(-1).endT}
+          timeZone={session.timeZone}
+          isAccepted={isTrimmed}
+          onChange={setIsTrimmed}
+        />
+      )}
+      <SessionDetailsFields control={control} position={track.points[0]} titlePlaceholder={t(`sports.${sport.id}`)} />
+      <View style={styles.actions}>
+        {!isRecordingAnotherRide && (
+          <Button
+            variant="secondary"
+            size="small"
+            icon="play"
+            label={t('sessionSave.continue')}
+            onPress={continueDraft}
+          />
+        )}
+        <Button
+          variant="dangerText"
+          size="small"
+          icon="delete-outline"
+          label={t('sessionSave.discard')}
+          onPress={() => setIsConfirmingDiscard(true)}
+        />
+      </View>
+      <ConfirmSheet
+        isDestructive
+        isVisible={isConfirmingDiscard}
+        title={t('sessionSave.confirmDiscard.title')}
+        message={t('sessionSave.confirmDiscard.message')}
+        confirmLabel={t('sessionSave.confirmDiscard.confirm')}
+        onConfirm={discardDraft}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    </Screen>
+  )
+}
+
+function trimImplausibleEnd(track, sport) {
+  const endT = findImplausibleEnd(track, sport)
+  return endT === null ? null : trimTrack(track, { startT: track.segments[0].startT, endT })
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8 },
+})

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native'
+import { useEffect } from 'react'
+import { useDispatch } from 'react-redux'
+
+import { useUpdateDraftMutation } from '../../store/recording/recordingApi'
+import { continueRecording } from '../../store/recording/recordingThunks'
+import { useDeleteSessionMutation, useSaveSessionMutation } from '../../store/sessions/sessionsApi'
+import { useToast } from '../../ui'
+import { fromDetailsValues } from '../../ui/session/SessionDetailsFields'
+
+/** The ways out of Session save. A failure shows a toast and keeps the form. `getValues` reads the form. */
+export function useDraftActions(sessionId, getValues) {
+  const dispatch = useDispatch()
+  const navigation = useNavigation()
+  const toast = useToast()
+  const [saveSession, { isLoading: isSaving }] = useSaveSessionMutation()
+  const [deleteSession] = useDeleteSessionMutation()
+  const [updateDraft] = useUpdateDraftMutation()
+
+  // What the rider typed stays with the draft. The update has no effect once the draft is saved or discarded.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => updateDraft({ id: sessionId, ...fromDetailsValues(getValues()) })),
+    [navigation, sessionId, getValues, updateDraft],
+  )
+
+  return {
+    isSaving,
+    saveDraft: (fields) =>
+      saveSession({ id: sessionId, ...fields })
+        .unwrap()
+        .then(() => navigation.replace('SessionDetail', { sessionId }), toast.showError),
+    continueDraft: () =>
+      dispatch(continueRecording(sessionId)).then(() => navigation.replace('LiveCounter'), toast.showError),
+    discardDraft: () =>
+      deleteSession(sessionId)
+        .unwrap()
+        .then(() => navigation.goBack(), toast.showError),
+  }
+}

@@ -1,0 +1,107 @@
+import { addRideHelpers, startTestRide } from '../../../dev/test/testRide'
+import { flushPromises } from '../../../dev/test/testRider'
+import { startTestRuntime, TEST_USER } from '../../../dev/test/testRuntime'
+import { createFakeLocation } from '../../../dev/fakes/fakePositioning'
+import { signedIn } from '../auth/authSlice'
+import { listUnsavedSessions } from '../sessions/sessionQueries'
+import { finishRecording, pauseRecording } from './recordingThunks'
+
+/** Ends the process of `phone` without warning, and launches the app, without screens, `outageSec` later. */
+async function relaunch(phone, { outageSec = 0, storedFixes = [] } = {}) {
+  await phone.persistor.flush()
+  const location = createFakeLocation({ permission: 'granted' })
+  location.state.storedFixes = storedFixes
+  const { database, clock } = phone.services
+  const services = { database, location, startT: clock.now() + outageSec * 1000 }
+  return addRideHelpers(await startTestRuntime({ user: null, services }))
+}
+
+test('a crash loses at most 5 s, even without stored fixes', async () => {
+  const phone = await startTestRide()
+  await phone.rider.move(299, 3)
+
+  const { getRecording } = await relaunch(phone)
+
+  expect(getRecording().isRecovered).toBe(true)
+  expect(getRecording().totals.pointCount).toBeGreaterThanOrEqual(295)
+})
+
+test('recording goes on without any screen', async () => {
+  const { rider, getRecording } = await relaunch(await startTestRide())
+  const { pointCount } = getRecording().totals
+
+  await rider.move(10, 3)
+
+  expect(getRecording().totals).toMatchObject({ movingSec: 10, pointCount: pointCount + 10 })
+})
+
+test('fixes that the location library kept during the outage are replayed once', async () => {
+  const phone = await startTestRide()
+  await phone.rider.move(30, 3)
+  const { storedFixes } = phone.services.location.state
+  const lastFix = storedFixes.at(-1)
+  const laterFixes = Array.from({ length: 60 }, (_, index) => ({ ...lastFix, t: lastFix.t + (index + 1) * 1000 }))
+
+  const { getRecording } = await relaunch(phone, { outageSec: 60, storedFixes: [...storedFixes, ...laterFixes] })
+
+  expect(getRecording().totals).toMatchObject({ pointCount: 91, movingSec: 90 })
+})
+
+test('an outage without fixes is not moving time', async () => {
+  const phone = await startTestRide()
+  await phone.rider.move(20, 3)
+  const { rider, getRecording } = await relaunch(phone, { outageSec: 600 })
+
+  await rider.move(10, 3)
+
+  expect(getRecording().totals.movingSec).toBe(30)
+})
+
+test('after a night with a flat battery, the ride waits paused', async () => {
+  const phone = await startTestRide()
+  await phone.rider.move(20, 3)
+  const { rider, getRecording } = await relaunch(phone, { outageSec: 12 * 3600 })
+
+  await rider.move(10, 0)
+
+  expect(getRecording()).toMatchObject({ isPaused: true, totals: { movingSec: 20 } })
+})
+
+test('a paused ride stays paused', async () => {
+  const phone = await startTestRide()
+  phone.store.dispatch(pauseRecording())
+  await flushPromises()
+
+  expect((await relaunch(phone)).getRecording().isPaused).toBe(true)
+})
+
+test('jumps survive a crash', async () => {
+  const phone = await startTestRide()
+  await phone.rider.move(5, 8)
+  await phone.rider.jump(1)
+
+  expect((await relaunch(phone)).getRecording().jumps).toMatchObject([{ airtimeSec: 1 }])
+})
+
+test('a finished ride stays a draft', async () => {
+  const phone = await startTestRide()
+  await phone.store.dispatch(finishRecording())
+
+  const { getRecording, readUnsavedSessions } = await relaunch(phone)
+
+  expect(getRecording().session).toBeNull()
+  expect(await readUnsavedSessions()).toMatchObject([{ state: 'finished' }])
+})
+
+test("another account's sign-in leaves the ride as a draft of its owner", async () => {
+  const { rider, store, services, getRecording, readUnsavedSessions } = await startTestRide()
+  await rider.move(10, 3)
+  const otherUser = { ...TEST_USER, id: '00000000-0000-4000-8000-000000000002' }
+
+  store.dispatch(signedIn(otherUser))
+  await flushPromises()
+
+  expect(getRecording().session).toBeNull()
+  expect(await listUnsavedSessions({ database: services.database, userId: otherUser.id })).toEqual([])
+  expect(await readUnsavedSessions()).toMatchObject([{ state: 'finished', pointCount: 11 }])
+})

@@ -1,0 +1,82 @@
+import { useState } from 'react'
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { Card, ChoiceSheet, FormTextField, ListRow } from '..'
+import { PhotoPicker } from '../media/PhotoPicker'
+import { SpotPickerSheet } from '../spots/SpotPickerSheet'
+
+const ICONS_BY_VISIBILITY = { public: 'earth', followers: 'account-multiple-outline', private: 'lock-outline' }
+
+/** Returns the form values that SessionDetailsFields edits. */
+export function toDetailsValues({ title = '', spotId, spotName, visibility, photoIds = [] }) {
+  return { title, spot: spotId ? { id: spotId, name: spotName } : null, visibility, photoIds }
+}
+
+/** Returns the session's fields for those form values. */
+export function fromDetailsValues({ title, spot, visibility, photoIds }) {
+  return { title: title.trim(), spotId: spot?.id ?? null, spotName: spot?.name ?? null, visibility, photoIds }
+}
+
+/** A session's title, spot, visibility and photos, in a react-hook-form. Spots near `position` are listed first. */
+export function SessionDetailsFields({ control, position, titlePlaceholder }) {
+  const { t } = useTranslation()
+  const [openSheet, setOpenSheet] = useState(null)
+  const closeSheet = () => setOpenSheet(null)
+  const spot = useController({ control, name: 'spot' }).field
+  const visibility = useController({ control, name: 'visibility' }).field
+  const photoIds = useController({ control, name: 'photoIds' }).field
+  const visibilityOptions = Object.entries(ICONS_BY_VISIBILITY).map(([value, icon]) => ({
+    value,
+    icon,
+    label: t(`sessionDetails.visibilities.${value}.label`),
+    description: t(`sessionDetails.visibilities.${value}.description`),
+  }))
+  const chooseSpot = (choice) => {
+    spot.onChange(choice && { id: choice.id, name: choice.name })
+    // Marks the field as touched, even when the choice is "No spot" again.
+    spot.onBlur()
+  }
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('sessionDetails.title')}
+        placeholder={titlePlaceholder}
+        schema="SessionCreateRequest"
+        returnKeyType="done"
+      />
+      <Card isFlush>
+        <ListRow
+          icon="map-marker-outline"
+          title={t('sessionDetails.spot')}
+          value={spot.value?.name ?? t('spots.picker.noSpot')}
+          onPress={() => setOpenSheet('spot')}
+        />
+        <ListRow
+          icon={ICONS_BY_VISIBILITY[visibility.value]}
+          title={t('sessionDetails.visibility')}
+          value={t(`sessionDetails.visibilities.${visibility.value}.label`)}
+          onPress={() => setOpenSheet('visibility')}
+        />
+      </Card>
+      <PhotoPicker photoIds={photoIds.value} onChange={photoIds.onChange} />
+      <SpotPickerSheet
+        isVisible={openSheet === 'spot'}
+        position={position}
+        value={spot.value?.id}
+        onChange={chooseSpot}
+        onClose={closeSheet}
+      />
+      <ChoiceSheet
+        isVisible={openSheet === 'visibility'}
+        title={t('sessionDetails.visibility')}
+        options={visibilityOptions}
+        value={visibility.value}
+        onChange={visibility.onChange}
+        onClose={closeSheet}
+      />
+    </>
+  )
+}
