@@ -25,3 +25,11 @@ export function createTestSession(
     ...fields,
   })
 }
+
+export function createManualTestSession(
+  store,
+  { startT = TEST_START_T, durationSec = 3600, distanceM = 10_000, ...fields } = {},
+) {
+  const segments = [{ startT, endT: startT + durationSec * 1000, manualDistanceM: distanceM }]
+  return createTestSession(store, { ...fields, source: 'manual', track: { points: [], segments, jumps: [] } })
+}

@@ -1,8 +1,15 @@
+import { EditSessionScreen } from '../screens/EditSessionScreen/EditSessionScreen'
+import { FeedScreen } from '../screens/FeedScreen/FeedScreen'
 import { LiveCounterScreen } from '../screens/LiveCounterScreen/LiveCounterScreen'
 import { ManualSessionScreen } from '../screens/ManualSessionScreen/ManualSessionScreen'
 import { MediaViewerScreen } from '../screens/MediaViewerScreen/MediaViewerScreen'
+import { MergeSessionScreen } from '../screens/MergeSessionScreen/MergeSessionScreen'
+import { MySessionsScreen } from '../screens/MySessionsScreen/MySessionsScreen'
 import { RecordScreen } from '../screens/RecordScreen/RecordScreen'
+import { SessionDetailScreen } from '../screens/SessionDetailScreen/SessionDetailScreen'
 import { SessionSaveScreen } from '../screens/SessionSaveScreen/SessionSaveScreen'
+import { SplitSessionScreen } from '../screens/SplitSessionScreen/SplitSessionScreen'
+import { TrimSessionScreen } from '../screens/TrimSessionScreen/TrimSessionScreen'
 import { YouScreen } from '../screens/YouScreen/YouScreen'
 
 /**
@@ -10,6 +17,7 @@ import { YouScreen } from '../screens/YouScreen/YouScreen'
  * For example `{ name: 'Feed', component: FeedScreen, labelKey: 'tabs.feed', icon: 'home', pane: 'list' }`.
  */
 export const TAB_ROUTES = [
+  { name: 'Feed', component: FeedScreen, labelKey: 'tabs.feed', icon: 'home', pane: 'list' },
   { name: 'Record', component: RecordScreen, labelKey: 'tabs.record', icon: 'record-circle-outline', pane: 'main' },
   { name: 'You', component: YouScreen, labelKey: 'tabs.you', icon: 'account-circle', pane: 'list' },
 ]
@@ -26,4 +34,10 @@ export const STACK_ROUTES = [
   },
   { name: 'SessionSave', component: SessionSaveScreen },
   { name: 'ManualSession', component: ManualSessionScreen },
+  { name: 'MySessions', component: MySessionsScreen, pane: 'list' },
+  { name: 'SessionDetail', component: SessionDetailScreen },
+  { name: 'EditSession', component: EditSessionScreen },
+  { name: 'TrimSession', component: TrimSessionScreen },
+  { name: 'SplitSession', component: SplitSessionScreen },
+  { name: 'MergeSession', component: MergeSessionScreen },
 ]

@@ -13,7 +13,7 @@ import { StoredDataBanner } from './StoredDataBanner'
  * A recycling list over `query`, the result of an infinite query hook, with every state: loading, error, stored data,
  * `emptyState`, pull to refresh and the next page. `items` replaces the items of the pages.
  */
-export function PagedList({ query, items, renderItem, header, emptyState, itemHeight = 64, onRefresh }) {
+export function PagedList({ query, items, renderItem, header, emptyState, itemHeight = 64, onRefresh, getItemType }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const { currentData: data, error, isFetching, hasNextPage, fetchNextPage, refetch } = query
@@ -43,6 +43,7 @@ export function PagedList({ query, items, renderItem, header, emptyState, itemHe
     <FlashList
       data={listItems}
       keyExtractor={(item) => String(item.id)}
+      getItemType={getItemType}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       ListHeaderComponent={
         <>

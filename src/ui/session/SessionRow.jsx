@@ -9,7 +9,7 @@ import { getSessionTitle, listCardMetrics } from './sessionMetrics'
 import { SyncBadge } from './SyncBadge'
 
 /** A session in a dense list. Other props go to its Card. */
-export function SessionRow({ session, style, ...props }) {
+export function SessionRow({ session, trailing, style, ...props }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const sport = getSport(session.sportId)
@@ -37,6 +37,7 @@ export function SessionRow({ session, style, ...props }) {
           ))}
         </View>
       </View>
+      {trailing}
     </Card>
   )
 }

@@ -9,9 +9,9 @@ import { WindArrow } from './WindArrow'
 
 /**
  * An arrow and a speed on the wind scale's colour. `wind` is `{ windKn, dirDeg }`, or null for "No data".
- * `isCompact` leaves out the unit and the compass point; `isStale` greys it out.
+ * `isCompact` leaves out the unit and the compass point; `hasGusts` adds `wind.gustKn`; `isStale` greys it out.
  */
-export function WindPill({ wind, isCompact, isStale, style }) {
+export function WindPill({ wind, hasGusts, isCompact, isStale, style }) {
   const { t } = useTranslation()
   const { colors, windScale } = useTheme()
   const styles = useStyles(createStyles)
@@ -21,11 +21,20 @@ export function WindPill({ wind, isCompact, isStale, style }) {
 
   const backgroundColor = isStale ? colors.surfaceVariant : getWindColor(windScale, wind.windKn)
   const color = isStale ? 'textSecondary' : 'onAccent'
+  const appendGusts = (text) =>
+    hasGusts && wind.gustKn != null
+      ? t('session.windAndGusts', { wind: text, gust: formatWind(wind.gustKn).value })
+      : text
   return (
-    <View accessible role="img" aria-label={describeWind(wind)} style={[styles.pill, { backgroundColor }, style]}>
+    <View
+      accessible
+      role="img"
+      aria-label={appendGusts(describeWind(wind))}
+      style={[styles.pill, { backgroundColor }, style]}
+    >
       {wind.dirDeg != null && <WindArrow dirDeg={wind.dirDeg} color={color} />}
       <AppText variant="figureSmall" color={color} numberOfLines={1} style={styles.text}>
-        {isCompact ? formatWind(wind.windKn).value : abbreviateWind(wind)}
+        {isCompact ? formatWind(wind.windKn).value : appendGusts(abbreviateWind(wind))}
       </AppText>
     </View>
   )

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next'
 
 import { AppText, Card } from '../../../ui'
 import { useFormatters } from '../../../ui/useFormatters'
-import { BarRow } from './BarRow'
-import { ExpandableList } from './ExpandableList'
+import { BarRow } from '../../../ui/session/BarRow'
+import { ExpandableList } from '../../../ui/session/ExpandableList'
 
 /** Lists `jumps`, highest first. */
 export function JumpsCard({ jumps, sport, timeZone, selectedJump, onSelect }) {

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { Button } from '../../../ui'
+import { Button } from '..'
 
 const INITIAL_ITEM_COUNT = 5
 const PAGE_SIZE = 50

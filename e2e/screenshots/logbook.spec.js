@@ -1,0 +1,111 @@
+import { simulateRide } from '../../dev/fakes/simulateRide'
+import { signIn, signUpRider } from '../support/accounts'
+import { captureScreen } from '../support/captureScreen'
+import { expect, openScreen, setAirplaneMode, test } from '../support/fixtures'
+import { addManualSession, addSession, chooseSessionAction } from '../support/logbook'
+
+const HOUR_MS = 3_600_000
+const START_T = Date.UTC(2026, 7, 8, 11, 5)
+const KITE_RIDE = {
+  title: 'Levante at last',
+  spotName: 'Valdevaqueros',
+  spotId: 'valdevaqueros',
+  startT: START_T,
+  durationSec: 3000,
+}
+
+const goBack = (phone) => phone.evaluate(() => window.gustline.navigationRef.goBack())
+
+async function openSession(phone, sessionId) {
+  await openScreen(phone, 'SessionDetail', { sessionId })
+  await expect(phone.getByRole('group', { name: /^Average/ })).toBeVisible()
+}
+
+async function dragAlongChart(phone, fromRatio, toRatio) {
+  const { x, y, width, height } = await phone.getByTestId('track-chart').filter({ visible: true }).boundingBox()
+  await phone.mouse.move(x + width * fromRatio, y + height / 2)
+  await phone.mouse.down()
+  await phone.mouse.move(x + width * toRatio, y + height / 2, { steps: 4 })
+  await phone.mouse.up()
+}
+
+test('session lists', async ({ phone }) => {
+  await signUpRider(phone, { displayName: 'Léa Martin' })
+  await openScreen(phone, 'MySessions')
+  await captureScreen(phone, 'my-sessions-empty')
+  await addSession(phone, { title: 'Sunset wing', sportId: 'wingfoil', startT: START_T - 50 * HOUR_MS, seed: 2 })
+  await addSession(phone, {
+    title: 'Up to the ridge and back down by the old road',
+    sportId: 'trail_running',
+    startT: START_T - 300 * HOUR_MS,
+  })
+  await addManualSession(phone, { sportId: 'sup', startT: START_T - 400 * HOUR_MS, durationSec: 5400, distanceM: 7200 })
+  await addSession(phone, KITE_RIDE)
+  await captureScreen(phone, 'my-sessions')
+  await phone.getByRole('button', { name: 'All sports' }).click()
+  await captureScreen(phone, 'my-sessions-filter')
+})
+
+test('session page', async ({ phone }) => {
+  await signUpRider(phone)
+  await openSession(phone, await addSession(phone, KITE_RIDE))
+  await dragAlongChart(phone, 0.3, 0.62)
+  await captureScreen(phone, 'session-detail')
+  await phone.getByRole('checkbox', { name: /^500 m/ }).click()
+  await phone.getByText(/measured in freefall/).scrollIntoViewIfNeeded()
+  await captureScreen(phone, 'session-detail-record')
+  await phone.getByRole('button', { name: 'Session options' }).click()
+  await captureScreen(phone, 'session-menu')
+})
+
+test('session page of other kinds', async ({ phone }) => {
+  await signUpRider(phone, { unitsLand: 'pace_km' })
+  await openSession(
+    phone,
+    await addManualSession(phone, { sportId: 'sup', startT: START_T, durationSec: 5400, distanceM: 7200 }),
+  )
+  await captureScreen(phone, 'session-detail-manual')
+  await goBack(phone)
+
+  await setAirplaneMode(phone, true)
+  await phone.route('**/api/tiles/**', (route) => route.abort())
+  const track = simulateRide({ sportId: 'trail_running', startT: START_T - 30 * HOUR_MS })
+  track.points.splice(900, 300)
+  await openSession(phone, await addSession(phone, { title: 'Ridge loop', sportId: 'trail_running', track }))
+  await dragAlongChart(phone, 0.3, 0.62)
+  await phone.getByRole('heading', { name: /^Laps/ }).scrollIntoViewIfNeeded()
+  await captureScreen(phone, 'session-detail-run-offline')
+})
+
+test('session page without its track', async ({ phone, openPhone }) => {
+  const { user } = await signUpRider(phone)
+  await addSession(phone, KITE_RIDE)
+  await openScreen(phone, 'MySessions')
+  await expect(phone.getByRole('button', { name: /Levante/ })).toBeVisible()
+  await expect(phone.getByRole('img', { name: 'Only on this phone' })).toHaveCount(0)
+  const secondPhone = await openPhone()
+  await signIn(secondPhone, user.email)
+  const card = secondPhone.getByRole('button', { name: /Levante/ })
+  await expect(card).toBeVisible()
+  await captureScreen(secondPhone, 'feed-own-session')
+  await setAirplaneMode(secondPhone, true)
+  await card.click()
+  await captureScreen(secondPhone, 'session-detail-no-track')
+})
+
+test('session editing', async ({ phone }) => {
+  await signUpRider(phone)
+  await addSession(phone, { title: 'Last week', startT: START_T - 170 * HOUR_MS, durationSec: 900, seed: 3 })
+  await addSession(phone, { title: 'After lunch', startT: START_T + 2 * HOUR_MS, durationSec: 1500, seed: 2 })
+  await openSession(phone, await addSession(phone, KITE_RIDE))
+  for (const action of ['Edit', 'Split', 'Merge']) {
+    await chooseSessionAction(phone, action)
+    await captureScreen(phone, `session-${action.toLowerCase()}`)
+    await goBack(phone)
+  }
+  await chooseSessionAction(phone, 'Trim')
+  await captureScreen(phone, 'session-trim-start')
+  await dragAlongChart(phone, 0.05, 0.2)
+  await dragAlongChart(phone, 0.95, 0.7)
+  await captureScreen(phone, 'session-trim')
+})

@@ -1,0 +1,40 @@
+import { buildTrackProfile } from './trackProfile'
+
+const METERS_PER_DEGREE = 111_195
+const MANUAL_SEGMENT = { startT: 900_000, endT: 1_000_000, manualDistanceM: 3000 }
+
+/** 100 s northwards at 10 m/s, then `extraSegments`. */
+function createProfile(...extraSegments) {
+  const points = Array.from({ length: 101 }, (_, second) => ({
+    segmentIndex: 0,
+    t: second * 1000,
+    lat: (second * 10) / METERS_PER_DEGREE,
+    lon: 0,
+    altM: second,
+    speedMs: 10,
+  }))
+  return buildTrackProfile({
+    points,
+    segments: [{ startT: 0, endT: 100_000, manualDistanceM: null }, ...extraSegments],
+  })
+}
+
+test('the point at a time has its position and speed', () => {
+  expect(createProfile().findPoint(40_000)).toMatchObject({ altM: 40, speedMs: 10 })
+})
+
+test('a track with fewer points than bins leaves no bin empty', () => {
+  expect(new Set(createProfile().speedBinsMs)).toEqual(new Set([10]))
+})
+
+test('a manual segment has no speed on the chart', () => {
+  expect(new Set(createProfile(MANUAL_SEGMENT).speedBinsMs.slice(100))).toEqual(new Set([null]))
+})
+
+test('a manual segment has no position', () => {
+  expect(createProfile(MANUAL_SEGMENT).findPoint(950_000)).toBeNull()
+})
+
+test('the distance at a time includes the elapsed share of a manual segment', () => {
+  expect(createProfile(MANUAL_SEGMENT).getDistanceM(950_000)).toBeCloseTo(2500, 0)
+})

@@ -1,0 +1,95 @@
+import { useState } from 'react'
+import { useController, useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { getSport } from '../../domain/sports'
+import { useGetLocalTrackQuery, useUpdateSessionMutation } from '../../store/sessions/sessionsApi'
+import { Button, Card, ListRow, Screen, useToast } from '../../ui'
+import { fromDetailsValues, SessionDetailsFields, toDetailsValues } from '../../ui/session/SessionDetailsFields'
+import { SessionLoader } from '../../ui/session/SessionLoader'
+import { SportPickerSheet } from '../../ui/sports/SportPickerSheet'
+import { useDiscardPrompt } from '../../ui/useDiscardPrompt'
+import { JumpsField } from './components/JumpsField'
+
+export function EditSessionScreen({ route, navigation }) {
+  const { t } = useTranslation()
+  return (
+    <SessionLoader sessionId={route.params.sessionId} title={t('editing.editTitle')}>
+      {({ session }) => <SessionEditor session={session} onDone={navigation.goBack} />}
+    </SessionLoader>
+  )
+}
+
+function SessionEditor({ session, onDone }) {
+  const { t } = useTranslation()
+  const { showMessage, showError } = useToast()
+  const [updateSession] = useUpdateSessionMutation()
+  const hasJumps = session.jumps.length > 0
+  const { currentData: track } = useGetLocalTrackQuery(session.id, { skip: !hasJumps })
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { ...toDetailsValues(session), sportId: session.sportId, deletedJumpIds: [] },
+  })
+  const { discardSheet, allowLeaving } = useDiscardPrompt(formState.isDirty)
+  const sportField = useController({ control, name: 'sportId' }).field
+  const sport = getSport(sportField.value)
+  const [isPickingSport, setIsPickingSport] = useState(false)
+  const firstVertex = session.preview[0]?.[0]
+
+  const saveChanges = async (values) => {
+    const changes = listChanges(values, formState.defaultValues)
+    if (values.deletedJumpIds.length > 0) {
+      changes.track = { ...track, jumps: track.jumps.filter(({ id }) => !values.deletedJumpIds.includes(id)) }
+    }
+    const { error } = await updateSession({ id: session.id, ...changes })
+    if (error) return showError(error)
+    showMessage(t('editing.saved'))
+    allowLeaving()
+    return onDone()
+  }
+
+  const footer = (
+    <Button
+      label={t('common.save')}
+      disabled={!formState.isDirty}
+      isLoading={formState.isSubmitting}
+      onPress={handleSubmit(saveChanges)}
+    />
+  )
+  return (
+    <Screen title={t('editing.editTitle')} footer={footer}>
+      <Card isFlush>
+        <ListRow
+          icon={sport.icon}
+          title={t('logbook.sport')}
+          value={t(`sports.${sport.id}`)}
+          onPress={() => setIsPickingSport(true)}
+        />
+      </Card>
+      <SessionDetailsFields
+        control={control}
+        position={firstVertex && { lon: firstVertex[0], lat: firstVertex[1] }}
+        titlePlaceholder={t(`sports.${sport.id}`)}
+      />
+      {hasJumps && <JumpsField control={control} session={session} sport={sport} isDisabled={!track} />}
+      <SportPickerSheet
+        isVisible={isPickingSport}
+        value={sport.id}
+        onChange={sportField.onChange}
+        onClose={() => setIsPickingSport(false)}
+      />
+      {discardSheet}
+    </Screen>
+  )
+}
+
+/** Returns only the fields that the rider has changed, so that saving never undoes an edit from another device. */
+function listChanges(values, defaultValues) {
+  const toFields = (formValues) => ({ ...fromDetailsValues(formValues), sportId: formValues.sportId })
+  const defaultFields = toFields(defaultValues)
+  const changes = Object.fromEntries(
+    Object.entries(toFields(values)).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaultFields[name]),
+    ),
+  )
+  return 'spotId' in changes ? { ...changes, spotName: values.spot?.name ?? null } : changes
+}

@@ -1,0 +1,33 @@
+import { memo, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { computeLaps } from '../../../domain/track/laps'
+import { Card } from '../../../ui'
+import { useFormatters } from '../../../ui/useFormatters'
+import { BarRow } from '../../../ui/session/BarRow'
+import { ExpandableList } from '../../../ui/session/ExpandableList'
+
+/** One lap per kilometer or mile. A last, shorter lap is labelled with its length. */
+export const LapsCard = memo(function LapsCard({ points, sport }) {
+  const { t } = useTranslation()
+  const { distanceUnitM, formatDistance, formatDuration, formatSpeedOrPace } = useFormatters(sport)
+  const laps = useMemo(() => computeLaps(points, distanceUnitM), [points, distanceUnitM])
+  const bestSpeedMs = Math.max(0, ...laps.map((lap) => lap.avgSpeedMs ?? 0))
+  if (bestSpeedMs === 0) return null
+
+  const renderLap = ({ number, distanceM, movingSec, avgSpeedMs }) => (
+    <BarRow
+      key={number}
+      label={distanceM < distanceUnitM ? formatDistance(distanceM).value : String(number)}
+      quantity={formatSpeedOrPace(avgSpeedMs)}
+      ratio={(avgSpeedMs ?? 0) / bestSpeedMs}
+      detail={formatDuration(movingSec).text}
+      isBest={avgSpeedMs === bestSpeedMs}
+    />
+  )
+  return (
+    <Card title={t('session.laps', { length: formatDistance(distanceUnitM, 0).text })}>
+      <ExpandableList items={laps} renderItem={renderLap} />
+    </Card>
+  )
+})

@@ -1,0 +1,95 @@
+import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { buildTrackProfile } from '../../../domain/map/trackProfile'
+import { getSport } from '../../../domain/sports'
+import { BackButton, Card, MetricGrid, Skeleton, useStyles } from '../../../ui'
+import { PhotoStrip } from '../../../ui/media/PhotoStrip'
+import { listDetailMetrics } from '../../../ui/session/sessionMetrics'
+import { useFormatters } from '../../../ui/useFormatters'
+import { JumpsCard } from './JumpsCard'
+import { LapsCard } from './LapsCard'
+import { SessionHeading } from './SessionHeading'
+import { SessionMap, SHEET_OVERLAP } from './SessionMap'
+import { SessionMenu } from './SessionMenu'
+import { SessionNotices } from './SessionNotices'
+import { SpeedCard } from './SpeedCard'
+
+/** The map stays in view while the rest scrolls, since the chart, the records and the jumps all point into it. */
+export function SessionPage({ session, trackQuery, isEditable }) {
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  const insets = useSafeAreaInsets()
+  const sport = getSport(session.sportId)
+  const formatters = useFormatters(sport)
+  const track = trackQuery.currentData
+  const profile = useMemo(() => (track?.points.length > 0 ? buildTrackProfile(track) : null), [track])
+  const [selection, setSelection] = useSelection(track)
+  const hasTrace = session.pointCount > 0
+  const { timeZone } = session
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <SessionMap {...{ session, sport, profile, selection }} />
+      <View style={[styles.toolbar, { top: insets.top, left: insets.left, right: insets.right }]}>
+        <BackButton variant="floating" />
+        <View style={styles.actions}>{isEditable && <SessionMenu session={session} />}</View>
+      </View>
+      <View style={styles.sheet}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+        >
+          <View style={styles.content}>
+            <SessionHeading session={session} sport={sport} />
+            <SessionNotices session={session} trackQuery={trackQuery} />
+            <Card>
+              <MetricGrid metrics={listDetailMetrics({ session, sport, formatters, t })} />
+            </Card>
+            {session.photoIds.length > 0 && <PhotoStrip photoIds={session.photoIds} />}
+            {hasTrace && !track && !trackQuery.error && <Skeleton heights={[200]} />}
+            {profile && <SpeedCard {...{ session, sport, profile, selection }} onSelect={setSelection} />}
+            {(session.jumps.length > 0 || (hasTrace && sport.detectsJumps)) && (
+              <JumpsCard
+                {...{ sport, timeZone }}
+                jumps={session.jumps}
+                selectedJump={selection.jump}
+                onSelect={(jump) => setSelection({ jump, cursorT: jump.takeoffT })}
+              />
+            )}
+            {profile && !sport.detectsJumps && <LapsCard points={profile.points} sport={sport} />}
+          </View>
+        </ScrollView>
+      </View>
+    </KeyboardAvoidingView>
+  )
+}
+
+/** Holds what the rider points at, `{ cursorT?, jump?, recordKey?, runs? }`, until an edit changes `track`. */
+function useSelection(track) {
+  const [state, setState] = useState({ track, selection: {} })
+  return [state.track === track ? state.selection : {}, (selection) => setState({ track, selection })]
+}
+
+const createStyles = ({ colors, spacing, radius }) => ({
+  page: { flex: 1, backgroundColor: colors.background },
+  toolbar: {
+    position: 'absolute',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    padding: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  sheet: {
+    flex: 1,
+    marginTop: -SHEET_OVERLAP,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: colors.background,
+  },
+  content: { gap: spacing.md, padding: spacing.lg },
+})

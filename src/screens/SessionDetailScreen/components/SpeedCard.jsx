@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next'
+
+import { AppText, Card } from '../../../ui'
+import { hasElevationChart, TrackChart } from '../../../ui/session/TrackChart'
+import { useFormatters } from '../../../ui/useFormatters'
+import { SpeedRecords } from './SpeedRecords'
+
+const SCREEN_READER_STEP_RATIO = 0.02
+const SLIDER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
+
+export function SpeedCard({ session, sport, profile, selection, onSelect }) {
+  const { t } = useTranslation()
+  const { formatTime, formatSpeedOrPace, formatElevation } = useFormatters(sport)
+  const hasSpeed = profile.series.maxSpeedMs !== null
+  const hasElevation = hasElevationChart(profile, sport)
+  if (!hasSpeed && !hasElevation) return null
+
+  const { cursorT } = selection
+  const hasCursor = cursorT !== undefined
+  const cursorRatio = hasCursor ? profile.timeline.getRatio(cursorT) : 0
+  const speedTitle = hasElevation ? t('session.speedAndElevation') : t('session.speed')
+  const title = hasSpeed ? speedTitle : t('session.elevation')
+
+  const describeCursor = () => {
+    const point = profile.findPoint(cursorT)
+    const parts = [
+      formatTime(cursorT, session.timeZone),
+      hasSpeed && formatSpeedOrPace(point?.speedMs).text,
+      hasElevation && formatElevation(point?.altM).text,
+    ]
+    return parts.filter(Boolean).join(' · ')
+  }
+  const readout = hasCursor ? describeCursor() : t('session.scrubHint')
+  const stepCursor = ({ nativeEvent: { actionName } }) => {
+    const stepRatio = actionName === 'increment' ? SCREEN_READER_STEP_RATIO : -SCREEN_READER_STEP_RATIO
+    onSelect({ cursorT: profile.timeline.getTime(cursorRatio + stepRatio) })
+  }
+
+  return (
+    <Card
+      title={title}
+      accessory={
+        <AppText variant={hasCursor ? 'label' : 'caption'} color={hasCursor ? 'text' : 'textSecondary'}>
+          {readout}
+        </AppText>
+      }
+    >
+      <TrackChart
+        {...{ profile, sport }}
+        timeZone={session.timeZone}
+        cursorTimes={hasCursor ? [cursorT] : []}
+        onScrub={(scrubT) => onSelect({ cursorT: scrubT })}
+        accessible
+        role="slider"
+        aria-label={title}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(cursorRatio * 100)}
+        aria-valuetext={readout}
+        accessibilityActions={SLIDER_ACTIONS}
+        onAccessibilityAction={stepCursor}
+      />
+      {session.speedRecordsMs && (
+        <SpeedRecords
+          {...{ sport, profile, onSelect }}
+          speedRecordsMs={session.speedRecordsMs}
+          selectedKey={selection.recordKey}
+        />
+      )}
+    </Card>
+  )
+}

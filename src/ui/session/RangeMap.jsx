@@ -1,0 +1,34 @@
+import { useEffect, useMemo, useState } from 'react'
+
+import { useStyles } from '..'
+import { buildPositionMarker } from '../map/PositionMarker'
+import { TraceMap } from '../map/TraceMap'
+
+// The markers follow a drag at once. The highlight costs as much as the trace, so it waits for a rest.
+const HIGHLIGHT_DELAY_MS = 150
+
+/** The trace of `profile` with the part from `startT` to `endT` highlighted, and a marker at each of `markerTimes`. */
+export function RangeMap({ profile, sport, startT, endT, markerTimes }) {
+  const styles = useStyles(createStyles)
+  const [range, setRange] = useState({ startT, endT })
+  useEffect(() => {
+    const timeout = setTimeout(() => setRange({ startT, endT }), HIGHLIGHT_DELAY_MS)
+    return () => clearTimeout(timeout)
+  }, [startT, endT])
+  const highlightRanges = useMemo(
+    () => [{ startIndex: profile.findPointIndex(range.startT), endIndex: profile.findPointIndex(range.endT) }],
+    [profile, range],
+  )
+  if (profile.points.length === 0) return null
+
+  const markers = markerTimes
+    .map(profile.findPoint)
+    .filter(Boolean)
+    .map((point, index) => buildPositionMarker(point, { id: `cursor-${index}` }))
+  const { points, series } = profile
+  return <TraceMap {...{ points, series, sport, highlightRanges, markers }} style={styles.map} />
+}
+
+const createStyles = ({ radius }) => ({
+  map: { flexGrow: 1, minHeight: 200, borderRadius: radius.card },
+})
