@@ -1,7 +1,11 @@
 // Globals that the app's runtime has and standalone Hermes 0.12 lacks.
-globalThis.console = { log() {}, info() {}, warn() {} }
 globalThis.crypto = { getRandomValues: (bytes) => bytes.fill(7) }
-globalThis.Intl = {}
+globalThis.Intl = {
+  NumberFormat: class {
+    format = String
+    resolvedOptions = () => ({ locale: 'en' })
+  },
+}
 globalThis.TextEncoder = class {
   encode(text) {
     return Uint8Array.from(unescape(encodeURIComponent(text)), (character) => character.charCodeAt(0))
