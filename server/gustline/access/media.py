@@ -11,8 +11,14 @@ from sqlalchemy import ColumnElement, Select, and_, false, or_, select, true
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 from sqlalchemy.types import ARRAY
 
+from gustline.access.conversations import is_message_visible
+from gustline.access.riders import is_rider_visible
+from gustline.access.sessions import is_session_visible
 from gustline.accounts.models import User
+from gustline.bug_reports.models import BugReport
 from gustline.media.models import Media
+from gustline.messaging.models import Message
+from gustline.sessions.models import SportSession
 
 
 @dataclass(frozen=True)
@@ -30,11 +36,26 @@ class MediaParent:
 
 
 def _is_avatar_visible(viewer: User | None) -> ColumnElement[bool]:
-    return true() if viewer else false()
+    return is_rider_visible(viewer.id, User.id) if viewer else false()
+
+
+def _is_session_photo_visible(viewer: User | None) -> ColumnElement[bool]:
+    return is_session_visible(viewer.id if viewer else None)
+
+
+def _is_attachment_visible(viewer: User | None) -> ColumnElement[bool]:
+    return is_message_visible(viewer.id) if viewer else false()
+
+
+def _is_moderator(viewer: User | None) -> ColumnElement[bool]:
+    return true() if viewer and viewer.role == "moderator" else false()
 
 
 MEDIA_PARENTS = [
     MediaParent(User.avatar_media_id, User.id, _is_avatar_visible),
+    MediaParent(SportSession.photo_ids, SportSession.user_id, _is_session_photo_visible),
+    MediaParent(Message.media_id, Message.user_id, _is_attachment_visible),
+    MediaParent(BugReport.screenshot_ids, BugReport.user_id, _is_moderator),
 ]
 
 

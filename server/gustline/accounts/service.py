@@ -9,6 +9,7 @@ from gustline.accounts.verification import send_verification_link
 from gustline.clock import get_now
 from gustline.database import get_db
 from gustline.errors import ConflictError, UnauthorizedError
+from gustline.media.service import check_attachable_media
 from gustline.realtime.service import publish_event
 
 
@@ -49,6 +50,8 @@ def sign_in_with_password(*, email: str, password: str) -> SignInResponse:
 
 
 def apply_account_changes(*, user: User, changes: AccountChanges) -> User:
+    if changes.avatar_media_id:
+        check_attachable_media(owner=user, media_ids=[changes.avatar_media_id])
     get_db().refresh(user, with_for_update={"key_share": True})
     for name, value in changes.model_dump(exclude_unset=True, exclude={"notify_prefs", "is_onboarded"}).items():
         setattr(user, name, value)

@@ -9,12 +9,14 @@ from gustline.accounts.models import User
 from gustline.bug_reports.models import BugReport
 from gustline.bug_reports.schemas import BugReportPage, BugReportRequest
 from gustline.database import get_db
+from gustline.media.service import check_attachable_media
 
 PAGE_SIZE = 20
 
 
 def store_bug_report(*, user: User, report_id: UUID, report: BugReportRequest) -> None:
     """Store the report unless one with `report_id` exists."""
+    check_attachable_media(owner=user, media_ids=report.screenshot_ids)
     statement = insert(BugReport).values(id=report_id, user_id=user.id, **report.model_dump(by_alias=False))
     get_db().execute(statement.on_conflict_do_nothing())
 

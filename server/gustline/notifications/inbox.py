@@ -1,4 +1,5 @@
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import delete, exists, func, select, update
 
@@ -24,6 +25,10 @@ def get_inbox_page(*, user: User, cursor: int | None) -> NotificationPage:
 def mark_inbox_read(*, user: User, newest_id: int) -> None:
     is_seen = (Notification.user_id == user.id, Notification.id <= newest_id, ~Notification.is_read)
     get_db().execute(update(Notification).where(*is_seen).values(is_read=True))
+
+
+def delete_notifications(*, user_id: UUID, kind: str, link: str) -> None:
+    get_db().execute(delete(Notification).filter_by(user_id=user_id, kind=kind, link=link))
 
 
 def delete_old_notifications(now: datetime) -> None:

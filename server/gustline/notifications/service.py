@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import delete, exists, insert, select
+from sqlalchemy import delete, exists, insert, select, tuple_
 from sqlalchemy.dialects.postgresql import insert as upsert
 
 from gustline.accounts.models import Login, User
@@ -47,14 +47,12 @@ def notify_user(
     sends_mail: bool = False,
     mail_action: MailAction | None = None,
 ) -> None:
-    """Notify one user. A repeated follow or like is dropped, and a conversation keeps one inbox row."""
+    """Notify one user. A repeated follow or like is dropped."""
     same_subject = (Notification.user_id == user.id, Notification.kind == kind, Notification.link == link)
     if kind in ("follow", "like") and get_db().scalar(
         select(exists().where(*same_subject, Notification.actor_id == actor_id, Notification.title == title))
     ):
         return
-    if kind == "message":
-        get_db().execute(delete(Notification).where(*same_subject))
     draft = NotificationDraft(
         user=user,
         kind=kind,
@@ -74,6 +72,7 @@ def notify_users(drafts: Sequence[NotificationDraft]) -> None:
     drafts = [draft for draft in drafts if draft.user.deleted_at is None and is_kind_enabled(draft.user, draft.kind)]
     if not drafts:
         return
+    _delete_replaced_rows(drafts)
     get_db().execute(insert(Notification), [_build_row(draft) for draft in drafts])
     _publish_events(drafts)
     if get_services().push is not None:
@@ -86,6 +85,13 @@ def notify_users(drafts: Sequence[NotificationDraft]) -> None:
 def register_push_device(*, login: Login, token: str) -> None:
     statement = upsert(PushDevice).values(token=token, login_id=login.id)
     get_db().execute(statement.on_conflict_do_update(index_elements=[PushDevice.token], set_={"login_id": login.id}))
+
+
+def _delete_replaced_rows(drafts: Sequence[NotificationDraft]) -> None:
+    """A conversation keeps one inbox row per user."""
+    if subjects := [(draft.user.id, draft.link) for draft in drafts if draft.kind == "message"]:
+        is_replaced = tuple_(Notification.user_id, Notification.link).in_(subjects)
+        get_db().execute(delete(Notification).where(Notification.kind == "message", is_replaced))
 
 
 def _build_row(draft: NotificationDraft) -> dict[str, object]:

@@ -9,6 +9,7 @@ from gustline.database import open_transaction
 from gustline.realtime.channel import Envelope, Subscription, open_subscription
 from gustline.realtime.connection import CloseCode, Connection
 from gustline.realtime.leases import LEASE_RENEWAL_INTERVAL, delete_expired_leases, renew_leases
+from gustline.realtime.presence import publish_presence
 
 POLL_TIMEOUT_SEC = 1
 LISTEN_TIMEOUT_SEC = 10
@@ -81,7 +82,8 @@ class Hub:
     def _renew_or_close(self, connections: list[Connection]) -> None:
         with open_transaction(self._app):
             renewed_ids = renew_leases(lease_ids=[connection.lease.id for connection in connections])
-            delete_expired_leases()
+            for user_id in delete_expired_leases():
+                publish_presence(user_id=user_id)
         for connection in connections:
             if connection.lease.id not in renewed_ids:
                 connection.close(CloseCode.SIGNED_OUT)

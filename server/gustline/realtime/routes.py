@@ -11,6 +11,7 @@ from gustline.errors import UnauthorizedError
 from gustline.realtime.connection import CloseCode, Connection
 from gustline.realtime.hub import Hub
 from gustline.realtime.leases import create_lease, delete_lease
+from gustline.realtime.presence import publish_presence
 from gustline.realtime.schemas import AuthenticationFrame
 from gustline.realtime.service import encode_frame
 
@@ -39,6 +40,7 @@ def serve_socket(socket: Server) -> None:
         with open_transaction(current_app):
             _user, login = authenticate_token(frame.token)
             lease = create_lease(login=login)
+            publish_presence(user_id=lease.user_id)
     except (ValidationError, UnauthorizedError):
         socket.close(CloseCode.SIGNED_OUT)
         return
@@ -53,3 +55,4 @@ def serve_socket(socket: Server) -> None:
         hub.remove_connection(connection)
         with open_transaction(current_app):
             delete_lease(lease_id=lease.id)
+            publish_presence(user_id=lease.user_id)

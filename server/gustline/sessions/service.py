@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 
 from gustline.accounts.models import User
 from gustline.database import get_db
+from gustline.media.service import check_attachable_media
 from gustline.sessions.changes import record_change, record_deletion
 from gustline.sessions.conflicts import restrict_visibility
 from gustline.sessions.models import SportSession
@@ -16,6 +17,7 @@ def apply_creation(user: User, session_id: UUID, request: SessionCreateRequest) 
     if is_deleted(user.id, session_id):
         return True
     check_id_is_free(session_id)
+    check_attachable_media(owner=user, media_ids=request.photo_ids)
     session = SportSession(
         id=session_id,
         user_id=user.id,
@@ -33,6 +35,7 @@ def apply_creation(user: User, session_id: UUID, request: SessionCreateRequest) 
 
 def apply_update(user: User, session_id: UUID, request: SessionUpdateRequest) -> bool:
     """Return False if the new track is refused because another device has replaced the one it was made from."""
+    check_attachable_media(owner=user, media_ids=request.added_photo_ids)
     session = find_own_session(user.id, session_id)
     is_current = session is not None and session.revision == request.base_revision
     if request.visibility and not is_current:

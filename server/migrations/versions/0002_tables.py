@@ -119,6 +119,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_change_counters")),
     )
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("first_user_id", sa.Uuid(), nullable=True),
+        sa.Column("second_user_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["first_user_id"], ["users.id"], name=op.f("fk_conversations_first_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_user_id"], ["users.id"], name=op.f("fk_conversations_second_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "first_user_id", "second_user_id", name=op.f("uq_conversations_first_user_id_second_user_id")
+        ),
+    )
+    op.create_index(op.f("ix_conversations_first_user_id"), "conversations", ["first_user_id"], unique=False)
+    op.create_index(op.f("ix_conversations_second_user_id"), "conversations", ["second_user_id"], unique=False)
+    op.create_table(
         "follows",
         sa.Column("follower_id", sa.Uuid(), nullable=False),
         sa.Column("followee_id", sa.Uuid(), nullable=False),
@@ -347,6 +368,44 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_with={"fastupdate": "off"},
     )
+    op.create_table(
+        "memberships",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("has_written", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_memberships_conversation_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_memberships")),
+    )
+    op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_messages_media_id"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_messages_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")),
+    )
+    op.create_index(op.f("ix_messages_media_id"), "messages", ["media_id"], unique=False)
+    op.create_index(op.f("ix_messages_user_id"), "messages", ["user_id"], unique=False)
     op.create_table(
         "push_devices",
         sa.Column("token", sa.Text(), nullable=False),
