@@ -85,7 +85,7 @@ function convertToPosition({ lat, lon, seawardDeg }, { alongshoreM, seawardM }) 
 }
 
 /** Returns a function like `Math.random`: a linear congruential generator that starts from `seed`. */
-function createRandom(seed) {
+export function createRandom(seed) {
   let state = Math.imul(seed >>> 0, 2654435761)
   return () => {
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0

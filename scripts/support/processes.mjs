@@ -42,9 +42,12 @@ export async function stopProcess(child) {
 }
 
 /** Starts `server/dev` and resolves once it answers. `flags` are its command-line options. */
-export async function startDevServer({ port, flags }) {
+export async function startDevServer({ port, flags, env }) {
   const url = `http://127.0.0.1:${port}`
-  const child = startProcess(PYTHON_PATH, ['-m', 'dev', '--port', String(port), ...flags], { cwd: SERVER_DIRECTORY })
+  const child = startProcess(PYTHON_PATH, ['-m', 'dev', '--port', String(port), ...flags], {
+    cwd: SERVER_DIRECTORY,
+    env,
+  })
   while (!(await isHealthy(url))) {
     if (child.exitCode !== null) throw new Error(`the server exited with code ${child.exitCode}`)
     await sleep(POLL_INTERVAL_MS)

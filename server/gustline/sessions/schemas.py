@@ -7,9 +7,9 @@ from pydantic import AfterValidator, Field
 from gustline.schemas import ApiModel, StorableText, Visibility
 from gustline.sessions.track_schemas import (
     MAX_SEGMENT_COUNT,
+    EpochMs,
     Jump,
     PointColumns,
-    PointCount,
     Segment,
     TrackDescription,
 )
@@ -55,11 +55,13 @@ class SessionUpdateRequest(OperationRequest):
 
 
 class SessionDeleteRequest(OperationRequest):
-    """The counts describe the session as the phone knew it. `baseRevision` is null if it was never saved."""
+    """`knownSpans` are the disjoint `[startT, endT]` that the phone knew the session to cover.
+
+    `baseRevision` is null for a session that was never saved.
+    """
 
     base_revision: UUID | None
-    point_count: PointCount
-    segment_count: int = Field(ge=0, le=MAX_SEGMENT_COUNT)
+    known_spans: list[tuple[EpochMs, EpochMs]] = Field(max_length=MAX_SEGMENT_COUNT)
 
 
 class SessionSplitRequest(OperationRequest):

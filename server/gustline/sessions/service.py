@@ -1,6 +1,9 @@
 """Creates, updates and deletes sessions. Each function runs inside `run_operation`."""
 
+from bisect import bisect_right
 from uuid import UUID, uuid4
+
+from sqlalchemy import select
 
 from gustline.accounts.models import User
 from gustline.database import get_db
@@ -57,18 +60,24 @@ def apply_update(user: User, session_id: UUID, request: SessionUpdateRequest) ->
 
 
 def apply_deletion(user: User, session_id: UUID, request: SessionDeleteRequest) -> bool:
-    """Return False, and keep the session as private, if it holds more than the rider saw when deleting it."""
-    session = get_db().get(SportSession, session_id)
-    if session is None or session.user_id != user.id or session.revision != request.base_revision:
+    """Return False, and keep the session as private, if it holds a ride that the rider did not see when deleting it."""
+    query = select(SportSession).where(SportSession.id == session_id, SportSession.user_id == user.id)
+    session = get_db().scalar(query)
+    if session is None or session.revision != request.base_revision:
         restrict_visibility(user_id=user.id, session_id=session_id, visibility="private")
-        if session and session.user_id == user.id and _holds_more_than(session, request):
+        if session and not _is_within_spans(session, request.known_spans):
             return False
     record_deletion(user_id=user.id, session_id=session_id)
     return True
 
 
-def _holds_more_than(session: SportSession, request: SessionDeleteRequest) -> bool:
-    return session.point_count > request.point_count or len(session.segments) > request.segment_count
+def _is_within_spans(session: SportSession, spans: list[tuple[float, float]]) -> bool:
+    sorted_spans = sorted(spans)
+    for segment in session.segments:
+        span_index = bisect_right(sorted_spans, segment["start_t"], key=lambda span: span[0]) - 1
+        if span_index < 0 or sorted_spans[span_index][1] < segment["end_t"]:
+            return False
+    return True
 
 
 def _update_details(session: SportSession, request: SessionUpdateRequest) -> None:

@@ -41,8 +41,8 @@ export async function deleteSession(context, sessionId) {
   await commitChanges(context, async () => {
     const session = await readSession(context, sessionId)
     if (!session) return {}
-    // Uploading these first would publish a session that the rider has already deleted. Operations on both sides of
-    // a queued split or merge stay, since the other session depends on them.
+    // Uploading these first would publish a session that the rider has already deleted. With a queued split or
+    // merge they all stay, since another session depends on them.
     const operations = await listSessionOperations(context, [sessionId])
     const removedOperations = operations.some(({ otherSessionId }) => otherSessionId) ? [] : operations
     // Without them, the server may hold any of the session's earlier tracks.
@@ -53,8 +53,7 @@ export async function deleteSession(context, sessionId) {
     ]
     const body = {
       baseRevision: removedOperations[0]?.body.baseRevision ?? session.revision,
-      pointCount: Math.max(...knownTracks.map(({ pointCount }) => pointCount)),
-      segmentCount: Math.max(...knownTracks.map(({ segments }) => segments.length)),
+      knownSpans: listCoveredSpans(knownTracks.flatMap(({ segments }) => segments)),
     }
     return { removedOperations, addedOperation: { id: generateUuid(), kind: 'delete', sessionId, body } }
   })
@@ -96,6 +95,17 @@ export async function mergeSessions(context, { id, otherId }) {
     }
   })
   return earlier.id
+}
+
+/** Returns the union of `segments` as disjoint `[startT, endT]` pairs. */
+function listCoveredSpans(segments) {
+  const spans = []
+  for (const { startT, endT } of segments.sort((first, second) => first.startT - second.startT)) {
+    const lastSpan = spans.at(-1)
+    if (lastSpan && startT <= lastSpan[1]) lastSpan[1] = Math.max(lastSpan[1], endT)
+    else spans.push([startT, endT])
+  }
+  return spans
 }
 
 function findChangedDetails(session, { title, visibility, spotId, spotName = null, photoIds = session.photoIds }) {
