@@ -49,11 +49,12 @@ export function createRide({ track, isPaused, lapDistanceM }) {
 
   /** Returns whether `fix` was accepted. An accepted fix becomes a point unless the ride is paused. */
   function addFix(fix) {
-    if (!isAccurateFix(fix) || fix.t <= (lastAcceptedFix?.t ?? -Infinity)) return false
+    const isStale = fix.t <= (lastAcceptedFix?.t ?? -Infinity) || fix.t < (isPaused ? segment.endT : segment.startT)
+    if (isStale || !isAccurateFix(fix)) return false
     speedMs = fix.speedMs ?? computePositionalSpeedMs(lastAcceptedFix, fix)
     lastAcceptedFix = fix
-    if (isPaused && fix.t >= segment.endT && autoResumeDetector.addSpeed(fix.t, speedMs)) resume(fix.t)
-    if (!isPaused && fix.t >= segment.startT) appendPoint(fix)
+    if (isPaused && autoResumeDetector.addSpeed(fix.t, speedMs)) resume(fix.t)
+    if (!isPaused) appendPoint(fix)
     return true
   }
 

@@ -1,7 +1,10 @@
 // Jest's fake timers are never advanced here, so every JS timer is frozen, as on a locked Android phone.
 import { startTestRide } from '../../../dev/test/testRide'
+import { createTestRider } from '../../../dev/test/testRider'
+import { startTestRuntime } from '../../../dev/test/testRuntime'
 import { tokenRevoked } from '../auth/authSlice'
-import { finishRecording, pauseRecording } from './recordingThunks'
+import { selectIsGpsLost } from './recordingSlice'
+import { finishRecording, pauseRecording, startRecording } from './recordingThunks'
 
 const listOutputs = (services, type) => services.outputs.filter((output) => output.type === type)
 
@@ -23,6 +26,16 @@ describe('GPS lost', () => {
     await rider.move(15, 3, { accuracyM: 50 })
 
     expect(getRecording()).toMatchObject({ isGpsLost: true, speedMs: null })
+  })
+
+  test('fixes from before the start do not hold it back', async () => {
+    const { store, services } = await startTestRuntime()
+    const rider = createTestRider(services)
+    await store.dispatch(startRecording('kitesurf'))
+
+    await rider.wait(15, () => rider.emitFix({ t: services.clock.now() - 3_600_000 }))
+
+    expect(selectIsGpsLost(store.getState())).toBe(true)
   })
 
   test('a two-minute outage alerts and vibrates once', async () => {
@@ -54,6 +67,24 @@ test('auto-resume vibrates', async () => {
   await rider.move(4, 2)
 
   expect(listOutputs(services, 'vibration')).toHaveLength(1)
+})
+
+test('a long ride uploads its points while it is recording', async () => {
+  const sendRequest = jest.fn(async ({ url }) => {
+    const body = url.includes('/api/session-changes')
+      ? { sessions: [], deletedIds: [], changeNumber: 0, hasMore: false }
+      : {}
+    return { status: 200, body: JSON.stringify(body) }
+  })
+  const { rider } = await startTestRide({
+    services: { transport: { sendRequest, openSocket: () => ({ close() {} }) } },
+  })
+
+  await rider.move(1070, 3)
+
+  expect(sendRequest).toHaveBeenCalledWith(
+    expect.objectContaining({ method: 'PUT', url: expect.stringMatching(/batches\/0$/) }),
+  )
 })
 
 test('a revoked token alerts the rider while recording goes on', async () => {

@@ -5,6 +5,9 @@ import { Metric } from '..'
 import { useFormatters } from '../useFormatters'
 import { useLiveSelector } from './useLiveSelector'
 
+// What fits in half of a phone's width; a letter of the unit takes half a digit.
+const MAX_LARGE_DIGIT_COUNT = 7
+
 const findMaximum = (jumps, field) => (jumps.length > 0 ? Math.max(...jumps.map((jump) => jump[field])) : null)
 
 /** Each takes the formatters and the recording state. Its name is also the key of its label. */
@@ -24,11 +27,20 @@ const FORMAT_BY_NAME = {
 }
 
 /** One figure of the ride in progress. It re-renders only when its text changes. */
-export function LiveMetric({ sport, name, ...props }) {
+export function LiveMetric({ sport, name, size, ...props }) {
   const { t } = useTranslation()
   const formatters = useFormatters(sport)
   const { value, unit } = useLiveSelector((recording) => FORMAT_BY_NAME[name](formatters, recording))
-  return <Metric label={t(`counter.metrics.${name}`)} value={value} unit={unit} {...props} />
+  const isTooLong = size === 'large' && value.length + (unit?.length ?? 0) / 2 > MAX_LARGE_DIGIT_COUNT
+  return (
+    <Metric
+      label={t(`counter.metrics.${name}`)}
+      value={value}
+      unit={unit}
+      size={isTooLong ? 'medium' : size}
+      {...props}
+    />
+  )
 }
 
 export function LiveMetricRow({ sport, names, size, children }) {

@@ -30,7 +30,7 @@ export function RecoverySheet({ sport }) {
       <AppText color="textSecondary">{t('counter.recovery.message')}</AppText>
       <LiveMetricRow sport={sport} names={['time', 'distance', 'topSpeed']} />
       <Button icon="play" label={t('counter.recovery.continue')} onPress={continueRide} />
-      <Button variant="secondary" icon="flag-checkered" label={t('counter.finish')} onPress={finishRide} />
+      <Button variant="secondary" icon="flag-checkered" label={t('counter.recovery.finish')} onPress={finishRide} />
     </Sheet>
   )
 }

@@ -1,0 +1,91 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+
+import { renderApp } from '../../../dev/test/renderApp'
+import { flushPromises } from '../../../dev/test/testRider'
+import { TEST_USER } from '../../../dev/test/testRuntime'
+import { TEST_START_T } from '../../../dev/test/testServices'
+import { createTestSession } from '../../../dev/test/testSessions'
+import { navigationRef } from '../../navigation/RootNavigator'
+import { listSessions } from '../../store/sessions/sessionQueries'
+import { buildManualTrack } from './manualSessionValues'
+
+const renderForm = (options) => renderApp({ route: 'ManualSession', params: { sportId: 'running' }, ...options })
+const readSessions = async ({ database }) => (await listSessions({ database, userId: TEST_USER.id })).items
+
+async function fillAndPress(buttonName, textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel))
+    fireEvent.changeText(await screen.findByLabelText(label), text)
+  await act(flushPromises)
+  fireEvent.press(screen.getByRole('button', { name: buttonName }))
+  await act(flushPromises)
+}
+
+const fillAndSave = (textsByLabel) => fillAndPress('Save session', textsByLabel)
+
+test('a distance with a decimal comma is saved', async () => {
+  const { services } = await renderForm()
+
+  await fillAndSave({ Hours: '1', Minutes: '30', Distance: '12,5' })
+
+  expect(await readSessions(services)).toMatchObject([{ source: 'manual', movingSec: 5400, distanceM: 12_500 }])
+})
+
+test('the distance is in miles for a rider who uses them', async () => {
+  const { services } = await renderForm({ user: { unitsLand: 'mph' } })
+
+  await fillAndSave({ Minutes: '10', Distance: '1' })
+
+  expect(await readSessions(services)).toMatchObject([{ distanceM: expect.closeTo(1609.3, 0) }])
+})
+
+test.each(['0', '1000'])('a distance of %s km is allowed', async (distance) => {
+  const { services } = await renderForm()
+
+  await fillAndSave({ Hours: '30', Distance: distance })
+
+  expect(await readSessions(services)).toHaveLength(1)
+})
+
+test.each([
+  [{ Minutes: '0' }, 'Enter how long it lasted.'],
+  [{ Hours: '241' }, 'Use at most 240 hours.'],
+  [{ Hours: '1', Minutes: 'ten' }, 'Enter a number.'],
+  [{ Hours: '1', Distance: '1000.1' }, 'Enter a distance from 0 to 1,000 km.'],
+  [{ Hours: '1', Distance: '-1' }, 'Enter a distance from 0 to 1,000 km.'],
+])('%j is refused with a message', async (textsByLabel, expectedMessage) => {
+  const { services } = await renderForm()
+
+  await fillAndSave(textsByLabel)
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen()
+  expect(await readSessions(services)).toEqual([])
+})
+
+test('a start in the future is refused', async () => {
+  await renderForm()
+  fireEvent.press(screen.getByRole('button', { name: /Date/ }))
+  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(TEST_START_T + 86_400_000))
+
+  await fillAndSave({ Hours: '1' })
+
+  expect(screen.getByText('The session cannot start in the future.')).toBeOnTheScreen()
+})
+
+test('leaving with typed text asks first', async () => {
+  await renderForm()
+
+  await fillAndPress('Back', { Hours: '2' })
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen()
+})
+
+test('editing the duration keeps the exact stored distance', async () => {
+  const { store, services } = await renderApp()
+  const track = buildManualTrack({ startT: TEST_START_T - 86_400_000, durationMs: 600_000, distanceM: 1234.5 })
+  const sessionId = await act(() => createTestSession(store, { source: 'manual', track }))
+  await act(async () => navigationRef.navigate('ManualSession', { sessionId }))
+
+  await fillAndSave({ Minutes: '20' })
+
+  expect(await readSessions(services)).toMatchObject([{ id: sessionId, movingSec: 1200, distanceM: 1234.5 }])
+})
