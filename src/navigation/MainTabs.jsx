@@ -1,6 +1,7 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs'
 import { useNavigationState } from '@react-navigation/native'
 
+import { SignedOutBanner } from '../ui/accounts/SignedOutBanner'
 import { RecordingBar } from '../ui/recording/RecordingBar'
 import { ScreenVisibilityContext, useIsScreenVisible } from '../ui/screenVisibility'
 import { TAB_ROUTES } from './routes'
@@ -14,6 +15,7 @@ export function MainTabs() {
       tabBarPosition="bottom"
       tabBar={(props) => (
         <>
+          <SignedOutBanner />
           <RecordingBar />
           <TabBar {...props} />
         </>

@@ -6,12 +6,16 @@ import {
   NavigationContainer,
 } from '@react-navigation/native'
 import { Portal } from 'react-native-paper'
+import { useSelector } from 'react-redux'
 
+import { selectIsTokenRevoked, selectUser, selectUserId } from '../store/auth/authSlice'
 import { useTheme } from '../ui'
 import { ToastHost } from '../ui/ToastHost'
+import { ONBOARDING_ROUTES, SIGN_IN_STEP_ROUTES, SIGNED_OUT_ROUTES } from './accountRoutes'
 import { createSplitStackNavigator } from './createSplitStackNavigator'
 import { MainTabs } from './MainTabs'
 import { STACK_ROUTES, TAB_ROUTES } from './routes'
+import { useAppLinks } from './useAppLinks'
 
 const Stack = createSplitStackNavigator()
 
@@ -19,7 +23,12 @@ export const navigationRef = createNavigationContainerRef()
 
 export function RootNavigator() {
   const { isDark, colors } = useTheme()
+  const userId = useSelector(selectUserId)
+  const isOnboarded = useSelector((state) => selectUser(state)?.isOnboarded)
+  const isTokenRevoked = useSelector(selectIsTokenRevoked)
+  useAppLinks(navigationRef)
   const baseTheme = isDark ? DarkTheme : DefaultTheme
+  // A group's open screens close when its `navigationKey` changes.
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -28,15 +37,30 @@ export function RootNavigator() {
     >
       <Portal.Host>
         <Stack.Navigator screenOptions={{ headerShown: false, pane: 'detail' }}>
-          <Stack.Screen name="Tabs" component={MainTabs} options={getTabsOptions} />
-          {STACK_ROUTES.map(({ name, component, ...options }) => (
-            <Stack.Screen key={name} name={name} component={component} options={options} />
-          ))}
+          <Stack.Group navigationKey={userId ?? 'signedOut'}>{renderRootScreens({ userId, isOnboarded })}</Stack.Group>
+          <Stack.Group navigationKey={`${userId} ${isTokenRevoked}`}>{renderScreens(SIGN_IN_STEP_ROUTES)}</Stack.Group>
         </Stack.Navigator>
         <ToastHost />
       </Portal.Host>
     </NavigationContainer>
   )
+}
+
+function renderRootScreens({ userId, isOnboarded }) {
+  if (!userId) return renderScreens(SIGNED_OUT_ROUTES)
+  if (!isOnboarded) return renderScreens(ONBOARDING_ROUTES)
+  return (
+    <>
+      <Stack.Screen name="Tabs" component={MainTabs} options={getTabsOptions} />
+      {renderScreens(STACK_ROUTES)}
+    </>
+  )
+}
+
+function renderScreens(routes) {
+  return routes.map(({ name, component, getId, ...options }) => (
+    <Stack.Screen key={name} name={name} component={component} getId={getId} options={options} />
+  ))
 }
 
 function getTabsOptions({ route }) {

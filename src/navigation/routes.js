@@ -1,15 +1,27 @@
+import { AboutScreen } from '../screens/AboutScreen/AboutScreen'
+import { BugReportScreen } from '../screens/BugReportScreen/BugReportScreen'
+import { BugReportsScreen } from '../screens/BugReportsScreen/BugReportsScreen'
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen/DeleteAccountScreen'
+import { EditProfileScreen } from '../screens/EditProfileScreen/EditProfileScreen'
 import { EditSessionScreen } from '../screens/EditSessionScreen/EditSessionScreen'
 import { FeedScreen } from '../screens/FeedScreen/FeedScreen'
+import { HomeRegionScreen } from '../screens/HomeRegionScreen/HomeRegionScreen'
 import { LiveCounterScreen } from '../screens/LiveCounterScreen/LiveCounterScreen'
 import { ManualSessionScreen } from '../screens/ManualSessionScreen/ManualSessionScreen'
 import { MediaViewerScreen } from '../screens/MediaViewerScreen/MediaViewerScreen'
 import { MergeSessionScreen } from '../screens/MergeSessionScreen/MergeSessionScreen'
 import { MySessionsScreen } from '../screens/MySessionsScreen/MySessionsScreen'
+import { NotificationSettingsScreen } from '../screens/NotificationSettingsScreen/NotificationSettingsScreen'
+import { PasswordScreen } from '../screens/PasswordScreen/PasswordScreen'
 import { RecordScreen } from '../screens/RecordScreen/RecordScreen'
 import { SessionDetailScreen } from '../screens/SessionDetailScreen/SessionDetailScreen'
 import { SessionSaveScreen } from '../screens/SessionSaveScreen/SessionSaveScreen'
+import { SettingsScreen } from '../screens/SettingsScreen/SettingsScreen'
 import { SplitSessionScreen } from '../screens/SplitSessionScreen/SplitSessionScreen'
+import { SportSettingsScreen } from '../screens/SportSettingsScreen/SportSettingsScreen'
 import { TrimSessionScreen } from '../screens/TrimSessionScreen/TrimSessionScreen'
+import { UnitSettingsScreen } from '../screens/UnitSettingsScreen/UnitSettingsScreen'
+import { VerifyEmailScreen } from '../screens/VerifyEmailScreen/VerifyEmailScreen'
 import { YouScreen } from '../screens/YouScreen/YouScreen'
 
 /**
@@ -40,4 +52,16 @@ export const STACK_ROUTES = [
   { name: 'TrimSession', component: TrimSessionScreen },
   { name: 'SplitSession', component: SplitSessionScreen },
   { name: 'MergeSession', component: MergeSessionScreen },
+  { name: 'Settings', component: SettingsScreen, pane: 'list' },
+  { name: 'EditProfile', component: EditProfileScreen },
+  { name: 'SportSettings', component: SportSettingsScreen },
+  { name: 'HomeRegion', component: HomeRegionScreen },
+  { name: 'UnitSettings', component: UnitSettingsScreen },
+  { name: 'NotificationSettings', component: NotificationSettingsScreen },
+  { name: 'Password', component: PasswordScreen },
+  { name: 'VerifyEmail', component: VerifyEmailScreen, pane: 'main' },
+  { name: 'About', component: AboutScreen },
+  { name: 'BugReport', component: BugReportScreen },
+  { name: 'BugReports', component: BugReportsScreen },
+  { name: 'DeleteAccount', component: DeleteAccountScreen },
 ]

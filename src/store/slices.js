@@ -1,4 +1,7 @@
+import { accountChangesSlice } from './account/accountChangesSlice'
+import { accountWipesSlice } from './account/accountWipe'
 import { baseApi } from './api/baseApi'
+import { appLinksSlice } from './appLinks/appLinksSlice'
 import { authSlice } from './auth/authSlice'
 import { localApi } from './db/localApi'
 import { recentSportsSlice } from './recording/recentSportsSlice'
@@ -6,6 +9,6 @@ import { recordingSlice } from './recording/recordingSlice'
 import { toastSlice } from './toast/toastSlice'
 
 /** These survive a restart. */
-export const PERSISTED_SLICES = [authSlice, recentSportsSlice]
+export const PERSISTED_SLICES = [authSlice, recentSportsSlice, accountChangesSlice, accountWipesSlice]
 
-export const TRANSIENT_SLICES = [baseApi, localApi, toastSlice, recordingSlice]
+export const TRANSIENT_SLICES = [baseApi, localApi, toastSlice, recordingSlice, appLinksSlice]

@@ -1,4 +1,9 @@
+import { startAccountSync } from './account/accountSync'
+import { startAccountWipes } from './account/accountWipe'
+import { startLanguageSync } from './account/languageSync'
 import { startCacheReset } from './auth/authThunks'
+import { startRevocationRetry } from './auth/signOut'
+import { startBugReportUploads } from './bugReports/bugReportQueue'
 import { startMediaUploads } from './media/mediaUploads'
 import { startRealtimeClient } from './realtime/realtimeClient'
 import { startRideRecovery } from './recording/recordingThunks'
@@ -10,10 +15,15 @@ import { startSync } from './sync/syncThunks'
  * Each starts a process that lives outside React, and must not wait for the network.
  */
 export const STARTUP_TASKS = [
+  startLanguageSync,
+  startAccountWipes,
   startCacheReset,
   startSpotDownloads,
   startSync,
   startMediaUploads,
   startRealtimeClient,
   startRideRecovery,
+  startAccountSync,
+  startRevocationRetry,
+  startBugReportUploads,
 ]

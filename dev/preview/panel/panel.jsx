@@ -1,6 +1,7 @@
 import { useEffect, useReducer } from 'react'
 import { createRoot } from 'react-dom/client'
 
+import { AccountSection } from './AccountSection'
 import { DeviceSection } from './DeviceSection'
 import { OutputSection } from './OutputSection'
 import { RideSection } from './RideSection'
@@ -18,6 +19,7 @@ function ControlPanel() {
   if (!phone) return null
   return (
     <div onChange={refresh}>
+      <AccountSection phone={phone} />
       <RideSection phone={phone} />
       <DeviceSection phone={phone} />
       <OutputSection phone={phone} />

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
 
+import { selectUser } from '../../store/auth/authSlice'
 import { Card, ListRow, Screen } from '../../ui'
 import { ProfileHeader } from './components/ProfileHeader'
 
 export function YouScreen({ navigation }) {
   const { t } = useTranslation()
+  const isModerator = useSelector(selectUser).role === 'moderator'
   return (
     <Screen isTab title={t('tabs.you')}>
       <ProfileHeader />
@@ -14,6 +17,18 @@ export function YouScreen({ navigation }) {
           title={t('logbook.title')}
           onPress={() => navigation.navigate('MySessions')}
         />
+      </Card>
+      {isModerator && (
+        <Card isFlush>
+          <ListRow
+            icon="bug-outline"
+            title={t('bugReport.listTitle')}
+            onPress={() => navigation.navigate('BugReports')}
+          />
+        </Card>
+      )}
+      <Card isFlush>
+        <ListRow icon="cog-outline" title={t('settings.title')} onPress={() => navigation.navigate('Settings')} />
       </Card>
     </Screen>
   )

@@ -1,4 +1,4 @@
-import { selectIsTokenRevoked, selectUserId, tokenRevoked } from '../auth/authSlice'
+import { accountDeleted, selectIsTokenRevoked, selectUserId, tokenRevoked } from '../auth/authSlice'
 import { sendApiRequest } from './sendApiRequest'
 
 const ANONYMOUS_URL_PREFIX = '/api/auth/'
@@ -80,6 +80,7 @@ async function refreshTokens(account, tokens) {
   const currentTokens = await tokenStore.readTokens(userId)
   if (currentTokens !== tokens) return currentTokens ? { data: currentTokens.accessToken } : SIGNED_OUT_RESULT
 
+  if (error?.code === 'account_deleted') account.dispatch(accountDeleted(userId))
   if (error?.status === 401) return markTokenRevoked(account)
   // Callers drop a request that is refused with a 4xx, and this refusal was not of their request.
   if (error) return { error: error.status >= 500 ? error : { ...error, status: 0 } }

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { createAction, createSlice } from '@reduxjs/toolkit'
 
 export const authSlice = createSlice({
   name: 'auth',
@@ -7,7 +7,7 @@ export const authSlice = createSlice({
   reducers: {
     signedIn: (_state, { payload: user }) => ({ user, isTokenRevoked: false }),
     signedOut: () => ({ user: null, isTokenRevoked: false }),
-    userUpdated: (state, { payload: changes }) => ({ ...state, user: { ...state.user, ...changes } }),
+    userUpdated: (state, { payload: changes }) => ({ ...state, user: state.user && { ...state.user, ...changes } }),
     tokenRevoked: (state) => ({ ...state, isTokenRevoked: true }),
   },
   selectors: {
@@ -19,3 +19,6 @@ export const authSlice = createSlice({
 
 export const { signedIn, signedOut, userUpdated, tokenRevoked } = authSlice.actions
 export const { selectUser, selectUserId, selectIsTokenRevoked } = authSlice.selectors
+
+/** The payload is the user id. A slice that keeps data by user id removes that user's on this action. */
+export const accountDeleted = createAction('auth/accountDeleted')

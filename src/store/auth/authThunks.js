@@ -1,15 +1,28 @@
 import { addListener } from '@reduxjs/toolkit'
 
+import { mergeAccountChanges, selectAccountChanges } from '../account/accountChangesSlice'
 import { baseApi } from '../api/baseApi'
-import { addTagTypes } from '../api/generated/api'
+import { addTagTypes, api } from '../api/generated/api'
 import { localApi } from '../db/localApi'
-import { selectIsTokenRevoked, selectUserId, signedIn } from './authSlice'
+import { selectIsTokenRevoked, selectUser, selectUserId, signedIn } from './authSlice'
 
 /** Takes the server's response to a sign-in, a sign-up or a magic link. */
 export function completeSignIn({ user, tokens }) {
-  return async (dispatch, _getState, { tokenStore }) => {
+  return async (dispatch, getState, { tokenStore }) => {
     await tokenStore.saveTokens(user.id, tokens)
-    dispatch(signedIn(user))
+    dispatch(signedIn(mergeAccountChanges(user, selectAccountChanges(getState(), user.id))))
+  }
+}
+
+/** Resolves to the server's response, and rejects with an ApiError. A link never switches to another account. */
+export function signInWithMagicLink(code) {
+  return async (dispatch, getState) => {
+    const magicLinkRedemption = { code, expectedEmail: selectUser(getState())?.email }
+    const response = await dispatch(
+      api.endpoints.redeemMagicLink.initiate({ magicLinkRedemption }, { track: false }),
+    ).unwrap()
+    await dispatch(completeSignIn(response))
+    return response
   }
 }
 

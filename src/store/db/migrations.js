@@ -1,8 +1,9 @@
 import { storedResponsesMigration } from '../api/storedResponses'
+import { bugReportsMigration } from '../bugReports/bugReportQueue'
 import { mediaMigration } from '../media/mediaRows'
 import { sessionsMigration } from '../sessions/sessionsMigration'
-import { keyValueMigration } from './keyValueStorage'
 import { spotsMigration } from '../spots/spotsDb'
+import { keyValueMigration } from './keyValueStorage'
 
 /**
  * In order of application. A migration that has been released is never edited: add another.
@@ -15,4 +16,5 @@ export const MIGRATIONS = [
   sessionsMigration,
   spotsMigration,
   mediaMigration,
+  bugReportsMigration,
 ]

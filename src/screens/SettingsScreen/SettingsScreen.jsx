@@ -1,0 +1,122 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { LANGUAGE_NAMES } from '../../domain/languages'
+import { Card, ListRow, Screen, SwitchRow } from '../../ui'
+import { SignOutSheet } from '../../ui/accounts/SignOutSheet'
+import { RiderAvatar } from '../../ui/media/RiderAvatar'
+import { describeHome } from '../../ui/settings/HomeRegionEditor'
+import { useAccountSettings } from '../../ui/settings/useAccountSettings'
+import { ChoiceRow } from './components/ChoiceRow'
+import { VerificationBanner } from './components/VerificationBanner'
+
+const APPEARANCE_ICONS = { system: 'cellphone', light: 'weather-sunny', dark: 'weather-night' }
+const VISIBILITY_ICONS = { public: 'earth', followers: 'account-multiple-outline', private: 'lock-outline' }
+
+export function SettingsScreen({ navigation }) {
+  const { t } = useTranslation()
+  const [user, changeSettings] = useAccountSettings()
+  const [isSignOutVisible, setIsSignOutVisible] = useState(false)
+  const openScreen = (name) => () => navigation.navigate(name)
+
+  return (
+    <Screen title={t('settings.title')}>
+      <VerificationBanner />
+      <Card isFlush>
+        <ListRow
+          leading={<RiderAvatar rider={user} size={48} />}
+          title={user.displayName}
+          subtitle={user.email}
+          aria-label={t('settings.editProfile')}
+          onPress={openScreen('EditProfile')}
+        />
+      </Card>
+
+      <Card isFlush title={t('settings.sections.riding')}>
+        <ListRow
+          icon="kitesurfing"
+          title={t('settings.sports')}
+          value={t('settings.sportCount', { count: user.sportIds.length })}
+          onPress={openScreen('SportSettings')}
+        />
+        <ListRow
+          icon="home-map-marker"
+          title={t('settings.home')}
+          value={describeHome(t, user)}
+          onPress={openScreen('HomeRegion')}
+        />
+        <ListRow
+          icon="speedometer"
+          title={t('settings.units')}
+          value={[user.unitsWater, user.unitsLand].map((unit) => t(`settings.unitNames.${unit}`)).join(' · ')}
+          onPress={openScreen('UnitSettings')}
+        />
+      </Card>
+
+      <Card isFlush title={t('settings.sections.app')}>
+        <ChoiceRow
+          field="language"
+          icon="translate"
+          title={t('settings.language')}
+          options={Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }))}
+        />
+        <ChoiceRow
+          field="appearance"
+          icon="theme-light-dark"
+          title={t('settings.appearance')}
+          options={Object.entries(APPEARANCE_ICONS).map(([value, icon]) => ({
+            value,
+            icon,
+            label: t(`settings.appearances.${value}`),
+          }))}
+        />
+        <ListRow icon="bell-outline" title={t('settings.notifications')} onPress={openScreen('NotificationSettings')} />
+      </Card>
+
+      <Card isFlush title={t('settings.sections.privacy')}>
+        <ChoiceRow
+          field="defaultVisibility"
+          icon="eye-outline"
+          title={t('settings.defaultVisibility')}
+          options={Object.entries(VISIBILITY_ICONS).map(([value, icon]) => ({
+            value,
+            icon,
+            label: t(`settings.visibilities.${value}`),
+            description: t(`settings.visibilityHints.${value}`),
+          }))}
+        />
+        <SwitchRow
+          icon="account-check-outline"
+          title={t('settings.followApproval')}
+          subtitle={t('settings.followApprovalHint')}
+          isOn={user.requiresFollowApproval}
+          onChange={(requiresFollowApproval) => changeSettings({ requiresFollowApproval })}
+        />
+      </Card>
+
+      <Card isFlush title={t('settings.sections.account')}>
+        <ListRow
+          icon="key-outline"
+          title={user.hasPassword ? t('password.changeTitle') : t('password.chooseTitle')}
+          onPress={openScreen('Password')}
+        />
+      </Card>
+
+      <Card isFlush title={t('settings.sections.help')}>
+        <ListRow icon="bug-outline" title={t('bugReport.title')} onPress={openScreen('BugReport')} />
+        <ListRow icon="information-outline" title={t('about.title')} onPress={openScreen('About')} />
+      </Card>
+
+      <Card isFlush>
+        <ListRow icon="logout" title={t('signOut.action')} trailing={null} onPress={() => setIsSignOutVisible(true)} />
+        <ListRow
+          isDestructive
+          icon="trash-can-outline"
+          title={t('deleteAccount.title')}
+          onPress={openScreen('DeleteAccount')}
+        />
+      </Card>
+      <SignOutSheet isVisible={isSignOutVisible} onClose={() => setIsSignOutVisible(false)} />
+    </Screen>
+  )
+}

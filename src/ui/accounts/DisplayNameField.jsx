@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next'
+
+import { FormTextField } from '../FormTextField'
+
+export function DisplayNameField(props) {
+  const { t } = useTranslation()
+  return (
+    <FormTextField
+      name="displayName"
+      schema="SignUpRequest"
+      label={t('auth.name')}
+      hint={t('auth.nameHint')}
+      rules={{ validate: (name) => name.trim() !== '' || t('validation.required') }}
+      autoComplete="name"
+      autoCapitalize="words"
+      {...props}
+    />
+  )
+}

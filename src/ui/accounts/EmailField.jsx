@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next'
+
+import { FormTextField } from '../FormTextField'
+
+// This catches a slip of the finger; the server decides what an address is.
+const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/
+
+export function EmailField(props) {
+  const { t } = useTranslation()
+  return (
+    <FormTextField
+      name="email"
+      schema="SignInRequest"
+      label={t('auth.email')}
+      rules={{ required: t('auth.emailRequired'), pattern: { value: EMAIL_PATTERN, message: t('auth.emailInvalid') } }}
+      inputMode="email"
+      autoComplete="email"
+      textContentType="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="next"
+      submitBehavior="submit"
+      {...props}
+    />
+  )
+}

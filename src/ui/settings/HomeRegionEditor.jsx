@@ -1,0 +1,94 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { describeError } from '../../i18n/describeError'
+import { useServices } from '../../services/ServicesContext'
+import { useSearchSpotsQuery } from '../../store/api/generated/api'
+import { Banner } from '../Banner'
+import { Button } from '../Button'
+import { Card } from '../Card'
+import { EmptyState } from '../EmptyState'
+import { ListRow } from '../ListRow'
+import { SearchField } from '../SearchField'
+import { Skeleton } from '../Skeleton'
+import { useToast } from '../useToast'
+import { useAccountSettings } from './useAccountSettings'
+
+const SPOT_COUNT = 8
+
+export function HomeRegionEditor() {
+  const { t } = useTranslation()
+  const [user, changeSettings] = useAccountSettings()
+  const [text, setText] = useState('')
+  const setHome = ({ name = null, lat, lon }) => {
+    // Two decimals are about 1 km: enough for a region, and not the rider's address.
+    changeSettings({ homeName: name, homeLat: Number(lat.toFixed(2)), homeLon: Number(lon.toFixed(2)) })
+    setText('')
+  }
+  return (
+    <>
+      {user.homeLat != null && (
+        <Banner tone="info" icon="home-map-marker" title={describeHome(t, user)} message={t('settings.homeChosen')} />
+      )}
+      <SearchField placeholder={t('settings.homeSearch')} value={text} onChangeText={setText} />
+      {!text && <LocateButton onLocated={setHome} />}
+      <SpotChoices text={text.trim()} onSelect={setHome} />
+    </>
+  )
+}
+
+export function describeHome(t, { homeName, homeLat }) {
+  if (homeLat == null) return t('settings.homeUnset')
+  return homeName ?? t('settings.homeUnnamed')
+}
+
+function LocateButton({ onLocated }) {
+  const { t } = useTranslation()
+  const { location } = useServices()
+  const { showMessage } = useToast()
+  const [isLocating, setIsLocating] = useState(false)
+  const locatePhone = async () => {
+    setIsLocating(true)
+    const fix = await location
+      .requestPermission()
+      .then(() => location.getCurrentFix())
+      .catch(() => null)
+    setIsLocating(false)
+    if (fix) onLocated(fix)
+    else showMessage(t('settings.locateFailed'))
+  }
+  return (
+    <Button
+      variant="secondary"
+      icon="crosshairs-gps"
+      label={t('settings.locate')}
+      isLoading={isLocating}
+      onPress={locatePhone}
+    />
+  )
+}
+
+function SpotChoices({ text, onSelect }) {
+  const { t } = useTranslation()
+  const { data, error, refetch } = useSearchSpotsQuery({ text, limit: SPOT_COUNT })
+  if (error)
+    return (
+      <Banner icon="cloud-off-outline" title={describeError(t, error)} message={t('common.retry')} onPress={refetch} />
+    )
+  if (!data) return <Skeleton heights={[280]} />
+  if (data.items.length === 0) return <EmptyState icon="magnify" message={t('settings.homeNoMatch')} />
+  return (
+    <Card isFlush>
+      {data.items.map((spot) => (
+        <ListRow
+          key={spot.id}
+          icon="windsock"
+          title={spot.name}
+          subtitle={spot.region}
+          trailing={null}
+          onPress={() => onSelect(spot)}
+        />
+      ))}
+    </Card>
+  )
+}
