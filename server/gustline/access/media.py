@@ -12,12 +12,14 @@ from sqlalchemy.orm import InstrumentedAttribute, aliased
 from sqlalchemy.types import ARRAY
 
 from gustline.access.conversations import is_message_visible
+from gustline.access.reviews import is_review_visible
 from gustline.access.riders import is_rider_visible
 from gustline.access.sessions import is_session_visible
 from gustline.accounts.models import User
 from gustline.bug_reports.models import BugReport
 from gustline.media.models import Media
 from gustline.messaging.models import Message
+from gustline.reviews.models import Review
 from gustline.sessions.models import SportSession
 
 
@@ -47,6 +49,10 @@ def _is_attachment_visible(viewer: User | None) -> ColumnElement[bool]:
     return is_message_visible(viewer.id) if viewer else false()
 
 
+def _is_review_photo_visible(viewer: User | None) -> ColumnElement[bool]:
+    return is_review_visible(viewer.id if viewer else None)
+
+
 def _is_moderator(viewer: User | None) -> ColumnElement[bool]:
     return true() if viewer and viewer.role == "moderator" else false()
 
@@ -56,6 +62,7 @@ MEDIA_PARENTS = [
     MediaParent(SportSession.photo_ids, SportSession.user_id, _is_session_photo_visible),
     MediaParent(Message.media_id, Message.user_id, _is_attachment_visible),
     MediaParent(BugReport.screenshot_ids, BugReport.user_id, _is_moderator),
+    MediaParent(Review.photo_ids, Review.user_id, _is_review_photo_visible),
 ]
 
 

@@ -9,6 +9,7 @@ from gustline.database import get_db
 from gustline.sessions.models import ChangeCounter, SessionDeletion, SportSession
 from gustline.sessions.schemas import SessionChanges, SessionResponse
 from gustline.sessions.tracks import delete_session_tracks
+from gustline.sessions.wind import update_session_wind
 
 CHANGES_PER_PAGE = 100
 
@@ -26,6 +27,7 @@ def increment_change_counter(user_id: UUID) -> int:
 
 def record_change(session: SportSession) -> None:
     """Make the owner's devices pull `session` again. Call it after changing a field of `SessionResponse`."""
+    update_session_wind(session)
     session.change_number = increment_change_counter(session.user_id)
 
 

@@ -10,6 +10,17 @@ down_revision = "0001_extensions"
 
 def upgrade() -> None:
     op.create_table(
+        "forecast_runs",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("model_key", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("run_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("valid_times", postgresql.ARRAY(sa.DateTime(timezone=True)), nullable=False),
+        sa.Column("replaced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("serves_until", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_forecast_runs")),
+    )
+    op.create_table(
         "job_claims",
         sa.Column("job_name", sa.Text(), nullable=False),
         sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=False),
@@ -45,6 +56,28 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"word": "gin_trgm_ops"},
         postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
+        "stations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("altitude_m", sa.Double(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("provider_ref", sa.Text(), nullable=False),
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stations")),
+        sa.UniqueConstraint("key_hash", name=op.f("uq_stations_key_hash")),
+        sa.UniqueConstraint("provider_ref", name=op.f("uq_stations_provider_ref")),
+    )
+    op.create_index("ix_stations_lat_lon", "stations", ["lat", "lon"], unique=False)
+    op.create_index(
+        "ix_stations_position",
+        "stations",
+        [sa.literal_column("unit_vector(lat, lon)")],
+        unique=False,
+        postgresql_using="gist",
     )
     op.create_table(
         "tide_stations",
@@ -151,6 +184,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_follows_followee_id_follower_id"), "follows", ["followee_id", "follower_id"], unique=False)
     op.create_table(
+        "forecast_grids",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("run_id", sa.Integer(), nullable=False),
+        sa.Column("south", sa.Double(), nullable=False),
+        sa.Column("west", sa.Double(), nullable=False),
+        sa.Column("lat_step", sa.Double(), nullable=False),
+        sa.Column("lon_step", sa.Double(), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("column_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["run_id"], ["forecast_runs.id"], name=op.f("fk_forecast_grids_run_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_forecast_grids")),
+    )
+    op.create_index(op.f("ix_forecast_grids_run_id"), "forecast_grids", ["run_id"], unique=False)
+    op.create_table(
         "logins",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -236,6 +285,14 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_point_batches_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id", "session_id", "track_id", "batch_index", name=op.f("pk_point_batches")),
     )
+    op.create_table(
+        "purchases",
+        sa.Column("receipt_hash", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("receipt_hash", name=op.f("pk_purchases")),
+    )
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
     op.create_table(
         "session_deletions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -369,6 +426,37 @@ def upgrade() -> None:
         postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
+        "station_readings",
+        sa.Column("station_id", sa.Uuid(), nullable=False),
+        sa.Column("measured_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("wind_kn", sa.Double(), nullable=True),
+        sa.Column("gust_kn", sa.Double(), nullable=True),
+        sa.Column("dir_deg", sa.SmallInteger(), nullable=True),
+        sa.Column("temp_c", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["station_id"], ["stations.id"], name=op.f("fk_station_readings_station_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("station_id", "measured_at", name=op.f("pk_station_readings")),
+    )
+    op.create_table(
+        "summary_claims",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_summary_claims_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_summary_claims")),
+    )
+    op.create_table(
+        "forecast_tiles",
+        sa.Column("grid_id", sa.Integer(), nullable=False),
+        sa.Column("step_index", sa.SmallInteger(), nullable=False),
+        sa.Column("tile_index", sa.Integer(), nullable=False),
+        sa.Column("data", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["grid_id"], ["forecast_grids.id"], name=op.f("fk_forecast_tiles_grid_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("grid_id", "step_index", "tile_index", name=op.f("pk_forecast_tiles")),
+    )
+    op.create_table(
         "memberships",
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -415,6 +503,23 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_push_devices_login_id"), "push_devices", ["login_id"], unique=False)
     op.create_table(
+        "reviews",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("spot_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("rating", sa.SmallInteger(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["spot_id"], ["spots.id"], name=op.f("fk_reviews_spot_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reviews_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reviews")),
+        sa.UniqueConstraint("user_id", "spot_id", name=op.f("uq_reviews_user_id_spot_id")),
+    )
+    op.create_index(op.f("ix_reviews_spot_id_sequence_number"), "reviews", ["spot_id", "sequence_number"], unique=False)
+    op.create_table(
         "socket_leases",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -428,3 +533,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_socket_leases_login_id"), "socket_leases", ["login_id"], unique=False)
     op.create_index(op.f("ix_socket_leases_user_id"), "socket_leases", ["user_id"], unique=False)
+    op.create_table(
+        "spot_alerts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("spot_id", sa.Text(), nullable=False),
+        sa.Column("min_kn", sa.Double(), nullable=False),
+        sa.Column("is_on", sa.Boolean(), nullable=False),
+        sa.Column("switched_on_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_fired_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["spot_id"], ["spots.id"], name=op.f("fk_spot_alerts_spot_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_spot_alerts_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "spot_id", name=op.f("pk_spot_alerts")),
+    )
+    op.create_index(op.f("ix_spot_alerts_spot_id"), "spot_alerts", ["spot_id"], unique=False)

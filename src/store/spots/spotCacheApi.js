@@ -1,5 +1,5 @@
 import { localApi } from '../db/localApi'
-import { readSpots, readStoredResponse, writeSpots, writeStoredResponse } from './spotsDb'
+import { readSpots, writeSpots } from './spotsDb'
 
 export const spotCacheApi = localApi.enhanceEndpoints({ addTagTypes: ['CachedSpots'] }).injectEndpoints({
   endpoints: (build) => ({
@@ -10,13 +10,6 @@ export const spotCacheApi = localApi.enhanceEndpoints({ addTagTypes: ['CachedSpo
     cacheSpots: build.mutation({
       query: (spots) => (context) => writeSpots(context, spots),
       invalidatesTags: ['CachedSpots'],
-    }),
-    getStoredResponse: build.query({
-      query: (key) => (context) => readStoredResponse(context, key),
-      keepUnusedDataFor: 0,
-    }),
-    storeResponse: build.mutation({
-      query: (response) => (context) => writeStoredResponse(context, response),
     }),
   }),
 })

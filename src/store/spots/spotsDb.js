@@ -6,13 +6,8 @@ export const spotsMigration = {
     `CREATE TABLE spots (
       user_id TEXT NOT NULL, id TEXT NOT NULL, x REAL NOT NULL, y REAL NOT NULL, z REAL NOT NULL,
       search_text TEXT NOT NULL, json TEXT NOT NULL, PRIMARY KEY (user_id, id))`,
-    `CREATE TABLE spot_responses (
-      user_id TEXT NOT NULL, key TEXT NOT NULL, stored_t INTEGER NOT NULL, json TEXT NOT NULL,
-      PRIMARY KEY (user_id, key))`,
   ],
 }
-
-const MAX_STORED_RESPONSE_COUNT = 400
 
 export function writeSpots({ database, userId }, spots) {
   return database.executeBatch(
@@ -40,26 +35,6 @@ export async function readSpots({ database, userId }, { position, text = '', lim
   return rows
     .map((row) => JSON.parse(row.json))
     .map((spot) => ({ ...spot, distanceM: position ? computeDistanceM(position, spot) : null }))
-}
-
-/** Stores `data` under `key`, and drops the oldest responses beyond MAX_STORED_RESPONSE_COUNT. */
-export function writeStoredResponse({ database, services, userId }, { key, data }) {
-  return database.executeBatch([
-    [
-      'INSERT OR REPLACE INTO spot_responses VALUES (?, ?, ?, ?)',
-      [userId, key, services.clock.now(), JSON.stringify(data)],
-    ],
-    [
-      `DELETE FROM spot_responses WHERE rowid NOT IN (
-        SELECT rowid FROM spot_responses ORDER BY stored_t DESC LIMIT ${MAX_STORED_RESPONSE_COUNT})`,
-    ],
-  ])
-}
-
-export async function readStoredResponse({ database, userId }, key) {
-  const sql = 'SELECT stored_t, json FROM spot_responses WHERE user_id = ? AND key = ?'
-  const [row] = await database.query(sql, [userId, key])
-  return row && { data: JSON.parse(row.json), storedT: row.stored_t }
 }
 
 function computeUnitVector({ lat, lon }) {
