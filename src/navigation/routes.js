@@ -1,19 +1,27 @@
 import { AboutScreen } from '../screens/AboutScreen/AboutScreen'
+import { BlockedRidersScreen } from '../screens/BlockedRidersScreen/BlockedRidersScreen'
 import { BugReportScreen } from '../screens/BugReportScreen/BugReportScreen'
 import { BugReportsScreen } from '../screens/BugReportsScreen/BugReportsScreen'
+import { CommentsScreen } from '../screens/CommentsScreen/CommentsScreen'
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen/DeleteAccountScreen'
 import { EditProfileScreen } from '../screens/EditProfileScreen/EditProfileScreen'
 import { EditSessionScreen } from '../screens/EditSessionScreen/EditSessionScreen'
 import { FeedScreen } from '../screens/FeedScreen/FeedScreen'
+import { FollowRequestsScreen } from '../screens/FollowRequestsScreen/FollowRequestsScreen'
 import { HomeRegionScreen } from '../screens/HomeRegionScreen/HomeRegionScreen'
 import { LiveCounterScreen } from '../screens/LiveCounterScreen/LiveCounterScreen'
 import { ManualSessionScreen } from '../screens/ManualSessionScreen/ManualSessionScreen'
 import { MediaViewerScreen } from '../screens/MediaViewerScreen/MediaViewerScreen'
 import { MergeSessionScreen } from '../screens/MergeSessionScreen/MergeSessionScreen'
+import { ModerationScreen } from '../screens/ModerationScreen/ModerationScreen'
 import { MySessionsScreen } from '../screens/MySessionsScreen/MySessionsScreen'
 import { NotificationSettingsScreen } from '../screens/NotificationSettingsScreen/NotificationSettingsScreen'
+import { NotificationsScreen } from '../screens/NotificationsScreen/NotificationsScreen'
 import { PasswordScreen } from '../screens/PasswordScreen/PasswordScreen'
 import { RecordScreen } from '../screens/RecordScreen/RecordScreen'
+import { RiderConnectionsScreen } from '../screens/RiderConnectionsScreen/RiderConnectionsScreen'
+import { RiderProfileScreen } from '../screens/RiderProfileScreen/RiderProfileScreen'
+import { RiderSearchScreen } from '../screens/RiderSearchScreen/RiderSearchScreen'
 import { SessionDetailScreen } from '../screens/SessionDetailScreen/SessionDetailScreen'
 import { SessionSaveScreen } from '../screens/SessionSaveScreen/SessionSaveScreen'
 import { SettingsScreen } from '../screens/SettingsScreen/SettingsScreen'
@@ -64,4 +72,12 @@ export const STACK_ROUTES = [
   { name: 'BugReport', component: BugReportScreen },
   { name: 'BugReports', component: BugReportsScreen },
   { name: 'DeleteAccount', component: DeleteAccountScreen },
+  { name: 'RiderSearch', component: RiderSearchScreen },
+  { name: 'RiderProfile', component: RiderProfileScreen },
+  { name: 'RiderConnections', component: RiderConnectionsScreen },
+  { name: 'FollowRequests', component: FollowRequestsScreen },
+  { name: 'BlockedRiders', component: BlockedRidersScreen },
+  { name: 'Comments', component: CommentsScreen },
+  { name: 'Moderation', component: ModerationScreen },
+  { name: 'Notifications', component: NotificationsScreen },
 ]

@@ -5,6 +5,7 @@ import { startCacheReset } from './auth/authThunks'
 import { startRevocationRetry } from './auth/signOut'
 import { startBugReportUploads } from './bugReports/bugReportQueue'
 import { startMediaUploads } from './media/mediaUploads'
+import { startNotifications } from './notifications/notificationsApi'
 import { startRealtimeClient } from './realtime/realtimeClient'
 import { startRideRecovery } from './recording/recordingThunks'
 import { startSpotDownloads } from './spots/spotDownloads'
@@ -26,4 +27,5 @@ export const STARTUP_TASKS = [
   startAccountSync,
   startRevocationRetry,
   startBugReportUploads,
+  startNotifications,
 ]

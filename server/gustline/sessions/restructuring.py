@@ -4,6 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from gustline.accounts.models import User
+from gustline.comments.service import move_reactions
 from gustline.database import get_db
 from gustline.errors import ApiError
 from gustline.sessions.changes import record_change, record_deletion
@@ -78,6 +79,7 @@ def move_session_content(*, source: SportSession, target: SportSession) -> None:
     target.is_hidden = target.is_hidden or source.is_hidden
     target.photo_ids = list(dict.fromkeys(target.photo_ids + source.photo_ids))
     add_endpoints(target, source.endpoints)
+    move_reactions(from_session_id=source.id, to_session_id=target.id)
 
 
 def _check_merge_is_allowed(earlier: SportSession, later: SportSession) -> None:

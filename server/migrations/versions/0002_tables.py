@@ -238,6 +238,27 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
     op.create_table(
+        "moderation_cases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("item_type", sa.Text(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_moderation_cases_author_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_cases")),
+        sa.UniqueConstraint("item_type", "item_id", name=op.f("uq_moderation_cases_item_type_item_id")),
+    )
+    op.create_index(op.f("ix_moderation_cases_author_id"), "moderation_cases", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_moderation_cases_status_created_at_id"),
+        "moderation_cases",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -446,6 +467,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_summary_claims")),
     )
     op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_comments_session_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_comments_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(
+        op.f("ix_comments_session_id_created_at_id"), "comments", ["session_id", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_comments_user_id"), "comments", ["user_id"], unique=False)
+    op.create_table(
         "forecast_tiles",
         sa.Column("grid_id", sa.Integer(), nullable=False),
         sa.Column("step_index", sa.SmallInteger(), nullable=False),
@@ -456,6 +495,15 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("grid_id", "step_index", "tile_index", name=op.f("pk_forecast_tiles")),
     )
+    op.create_table(
+        "likes",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["session_id"], ["sessions.id"], name=op.f("fk_likes_session_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_likes_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("session_id", "user_id", name=op.f("pk_likes")),
+    )
+    op.create_index(op.f("ix_likes_user_id"), "likes", ["user_id"], unique=False)
     op.create_table(
         "memberships",
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
@@ -502,6 +550,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("token", name=op.f("pk_push_devices")),
     )
     op.create_index(op.f("ix_push_devices_login_id"), "push_devices", ["login_id"], unique=False)
+    op.create_table(
+        "reports",
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["moderation_cases.id"], name=op.f("fk_reports_case_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("case_id", "reporter_id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
     op.create_table(
         "reviews",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,46 +1,60 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDispatch, useSelector } from 'react-redux'
+import { View } from 'react-native'
+import { useDispatch } from 'react-redux'
 
-import { selectUser } from '../../store/auth/authSlice'
-import { useListLocalSessionsInfiniteQuery } from '../../store/sessions/sessionsApi'
 import { syncNow } from '../../store/sync/syncThunks'
-import { Screen } from '../../ui'
-import { RiderAvatar } from '../../ui/media/RiderAvatar'
+import { IconButton, Screen, SegmentedControl, useStyles } from '../../ui'
+import { FeedCard } from '../../ui/community/FeedCard'
+import { NotificationsButton } from '../../ui/notifications/NotificationsButton'
 import { PagedList } from '../../ui/PagedList'
 import { FirstSessionPrompt } from '../../ui/session/FirstSessionPrompt'
-import { SessionCard } from '../../ui/session/SessionCard'
-import { SessionCardHeader } from '../../ui/session/SessionCardHeader'
-import { WindPill } from '../../ui/wind/WindPill'
+import { SuggestedRiders } from './components/SuggestedRiders'
+import { useFeed } from './useFeed'
 
-const CARD_HEIGHT = 360
+// Suggestions lead the feed until the rider follows this many others.
+const SETTLED_FOLLOWING_COUNT = 3
 
 export function FeedScreen({ navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const user = useSelector(selectUser)
-  const query = useListLocalSessionsInfiniteQuery({})
-  if (!user) return null
-
-  const renderSession = (session) => (
-    <SessionCard
-      session={session}
-      header={
-        <SessionCardHeader session={session} riderName={user.displayName} avatar={<RiderAvatar rider={user} />} />
-      }
-      windPill={session.wind && <WindPill wind={session.wind} />}
-      onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
-    />
+  const styles = useStyles(createStyles)
+  const [scope, setScope] = useState('following')
+  const { query, items } = useFeed(scope)
+  const followingCount = query.currentData?.pages[0].followingCount
+  const scopes = [
+    { value: 'following', label: t('feed.following') },
+    { value: 'everyone', label: t('feed.everyone') },
+  ]
+  const actions = (
+    <>
+      <IconButton
+        icon="account-search-outline"
+        label={t('riders.find')}
+        onPress={() => navigation.navigate('RiderSearch')}
+      />
+      <NotificationsButton />
+    </>
   )
+  const showsSuggestions = scope === 'following' && followingCount < SETTLED_FOLLOWING_COUNT
 
   return (
-    <Screen isTab title={t('tabs.feed')} isScrollable={false}>
+    <Screen isTab title={t('tabs.feed')} actions={actions} isScrollable={false}>
+      <View style={styles.scopes}>
+        <SegmentedControl label={t('tabs.feed')} options={scopes} value={scope} onChange={setScope} />
+      </View>
       <PagedList
+        key={scope}
         query={query}
-        renderItem={renderSession}
-        itemHeight={CARD_HEIGHT}
+        items={items}
+        itemHeight={380}
+        header={showsSuggestions && <SuggestedRiders followsNobody={followingCount === 0} />}
+        renderItem={(session) => <FeedCard session={session} />}
         emptyState={<FirstSessionPrompt />}
         onRefresh={() => dispatch(syncNow())}
       />
     </Screen>
   )
 }
+
+const createStyles = ({ spacing }) => ({ scopes: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } })

@@ -1,0 +1,138 @@
+"""Comments and likes."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, exists, func, literal, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import joinedload
+
+from gustline.access.comments import is_comment_visible
+from gustline.access.riders import is_rider_visible
+from gustline.access.sessions import get_visible_session
+from gustline.accounts.models import User
+from gustline.comments.models import Comment, Like
+from gustline.comments.schemas import CommentPage, CommentResponse, Reactions
+from gustline.database import get_db
+from gustline.errors import NotFoundError
+from gustline.notifications.models import Notification
+from gustline.notifications.service import notify_user
+from gustline.pagination import build_next_cursor, is_after_cursor
+from gustline.sessions.models import SportSession
+from gustline.sessions.schemas import SessionOwner
+from gustline.translation import load_translations
+
+PAGE_SIZE = 30
+
+
+def count_reactions(*, viewer: User, session_ids: Sequence[UUID]) -> dict[UUID, Reactions]:
+    """Count, in one query, the likes and comments that `viewer` may see. The caller authorizes the sessions."""
+    is_session_like = Like.session_id == SportSession.id
+    likes = select(func.count(Like.user_id)).where(is_session_like, is_rider_visible(viewer.id, Like.user_id))
+    comments = select(func.count(Comment.id)).where(
+        Comment.session_id == SportSession.id, is_comment_visible(viewer.id)
+    )
+    query = select(
+        SportSession.id,
+        likes.scalar_subquery().label("like_count"),
+        comments.scalar_subquery().label("comment_count"),
+        exists().where(is_session_like, Like.user_id == viewer.id).label("is_liked"),
+    )
+    return {
+        row.id: Reactions.model_validate(row) for row in get_db().execute(query.where(SportSession.id.in_(session_ids)))
+    }
+
+
+def get_reactions(*, viewer: User, session_id: UUID) -> Reactions:
+    get_visible_session(viewer_id=viewer.id, session_id=session_id)
+    return count_reactions(viewer=viewer, session_ids=[session_id])[session_id]
+
+
+def like_session(*, user: User, session_id: UUID) -> None:
+    session = get_visible_session(viewer_id=user.id, session_id=session_id)
+    get_db().execute(insert(Like).values(session_id=session_id, user_id=user.id).on_conflict_do_nothing())
+    if session.user_id != user.id:
+        _ = load_translations(session.owner.language).gettext
+        title = _("%(name)s likes your session") % {"name": user.display_name}
+        notify_user(
+            user=session.owner,
+            kind="like",
+            title=title,
+            body=session.title,
+            link=f"sessions/{session_id}",
+            actor_id=user.id,
+        )
+
+
+def unlike_session(*, user: User, session_id: UUID) -> None:
+    get_db().execute(delete(Like).where(Like.session_id == session_id, Like.user_id == user.id))
+
+
+def list_comments(*, viewer: User, session_id: UUID, cursor: str | None) -> CommentPage:
+    session = get_visible_session(viewer_id=viewer.id, session_id=session_id)
+    query = (
+        select(Comment)
+        .options(joinedload(Comment.author))
+        .where(Comment.session_id == session_id, is_comment_visible(viewer.id))
+        .where(is_after_cursor(cursor, Comment.created_at, Comment.id))
+        .order_by(Comment.created_at.desc(), Comment.id.desc())
+    )
+    comments = get_db().scalars(query.limit(PAGE_SIZE)).all()
+    items = [
+        CommentResponse(
+            id=comment.id,
+            author=SessionOwner.model_validate(comment.author),
+            text=comment.text,
+            created_at=comment.created_at,
+            can_delete=_can_delete(viewer, comment, session),
+        )
+        for comment in comments
+    ]
+    return CommentPage(
+        items=items, next_cursor=build_next_cursor(items, PAGE_SIZE, lambda item: (item.created_at, item.id))
+    )
+
+
+def add_comment(*, user: User, session_id: UUID, comment_id: UUID, text: str) -> Reactions:
+    session = get_visible_session(viewer_id=user.id, session_id=session_id)
+    statement = insert(Comment).values(id=comment_id, session_id=session_id, user_id=user.id, text=text)
+    is_new = get_db().scalar(statement.on_conflict_do_nothing().returning(Comment.id)) is not None
+    if is_new and session.user_id != user.id:
+        _ = load_translations(session.owner.language).gettext
+        title = _("%(name)s commented on your session") % {"name": user.display_name}
+        notify_user(
+            user=session.owner, kind="comment", title=title, body=text, link=f"sessions/{session_id}", actor_id=user.id
+        )
+    return count_reactions(viewer=user, session_ids=[session_id])[session_id]
+
+
+def delete_comment(*, user: User, comment_id: UUID) -> Reactions:
+    """The comment's author and the session's owner may delete it."""
+    db = get_db()
+    row = db.execute(select(Comment, SportSession).join(SportSession).where(Comment.id == comment_id)).first()
+    if row is None or not _can_delete(user, row.Comment, row.SportSession):
+        raise NotFoundError("not_found", "We could not find that comment.")
+    delete_comment_notification(row.Comment)
+    db.execute(delete(Comment).where(Comment.id == comment_id))
+    return count_reactions(viewer=user, session_ids=[row.SportSession.id])[row.SportSession.id]
+
+
+def delete_comment_notification(comment: Comment) -> None:
+    """The notification quotes the comment, so it goes when the comment is deleted or hidden."""
+    get_db().execute(
+        delete(Notification).where(
+            Notification.actor_id == comment.user_id, Notification.kind == "comment", Notification.body == comment.text
+        )
+    )
+
+
+def move_reactions(*, from_session_id: UUID, to_session_id: UUID) -> None:
+    """Give a merged session the comments and likes of its other half, before that half is deleted."""
+    db = get_db()
+    db.execute(update(Comment).where(Comment.session_id == from_session_id).values(session_id=to_session_id))
+    likes = select(literal(to_session_id), Like.user_id).where(Like.session_id == from_session_id)
+    db.execute(insert(Like).from_select(["session_id", "user_id"], likes).on_conflict_do_nothing())
+
+
+def _can_delete(user: User, comment: Comment, session: SportSession) -> bool:
+    return user.id in (comment.user_id, session.user_id)

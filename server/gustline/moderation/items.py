@@ -1,0 +1,38 @@
+"""The kinds of record that riders can report. Each model has `id`, `user_id` and `is_hidden`."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, exists
+
+from gustline.access.comments import is_comment_visible
+from gustline.access.sessions import is_session_visible
+from gustline.comments.models import Comment
+from gustline.comments.service import delete_comment_notification
+from gustline.sessions.models import SportSession
+
+
+@dataclass(frozen=True)
+class ItemKind:
+    model: Any
+    is_visible: Callable[[UUID], ColumnElement[bool]]
+    get_text: Callable[[Any], str]
+    get_media_ids: Callable[[Any], list[UUID]]
+    on_hide: Callable[[Any], None] = lambda _item: None
+
+
+def _is_comment_reachable(viewer_id: UUID) -> ColumnElement[bool]:
+    has_visible_session = exists().where(SportSession.id == Comment.session_id, is_session_visible(viewer_id))
+    return and_(is_comment_visible(viewer_id), has_visible_session)
+
+
+ITEM_KINDS = {
+    "comment": ItemKind(
+        Comment, _is_comment_reachable, lambda comment: comment.text, lambda _comment: [], delete_comment_notification
+    ),
+    "session": ItemKind(
+        SportSession, is_session_visible, lambda session: session.title, lambda session: session.photo_ids
+    ),
+}
