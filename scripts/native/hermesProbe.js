@@ -5,6 +5,7 @@ import 'intl-pluralrules'
 import { fromBase64 } from '@exodus/bytes/base64.js'
 import { legacyHookDecode } from '@exodus/bytes/encoding.js'
 import { createTidePredictor } from '@neaps/tide-predictor'
+import dayjs from 'dayjs'
 import { getEncoding } from 'encoding-sniffer/sniffer'
 import { XMLParser } from 'fast-xml-parser'
 import { createInstance } from 'i18next'
@@ -34,6 +35,7 @@ const PROBES = [
   ['fast-xml-parser', () => new XMLParser().parse('<name>a &amp; b</name>').name, 'a & b'],
   ['i18next', () => translateFrenchPlural(0), 'saut'],
   ['tide-predictor', countDailyTideExtremes, 4],
+  ['dayjs', () => dayjs('2026-07-15T12:00:00Z').add(1, 'hour').toISOString(), '2026-07-15T13:00:00.000Z'],
   ['uuid', () => isUuid(generateUuid()), true],
 ]
 
