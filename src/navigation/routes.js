@@ -9,6 +9,7 @@ import { EditSessionScreen } from '../screens/EditSessionScreen/EditSessionScree
 import { FeedScreen } from '../screens/FeedScreen/FeedScreen'
 import { FollowRequestsScreen } from '../screens/FollowRequestsScreen/FollowRequestsScreen'
 import { HomeRegionScreen } from '../screens/HomeRegionScreen/HomeRegionScreen'
+import { GpxImportScreen } from '../screens/GpxImportScreen/GpxImportScreen'
 import { LiveCounterScreen } from '../screens/LiveCounterScreen/LiveCounterScreen'
 import { ManualSessionScreen } from '../screens/ManualSessionScreen/ManualSessionScreen'
 import { MediaViewerScreen } from '../screens/MediaViewerScreen/MediaViewerScreen'
@@ -27,6 +28,7 @@ import { SessionSaveScreen } from '../screens/SessionSaveScreen/SessionSaveScree
 import { SettingsScreen } from '../screens/SettingsScreen/SettingsScreen'
 import { SplitSessionScreen } from '../screens/SplitSessionScreen/SplitSessionScreen'
 import { SportSettingsScreen } from '../screens/SportSettingsScreen/SportSettingsScreen'
+import { StatsScreen } from '../screens/StatsScreen/StatsScreen'
 import { TrimSessionScreen } from '../screens/TrimSessionScreen/TrimSessionScreen'
 import { UnitSettingsScreen } from '../screens/UnitSettingsScreen/UnitSettingsScreen'
 import { VerifyEmailScreen } from '../screens/VerifyEmailScreen/VerifyEmailScreen'
@@ -55,6 +57,8 @@ export const STACK_ROUTES = [
   { name: 'SessionSave', component: SessionSaveScreen },
   { name: 'ManualSession', component: ManualSessionScreen },
   { name: 'MySessions', component: MySessionsScreen, pane: 'list' },
+  { name: 'GpxImport', component: GpxImportScreen },
+  { name: 'Stats', component: StatsScreen },
   { name: 'SessionDetail', component: SessionDetailScreen },
   { name: 'EditSession', component: EditSessionScreen },
   { name: 'TrimSession', component: TrimSessionScreen },

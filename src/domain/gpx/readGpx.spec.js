@@ -144,6 +144,7 @@ describe('bad input', () => {
     ['gpx_not_gpx', () => 'lat,lon\n45,7'],
     ['gpx_doctype', () => '<!DOCTYPE gpx [<!ENTITY a "b">]><gpx>&a;</gpx>'],
     ['gpx_invalid_positions', () => writeFile('<trkpt lat="91" lon="7"/>')],
+    ['gpx_too_many_segments', () => writeFile(...Array(10_001).fill(''))],
     ['gpx_too_many_points', () => writeFile('<trkpt/>'.repeat(500_001))],
   ])('case %# is refused as %s', (code, createContents) => {
     expect(() => readFile(createContents())).toThrow(expect.objectContaining({ code }))

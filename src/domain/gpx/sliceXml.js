@@ -3,6 +3,7 @@ import { GpxError } from './GpxError'
 const SLICE_LENGTH = 20_000
 const MAX_DEPTH = 50
 const MAX_POINT_COUNT = 500_000
+const MAX_SEGMENT_COUNT = 10_000
 // A slice ends only directly inside these elements, so that it never divides a point.
 const CONTAINER_NAMES = new Set(['gpx', 'trk', 'trkseg', 'rte'])
 const UNPARSED_SECTIONS = [
@@ -53,12 +54,15 @@ function createScanner(text) {
   const slices = []
   let slice = null
   let pointCount = 0
+  let segmentCount = 0
 
   function openElement(name, startIndex) {
     const localName = getLocalName(name)
     if (!slice && localName !== 'gpx') throw new GpxError('gpx_not_gpx', 'The root element is not gpx')
     slice ??= { startIndex, prefix: '' }
     if (localName === 'trkpt') pointCount += 1
+    if (localName === 'trkseg') segmentCount += 1
+    if (segmentCount > MAX_SEGMENT_COUNT) throw new GpxError('gpx_too_many_segments', `More than ${MAX_SEGMENT_COUNT} segments`)
     if (pointCount > MAX_POINT_COUNT) throw new GpxError('gpx_too_many_points', `More than ${MAX_POINT_COUNT} points`)
     if (openNames.push(name) > MAX_DEPTH) throw new GpxError('gpx_malformed', `Nesting is deeper than ${MAX_DEPTH}`)
   }

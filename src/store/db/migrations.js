@@ -3,6 +3,7 @@ import { bugReportsMigration } from '../bugReports/bugReportQueue'
 import { mediaMigration } from '../media/mediaRows'
 import { sessionsMigration } from '../sessions/sessionsMigration'
 import { spotsMigration } from '../spots/spotsDb'
+import { statsMigration } from '../stats/statsQueries'
 import { keyValueMigration } from './keyValueStorage'
 
 /**
@@ -13,7 +14,7 @@ import { keyValueMigration } from './keyValueStorage'
 export const MIGRATIONS = [
   keyValueMigration,
   storedResponsesMigration,
-  sessionsMigration,
+  sessionsMigration, statsMigration,
   spotsMigration,
   mediaMigration,
   bugReportsMigration,

@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux'
 import { spotCacheApi } from './spotCacheApi'
 import { downloadSpotsAround } from './spotDownloads'
 
-const MAX_SUGGESTION_DISTANCE_M = 3000
+export const MAX_SUGGESTION_DISTANCE_M = 3000
 const SPOT_COUNT = 20
 const NO_SPOTS = []
 

@@ -2,11 +2,12 @@ import { useState } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { Card, ChoiceSheet, FormTextField, ListRow } from '..'
+import { Card, FormTextField, ListRow } from '..'
 import { PhotoPicker } from '../media/PhotoPicker'
 import { SpotPickerSheet } from '../spots/SpotPickerSheet'
+import { VisibilityRow } from './VisibilityRow'
 
-const ICONS_BY_VISIBILITY = { public: 'earth', followers: 'account-multiple-outline', private: 'lock-outline' }
+
 
 /** Returns the form values that SessionDetailsFields edits. */
 export function toDetailsValues({ title = '', spotId, spotName, visibility, photoIds = [] }) {
@@ -21,17 +22,10 @@ export function fromDetailsValues({ title, spot, visibility, photoIds }) {
 /** A session's title, spot, visibility and photos, in a react-hook-form. Spots near `position` are listed first. */
 export function SessionDetailsFields({ control, position, titlePlaceholder }) {
   const { t } = useTranslation()
-  const [openSheet, setOpenSheet] = useState(null)
-  const closeSheet = () => setOpenSheet(null)
+  const [isPickingSpot, setIsPickingSpot] = useState(false)
   const spot = useController({ control, name: 'spot' }).field
   const visibility = useController({ control, name: 'visibility' }).field
   const photoIds = useController({ control, name: 'photoIds' }).field
-  const visibilityOptions = Object.entries(ICONS_BY_VISIBILITY).map(([value, icon]) => ({
-    value,
-    icon,
-    label: t(`sessionDetails.visibilities.${value}.label`),
-    description: t(`sessionDetails.visibilities.${value}.description`),
-  }))
   const chooseSpot = (choice) => {
     spot.onChange(choice && { id: choice.id, name: choice.name })
     // Marks the field as touched, even when the choice is "No spot" again.
@@ -52,31 +46,18 @@ export function SessionDetailsFields({ control, position, titlePlaceholder }) {
           icon="map-marker-outline"
           title={t('sessionDetails.spot')}
           value={spot.value?.name ?? t('spots.picker.noSpot')}
-          onPress={() => setOpenSheet('spot')}
+          onPress={() => setIsPickingSpot(true)}
         />
-        <ListRow
-          icon={ICONS_BY_VISIBILITY[visibility.value]}
-          title={t('sessionDetails.visibility')}
-          value={t(`sessionDetails.visibilities.${visibility.value}.label`)}
-          onPress={() => setOpenSheet('visibility')}
-        />
+        <VisibilityRow value={visibility.value} onChange={visibility.onChange} />
       </Card>
       <PhotoPicker photoIds={photoIds.value} onChange={photoIds.onChange} />
       <SpotPickerSheet
-        isVisible={openSheet === 'spot'}
+        isVisible={isPickingSpot}
         position={position}
         value={spot.value?.id}
         onChange={chooseSpot}
-        onClose={closeSheet}
+        onClose={() => setIsPickingSpot(false)}
       />
-      <ChoiceSheet
-        isVisible={openSheet === 'visibility'}
-        title={t('sessionDetails.visibility')}
-        options={visibilityOptions}
-        value={visibility.value}
-        onChange={visibility.onChange}
-        onClose={closeSheet}
-      />
-    </>
+          </>
   )
 }

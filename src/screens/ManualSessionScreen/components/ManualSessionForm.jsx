@@ -18,7 +18,7 @@ import {
   buildStoredValues,
   parseAmount,
   parseDurationMs,
-} from '../manualSessionValues'
+} from '../../../ui/session/manualSessionValues'
 import { AmountFields } from './AmountFields'
 import { SportAndStartFields } from './SportAndStartFields'
 

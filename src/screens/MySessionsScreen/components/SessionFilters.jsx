@@ -1,9 +1,9 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { getSport } from '../../../domain/sports'
-import { Chip, ChoiceSheet, useStyles } from '../../../ui'
+import { useStyles } from '../../../ui'
+import { FilterChip } from '../../../ui/FilterChip'
 
 /** Offers the years and sports of `monthTotals`. In `filters`, null means all. */
 export function SessionFilters({ monthTotals, filters, onChange }) {
@@ -31,24 +31,6 @@ export function SessionFilters({ monthTotals, filters, onChange }) {
         onChange={(sportId) => onChange({ ...filters, sportId })}
       />
     </View>
-  )
-}
-
-function FilterChip(props) {
-  const [isOpen, setIsOpen] = useState(false)
-  const { label, icon } = props.options.find((option) => option.value === props.value)
-  const isSelected = props.value !== null
-  return (
-    <>
-      <Chip
-        hasMenu
-        tone="surface"
-        {...{ label, isSelected }}
-        icon={isSelected && icon}
-        onPress={() => setIsOpen(true)}
-      />
-      <ChoiceSheet {...props} isVisible={isOpen} onClose={() => setIsOpen(false)} />
-    </>
   )
 }
 

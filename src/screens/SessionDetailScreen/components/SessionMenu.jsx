@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useDispatch } from 'react-redux'
 
+import { exportSessionGpx } from '../../../store/gpx/exportSessionGpx'
 import { useDeleteSessionMutation } from '../../../store/sessions/sessionsApi'
 import { ActionSheet, ConfirmSheet, IconButton, useToast } from '../../../ui'
 import { getSessionTitle } from '../../../ui/session/sessionMetrics'
@@ -9,6 +11,7 @@ import { getSessionTitle } from '../../../ui/session/sessionMetrics'
 /** What the owner can do with a session. */
 export function SessionMenu({ session }) {
   const { t } = useTranslation()
+  const dispatch = useDispatch()
   const navigation = useNavigation()
   const { showMessage, showError } = useToast()
   const [deleteSession] = useDeleteSessionMutation()
@@ -46,6 +49,7 @@ export function SessionMenu({ session }) {
           hasTrace && buildLink('TrimSession', 'arrow-collapse-horizontal', t('editing.trim')),
           buildLink('SplitSession', 'content-cut', t('editing.split')),
           buildLink('MergeSession', 'call-merge', t('editing.merge')),
+hasTrace && { icon: 'tray-arrow-up', title: t('gpx.export'), onPress: () => dispatch(exportSessionGpx(session.id)).catch(showError) },
           {
             icon: 'trash-can-outline',
             title: t('common.delete'),

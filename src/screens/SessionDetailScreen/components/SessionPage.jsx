@@ -7,6 +7,7 @@ import { buildTrackProfile } from '../../../domain/map/trackProfile'
 import { getSport } from '../../../domain/sports'
 import { BackButton, Card, MetricGrid, Skeleton, useStyles } from '../../../ui'
 import { PhotoStrip } from '../../../ui/media/PhotoStrip'
+import { HeldRecordsCard } from '../../../ui/records/HeldRecordsCard'
 import { listDetailMetrics } from '../../../ui/session/sessionMetrics'
 import { useFormatters } from '../../../ui/useFormatters'
 import { JumpsCard } from './JumpsCard'
@@ -48,6 +49,7 @@ export function SessionPage({ session, trackQuery, isEditable }) {
             <Card>
               <MetricGrid metrics={listDetailMetrics({ session, sport, formatters, t })} />
             </Card>
+{isEditable && <HeldRecordsCard session={session} />}
             {session.photoIds.length > 0 && <PhotoStrip photoIds={session.photoIds} />}
             {hasTrace && !track && !trackQuery.error && <Skeleton heights={[200]} />}
             {profile && <SpeedCard {...{ session, sport, profile, selection }} onSelect={setSelection} />}

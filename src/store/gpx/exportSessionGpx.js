@@ -1,0 +1,20 @@
+import dayjs from 'dayjs'
+
+import { writeGpx } from '../../domain/gpx/writeGpx'
+import { selectUserId } from '../auth/authSlice'
+import { loadTrack } from '../sessions/loadTrack'
+import { createSessionError, requireSession } from '../sessions/sessionQueries'
+
+/** Opens the share sheet with the GPX file of one of the rider's sessions. */
+export function exportSessionGpx(sessionId) {
+  return async (dispatch, getState, { services }) => {
+    const context = { services, database: services.database, userId: selectUserId(getState()), dispatch }
+    const session = await requireSession(context, sessionId)
+    if (session.pointCount === 0) throw createSessionError('gpx_no_trace', `session ${sessionId} has no points`)
+    const track = await loadTrack(context, session)
+    // The title stays out of the name, since it may hold characters that a file system refuses.
+    const fileName = `gustline-${session.sportId}-${dayjs(session.startAt).format('YYYY-MM-DD-HHmm')}.gpx`
+    const uri = await services.fileSystem.writeTemporaryFile(fileName, writeGpx(session, track))
+    await services.shareSheet.shareFile({ uri, mimeType: 'application/gpx+xml' })
+  }
+}

@@ -1,0 +1,25 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { ChoiceSheet, ListRow } from '..'
+
+const ICONS_BY_VISIBILITY = { public: 'earth', followers: 'account-multiple-outline', private: 'lock-outline' }
+
+/** A row of a flush Card that chooses who can see a session. */
+export function VisibilityRow({ value, onChange }) {
+  const { t } = useTranslation()
+  const [isOpen, setIsOpen] = useState(false)
+  const title = t('sessionDetails.visibility')
+  const options = Object.entries(ICONS_BY_VISIBILITY).map(([visibility, icon]) => ({
+    value: visibility,
+    icon,
+    label: t(`sessionDetails.visibilities.${visibility}.label`),
+    description: t(`sessionDetails.visibilities.${visibility}.description`),
+  }))
+  return (
+    <>
+      <ListRow icon={ICONS_BY_VISIBILITY[value]} title={title} value={t(`sessionDetails.visibilities.${value}.label`)} onPress={() => setIsOpen(true)} />
+      <ChoiceSheet {...{ title, options, value, onChange }} isVisible={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  )
+}
