@@ -62,7 +62,8 @@ function createScanner(text) {
     slice ??= { startIndex, prefix: '' }
     if (localName === 'trkpt') pointCount += 1
     if (localName === 'trkseg') segmentCount += 1
-    if (segmentCount > MAX_SEGMENT_COUNT) throw new GpxError('gpx_too_many_segments', `More than ${MAX_SEGMENT_COUNT} segments`)
+    if (segmentCount > MAX_SEGMENT_COUNT)
+      throw new GpxError('gpx_too_many_segments', `More than ${MAX_SEGMENT_COUNT} segments`)
     if (pointCount > MAX_POINT_COUNT) throw new GpxError('gpx_too_many_points', `More than ${MAX_POINT_COUNT} points`)
     if (openNames.push(name) > MAX_DEPTH) throw new GpxError('gpx_malformed', `Nesting is deeper than ${MAX_DEPTH}`)
   }

@@ -1,5 +1,10 @@
 const speedRecord = (id) => ({ id, quantity: 'speed', getValue: (session) => session.speedRecordsMs?.[id] })
-const bestEffort = (id) => ({ id, quantity: 'time', isLowerBetter: true, getValue: (session) => session.bestEffortsSec?.[id] })
+const bestEffort = (id) => ({
+  id,
+  quantity: 'time',
+  isLowerBetter: true,
+  getValue: (session) => session.bestEffortsSec?.[id],
+})
 
 // The top speed is the best 2 s, so that category has no entry of its own.
 const RECORD_KINDS = [

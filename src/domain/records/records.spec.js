@@ -8,7 +8,10 @@ function findHolderIds(sportId, ...summaries) {
 }
 
 test('each record goes to its own best session', () => {
-  expect(findHolderIds('kitesurf', { maxSpeedMs: 15, distanceM: 10 }, { maxSpeedMs: 12, distanceM: 20 })).toEqual({ topSpeed: 0, longestDistance: 1 })
+  expect(findHolderIds('kitesurf', { maxSpeedMs: 15, distanceM: 10 }, { maxSpeedMs: 12, distanceM: 20 })).toEqual({
+    topSpeed: 0,
+    longestDistance: 1,
+  })
 })
 
 test('the shortest time is the best effort, and a missing one is not', () => {
@@ -30,5 +33,8 @@ test('the only session of a sport has beaten no record', () => {
 
 test('the latest twelve months run across the new year', () => {
   const months = listMonthTotals([{ year: 2027, month: 2, sessionCount: 3, distanceM: 1, movingSec: 1 }], null)
-  expect([months[0], months[11]]).toMatchObject([{ year: 2026, month: 3, sessionCount: 0 }, { year: 2027, month: 2, sessionCount: 3 }])
+  expect([months[0], months[11]]).toMatchObject([
+    { year: 2026, month: 3, sessionCount: 0 },
+    { year: 2027, month: 2, sessionCount: 3 },
+  ])
 })

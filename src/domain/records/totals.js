@@ -30,7 +30,9 @@ export function groupTotals(rows, field) {
 export function listMonthTotals(rows, year) {
   const getMonthNumber = (row) => row.year * MONTHS_PER_YEAR + row.month - 1
   const lastMonthNumber =
-    year === null ? rows.reduce((latest, row) => Math.max(latest, getMonthNumber(row)), 0) : getMonthNumber({ year, month: 12 })
+    year === null
+      ? rows.reduce((latest, row) => Math.max(latest, getMonthNumber(row)), 0)
+      : getMonthNumber({ year, month: 12 })
   return Array.from({ length: MONTHS_PER_YEAR }, (_, index) => {
     const monthNumber = lastMonthNumber - (MONTHS_PER_YEAR - 1) + index
     return {

@@ -59,7 +59,13 @@ export function GpxImportScreen({ navigation }) {
         }
         contentContainerStyle={styles.list}
       />
-      {untimedEntry && <MissingTimesSheet fileName={untimedEntry.file.name} onSubmit={importWithTimes} onClose={() => setUntimedEntry(null)} />}
+      {untimedEntry && (
+        <MissingTimesSheet
+          fileName={untimedEntry.file.name}
+          onSubmit={importWithTimes}
+          onClose={() => setUntimedEntry(null)}
+        />
+      )}
     </Screen>
   )
 }
@@ -72,7 +78,9 @@ function ImportHeader({ entries, waitingCount, isBusy, options, changeOptions })
     const finishedCount = count - waitingCount - (workingEntry ? 1 : 0)
     return (
       <>
-        <AppText variant="heading">{t('gpx.progress', { number: Math.min(count, finishedCount + 1), total: count })}</AppText>
+        <AppText variant="heading">
+          {t('gpx.progress', { number: Math.min(count, finishedCount + 1), total: count })}
+        </AppText>
         <ProgressBar label={t('gpx.title')} fraction={(finishedCount + (workingEntry?.progress ?? 0)) / count} />
         <AppText variant="caption" color="textSecondary">
           {t('gpx.stayOnScreen')}

@@ -22,11 +22,13 @@ async function chooseFiles(...contents) {
   const fileSystem = {
     ...createFakeFileSystem(),
     pickFiles: async () => contents.map((_, index) => ({ uri: String(index), name: `${index}.gpx`, byteCount: null })),
-    readBytes: async ({ uri }) => Uint8Array.from(Buffer.from(typeof contents[uri] === 'string' ? contents[uri] : await contents[uri]())),
+    readBytes: async ({ uri }) =>
+      Uint8Array.from(Buffer.from(typeof contents[uri] === 'string' ? contents[uri] : await contents[uri]())),
   }
   const { services } = await renderApp({ route: 'GpxImport', services: { fileSystem } })
   await pressButton('Choose files')
-  return () => services.database.query('SELECT sport_id, visibility, moving_sec, max_speed_ms FROM sessions ORDER BY start_at')
+  return () =>
+    services.database.query('SELECT sport_id, visibility, moving_sec, max_speed_ms FROM sessions ORDER BY start_at')
 }
 
 test('each file imports privately, as the sport that it names', async () => {

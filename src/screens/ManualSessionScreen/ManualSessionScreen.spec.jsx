@@ -7,7 +7,7 @@ import { TEST_START_T } from '../../../dev/test/testServices'
 import { createTestSession } from '../../../dev/test/testSessions'
 import { navigationRef } from '../../navigation/RootNavigator'
 import { listSessions } from '../../store/sessions/sessionQueries'
-import { buildManualTrack } from './manualSessionValues'
+import { buildManualTrack } from '../../ui/session/manualSessionValues'
 
 const renderForm = (options) => renderApp({ route: 'ManualSession', params: { sportId: 'running' }, ...options })
 const readSessions = async ({ database }) => (await listSessions({ database, userId: TEST_USER.id })).items

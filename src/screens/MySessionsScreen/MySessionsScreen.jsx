@@ -37,7 +37,11 @@ export function MySessionsScreen({ navigation }) {
       <SessionRow session={session} onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })} />
     )
   const openImport = () => navigation.navigate('GpxImport')
-  const firstSessionState = (<FirstSessionPrompt><Button variant="secondary" icon="tray-arrow-down" label={t('gpx.importButton')} onPress={openImport} /></FirstSessionPrompt>)
+  const firstSessionState = (
+    <FirstSessionPrompt>
+      <Button variant="secondary" icon="tray-arrow-down" label={t('gpx.importButton')} onPress={openImport} />
+    </FirstSessionPrompt>
+  )
   const noMatchState = (
     <EmptyState icon="filter-outline" message={t('logbook.noMatch')}>
       <Button variant="secondary" label={t('logbook.clearFilters')} onPress={() => setFilters(NO_FILTERS)} />
@@ -49,7 +53,10 @@ export function MySessionsScreen({ navigation }) {
       title={t('logbook.title')}
       isScrollable={false}
       actions={
-        <><IconButton icon="tray-arrow-down" label={t('gpx.importButton')} onPress={openImport} /><IconButton icon="plus" label={t('logbook.addManual')} onPress={() => navigation.navigate('ManualSession')} /></>
+        <>
+          <IconButton icon="tray-arrow-down" label={t('gpx.importButton')} onPress={openImport} />
+          <IconButton icon="plus" label={t('logbook.addManual')} onPress={() => navigation.navigate('ManualSession')} />
+        </>
       }
     >
       {hasSessions && <SessionFilters monthTotals={monthTotals} filters={filters} onChange={setFilters} />}

@@ -17,7 +17,7 @@ export function YouScreen({ navigation }) {
           title={t('logbook.title')}
           onPress={() => navigation.navigate('MySessions')}
         />
-<ListRow icon="chart-bar" title={t('stats.title')} onPress={() => navigation.navigate('Stats')} />
+        <ListRow icon="chart-bar" title={t('stats.title')} onPress={() => navigation.navigate('Stats')} />
       </Card>
       {isModerator && (
         <Card isFlush>

@@ -14,7 +14,8 @@ import { keyValueMigration } from './keyValueStorage'
 export const MIGRATIONS = [
   keyValueMigration,
   storedResponsesMigration,
-  sessionsMigration, statsMigration,
+  sessionsMigration,
+  statsMigration,
   spotsMigration,
   mediaMigration,
   bugReportsMigration,

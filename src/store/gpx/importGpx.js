@@ -77,7 +77,13 @@ export function importGpx(gpx, { sportId, visibility, times, signal }) {
 
     const spot = await findNearestSpot(context, track.points[0])
     if (signal.aborted) return null
-    const details = { title: gpx.title, visibility, timeZone: services.locale.getTimeZone(), spotId: spot?.id, spotName: spot?.name }
+    const details = {
+      title: gpx.title,
+      visibility,
+      timeZone: services.locale.getTimeZone(),
+      spotId: spot?.id,
+      spotName: spot?.name,
+    }
     const sessionId = await createSession(context, { source: 'gpx', sportId, track, summary, ...details })
     dispatch(sessionsApi.util.invalidateTags(buildChangeTags([sessionId])))
     return { status: 'imported', sessionId }

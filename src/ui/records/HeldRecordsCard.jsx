@@ -62,5 +62,12 @@ const createStyles = ({ colors, spacing, radius }) => ({
   card: { borderWidth: 2, borderColor: colors.accent },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
-  trophy: { width: 46, height: 46, alignItems: 'center', justifyContent: 'center', borderRadius: radius.chip, backgroundColor: colors.accent },
+  trophy: {
+    width: 46,
+    height: 46,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.chip,
+    backgroundColor: colors.accent,
+  },
 })

@@ -32,7 +32,13 @@ export function RecordGrid({ records, sport }) {
         ))}
       </View>
       {visibleRecords.length < records.length && (
-        <Button variant="text" size="small" label={t('records.showAll', { count: records.length })} onPress={() => setIsExpanded(true)} style={styles.showAll} />
+        <Button
+          variant="text"
+          size="small"
+          label={t('records.showAll', { count: records.length })}
+          onPress={() => setIsExpanded(true)}
+          style={styles.showAll}
+        />
       )}
     </View>
   )
@@ -47,7 +53,11 @@ function RecordTile({ record, sport }) {
   const { id: sessionId, spotName, startAt, timeZone } = record.session
   const details = [formatters.formatDate(startAt, timeZone), spotName].filter(Boolean)
   return (
-    <Card aria-label={[label, text, ...details].join(', ')} onPress={() => navigation.push('SessionDetail', { sessionId })} style={styles.tile}>
+    <Card
+      aria-label={[label, text, ...details].join(', ')}
+      onPress={() => navigation.push('SessionDetail', { sessionId })}
+      style={styles.tile}
+    >
       <View style={styles.labelRow}>
         <Icon name={ICONS_BY_QUANTITY[record.quantity]} size={17} color="primary" />
         <AppText variant="caption" color="textSecondary" style={styles.label}>

@@ -18,24 +18,26 @@ export function DurationFields({ control }) {
       t('manualSession.errors.durationTooLong', { limit: MAX_DURATION_HOURS })
     )
   }
-  return (<View style={styles.row}>
-        <FormTextField
-          {...NUMBER_INPUT_PROPS}
-          control={control}
-          name="hours"
-          label={t('manualSession.hours')}
-          rules={{ validate: { validateAmount, validateDuration } }}
-          style={styles.half}
-        />
-        <FormTextField
-          {...NUMBER_INPUT_PROPS}
-          control={control}
-          name="minutes"
-          label={t('manualSession.minutes')}
-          rules={{ validate: validateAmount, deps: 'hours' }}
-          style={styles.half}
-        />
-      </View>)
+  return (
+    <View style={styles.row}>
+      <FormTextField
+        {...NUMBER_INPUT_PROPS}
+        control={control}
+        name="hours"
+        label={t('manualSession.hours')}
+        rules={{ validate: { validateAmount, validateDuration } }}
+        style={styles.half}
+      />
+      <FormTextField
+        {...NUMBER_INPUT_PROPS}
+        control={control}
+        name="minutes"
+        label={t('manualSession.minutes')}
+        rules={{ validate: validateAmount, deps: 'hours' }}
+        style={styles.half}
+      />
+    </View>
+  )
 }
 
 const styles = StyleSheet.create({

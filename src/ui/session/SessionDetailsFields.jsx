@@ -7,8 +7,6 @@ import { PhotoPicker } from '../media/PhotoPicker'
 import { SpotPickerSheet } from '../spots/SpotPickerSheet'
 import { VisibilityRow } from './VisibilityRow'
 
-
-
 /** Returns the form values that SessionDetailsFields edits. */
 export function toDetailsValues({ title = '', spotId, spotName, visibility, photoIds = [] }) {
   return { title, spot: spotId ? { id: spotId, name: spotName } : null, visibility, photoIds }
@@ -58,6 +56,6 @@ export function SessionDetailsFields({ control, position, titlePlaceholder }) {
         onChange={chooseSpot}
         onClose={() => setIsPickingSpot(false)}
       />
-          </>
+    </>
   )
 }

@@ -55,7 +55,7 @@ export function StartFields({ control, children }) {
           {fieldState.error.message}
         </AppText>
       )}
-            <DateTimePicker
+      <DateTimePicker
         {...pickerProps}
         mode="date"
         isVisible={openPicker === 'date'}

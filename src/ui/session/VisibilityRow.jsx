@@ -18,7 +18,12 @@ export function VisibilityRow({ value, onChange }) {
   }))
   return (
     <>
-      <ListRow icon={ICONS_BY_VISIBILITY[value]} title={title} value={t(`sessionDetails.visibilities.${value}.label`)} onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon={ICONS_BY_VISIBILITY[value]}
+        title={title}
+        value={t(`sessionDetails.visibilities.${value}.label`)}
+        onPress={() => setIsOpen(true)}
+      />
       <ChoiceSheet {...{ title, options, value, onChange }} isVisible={isOpen} onClose={() => setIsOpen(false)} />
     </>
   )

@@ -29,8 +29,15 @@ export function FileRow({ entry, isBusy, onAddTimes }) {
   function describeResult() {
     if (status === 'failed') return describeError(t, { code: error.code ?? 'storage' })
     if (status !== 'imported' || !session) return t(`gpx.statuses.${status}`)
-    const facts = [t(`sports.${session.sportId}`), formatDate(session.startAt, session.timeZone), formatDistance(session.distanceM).text]
-    const notes = [skippedPointCount > 0 && t('gpx.skippedPoints', { count: skippedPointCount }), hasPartialTimes && t('gpx.partialTimes')]
+    const facts = [
+      t(`sports.${session.sportId}`),
+      formatDate(session.startAt, session.timeZone),
+      formatDistance(session.distanceM).text,
+    ]
+    const notes = [
+      skippedPointCount > 0 && t('gpx.skippedPoints', { count: skippedPointCount }),
+      hasPartialTimes && t('gpx.partialTimes'),
+    ]
     return [facts.join(' · '), ...notes.filter(Boolean)].join('\n')
   }
 
@@ -43,7 +50,14 @@ export function FileRow({ entry, isBusy, onAddTimes }) {
         onPress={session && !isBusy ? () => navigation.navigate('SessionDetail', { sessionId }) : undefined}
       />
       {status === 'missingTimes' && (
-        <Button variant="secondary" size="small" label={t('gpx.addTimes')} disabled={isBusy} onPress={onAddTimes} style={styles.action} />
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('gpx.addTimes')}
+          disabled={isBusy}
+          onPress={onAddTimes}
+          style={styles.action}
+        />
       )}
     </Card>
   )

@@ -12,9 +12,19 @@ export function ImportOptions({ options: { sportId, prefersFileSport, visibility
   const [isPickingSport, setIsPickingSport] = useState(false)
   return (
     <Card isFlush>
-      <ListRow icon={getSport(sportId).icon} title={t('logbook.sport')} value={t(`sports.${sportId}`)} onPress={() => setIsPickingSport(true)} />
+      <ListRow
+        icon={getSport(sportId).icon}
+        title={t('logbook.sport')}
+        value={t(`sports.${sportId}`)}
+        onPress={() => setIsPickingSport(true)}
+      />
       {hasManyFiles && (
-        <SwitchRow icon="file-check-outline" title={t('gpx.prefersFileSport')} isOn={prefersFileSport} onChange={(isOn) => onChange({ prefersFileSport: isOn })} />
+        <SwitchRow
+          icon="file-check-outline"
+          title={t('gpx.prefersFileSport')}
+          isOn={prefersFileSport}
+          onChange={(isOn) => onChange({ prefersFileSport: isOn })}
+        />
       )}
       <VisibilityRow value={visibility} onChange={(value) => onChange({ visibility: value })} />
       <SportPickerSheet

@@ -12,7 +12,9 @@ export function MissingTimesSheet({ fileName, onSubmit, onClose }) {
   const { t } = useTranslation()
   const { clock } = useServices()
   const { control, handleSubmit } = useForm({ defaultValues: buildBlankValues(clock.now()) })
-  const submitTimes = handleSubmit((values) => onSubmit({ startT: values.startT, durationSec: parseDurationMs(values) / 1000 }))
+  const submitTimes = handleSubmit((values) =>
+    onSubmit({ startT: values.startT, durationSec: parseDurationMs(values) / 1000 }),
+  )
   return (
     <Sheet isVisible title={t('gpx.timesTitle')} onClose={onClose}>
       <AppText color="textSecondary">{t('gpx.timesMessage', { fileName })}</AppText>

@@ -6,7 +6,15 @@ export function ProgressBar({ label, fraction }) {
   const styles = useStyles(createStyles)
   const percent = Math.round(fraction * 100)
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   )

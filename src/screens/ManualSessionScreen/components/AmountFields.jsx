@@ -5,8 +5,6 @@ import { DurationFields, NUMBER_INPUT_PROPS } from '../../../ui/session/Duration
 import { MAX_DISTANCE_M, parseAmount } from '../../../ui/session/manualSessionValues'
 import { useFormatters } from '../../../ui/useFormatters'
 
-
-
 /** The duration and the distance. */
 export function AmountFields({ control, sport }) {
   const { t } = useTranslation()
@@ -33,4 +31,3 @@ export function AmountFields({ control, sport }) {
     </>
   )
 }
-

@@ -13,8 +13,18 @@ export function SportAndStartFields({ control }) {
   const { value, onChange } = useController({ control, name: 'sportId' }).field
   return (
     <StartFields control={control}>
-      <ListRow icon={getSport(value).icon} title={t('sportPicker.title')} value={t(`sports.${value}`)} onPress={() => setIsPickingSport(true)} />
-      <SportPickerSheet isVisible={isPickingSport} value={value} onChange={onChange} onClose={() => setIsPickingSport(false)} />
+      <ListRow
+        icon={getSport(value).icon}
+        title={t('sportPicker.title')}
+        value={t(`sports.${value}`)}
+        onPress={() => setIsPickingSport(true)}
+      />
+      <SportPickerSheet
+        isVisible={isPickingSport}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsPickingSport(false)}
+      />
     </StartFields>
   )
 }

@@ -49,7 +49,11 @@ export function SessionMenu({ session }) {
           hasTrace && buildLink('TrimSession', 'arrow-collapse-horizontal', t('editing.trim')),
           buildLink('SplitSession', 'content-cut', t('editing.split')),
           buildLink('MergeSession', 'call-merge', t('editing.merge')),
-hasTrace && { icon: 'tray-arrow-up', title: t('gpx.export'), onPress: () => dispatch(exportSessionGpx(session.id)).catch(showError) },
+          hasTrace && {
+            icon: 'tray-arrow-up',
+            title: t('gpx.export'),
+            onPress: () => dispatch(exportSessionGpx(session.id)).catch(showError),
+          },
           {
             icon: 'trash-can-outline',
             title: t('common.delete'),

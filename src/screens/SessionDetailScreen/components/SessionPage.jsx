@@ -49,7 +49,7 @@ export function SessionPage({ session, trackQuery, isEditable }) {
             <Card>
               <MetricGrid metrics={listDetailMetrics({ session, sport, formatters, t })} />
             </Card>
-{isEditable && <HeldRecordsCard session={session} />}
+            {isEditable && <HeldRecordsCard session={session} />}
             {session.photoIds.length > 0 && <PhotoStrip photoIds={session.photoIds} />}
             {hasTrace && !track && !trackQuery.error && <Skeleton heights={[200]} />}
             {profile && <SpeedCard {...{ session, sport, profile, selection }} onSelect={setSelection} />}

@@ -5,7 +5,6 @@ import { AppText, Card, Icon, Touchable, useStyles } from '../../../ui'
 import { ExpandableList } from '../../../ui/session/ExpandableList'
 import { useFormatters } from '../../../ui/useFormatters'
 
-
 /** Compares the session counts of `rows`, each `{ key, label, icon?, totals, sport?, onPress? }`. */
 export function BreakdownCard({ title, rows }) {
   const { t } = useTranslation()
@@ -19,8 +18,11 @@ export function BreakdownCard({ title, rows }) {
   )
   return (
     <Card title={title} accessory={columnTitle} style={styles.card}>
-<ExpandableList items={rows} renderItem={({ key, ...row }) => <BreakdownRow key={key} maxCount={maxCount} {...row} />} />
-</Card>
+      <ExpandableList
+        items={rows}
+        renderItem={({ key, ...row }) => <BreakdownRow key={key} maxCount={maxCount} {...row} />}
+      />
+    </Card>
   )
 }
 
@@ -51,7 +53,13 @@ function BreakdownRow({ label, icon, totals, sport, maxCount, onPress }) {
 
 const createStyles = ({ colors, spacing, minTouchSize }) => ({
   card: { gap: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: minTouchSize, paddingVertical: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: minTouchSize,
+    paddingVertical: spacing.xs,
+  },
   text: { flex: 1 },
   track: { width: '34%' },
   bar: { height: 8, minWidth: 8, borderRadius: 4, backgroundColor: colors.primary },

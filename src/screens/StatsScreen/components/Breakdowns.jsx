@@ -11,10 +11,29 @@ export function Breakdowns({ stats: { filters, sports, spots, years, months }, s
   const sportRows = sports.map((totals) => {
     const rowSport = getSport(totals.sportId)
     const onPress = () => onFilter({ sportId: rowSport.id })
-    return { key: rowSport.id, label: t(`sports.${rowSport.id}`), icon: rowSport.icon, totals, sport: rowSport, onPress }
+    return {
+      key: rowSport.id,
+      label: t(`sports.${rowSport.id}`),
+      icon: rowSport.icon,
+      totals,
+      sport: rowSport,
+      onPress,
+    }
   })
-  const spotRows = spots.map((totals) => ({ key: totals.spotId, label: totals.spotName, totals, sport, onPress: () => onFilter({ spotId: totals.spotId }) }))
-  const yearRows = years.map((totals) => ({ key: totals.year, label: String(totals.year), totals, sport, onPress: () => onFilter({ year: totals.year }) }))
+  const spotRows = spots.map((totals) => ({
+    key: totals.spotId,
+    label: totals.spotName,
+    totals,
+    sport,
+    onPress: () => onFilter({ spotId: totals.spotId }),
+  }))
+  const yearRows = years.map((totals) => ({
+    key: totals.year,
+    label: String(totals.year),
+    totals,
+    sport,
+    onPress: () => onFilter({ year: totals.year }),
+  }))
   const monthRows = months
     .filter((totals) => totals.sessionCount > 0)
     .map((totals) => ({ key: totals.month, label: formatMonthName(totals.month, 'long'), totals, sport }))

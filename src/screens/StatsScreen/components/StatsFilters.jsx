@@ -29,7 +29,11 @@ export function StatsFilters({ choices, filters, onChange }) {
       {renderChip('sportId', {
         title: t('logbook.sport'),
         allOption: { label: t('logbook.allSports'), icon: 'shape-outline' },
-        options: choices.sports.map(({ sportId }) => ({ value: sportId, label: t(`sports.${sportId}`), icon: getSport(sportId).icon })),
+        options: choices.sports.map(({ sportId }) => ({
+          value: sportId,
+          label: t(`sports.${sportId}`),
+          icon: getSport(sportId).icon,
+        })),
       })}
       {choices.spots.length > 0 &&
         renderChip('spotId', {

@@ -14,17 +14,30 @@ export function TotalsCard({ stats: { totals, months, filters }, sport }) {
   const styles = useStyles(createStyles)
   const { formatDistance, formatHours, formatMonthName, formatNumber } = useFormatters(sport)
   const busiestMonth = months.reduce((best, month) => (month.movingSec > best.movingSec ? month : best))
-  const describeMonth = ({ year, month, movingSec }) => ({ month: formatMonthName(month, 'long'), year, hours: formatHours(movingSec).text })
+  const describeMonth = ({ year, month, movingSec }) => ({
+    month: formatMonthName(month, 'long'),
+    year,
+    hours: formatHours(movingSec).text,
+  })
   return (
     <Card>
       <View style={styles.totals}>
         <Metric label={t('stats.sessions')} value={formatNumber(totals.sessionCount)} />
-        <Metric label={t('stats.distance')} {...formatDistance(totals.distanceM, totals.distanceM >= WHOLE_DISTANCE_FROM_M ? 0 : 1)} />
+        <Metric
+          label={t('stats.distance')}
+          {...formatDistance(totals.distanceM, totals.distanceM >= WHOLE_DISTANCE_FROM_M ? 0 : 1)}
+        />
         <Metric label={t('stats.time')} {...formatHours(totals.movingSec)} />
       </View>
       <View style={styles.chart}>
         {months.map((month) => (
-          <View key={month.month} accessible role="img" aria-label={t('stats.monthHours', describeMonth(month))} style={styles.column}>
+          <View
+            key={month.month}
+            accessible
+            role="img"
+            aria-label={t('stats.monthHours', describeMonth(month))}
+            style={styles.column}
+          >
             <View
               style={[
                 styles.bar,
@@ -40,7 +53,9 @@ export function TotalsCard({ stats: { totals, months, filters }, sport }) {
         ))}
       </View>
       <AppText variant="caption" color="textSecondary">
-        {filters.year === null ? t('stats.busiestRecentMonth', describeMonth(busiestMonth)) : t('stats.busiestMonth', describeMonth(busiestMonth))}
+        {filters.year === null
+          ? t('stats.busiestRecentMonth', describeMonth(busiestMonth))
+          : t('stats.busiestMonth', describeMonth(busiestMonth))}
       </AppText>
     </Card>
   )
