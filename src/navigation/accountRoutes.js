@@ -10,7 +10,14 @@ export const SIGNED_OUT_ROUTES = [
   { name: 'SignUp', component: SignUpScreen, pane: 'main' },
 ]
 
-export const ONBOARDING_ROUTES = [{ name: 'Onboarding', component: OnboardingScreen, pane: 'main' }]
+export const ONBOARDING_ROUTES = [
+  {
+    name: 'Onboarding',
+    component: OnboardingScreen,
+    pane: 'main',
+    getId: ({ params }) => String(params?.stepIndex ?? 0),
+  },
+]
 
 /** These open over any other screen, and close when a sign-in succeeds. */
 export const SIGN_IN_STEP_ROUTES = [

@@ -9,6 +9,7 @@ from gustline.accounts.mail_codes import revoke_mail_codes
 from gustline.accounts.models import User
 from gustline.clock import get_now
 from gustline.database import get_db
+from gustline.media.files import delete_user_files
 from gustline.outbox.models import OutboxEntry
 
 # Until the purge, a token refresh tells the rider's other phones to wipe their copy.
@@ -30,4 +31,6 @@ def purge_deleted_accounts(scheduled_at: datetime) -> None:
     """Every foreign key to `users` cascades, so deleting the user deletes their rows."""
     query = select(User.id).where(User.deleted_at <= scheduled_at - PURGE_DELAY).limit(PURGE_BATCH_SIZE)
     for user_id in get_db().scalars(query).all():
+        # Files go first: if that fails, the row remains and the next run tries again.
+        delete_user_files(user_id=user_id)
         get_db().execute(delete(User).where(User.id == user_id))

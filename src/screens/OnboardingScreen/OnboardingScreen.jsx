@@ -1,8 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native'
-import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHandler, StyleSheet, View } from 'react-native'
 
+import { useServices } from '../../services/ServicesContext'
 import { AppText, Button, Screen } from '../../ui'
 import { HomeRegionEditor } from '../../ui/settings/HomeRegionEditor'
 import { SportsEditor } from '../../ui/settings/SportsEditor'
@@ -20,41 +18,31 @@ const STEPS = [
 ]
 
 /** Each choice is saved as it is made. Setting `isOnboarded` makes the navigator open the tabs. */
-export function OnboardingScreen() {
+export function OnboardingScreen({ navigation, route }) {
   const { t } = useTranslation()
   const [user, changeSettings] = useAccountSettings()
-  const [stepIndex, setStepIndex] = useState(0)
+  const { locale } = useServices()
+  const stepIndex = route.params?.stepIndex ?? 0
   const { name, Editor } = STEPS[stepIndex]
   const isLastStep = stepIndex === STEPS.length - 1
 
-  useFocusEffect(
-    useCallback(() => {
-      if (stepIndex === 0) return
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setStepIndex(stepIndex - 1)
-        return true
-      })
-      return () => subscription.remove()
-    }, [stepIndex]),
-  )
+  const finishStep = () => {
+    // The sports are still empty only on the first pass, when the rider has not chosen units yet.
+    if (user.sportIds.length === 0 && !locale.usesMetricSystem()) changeSettings({ unitsLand: 'mph' })
+    if (isLastStep) changeSettings({ isOnboarded: true })
+    else navigation.navigate('Onboarding', { stepIndex: stepIndex + 1 })
+  }
 
   const footer = (
-    <View style={styles.buttons}>
-      {stepIndex > 0 && (
-        <Button variant="secondary" label={t('common.back')} onPress={() => setStepIndex(stepIndex - 1)} />
-      )}
-      <Button
-        label={isLastStep ? t('onboarding.finish') : t('onboarding.continue')}
-        disabled={name === 'sports' && user.sportIds.length === 0}
-        onPress={() => (isLastStep ? changeSettings({ isOnboarded: true }) : setStepIndex(stepIndex + 1))}
-        style={styles.mainButton}
-      />
-    </View>
+    <Button
+      label={isLastStep ? t('onboarding.finish') : t('onboarding.continue')}
+      disabled={name === 'sports' && user.sportIds.length === 0}
+      onPress={finishStep}
+    />
   )
   return (
     <Screen
-      key={name}
-      hasBackButton={false}
+      hasBackButton={stepIndex > 0}
       title={t(`onboarding.${name}Title`, { name: user.displayName })}
       footer={footer}
     >
@@ -64,8 +52,3 @@ export function OnboardingScreen() {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: 8 },
-  mainButton: { flex: 1 },
-})

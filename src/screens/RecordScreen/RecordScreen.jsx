@@ -10,7 +10,7 @@ import { Button, Card, EmptyState, ListRow, Screen, SectionHeader } from '../../
 import { SportGrid } from '../../ui/sports/SportGrid'
 import { SportPickerSheet } from '../../ui/sports/SportPickerSheet'
 import { DraftBanners } from './components/DraftBanners'
-import { LocationDisclosureSheet, LocationProblemSheet } from './components/LocationSheets'
+import { LocationDisclosureSheet, LocationProblemSheet } from '../../ui/recording/LocationSheets'
 import { PositionCard } from './components/PositionCard'
 import { useRideStart } from './useRideStart'
 

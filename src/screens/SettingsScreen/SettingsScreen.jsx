@@ -17,7 +17,11 @@ export function SettingsScreen({ navigation }) {
   const { t } = useTranslation()
   const [user, changeSettings] = useAccountSettings()
   const [isSignOutVisible, setIsSignOutVisible] = useState(false)
-  const openScreen = (name) => () => navigation.navigate(name)
+  // On a tablet another row's screen may be open beside this list, and the new one replaces it.
+  const openScreen = (name) => () => {
+    navigation.popTo('Settings')
+    navigation.navigate(name)
+  }
 
   return (
     <Screen title={t('settings.title')}>

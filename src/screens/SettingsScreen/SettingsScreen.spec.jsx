@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { HttpResponse } from 'msw'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
@@ -7,7 +7,11 @@ import { createTestSession } from '../../../dev/test/testSessions'
 import { selectUser } from '../../store/auth/authSlice'
 
 const api = setUpMockApi()
-const pressRole = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }))
+
+async function pressRole(role, name) {
+  const element = await screen.findByRole(role, { name })
+  await act(async () => fireEvent.press(element))
+}
 
 it('changes the default visibility without a connection', async () => {
   const { store } = await renderApp({ route: 'Settings' })
@@ -73,4 +77,14 @@ it('sends a bug report written offline once the phone is online', async () => {
       { text: 'The map is blank', screenshotIds: [], appVersion: '1.0.0', deviceDescription: 'Fake device' },
     ]),
   )
+})
+
+it("stores the phone's position as the home region to two decimals, after the disclosure", async () => {
+  const { store, services } = await renderApp({ route: 'HomeRegion' })
+  services.location.emitFix({ t: services.clock.now(), lat: 52.37403, lon: 4.88969, accuracyM: 5 })
+
+  await pressRole('button', 'Use my location')
+  await pressRole('button', 'Continue')
+
+  expect(selectUser(store.getState())).toMatchObject({ homeName: null, homeLat: 52.37, homeLon: 4.89 })
 })

@@ -1,14 +1,17 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
 
 import { describeError } from '../../i18n/describeError'
 import { useServices } from '../../services/ServicesContext'
 import { useSearchSpotsQuery } from '../../store/api/generated/api'
+import { selectHomePosition } from '../../store/spots/spotDownloads'
 import { Banner } from '../Banner'
 import { Button } from '../Button'
 import { Card } from '../Card'
 import { EmptyState } from '../EmptyState'
 import { ListRow } from '../ListRow'
+import { LocationDisclosureSheet } from '../recording/LocationSheets'
 import { SearchField } from '../SearchField'
 import { Skeleton } from '../Skeleton'
 import { useToast } from '../useToast'
@@ -47,7 +50,10 @@ function LocateButton({ onLocated }) {
   const { location } = useServices()
   const { showMessage } = useToast()
   const [isLocating, setIsLocating] = useState(false)
+  const [isDisclosureVisible, setIsDisclosureVisible] = useState(false)
+
   const locatePhone = async () => {
+    setIsDisclosureVisible(false)
     setIsLocating(true)
     const fix = await location
       .requestPermission()
@@ -57,20 +63,35 @@ function LocateButton({ onLocated }) {
     if (fix) onLocated(fix)
     else showMessage(t('settings.locateFailed'))
   }
+  // The system asks only once, and that one answer also covers recording.
+  const discloseOrLocate = async () => {
+    const permission = await location.getPermission().catch(() => null)
+    if (permission === 'undetermined') setIsDisclosureVisible(true)
+    else await locatePhone()
+  }
+
   return (
-    <Button
-      variant="secondary"
-      icon="crosshairs-gps"
-      label={t('settings.locate')}
-      isLoading={isLocating}
-      onPress={locatePhone}
-    />
+    <>
+      <Button
+        variant="secondary"
+        icon="crosshairs-gps"
+        label={t('settings.locate')}
+        isLoading={isLocating}
+        onPress={discloseOrLocate}
+      />
+      <LocationDisclosureSheet
+        isVisible={isDisclosureVisible}
+        onAccept={locatePhone}
+        onClose={() => setIsDisclosureVisible(false)}
+      />
+    </>
   )
 }
 
 function SpotChoices({ text, onSelect }) {
   const { t } = useTranslation()
-  const { data, error, refetch } = useSearchSpotsQuery({ text, limit: SPOT_COUNT })
+  const home = useSelector(selectHomePosition)
+  const { data, error, refetch } = useSearchSpotsQuery({ ...home, text, limit: SPOT_COUNT })
   if (error)
     return (
       <Banner icon="cloud-off-outline" title={describeError(t, error)} message={t('common.retry')} onPress={refetch} />

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux'
 
 import { getSport } from '../../../domain/sports'
 import { selectUser } from '../../../store/auth/authSlice'
+import { THEMES } from '../../../styles/themes'
 import { AppText, Card, Icon, IconButton, Pill, useStyles, WindLines } from '../../../ui'
 import { RiderAvatar } from '../../../ui/media/RiderAvatar'
 
@@ -59,7 +60,7 @@ export function ProfileHeader() {
 const COVER_HEIGHT = 84
 
 const createStyles = ({ colors, spacing, radius }) => ({
-  cover: { height: COVER_HEIGHT, overflow: 'hidden', backgroundColor: colors.primaryContainer },
+  cover: { height: COVER_HEIGHT, overflow: 'hidden', backgroundColor: THEMES.dark.colors.surfaceVariant },
   body: { gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
   avatar: {
     alignSelf: 'flex-start',

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { useServices } from '../../../services/ServicesContext'
-import { AppText, Button, Icon, Sheet } from '../../../ui'
+import { useServices } from '../../services/ServicesContext'
+import { AppText } from '../AppText'
+import { Button } from '../Button'
+import { Icon } from '../Icon'
+import { Sheet } from '../Sheet'
 
 const DISCLOSURE_ICONS = { tracking: 'map-marker-path', duration: 'timer-outline', privacy: 'eye-outline' }
 

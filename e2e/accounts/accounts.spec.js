@@ -1,0 +1,100 @@
+import { DEMO_PASSWORD } from '../../dev/seed/apiClient'
+import {
+  completeOnboarding,
+  followMailedLink,
+  getField,
+  pressButton,
+  submitSignInForm,
+  waitForMail,
+} from '../support/accountForms'
+import { createApiRider, createEmailAddress, revokeTokens, signIn, signUpRider } from '../support/accounts'
+import { expect, openScreen, restartApp, setAirplaneMode, test } from '../support/fixtures'
+
+const getFeedTab = (phone) => phone.getByRole('tab', { name: 'Feed', selected: true })
+
+test('a newcomer signs up, sets the app up and confirms their address', async ({ phone }) => {
+  const email = createEmailAddress()
+  await pressButton(phone, 'Create an account')
+  await getField(phone, 'Name').fill('Ana Costa')
+  await getField(phone, 'Email').fill(email)
+  await getField(phone, 'Password').fill('twelve metre kite')
+  await pressButton(phone, 'Create account')
+  await completeOnboarding(phone)
+  await expect(getFeedTab(phone)).toBeVisible()
+
+  await followMailedLink(phone, await waitForMail(phone, email, /Confirm your email/))
+  await expect(phone.getByText('Your email address is confirmed.')).toBeVisible()
+
+  await restartApp(phone)
+  await openScreen(phone, 'Settings')
+  await expect(phone.getByRole('button', { name: /Home region.*Valdevaqueros/ })).toBeVisible()
+})
+
+test('a rider resets a forgotten password', async ({ phone, openPhone }) => {
+  const { user } = await createApiRider(phone)
+  await getField(phone, 'Email').fill(user.email)
+  await pressButton(phone, 'Forgot your password?')
+  await followMailedLink(phone, await waitForMail(phone, user.email, /Reset your/))
+  await getField(phone, 'New password').fill('seven metre kite')
+  await pressButton(phone, 'Save password')
+  await expect(phone.getByText('Your password is saved.')).toBeVisible()
+
+  const secondPhone = await openPhone()
+  await submitSignInForm(secondPhone, user.email, 'seven metre kite')
+
+  await expect(getFeedTab(secondPhone)).toBeVisible()
+})
+
+test('a setting changed offline reaches a second device', async ({ phone, openPhone }) => {
+  const { user } = await signUpRider(phone)
+  const secondPhone = await openPhone()
+  await signIn(secondPhone, user.email)
+  await openScreen(secondPhone, 'UnitSettings')
+  await setAirplaneMode(phone, true)
+  await openScreen(phone, 'UnitSettings')
+  await phone.getByRole('radio', { name: 'm/s' }).click()
+
+  await setAirplaneMode(phone, false)
+
+  await expect(secondPhone.getByRole('radio', { name: 'm/s' })).toBeChecked()
+})
+
+test('a rider whose token was revoked signs in again from the banner', async ({ phone }) => {
+  await signUpRider(phone)
+  await revokeTokens(phone)
+
+  await pressButton(phone, /You are signed out/)
+  await getField(phone, 'Password').fill(DEMO_PASSWORD)
+  await pressButton(phone, 'Sign in')
+
+  await expect(getFeedTab(phone)).toBeVisible()
+  await expect(phone.getByText('You are signed out')).toHaveCount(0)
+})
+
+test('deleting an account signs its other phone out', async ({ phone }) => {
+  const rider = await signUpRider(phone)
+
+  await rider.request('DELETE', '/api/me')
+
+  await expect(phone.getByRole('button', { name: 'Create an account' })).toBeVisible()
+})
+
+test("a moderator sees a rider's bug report with its screenshot", async ({ phone, openPhone }) => {
+  const text = `The map is blank for ${createEmailAddress()}`
+  await signUpRider(phone)
+  await openScreen(phone, 'BugReport')
+  await getField(phone, 'What went wrong?').fill(text)
+  const buffer = await phone.screenshot()
+  const fileChooser = phone.waitForEvent('filechooser')
+  await pressButton(phone, 'Add screenshots')
+  await (await fileChooser).setFiles({ name: 'screenshot.png', mimeType: 'image/png', buffer })
+  await expect(phone.getByRole('button', { name: /Remove photo/ })).toBeEnabled()
+  await pressButton(phone, 'Send report')
+  await expect(phone.getByText('Your report is on its way to the team.')).toBeVisible()
+
+  const moderatorPhone = await openPhone()
+  await signIn(moderatorPhone, 'moderator@example.com')
+  await openScreen(moderatorPhone, 'BugReports')
+
+  await expect(moderatorPhone.getByText(text).locator('..').locator('img[src*="/api/media/"]')).toBeAttached()
+})
