@@ -22,7 +22,9 @@ async function openSession(phone, sessionId) {
 }
 
 async function dragAlongChart(phone, fromRatio, toRatio) {
-  const { x, y, width, height } = await phone.getByTestId('track-chart').filter({ visible: true }).boundingBox()
+  const chart = phone.getByTestId('track-chart').filter({ visible: true })
+  await chart.scrollIntoViewIfNeeded()
+  const { x, y, width, height } = await chart.boundingBox()
   await phone.mouse.move(x + width * fromRatio, y + height / 2)
   await phone.mouse.down()
   await phone.mouse.move(x + width * toRatio, y + height / 2, { steps: 4 })
@@ -54,6 +56,8 @@ test('session page', async ({ phone }) => {
   await phone.getByRole('checkbox', { name: /^500 m/ }).click()
   await phone.getByText(/measured in freefall/).scrollIntoViewIfNeeded()
   await captureScreen(phone, 'session-detail-record')
+  await phone.getByRole('button', { name: 'Enlarge the map' }).click()
+  await captureScreen(phone, 'session-detail-large-map')
   await phone.getByRole('button', { name: 'Session options' }).click()
   await captureScreen(phone, 'session-menu')
 })
@@ -91,6 +95,21 @@ test('session page without its track', async ({ phone, openPhone }) => {
   await setAirplaneMode(secondPhone, true)
   await card.click()
   await captureScreen(secondPhone, 'session-detail-no-track')
+})
+
+test('a 40 h session on a narrow phone', async ({ phone }) => {
+  await phone.setViewportSize({ width: 320, height: 640 })
+  await signUpRider(phone, { unitsLand: 'pace_km' })
+  const title = 'Ultra-trail of the Strait, through the night and the next one'
+  await addSession(phone, { title, sportId: 'trail_running', startT: START_T, durationSec: 144_725 })
+  await captureScreen(phone, 'feed-narrow')
+  await openScreen(phone, 'MySessions')
+  await captureScreen(phone, 'my-sessions-narrow')
+  await phone.getByRole('button', { name: /Ultra-trail/ }).click()
+  await expect(phone.getByRole('slider')).toBeVisible()
+  await captureScreen(phone, 'session-detail-narrow')
+  await dragAlongChart(phone, 0.3, 0.62)
+  await captureScreen(phone, 'session-detail-narrow-chart')
 })
 
 test('session editing', async ({ phone }) => {

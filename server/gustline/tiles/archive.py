@@ -27,15 +27,15 @@ def read_tile(archive: TileArchive, *, zoom: int, x: int, y: int) -> bytes | Non
     """Return the gzip-compressed vector tile, or None if `archive` has none at these coordinates."""
     if zoom > archive.max_zoom or not (0 <= x < 2**zoom and 0 <= y < 2**zoom):
         return None
-    tile: bytes | None = archive.reader.get(zoom, x, y)
+    tile: bytes | None = archive.reader.get(zoom, x, y)  # type: ignore[no-untyped-call]
     return tile
 
 
 @cache
 def _open_archive(path: Path) -> TileArchive:
     with path.open("rb") as file:
-        reader = Reader(MmapSource(file))
-    header = reader.header()
+        reader = Reader(MmapSource(file))  # type: ignore[no-untyped-call]
+    header = reader.header()  # type: ignore[no-untyped-call]
     if header["tile_type"] != TileType.MVT or header["tile_compression"] != Compression.GZIP:
         raise ValueError(f"TILE_ARCHIVE_PATH={path} must hold gzip-compressed vector tiles")
     return TileArchive(reader=reader, max_zoom=header["max_zoom"])

@@ -1,3 +1,4 @@
+import { computeDistanceM } from '../geo'
 import { runTask } from '../tasks'
 import { computeCumulativeDistancesM } from '../track/distance'
 import { findFirstIndex } from '../track/findFirstIndex'
@@ -37,6 +38,16 @@ export function buildTrackProfile(track) {
     )
   }
 
+  /** Returns the time of the point that is nearest to a map position. */
+  function findNearestTime([lon, lat]) {
+    let nearest = { distanceM: Infinity }
+    points.forEach((point, index) => {
+      const distanceM = computeDistanceM(point, { lon, lat })
+      if (distanceM < nearest.distanceM) nearest = { distanceM, t: pointTimes[index] }
+    })
+    return nearest.t
+  }
+
   function computeBins(getValue) {
     return Array.from({ length: BIN_COUNT }, (_, binIndex) => {
       const [startT, middleT, endT] = [0, 0.5, 1].map((offset) => timeline.getTime((binIndex + offset) / BIN_COUNT))
@@ -52,6 +63,7 @@ export function buildTrackProfile(track) {
     series,
     pointTimes,
     findPointIndex,
+    findNearestTime,
     getDistanceM,
     /** Returns the point at the time `t` with its filtered speed, or null where the track has no points. */
     findPoint(t) {

@@ -38,3 +38,7 @@ test('a manual segment has no position', () => {
 test('the distance at a time includes the elapsed share of a manual segment', () => {
   expect(createProfile(MANUAL_SEGMENT).getDistanceM(950_000)).toBeCloseTo(2500, 0)
 })
+
+test('a position beside the trace gives the time of the nearest point', () => {
+  expect(createProfile().findNearestTime([0.001, 703 / METERS_PER_DEGREE])).toBe(70_000)
+})

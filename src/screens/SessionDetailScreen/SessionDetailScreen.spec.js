@@ -96,6 +96,17 @@ test('a manual session has its figures and no map', async () => {
   expect(screen.queryByTestId('map')).toBeNull()
 })
 
+test('the owner changes the visibility on the page', async () => {
+  const { store, sessionId } = await renderRide()
+
+  await pressButton(/Who can see it/)
+  fireEvent.press(await screen.findByRole('radio', { name: /Only me/ }))
+
+  await waitFor(async () =>
+    expect(await runSessionQuery(store, 'getLocalSession', sessionId)).toMatchObject({ visibility: 'private' }),
+  )
+})
+
 test('a session is deleted after a confirmation', async () => {
   const { store, sessionId } = await renderRide()
 
@@ -108,7 +119,15 @@ test('a session is deleted after a confirmation', async () => {
 describe("another rider's session", () => {
   const SESSION = {
     ...summarizeTrack(TRACK, getSport('kitesurf')),
-    ...{ id: 'shared', sportId: 'kitesurf', title: 'Poniente', timeZone: 'UTC', photoIds: [], jumps: [] },
+    ...{
+      id: 'shared',
+      source: 'gps',
+      sportId: 'kitesurf',
+      title: 'Poniente',
+      timeZone: 'UTC',
+      photoIds: [],
+      jumps: [],
+    },
     startAt: new Date(TRACK.segments[0].startT).toISOString(),
     endAt: new Date(TRACK.segments[0].endT).toISOString(),
     owner: { id: 'tomas', displayName: 'Tomás', avatarMediaId: null },
@@ -132,14 +151,14 @@ describe("another rider's session", () => {
 
     await renderSharedSession()
 
-    await screen.findByText('The full track is not on this phone yet')
+    await screen.findByText('Track not downloaded yet')
     await waitFor(() => expect(getMapProps().sources.trace.data.features).not.toHaveLength(0))
   })
 
   test('loads its track when the connection returns', async () => {
     respondWithSession()
     const { services } = await renderSharedSession()
-    await screen.findByText('The full track is not on this phone yet')
+    await screen.findByText('Track not downloaded yet')
 
     respondWithTrack()
     act(() => services.networkStatus.setOnline(true))

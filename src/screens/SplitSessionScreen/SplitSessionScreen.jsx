@@ -47,7 +47,7 @@ function SplitEditor({ session, track, onDone }) {
       subtitle={t('editing.splitHint')}
       footer={<Button icon="content-cut" label={t('editing.splitHere')} isLoading={isLoading} onPress={submitSplit} />}
     >
-      <RangeMap {...{ profile, sport, startT }} endT={splitT} markerTimes={[splitT]} />
+      <RangeMap {...{ profile, sport, startT }} endT={splitT} markerTimes={[splitT]} onPressTime={setSplitT} />
       <Card>
         <TrackChart
           {...{ profile, sport }}
@@ -56,7 +56,13 @@ function SplitEditor({ session, track, onDone }) {
           cursorTimes={[splitT]}
           onScrub={setSplitT}
         />
-        <TimeStepper label={t('editing.splitAt')} value={splitT} timeline={profile.timeline} onChange={setSplitT} />
+        <TimeStepper
+          label={t('editing.splitAt')}
+          value={splitT}
+          timeline={profile.timeline}
+          timeZone={session.timeZone}
+          onChange={setSplitT}
+        />
       </Card>
       <View style={styles.halves}>
         <RangeSummary {...{ profile, sport, startT }} endT={splitT} label={t('editing.firstSession')} />

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
+import { buildPointsAtSpeeds, buildTrack } from '../../../dev/test/buildTrack'
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { chooseSessionAction, pressButton, renderSession } from '../../../dev/test/renderSession'
-import { createManualTestSession } from '../../../dev/test/testSessions'
+import { createManualTestSession, createTestSession } from '../../../dev/test/testSessions'
 
 setUpMockApi()
 
@@ -18,6 +19,16 @@ test('a step button moves the cut, and both halves show their distance', async (
 
   expect(screen.getByLabelText('First session 3.10 km')).toBeOnTheScreen()
   expect(screen.getByLabelText('Second session 2.90 km')).toBeOnTheScreen()
+})
+
+test('a tap on the trace moves the cut there', async () => {
+  const track = buildTrack(buildPointsAtSpeeds(Array(300).fill(5)))
+  await renderSession((store) => createTestSession(store, { track }))
+  await chooseSessionAction('Split')
+
+  fireEvent(await screen.findByTestId('map'), 'press', { position: [0, track.points[100].lat] })
+
+  expect(screen.getByLabelText('First session 0.50 km')).toBeOnTheScreen()
 })
 
 test('splitting returns to the first half', async () => {

@@ -31,6 +31,7 @@ function TrimEditor({ session, track, onDone }) {
   const sport = getSport(session.sportId)
   const profile = useMemo(() => buildTrackProfile(track), [track])
   const { timeline } = profile
+  const { timeZone } = session
   const [proposedEndT] = useState(() => findImplausibleEnd(track, sport))
   const [range, setRange] = useState({ startT: timeline.getTime(0), endT: proposedEndT ?? timeline.getTime(1) })
   const keptRatio = timeline.getRatio(range.endT) - timeline.getRatio(range.startT)
@@ -38,8 +39,9 @@ function TrimEditor({ session, track, onDone }) {
   const moveStart = (startT) => setRange(({ endT }) => ({ startT: Math.min(startT, endT), endT }))
   const moveEnd = (endT) => setRange(({ startT }) => ({ startT, endT: Math.max(startT, endT) }))
   const isDraggingStartRef = useRef(true)
+  const isNearerToStart = (touchT) => timeline.getRatio(touchT) < timeline.getRatio(range.startT) + keptRatio / 2
   const grabNearestHandle = (touchT) => {
-    isDraggingStartRef.current = timeline.getRatio(touchT) < timeline.getRatio(range.startT) + keptRatio / 2
+    isDraggingStartRef.current = isNearerToStart(touchT)
   }
 
   const submitTrim = async () => {
@@ -62,19 +64,24 @@ function TrimEditor({ session, track, onDone }) {
   return (
     <Screen title={t('editing.trimTitle')} subtitle={t('editing.trimHint')} footer={footer}>
       {proposedEndT !== null && <Banner icon="car-outline" message={t('editing.trimProposal')} />}
-      <RangeMap {...{ profile, sport }} {...range} markerTimes={[range.startT, range.endT]} />
+      <RangeMap
+        {...{ profile, sport }}
+        {...range}
+        markerTimes={[range.startT, range.endT]}
+        onPressTime={(pressT) => (isNearerToStart(pressT) ? moveStart(pressT) : moveEnd(pressT))}
+      />
       <Card>
         <TrackChart
           {...{ profile, sport }}
           hasHandles
-          timeZone={session.timeZone}
+          timeZone={timeZone}
           cursorTimes={[range.startT, range.endT]}
           keptRange={range}
           onScrubStart={grabNearestHandle}
           onScrub={(touchT) => (isDraggingStartRef.current ? moveStart(touchT) : moveEnd(touchT))}
         />
-        <TimeStepper label={t('editing.start')} value={range.startT} timeline={timeline} onChange={moveStart} />
-        <TimeStepper label={t('editing.end')} value={range.endT} timeline={timeline} onChange={moveEnd} />
+        <TimeStepper label={t('editing.start')} value={range.startT} {...{ timeline, timeZone }} onChange={moveStart} />
+        <TimeStepper label={t('editing.end')} value={range.endT} {...{ timeline, timeZone }} onChange={moveEnd} />
       </Card>
       <View style={styles.summaries}>
         <RangeSummary

@@ -6,11 +6,15 @@ const MONTH_TOTALS_SQL = `
   FROM sessions WHERE user_id = ? AND state = 'saved'
   GROUP BY year, month, sport_id ORDER BY year DESC, month DESC`
 
+/** Returns one row for each month and sport that has a session, newest first. */
+export function listMonthTotals({ database, userId }) {
+  return database.query(MONTH_TOTALS_SQL, [userId])
+}
+
 export const { useListMonthTotalsQuery } = sessionsApi.injectEndpoints({
   endpoints: (build) => ({
-    /** One row for each month and sport that has a session, newest first. */
     listMonthTotals: build.query({
-      query: () => (context) => context.database.query(MONTH_TOTALS_SQL, [context.userId]),
+      query: () => listMonthTotals,
       providesTags: ['Session'],
     }),
   }),

@@ -9,8 +9,10 @@ const MIN_LABEL_SPACING_RATIO = 0.22
 
 /** Returns a GeoJSON point for each of `jumps` that has a position. */
 export function buildJumpGeoJson(jumps) {
-  const coordinates = jumps.filter(hasPosition).map(({ lon, lat }) => [lon, lat])
-  return { type: 'Feature', properties: {}, geometry: { type: 'MultiPoint', coordinates } }
+  const features = jumps
+    .filter(hasPosition)
+    .map(({ lon, lat }) => ({ type: 'Feature', properties: {}, geometry: { type: 'Point', coordinates: [lon, lat] } }))
+  return { type: 'FeatureCollection', features }
 }
 
 export function buildJumpLayer({ colors }) {

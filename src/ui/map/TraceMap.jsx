@@ -56,9 +56,9 @@ export const TraceMap = freezeWhileHidden(function TraceMap({
   const hasHighlight = highlightRanges.length > 0
   const layers = useMemo(
     () => [
-      ...buildTraceLayers('trace', theme, { opacity: hasHighlight ? 0.25 : 1 }),
+      ...buildTraceLayers('trace', theme, { opacity: hasHighlight ? 0.2 : 1 }),
       ...buildTraceLayers('tail', theme),
-      ...buildTraceLayers('highlight', theme, { width: 4 }),
+      ...buildTraceLayers('highlight', theme, { width: 3.2 }),
       buildJumpLayer(theme),
     ],
     [theme, hasHighlight],
@@ -87,31 +87,26 @@ export function buildFittingCamera({ west, south, east, north }, padding) {
 function useTraceSources({ points, preview, tailPoints, jumps, highlightRanges, series, bounds }) {
   const centerLon = bounds ? (bounds.west + bounds.east) / 2 : 0
   const trace = useMemo(() => {
-    if (points.length === 0) return buildPreviewGeoJson(preview, centerLon)
-    return buildTraceGeoJson(points, (index) => getShadeIndex(series.speedsMs[index], series), centerLon)
+    if (points.length === 0) return createSource(buildPreviewGeoJson(preview, centerLon))
+    return createSource(buildTraceGeoJson(points, (index) => getShadeIndex(series.speedsMs[index], series), centerLon))
   }, [points, preview, series, centerLon])
   const tail = useMemo(() => {
     const { speedsMs } = computeSpeedSeries(tailPoints)
-    return buildTraceGeoJson(tailPoints, (index) => getShadeIndex(speedsMs[index], series), centerLon)
+    return createSource(buildTraceGeoJson(tailPoints, (index) => getShadeIndex(speedsMs[index], series), centerLon))
   }, [tailPoints, series, centerLon])
   const highlight = useMemo(() => {
     const features = highlightRanges.flatMap(({ startIndex, endIndex }) => {
       const getPointShade = (index) => getShadeIndex(series.speedsMs[startIndex + index], series)
       return buildTraceGeoJson(points.slice(startIndex, endIndex + 1), getPointShade, centerLon).features
     })
-    return { type: 'FeatureCollection', features }
+    return createSource({ type: 'FeatureCollection', features })
   }, [highlightRanges, points, series, centerLon])
-  const jumpPositions = useMemo(() => buildJumpGeoJson(jumps), [jumps])
+  const jumpPositions = useMemo(() => createSource(buildJumpGeoJson(jumps)), [jumps])
+  return useMemo(() => ({ trace, tail, highlight, jumps: jumpPositions }), [trace, tail, highlight, jumpPositions])
+}
 
-  return useMemo(() => {
-    const createSource = (data) => ({ type: 'geojson', data })
-    return {
-      trace: createSource(trace),
-      tail: createSource(tail),
-      highlight: createSource(highlight),
-      jumps: createSource(jumpPositions),
-    }
-  }, [trace, tail, highlight, jumpPositions])
+function createSource(data) {
+  return { type: 'geojson', data }
 }
 
 const styles = StyleSheet.create({

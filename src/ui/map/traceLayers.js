@@ -1,6 +1,6 @@
 import { THEMES } from '../../styles/themes'
 
-const LINE_WIDTH = 2.6
+const LINE_WIDTH = 2.3
 const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' }
 const IS_GAP = ['get', 'isGap']
 
@@ -24,7 +24,7 @@ export function buildTraceLayers(source, { colors, speedShades }, { width = LINE
     {
       ...line,
       id: `${source}-casing`,
-      paint: { 'line-color': THEMES.light.colors.text, 'line-width': width + 1.6, 'line-opacity': 0.3 * opacity },
+      paint: { 'line-color': THEMES.light.colors.text, 'line-width': width + 1.4, 'line-opacity': 0.3 * opacity },
     },
     {
       ...line,

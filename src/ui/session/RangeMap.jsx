@@ -8,7 +8,7 @@ import { TraceMap } from '../map/TraceMap'
 const HIGHLIGHT_DELAY_MS = 150
 
 /** The trace of `profile` with the part from `startT` to `endT` highlighted, and a marker at each of `markerTimes`. */
-export function RangeMap({ profile, sport, startT, endT, markerTimes }) {
+export function RangeMap({ profile, sport, startT, endT, markerTimes, onPressTime }) {
   const styles = useStyles(createStyles)
   const [range, setRange] = useState({ startT, endT })
   useEffect(() => {
@@ -26,7 +26,13 @@ export function RangeMap({ profile, sport, startT, endT, markerTimes }) {
     .filter(Boolean)
     .map((point, index) => buildPositionMarker(point, { id: `cursor-${index}` }))
   const { points, series } = profile
-  return <TraceMap {...{ points, series, sport, highlightRanges, markers }} style={styles.map} />
+  return (
+    <TraceMap
+      {...{ points, series, sport, highlightRanges, markers }}
+      onPress={({ position }) => onPressTime(profile.findNearestTime(position))}
+      style={styles.map}
+    />
+  )
 }
 
 const createStyles = ({ radius }) => ({

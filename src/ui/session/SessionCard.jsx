@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { getSport } from '../../domain/sports'
-import { AppText, Card, MetricGrid, Touchable, useStyles } from '..'
+import { AppText, Card, Touchable, useStyles } from '..'
 import { TraceThumbnail } from '../map/TraceThumbnail'
 import { useFormatters } from '../useFormatters'
+import { SessionMetricGrid } from './SessionMetricGrid'
 import { getSessionTitle, listCardMetrics } from './sessionMetrics'
 import { SyncBadge } from './SyncBadge'
 
@@ -29,7 +30,7 @@ export function SessionCard({ session, header, windPill, footer, isLive, onPress
             </AppText>
             <SyncBadge session={session} />
           </View>
-          <MetricGrid metrics={listCardMetrics({ session, sport, formatters, t })} />
+          <SessionMetricGrid metrics={listCardMetrics({ session, sport, formatters, t })} />
         </View>
       </Touchable>
       {footer}

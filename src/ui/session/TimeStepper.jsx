@@ -8,9 +8,9 @@ const SMALL_STEP_MS = 5000
 const LARGE_STEP_MS = 60_000
 
 /** Moves the time `value` along `timeline` in steps: the precise and accessible alternative to dragging. */
-export function TimeStepper({ label, value, timeline, onChange }) {
+export function TimeStepper({ label, value, timeline, timeZone, onChange }) {
   const { t } = useTranslation()
-  const { formatDuration } = useFormatters()
+  const { formatDuration, formatTime } = useFormatters()
   const renderButton = (icon, labelKey, offsetMs) => (
     <IconButton
       variant="plain"
@@ -25,7 +25,12 @@ export function TimeStepper({ label, value, timeline, onChange }) {
     <View style={styles.stepper}>
       {renderButton('chevron-double-left', 'editing.minuteEarlier', -LARGE_STEP_MS)}
       {renderButton('chevron-left', 'editing.secondsEarlier', -SMALL_STEP_MS)}
-      <Metric size="small" label={label} value={formatDuration(elapsedSec).text} style={styles.time} />
+      <Metric
+        size="small"
+        label={`${label} ${formatTime(value, timeZone)}`}
+        value={`+${formatDuration(elapsedSec).text}`}
+        style={styles.time}
+      />
       {renderButton('chevron-right', 'editing.secondsLater', SMALL_STEP_MS)}
       {renderButton('chevron-double-right', 'editing.minuteLater', LARGE_STEP_MS)}
     </View>

@@ -1,4 +1,5 @@
 import { memo, useId } from 'react'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg'
 
@@ -48,7 +49,7 @@ export function TrackChart({
       >
         {(width) => (
           <>
-            <Plot profile={profile} width={width} hasElevation={hasElevationChart(profile, sport)} />
+            <Plot {...{ profile, sport, width }} />
             {keptRange && <View style={[styles.veil, { left: 0, width: toPercent(getRatio(keptRange.startT)) }]} />}
             {keptRange && <View style={[styles.veil, { right: 0, left: toPercent(getRatio(keptRange.endT)) }]} />}
             {cursorTimes.map((t, index) => (
@@ -70,13 +71,14 @@ export function TrackChart({
   )
 }
 
-const Plot = memo(function Plot({ profile, width, hasElevation }) {
+const Plot = memo(function Plot({ profile, sport, width }) {
   const { colors } = useTheme()
+  const hasElevation = hasElevationChart(profile, sport)
   const hasSpeed = profile.series.maxSpeedMs !== null
   return (
     <>
       {hasSpeed && <SpeedArea profile={profile} width={width} />}
-      {hasElevation && <ElevationArea altitudesM={profile.altitudeBinsM} width={width} />}
+      {hasElevation && <ElevationArea altitudesM={profile.altitudeBinsM} sport={sport} width={width} />}
       {!hasSpeed && !hasElevation && (
         <Svg width={width} height={BAR_HEIGHT}>
           <Rect y={BAR_HEIGHT / 2 - 4} width={width} height={8} rx={4} fill={colors.primary} />
@@ -106,17 +108,25 @@ function SpeedArea({ profile: { series, speedBinsMs }, width }) {
   )
 }
 
-function ElevationArea({ altitudesM, width }) {
-  const { colors } = useTheme()
+function ElevationArea({ altitudesM, sport, width }) {
+  const { t } = useTranslation()
+  const { formatElevation } = useFormatters(sport)
+  const { colors, spacing } = useTheme()
   const knownAltitudesM = altitudesM.filter((altitudeM) => altitudeM !== null)
   const minM = Math.min(...knownAltitudesM)
-  const rangeM = Math.max(Math.max(...knownAltitudesM) - minM, MIN_ELEVATION_RANGE_M)
+  const maxM = Math.max(...knownAltitudesM)
+  const rangeM = Math.max(maxM - minM, MIN_ELEVATION_RANGE_M)
   const getY = (altitudeM) => ELEVATION_HEIGHT * (0.9 - (0.75 * (altitudeM - minM)) / rangeM)
   const path = buildAreaPath(altitudesM, getY, width, ELEVATION_HEIGHT)
   return (
-    <Svg width={width} height={ELEVATION_HEIGHT}>
-      <Path d={path} fill={colors.primary} fillOpacity={0.35} />
-    </Svg>
+    <>
+      <AppText variant="footnote" color="textSecondary" style={{ marginTop: spacing.sm }}>
+        {t('session.elevationRange', { min: formatElevation(minM).value, max: formatElevation(maxM).text })}
+      </AppText>
+      <Svg width={width} height={ELEVATION_HEIGHT}>
+        <Path d={path} fill={colors.primary} fillOpacity={0.35} />
+      </Svg>
+    </>
   )
 }
 

@@ -7,7 +7,7 @@ import { useFormatters } from '../../../ui/useFormatters'
 import { BarRow } from '../../../ui/session/BarRow'
 import { ExpandableList } from '../../../ui/session/ExpandableList'
 
-/** One lap per kilometer or mile. A last, shorter lap is labelled with its length. */
+/** One lap per kilometer or mile, with the time at its end. A last, shorter lap is labelled with its length. */
 export const LapsCard = memo(function LapsCard({ points, sport }) {
   const { t } = useTranslation()
   const { distanceUnitM, formatDistance, formatDuration, formatSpeedOrPace } = useFormatters(sport)
@@ -15,13 +15,14 @@ export const LapsCard = memo(function LapsCard({ points, sport }) {
   const bestSpeedMs = Math.max(0, ...laps.map((lap) => lap.avgSpeedMs ?? 0))
   if (bestSpeedMs === 0) return null
 
-  const renderLap = ({ number, distanceM, movingSec, avgSpeedMs }) => (
+  const getElapsedSec = (lapNumber) => laps.slice(0, lapNumber).reduce((sum, lap) => sum + lap.movingSec, 0)
+  const renderLap = ({ number, distanceM, avgSpeedMs }) => (
     <BarRow
       key={number}
       label={distanceM < distanceUnitM ? formatDistance(distanceM).value : String(number)}
       quantity={formatSpeedOrPace(avgSpeedMs)}
       ratio={(avgSpeedMs ?? 0) / bestSpeedMs}
-      detail={formatDuration(movingSec).text}
+      detail={formatDuration(getElapsedSec(number)).text}
       isBest={avgSpeedMs === bestSpeedMs}
     />
   )

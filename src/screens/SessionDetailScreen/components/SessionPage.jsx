@@ -5,13 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { buildTrackProfile } from '../../../domain/map/trackProfile'
 import { getSport } from '../../../domain/sports'
-import { BackButton, Card, MetricGrid, Skeleton, useStyles } from '../../../ui'
+import { BackButton, Card, Skeleton, useStyles } from '../../../ui'
 import { PhotoStrip } from '../../../ui/media/PhotoStrip'
 import { HeldRecordsCard } from '../../../ui/records/HeldRecordsCard'
+import { SessionMetricGrid } from '../../../ui/session/SessionMetricGrid'
 import { listDetailMetrics } from '../../../ui/session/sessionMetrics'
 import { useFormatters } from '../../../ui/useFormatters'
 import { JumpsCard } from './JumpsCard'
 import { LapsCard } from './LapsCard'
+import { SessionFacts } from './SessionFacts'
 import { SessionHeading } from './SessionHeading'
 import { SessionMap, SHEET_OVERLAP } from './SessionMap'
 import { SessionMenu } from './SessionMenu'
@@ -33,7 +35,7 @@ export function SessionPage({ session, trackQuery, isEditable }) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <SessionMap {...{ session, sport, profile, selection }} />
+      <SessionMap {...{ session, sport, profile, selection }} onSelect={setSelection} />
       <View style={[styles.toolbar, { top: insets.top, left: insets.left, right: insets.right }]}>
         <BackButton variant="floating" />
         <View style={styles.actions}>{isEditable && <SessionMenu session={session} />}</View>
@@ -47,7 +49,7 @@ export function SessionPage({ session, trackQuery, isEditable }) {
             <SessionHeading session={session} sport={sport} />
             <SessionNotices session={session} trackQuery={trackQuery} />
             <Card>
-              <MetricGrid metrics={listDetailMetrics({ session, sport, formatters, t })} />
+              <SessionMetricGrid metrics={listDetailMetrics({ session, sport, formatters, t })} />
             </Card>
             {isEditable && <HeldRecordsCard session={session} />}
             {session.photoIds.length > 0 && <PhotoStrip photoIds={session.photoIds} />}
@@ -62,6 +64,7 @@ export function SessionPage({ session, trackQuery, isEditable }) {
               />
             )}
             {profile && !sport.detectsJumps && <LapsCard points={profile.points} sport={sport} />}
+            <SessionFacts session={session} isOwner={isEditable} />
           </View>
         </ScrollView>
       </View>

@@ -10,7 +10,7 @@ const SLIDER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
 export function SpeedCard({ session, sport, profile, selection, onSelect }) {
   const { t } = useTranslation()
-  const { formatTime, formatSpeedOrPace, formatElevation } = useFormatters(sport)
+  const { showsPace, formatTime, formatSpeedOrPace, formatElevation } = useFormatters(sport)
   const hasSpeed = profile.series.maxSpeedMs !== null
   const hasElevation = hasElevationChart(profile, sport)
   if (!hasSpeed && !hasElevation) return null
@@ -18,7 +18,7 @@ export function SpeedCard({ session, sport, profile, selection, onSelect }) {
   const { cursorT } = selection
   const hasCursor = cursorT !== undefined
   const cursorRatio = hasCursor ? profile.timeline.getRatio(cursorT) : 0
-  const speedTitle = hasElevation ? t('session.speedAndElevation') : t('session.speed')
+  const speedTitle = showsPace ? t('session.pace') : t('session.speed')
   const title = hasSpeed ? speedTitle : t('session.elevation')
 
   const describeCursor = () => {
