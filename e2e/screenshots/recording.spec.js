@@ -17,7 +17,8 @@ const openPage = (phone, name) => phone.getByRole('tab', { name, exact: true }).
 test('Record and Manual session', async ({ phone }) => {
   await signUpRider(phone)
   await openRecordTab(phone)
-  await expect(phone.getByText('Valdevaqueros')).toBeVisible()
+  await expect(phone.getByText('Valdevaqueros', { exact: true })).toBeVisible()
+  await expect(phone.getByText('Forecast', { exact: true })).toBeVisible()
   await captureScreen(phone, 'record')
   await pressButton(phone, 'All sports')
   await captureScreen(phone, 'record-sport-picker')

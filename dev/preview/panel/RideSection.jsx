@@ -64,6 +64,7 @@ function ReplayFileInput({ ride }) {
   return (
     <label>
       Replay a GPX file instead of the simulated ride
+      <br />
       <input type="file" accept=".gpx" onChange={(event) => loadFile(event.target.files[0])} /> {message}
     </label>
   )

@@ -9,12 +9,12 @@ import { ManualSessionForm } from './components/ManualSessionForm'
 export function ManualSessionScreen({ route }) {
   const { t } = useTranslation()
   const { sessionId, sportId } = route.params ?? {}
-  const { data: session, error, isLoading, refetch } = useGetLocalSessionQuery(sessionId ?? skipToken)
+  const { currentData: session, error, isFetching, refetch } = useGetLocalSessionQuery(sessionId ?? skipToken)
 
-  if (!sessionId || session) return <ManualSessionForm session={session} initialSportId={sportId} />
+  if (!sessionId || session) return <ManualSessionForm key={sessionId} session={session} initialSportId={sportId} />
   return (
     <Screen title={t('manualSession.editTitle')}>
-      {isLoading ? (
+      {isFetching ? (
         <Skeleton heights={[162, 58, 58, 58, 108]} />
       ) : (
         <ErrorState error={error ?? { code: 'not_found' }} onRetry={refetch} />

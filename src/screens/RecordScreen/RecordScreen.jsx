@@ -7,6 +7,7 @@ import { getSport } from '../../domain/sports'
 import { selectSuggestedSportIds } from '../../store/recording/recentSportsSlice'
 import { selectRecordingSession } from '../../store/recording/recordingSlice'
 import { Button, Card, EmptyState, ListRow, Screen, SectionHeader } from '../../ui'
+import { LiveMetricRow } from '../../ui/recording/LiveMetric'
 import { SportGrid } from '../../ui/sports/SportGrid'
 import { SportPickerSheet } from '../../ui/sports/SportPickerSheet'
 import { DraftBanners } from './components/DraftBanners'
@@ -25,6 +26,9 @@ export function RecordScreen({ navigation }) {
         title={t('record.inProgress.title')}
         message={t('record.inProgress.message')}
       >
+        <Card>
+          <LiveMetricRow sport={getSport(session.sportId)} names={['time', 'distance']} />
+        </Card>
         <Button label={t('record.inProgress.open')} onPress={() => navigation.navigate('LiveCounter')} />
       </EmptyState>
     </Screen>

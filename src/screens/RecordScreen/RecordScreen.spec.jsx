@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { createFakeLocation } from '../../../dev/fakes/fakePositioning'
 import { renderApp } from '../../../dev/test/renderApp'
 import { startRideOn } from '../../../dev/test/testRide'
+import { flushPromises } from '../../../dev/test/testRider'
 import { finishRecording } from '../../store/recording/recordingThunks'
 
 function renderRecordTab(locationOptions, options) {
@@ -10,7 +11,10 @@ function renderRecordTab(locationOptions, options) {
   return renderApp({ route: 'Tabs', params: { screen: 'Record' }, services, ...options })
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }))
+  await act(flushPromises)
+}
 
 test("the disclosure comes before the system's prompt", async () => {
   const { services } = await renderRecordTab({ permission: 'undetermined' })

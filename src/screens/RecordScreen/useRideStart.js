@@ -33,7 +33,8 @@ export function useRideStart({ sportId, onStarted }) {
   }
 
   async function beginRecording() {
-    await liveStatus.requestPermission()
+    // Recording works without notifications.
+    await liveStatus.requestPermission().catch((error) => console.warn('the notification prompt failed', error))
     await dispatch(startRecording(sportId))
     onStarted()
   }

@@ -7,13 +7,13 @@ import { SaveForm } from './components/SaveForm'
 
 export function SessionSaveScreen({ route }) {
   const { t } = useTranslation()
-  const { data: draft, error, isLoading, refetch } = useGetDraftQuery(route.params.sessionId)
+  const { currentData: draft, error, isFetching, refetch } = useGetDraftQuery(route.params.sessionId)
   const { suggestedSpot } = useNearestSpots(draft?.track.points[0] ?? null)
 
-  if (draft) return <SaveForm {...draft} suggestedSpot={suggestedSpot} />
+  if (draft) return <SaveForm key={draft.session.id} {...draft} suggestedSpot={suggestedSpot} />
   return (
     <Screen title={t('sessionSave.title')}>
-      {isLoading && <Skeleton heights={[290, 58, 108, 92]} />}
+      {isFetching && <Skeleton heights={[290, 58, 108, 92]} />}
       {error && <ErrorState error={error} onRetry={refetch} />}
       {draft === null && <EmptyState icon="check" message={t('sessionSave.gone')} />}
     </Screen>

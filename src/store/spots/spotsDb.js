@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '../../domain/normalizeSearchText'
 import { computeDistanceM, RADIANS_PER_DEGREE } from '../../domain/geo'
 
 export const spotsMigration = {
@@ -40,12 +41,4 @@ export async function readSpots({ database, userId }, { position, text = '', lim
 function computeUnitVector({ lat, lon }) {
   const [latRad, lonRad] = [lat * RADIANS_PER_DEGREE, lon * RADIANS_PER_DEGREE]
   return [Math.cos(latRad) * Math.cos(lonRad), Math.cos(latRad) * Math.sin(lonRad), Math.sin(latRad)]
-}
-
-function normalizeSearchText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim()
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
+import { normalizeSearchText } from '../../domain/normalizeSearchText'
 import { SPORTS } from '../../domain/sports'
 import { selectUser } from '../../store/auth/authSlice'
 
@@ -28,8 +29,5 @@ export function useSportSearch(query, { hasOwnGroup = true } = {}) {
 }
 
 function toSearchKey(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s-]/g, '')
-    .toLowerCase()
+  return normalizeSearchText(text).replace(/[\s-]/g, '')
 }

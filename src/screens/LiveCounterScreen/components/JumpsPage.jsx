@@ -27,7 +27,7 @@ export function JumpsPage({ sport }) {
       rows={rows}
       emptyIcon="arrow-up-bold-outline"
       emptyMessage={t('counter.noJumps')}
-      footnote={t('counter.jumpMethod')}
+      footnote={t('session.freefallNote')}
     />
   )
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useNearestSpots } from '../../../store/spots/useNearestSpots'
 import { ListRow } from '../../../ui'
 import { useFormatters } from '../../../ui/useFormatters'
+import { CurrentWind } from './CurrentWind'
 
 const MAX_DISTANCE_M = 50_000
 const MAX_SHORT_DISTANCE_M = 300
@@ -17,5 +18,11 @@ export function NearestSpotRow({ position }) {
 
   const distance =
     spot.distanceM < MAX_SHORT_DISTANCE_M ? formatHeight(spot.distanceM, 0) : formatDistance(spot.distanceM, 1)
-  return <ListRow title={spot.name} subtitle={t('record.nearestSpot', { distance: distance.text })} />
+  return (
+    <ListRow
+      title={spot.name}
+      subtitle={t('record.nearestSpot', { distance: distance.text })}
+      trailing={<CurrentWind spotId={spot.id} />}
+    />
+  )
 }

@@ -9,6 +9,7 @@ import { listDetailMetrics } from '../../../ui/session/sessionMetrics'
 import { useFormatters } from '../../../ui/useFormatters'
 
 const MAX_METRIC_COUNT = 3
+const MAP_PADDING = { top: 16, right: 24, bottom: 36, left: 24 }
 
 export function RideSummary({ session, track, sport }) {
   const { t } = useTranslation()
@@ -18,7 +19,7 @@ export function RideSummary({ session, track, sport }) {
   return (
     <Card isFlush>
       {track.points.length > 0 && (
-        <TraceMap points={track.points} jumps={track.jumps} sport={sport} isInteractive={false} style={styles.map} />
+        <TraceMap points={track.points} sport={sport} padding={MAP_PADDING} isInteractive={false} style={styles.map} />
       )}
       <View style={styles.metrics}>
         <MetricGrid metrics={metrics.slice(0, MAX_METRIC_COUNT)} />
@@ -28,6 +29,6 @@ export function RideSummary({ session, track, sport }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 220 },
+  map: { height: 250 },
   metrics: { paddingHorizontal: 16, paddingVertical: 12 },
 })
