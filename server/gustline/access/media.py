@@ -7,7 +7,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, false, or_, select, true
+from sqlalchemy import ColumnElement, Select, and_, exists, false, or_, select, true
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 from sqlalchemy.types import ARRAY
 
@@ -19,6 +19,7 @@ from gustline.accounts.models import User
 from gustline.bug_reports.models import BugReport
 from gustline.media.models import Media
 from gustline.messaging.models import Message
+from gustline.moderation.models import ModerationCase
 from gustline.reviews.models import Review
 from gustline.sessions.models import SportSession
 
@@ -42,15 +43,21 @@ def _is_avatar_visible(viewer: User | None) -> ColumnElement[bool]:
 
 
 def _is_session_photo_visible(viewer: User | None) -> ColumnElement[bool]:
-    return is_session_visible(viewer.id if viewer else None)
+    return or_(is_session_visible(viewer.id if viewer else None), _is_under_review_by(viewer, SportSession.id))
 
 
 def _is_attachment_visible(viewer: User | None) -> ColumnElement[bool]:
-    return is_message_visible(viewer.id) if viewer else false()
+    return or_(is_message_visible(viewer.id), _is_under_review_by(viewer, Message.id)) if viewer else false()
 
 
 def _is_review_photo_visible(viewer: User | None) -> ColumnElement[bool]:
-    return is_review_visible(viewer.id if viewer else None)
+    return or_(is_review_visible(viewer.id if viewer else None), _is_under_review_by(viewer, Review.id))
+
+
+def _is_under_review_by(viewer: User | None, item_id: InstrumentedAttribute[Any]) -> ColumnElement[bool]:
+    """A moderator sees the media of an item in the moderation queue, and of no other."""
+    is_in_queue = exists().where(ModerationCase.item_id == item_id, ModerationCase.status != "restored")
+    return and_(_is_moderator(viewer), is_in_queue)
 
 
 def _is_moderator(viewer: User | None) -> ColumnElement[bool]:

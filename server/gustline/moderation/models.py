@@ -23,7 +23,7 @@ class ModerationCase(Base):
     """One reported item. `status` is open, hidden or restored."""
 
     __tablename__ = "moderation_cases"
-    __table_args__ = (UniqueConstraint("item_type", "item_id"), Index(None, "status", "created_at", "id"))
+    __table_args__ = (UniqueConstraint("item_id", "item_type"), Index(None, "status", "created_at", "id"))
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     item_type: Mapped[str]

@@ -42,7 +42,7 @@ def report_item(*, reporter: User, item_type: str, item_id: UUID, reason: str) -
     if case.status != "open":
         case.status, case.created_at = "open", get_now()
     if item_type == "comment" and len(_list_open_reports(case)) >= REPORT_COUNT_THAT_HIDES_A_COMMENT:
-        _hide_item(case, item)
+        _set_item_hidden(case, item, is_hidden=True)
 
 
 def list_cases(*, moderator: User, status: str, cursor: str | None) -> CasePage:
@@ -74,21 +74,20 @@ def decide_case(*, moderator: User, case_id: UUID, status: str) -> None:
     if case is None or item is None:
         raise NotFoundError("not_found", "That has been deleted in the meantime.")
     case.status = status
-    if status == "hidden":
-        _hide_item(case, item)
-        return
-    item.is_hidden = False
-    for report in case.reports:
-        report.is_closed = True
+    _set_item_hidden(case, item, is_hidden=status == "hidden")
+    if status == "restored":
+        for report in case.reports:
+            report.is_closed = True
 
 
 def _find_item(case: ModerationCase) -> Any:
     return get_db().get(ITEM_KINDS[case.item_type].model, case.item_id)
 
 
-def _hide_item(case: ModerationCase, item: Any) -> None:
-    item.is_hidden = True
-    ITEM_KINDS[case.item_type].on_hide(item)
+def _set_item_hidden(case: ModerationCase, item: Any, *, is_hidden: bool) -> None:
+    if item.is_hidden != is_hidden:
+        item.is_hidden = is_hidden
+        ITEM_KINDS[case.item_type].on_change(item)
 
 
 def _list_open_reports(case: ModerationCase) -> list[Report]:

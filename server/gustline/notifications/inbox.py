@@ -31,5 +31,9 @@ def delete_notifications(*, user_id: UUID, kind: str, link: str) -> None:
     get_db().execute(delete(Notification).filter_by(user_id=user_id, kind=kind, link=link))
 
 
+def delete_notifications_of_actor(*, actor_id: UUID, link: str) -> None:
+    get_db().execute(delete(Notification).where(Notification.actor_id == actor_id, Notification.link == link))
+
+
 def delete_old_notifications(now: datetime) -> None:
     get_db().execute(delete(Notification).where(Notification.created_at < now - RETENTION))

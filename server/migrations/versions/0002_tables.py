@@ -249,7 +249,7 @@ def upgrade() -> None:
             ["author_id"], ["users.id"], name=op.f("fk_moderation_cases_author_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_cases")),
-        sa.UniqueConstraint("item_type", "item_id", name=op.f("uq_moderation_cases_item_type_item_id")),
+        sa.UniqueConstraint("item_id", "item_type", name=op.f("uq_moderation_cases_item_id_item_type")),
     )
     op.create_index(op.f("ix_moderation_cases_author_id"), "moderation_cases", ["author_id"], unique=False)
     op.create_index(

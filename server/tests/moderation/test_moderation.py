@@ -2,9 +2,12 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from tests.support.comments import add_comment, list_comment_texts
+from tests.support.comments import add_comment, list_comment_texts, list_notification_titles
+from tests.support.media import upload_photo
+from tests.support.messages import list_texts, open_direct_conversation, send_message
 from tests.support.riders import create_rider
 from tests.support.sessions import create_session
+from tests.support.spots import create_spot
 
 
 @pytest.fixture
@@ -116,3 +119,43 @@ def test_rider_cannot_decide_a_case(app, rider, moderator, comment_id):
     response = rider.put(f"/api/moderation/cases/{list_cases(moderator)[0]['id']}", json={"status": "hidden"})
 
     assert response.status_code == 403
+
+
+@pytest.fixture
+def photo_message(app, rider):
+    """Return a message from another rider to `rider`."""
+    sender = create_rider(app)
+    return send_message(sender, open_direct_conversation(sender, rider), "Look", mediaId=upload_photo(sender)).json
+
+
+@pytest.mark.parametrize(("is_reported", "expected_status"), [(False, 404), (True, 200)])
+def test_moderator_sees_a_private_photo_only_once_it_is_reported(
+    rider, moderator, photo_message, is_reported, expected_status
+):
+    if is_reported:
+        report_item(rider, photo_message["id"], "message")
+
+    assert moderator.get(f"/api/media/{photo_message['mediaId']}").status_code == expected_status
+
+
+def test_hidden_message_leaves_the_conversation_and_the_inbox(rider, moderator, photo_message):
+    report_item(rider, photo_message["id"], "message")
+
+    decide_first_case(moderator, "hidden")
+
+    assert list_texts(rider, photo_message["conversationId"]) == []
+    assert list_notification_titles(rider) == []
+
+
+def test_outsider_cannot_report_a_message(app, photo_message):
+    assert report_item(create_rider(app), photo_message["id"], "message").status_code == 404
+
+
+def test_hidden_review_is_hidden_from_other_riders(app, rider, moderator):
+    path = f"/api/spots/{create_spot(app)}/reviews"
+    create_rider(app).put(f"{path}/mine", json={"rating": 1, "text": "Spam"})
+    report_item(rider, rider.get(path).json["items"][0]["id"], "review")
+
+    decide_first_case(moderator, "hidden")
+
+    assert rider.get(path).json["items"] == []

@@ -96,6 +96,12 @@ export function SettingsScreen({ navigation }) {
           isOn={user.requiresFollowApproval}
           onChange={(requiresFollowApproval) => changeSettings({ requiresFollowApproval })}
         />
+        <ListRow
+          icon="account-clock-outline"
+          title={t('riders.followRequests')}
+          onPress={openScreen('FollowRequests')}
+        />
+        <ListRow icon="account-cancel-outline" title={t('riders.blocked')} onPress={openScreen('BlockedRiders')} />
       </Card>
 
       <Card isFlush title={t('settings.sections.account')}>

@@ -7,7 +7,7 @@ import { ProfileHeader } from './components/ProfileHeader'
 
 export function YouScreen({ navigation }) {
   const { t } = useTranslation()
-  const isModerator = useSelector(selectUser).role === 'moderator'
+  const user = useSelector(selectUser)
   return (
     <Screen isTab title={t('tabs.you')}>
       <ProfileHeader />
@@ -19,8 +19,25 @@ export function YouScreen({ navigation }) {
         />
         <ListRow icon="chart-bar" title={t('stats.title')} onPress={() => navigation.navigate('Stats')} />
       </Card>
-      {isModerator && (
+      <Card isFlush>
+        <ListRow
+          icon="account-multiple-outline"
+          title={t('riders.myProfile')}
+          onPress={() => navigation.navigate('RiderProfile', { riderId: user.id })}
+        />
+        <ListRow
+          icon="account-search-outline"
+          title={t('riders.find')}
+          onPress={() => navigation.navigate('RiderSearch')}
+        />
+      </Card>
+      {user.role === 'moderator' && (
         <Card isFlush>
+          <ListRow
+            icon="shield-check-outline"
+            title={t('moderation.title')}
+            onPress={() => navigation.navigate('Moderation')}
+          />
           <ListRow
             icon="bug-outline"
             title={t('bugReport.listTitle')}

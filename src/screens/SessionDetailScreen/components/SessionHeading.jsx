@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { AppText, Icon, useStyles } from '../../../ui'
+import { AppText, Icon, Touchable, useStyles } from '../../../ui'
 import { RiderAvatar } from '../../../ui/media/RiderAvatar'
 import { getSessionTitle } from '../../../ui/session/sessionMetrics'
 import { SyncBadge } from '../../../ui/session/SyncBadge'
@@ -10,18 +11,19 @@ import { WindPill } from '../../../ui/wind/WindPill'
 
 export function SessionHeading({ session, sport }) {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const styles = useStyles(createStyles)
   const { formatDateTime } = useFormatters()
   const { owner, spotName, wind } = session
   return (
     <View style={styles.heading}>
       {owner && (
-        <View style={styles.owner}>
+        <Touchable onPress={() => navigation.navigate('RiderProfile', { riderId: owner.id })} style={styles.owner}>
           <RiderAvatar rider={owner} size={32} />
           <AppText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
             {owner.displayName}
           </AppText>
-        </View>
+        </Touchable>
       )}
       <View style={styles.titleRow}>
         <AppText variant="title" role="heading" style={styles.title}>
@@ -44,7 +46,7 @@ export function SessionHeading({ session, sport }) {
 
 const createStyles = ({ spacing }) => ({
   heading: { gap: spacing.xs },
-  owner: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
+  owner: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 44 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
