@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { buildTrackProfile } from '../../../domain/map/trackProfile'
 import { getSport } from '../../../domain/sports'
 import { BackButton, Card, Skeleton, useStyles } from '../../../ui'
+import { CommentsCard } from '../../../ui/community/CommentsCard'
+import { ReportButton } from '../../../ui/community/ReportButton'
 import { PhotoStrip } from '../../../ui/media/PhotoStrip'
 import { HeldRecordsCard } from '../../../ui/records/HeldRecordsCard'
 import { SessionMetricGrid } from '../../../ui/session/SessionMetricGrid'
@@ -38,7 +40,13 @@ export function SessionPage({ session, trackQuery, isEditable }) {
       <SessionMap {...{ session, sport, profile, selection }} onSelect={setSelection} />
       <View style={[styles.toolbar, { top: insets.top, left: insets.left, right: insets.right }]}>
         <BackButton variant="floating" />
-        <View style={styles.actions}>{isEditable && <SessionMenu session={session} />}</View>
+        <View style={styles.actions}>
+          {isEditable ? (
+            <SessionMenu session={session} />
+          ) : (
+            <ReportButton variant="floating" itemType="session" itemId={session.id} />
+          )}
+        </View>
       </View>
       <View style={styles.sheet}>
         <ScrollView
@@ -65,6 +73,7 @@ export function SessionPage({ session, trackQuery, isEditable }) {
             )}
             {profile && !sport.detectsJumps && <LapsCard points={profile.points} sport={sport} />}
             <SessionFacts session={session} isOwner={isEditable} />
+            {session.syncState !== 'local' && <CommentsCard sessionId={session.id} />}
           </View>
         </ScrollView>
       </View>
