@@ -110,12 +110,13 @@ test('a rejected upload keeps its data and blocks no other', async () => {
 
 test('an edit that removes the cause of a rejection uploads the session', async () => {
   const id = await saveRide({ spotId: 'tarifa', spotName: 'x'.repeat(201) })
+  await phone.mutate('updateSession', { id, title: 'Poniente' })
   await phone.sync()
 
   await phone.mutate('updateSession', { id, spotId: null })
   await phone.sync()
 
-  expect(await readServerSessions(rider)).toMatchObject([{ id, pointTimes: POINT_TIMES }])
+  expect(await readServerSessions(rider)).toMatchObject([{ id, title: 'Poniente', pointTimes: POINT_TIMES }])
 })
 
 test('the full batches of a ride in progress upload before it is saved', async () => {

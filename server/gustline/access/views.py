@@ -6,7 +6,7 @@ from uuid import UUID
 from gustline.access.masking import Mask, is_masked_sport
 from gustline.sessions.models import SportSession
 from gustline.sessions.schemas import SessionView, TrackResponse
-from gustline.sessions.track_schemas import Jump
+from gustline.sessions.track_schemas import Jump, PreviewVertex
 from gustline.sessions.tracks import read_points
 
 
@@ -15,12 +15,7 @@ def build_session_view(session: SportSession, *, viewer_id: UUID | None) -> Sess
     view = SessionView.model_validate(session)
     if mask := _create_mask(session, viewer_id):
         view.jumps = _mask_jumps(view.jumps, mask)
-        view.preview = [
-            list(vertices)
-            for line in view.preview
-            for is_masked, vertices in groupby(line, lambda vertex: mask.covers(lon=vertex[0], lat=vertex[1]))
-            if not is_masked
-        ]
+        view.preview = _mask_preview(view.preview, mask)
     return view
 
 
@@ -46,3 +41,14 @@ def _mask_jumps(jumps: list[Jump], mask: Mask) -> list[Jump]:
     return [
         jump for jump in jumps if jump.lat is None or jump.lon is None or not mask.covers(lat=jump.lat, lon=jump.lon)
     ]
+
+
+def _mask_preview(lines: list[list[PreviewVertex]], mask: Mask) -> list[list[PreviewVertex]]:
+    """Break each line where it enters the mask, and drop the parts that are too short to draw."""
+    parts = [
+        list(vertices)
+        for line in lines
+        for is_masked, vertices in groupby(line, lambda vertex: mask.covers(lon=vertex[0], lat=vertex[1]))
+        if not is_masked
+    ]
+    return [part for part in parts if len(part) > 1]

@@ -11,7 +11,7 @@ from gustline.sessions.schemas import SessionChanges, SessionResponse
 from gustline.sessions.tracks import delete_session_tracks
 from gustline.sessions.wind import update_session_wind
 
-CHANGES_PER_PAGE = 100
+CHANGES_PER_PAGE = 50
 
 
 def increment_change_counter(user_id: UUID) -> int:

@@ -9,6 +9,7 @@ from sqlalchemy import select
 from gustline.accounts.models import User
 from gustline.database import get_db
 from gustline.errors import ConflictError, NotFoundError
+from gustline.realtime.service import publish_event
 from gustline.sessions.changes import increment_change_counter
 from gustline.sessions.models import SessionDeletion, SessionOperation, SportSession
 from gustline.sessions.schemas import (
@@ -34,6 +35,7 @@ def run_operation(
         is_applied = apply_operation(user, session_id, request)
         receipt = SessionOperation(user_id=user_id, id=request.operation_id, is_undone=not is_applied)
         db.add(receipt)
+        publish_event(user_ids=[user_id], event_type="sessions.changed", payload={})
     session_ids = [session_id]
     if isinstance(request, SessionSplitRequest | SessionMergeRequest):
         session_ids.append(request.other_session_id)

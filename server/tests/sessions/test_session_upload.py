@@ -131,6 +131,18 @@ def test_another_rider_cannot_change_a_session(app, rider):
     assert rider.get(f"/api/sessions/{session['id']}/track").json["points"] == build_points(200)
 
 
+def test_session_with_an_unknown_time_zone_is_stored_in_utc(rider):
+    assert create_session(rider, details={"timeZone": "GMT+02:00"})["timeZone"] == "UTC"
+
+
+def test_operation_tells_the_other_devices_of_the_owner(rider, socket_server):
+    socket = socket_server.connect(rider)
+
+    create_session(rider)
+
+    assert socket.receive_payload("sessions.changed") == {}
+
+
 def test_pull_returns_only_later_changes_and_deletions(rider):
     _, renamed, deleted = (create_session(rider) for _ in range(3))
     change_number = pull_changes(rider)["changeNumber"]

@@ -21,7 +21,7 @@ const lastTaskByDatabase = new WeakMap()
  * @typedef {object} Changes
  * @property {Operation} [addedOperation]
  * @property {Operation[]} [removedOperations]
- * @property {Operation} [rejectedOperation] A queued operation with a new `error`.
+ * @property {Operation} [rejectedOperation] A queued operation whose `error` is set, or cleared for a retry.
  * @property {object[]} [serverSessions]
  * @property {string[]} [deletedIds] Sessions that the server has deleted.
  * @property {import('../../services/interfaces/storage').Statement[]} [statements]
@@ -96,7 +96,7 @@ function buildOperationStatements({ userId }, { addedOperation, removedOperation
   const statements = removedOperations.map(({ id }) => ['DELETE FROM session_operations WHERE id = ?', [id]])
   if (rejectedOperation) {
     const { id, error } = rejectedOperation
-    statements.push(['UPDATE session_operations SET error = ? WHERE id = ?', [JSON.stringify(error), id]])
+    statements.push(['UPDATE session_operations SET error = ? WHERE id = ?', [error && JSON.stringify(error), id]])
   }
   if (addedOperation) {
     statements.push(buildOperationInsert(userId, addedOperation))

@@ -1,7 +1,7 @@
 import { v4 as generateUuid } from 'uuid'
 
 import { findMergeRefusal, mergeTracks } from '../../domain/track/editTrack'
-import { applyPhotoChanges } from './applyOperation'
+import { amendRejectedOperation } from './amendRejectedOperation'
 import { commitChanges } from './commitChanges'
 import { loadTrack, requireSameTrack } from './loadTrack'
 import { getNewTracks, listSessionOperations, readBaseSessions } from './operationRows'
@@ -26,10 +26,8 @@ export async function updateSession(context, { id, sportId, track, ...details })
       ...(replacesTrack && { baseTrackId: session.trackId, track: description }),
     }
     if (Object.keys(changes).length === 0) return {}
-    const lastOperation = (await listSessionOperations(context, [id])).at(-1)
-    if (lastOperation?.error && !lastOperation.otherSessionId && lastOperation.kind !== 'delete') {
-      return { removedOperations: [lastOperation], addedOperation: amendOperation(lastOperation, changes) }
-    }
+    const amendment = amendRejectedOperation(await listSessionOperations(context, [id]), changes)
+    if (amendment) return amendment
     const body = { ...changes, baseRevision: currentSession.revision }
     return { addedOperation: { id: generateUuid(), kind: 'update', sessionId: id, body } }
   })
@@ -118,18 +116,4 @@ function findChangedDetails(session, { title, visibility, spotId, spotName = nul
     ...(addedPhotoIds.length > 0 && { addedPhotoIds }),
     ...(removedPhotoIds.length > 0 && { removedPhotoIds }),
   }
-}
-
-/** Folds `changes` into a creation or update that the server has rejected, so that an edit can remove the cause. */
-function amendOperation({ error, body, ...operation }, changes) {
-  const { spot, addedPhotoIds, removedPhotoIds = [], baseTrackId, ...fields } = changes
-  if (operation.kind === 'create') {
-    return { ...operation, body: { ...body, ...fields, ...spot, photoIds: applyPhotoChanges(body.photoIds, changes) } }
-  }
-  const combinedChanges = {
-    baseTrackId: body.baseTrackId ?? baseTrackId,
-    addedPhotoIds: applyPhotoChanges(body.addedPhotoIds ?? [], changes),
-    removedPhotoIds: [...(body.removedPhotoIds ?? []), ...removedPhotoIds],
-  }
-  return { ...operation, body: { ...body, ...changes, ...combinedChanges } }
 }

@@ -1,5 +1,6 @@
 import { addListener, isAnyOf } from '@reduxjs/toolkit'
 
+import { matchRealtimeEvent, realtimeConnected } from '../realtime/realtimeActions'
 import { buildChangeTags, sessionsApi } from '../sessions/sessionsApi'
 import { deleteIncompleteTracks } from '../sessions/trackRows'
 import { toastShown } from '../toast/toastSlice'
@@ -46,7 +47,11 @@ export function startSync() {
     }
 
     const { wake } = dispatch(createRetryLoop({ runAttempt, idleIntervalMs: SYNC_INTERVAL_MS }))
-    const matcher = isAnyOf(...MUTATION_NAMES.map((name) => sessionsApi.endpoints[name].matchFulfilled))
+    const matcher = isAnyOf(
+      realtimeConnected,
+      matchRealtimeEvent('sessions.changed'),
+      ...MUTATION_NAMES.map((name) => sessionsApi.endpoints[name].matchFulfilled),
+    )
     dispatch(addListener({ matcher, effect: wake }))
     extra.syncSessions = () => {
       retriesRejected = true

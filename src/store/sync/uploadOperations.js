@@ -25,7 +25,7 @@ export async function uploadOperations(context, { retriesRejected }) {
 
 /** @returns {Promise<'confirmed' | 'rejected' | 'failed' | 'removed'>} */
 async function uploadOperation(context, operationId) {
-  const [operation] = await queryOperations(context, 'id = ?', [operationId])
+  const operation = await takeOperation(context, operationId)
   if (!operation) return 'removed'
 
   let result
@@ -38,6 +38,19 @@ async function uploadOperation(context, operationId) {
   context.onChange(await commitChanges(context, () => changes))
   if (result.isUndone) context.onUndo(operation)
   return 'confirmed'
+}
+
+/** Reads an operation and clears its error: an edit may amend only an operation that the server cannot have applied. */
+async function takeOperation(context, operationId) {
+  const readOperation = async () => (await queryOperations(context, 'id = ?', [operationId]))[0]
+  let operation = await readOperation()
+  if (!operation?.error) return operation
+  await commitChanges(context, async () => {
+    operation = await readOperation()
+    return { rejectedOperation: operation && { ...operation, error: null } }
+  })
+  context.onChange([])
+  return operation
 }
 
 async function sendOperation(context, operation) {
