@@ -1,5 +1,6 @@
 import { simulateRide } from '../../dev/fakes/simulateRide'
-import { signIn, signUpRider } from '../support/accounts'
+import { uploadSession } from '../../dev/seed/uploadSession'
+import { createApiRider, signIn, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { expect, openScreen, setAirplaneMode, test } from '../support/fixtures'
 import { addManualSession, addSession, chooseSessionAction } from '../support/logbook'
@@ -110,6 +111,29 @@ test('a 40 h session on a narrow phone', async ({ phone }) => {
   await captureScreen(phone, 'session-detail-narrow')
   await dragAlongChart(phone, 0.3, 0.62)
   await captureScreen(phone, 'session-detail-narrow-chart')
+})
+
+test("another rider's run", async ({ phone }) => {
+  const owner = await createApiRider(phone, { displayName: 'Tomás Keller' })
+  const ride = { sportId: 'running', startT: START_T, durationSec: 2400 }
+  const { id } = await uploadSession(owner, ride, { title: 'Morning loop', visibility: 'public' })
+  await signUpRider(phone)
+  await openSession(phone, id)
+  await expect(phone.getByRole('slider')).toBeVisible()
+  await captureScreen(phone, 'session-detail-other-rider')
+})
+
+test('a crossing of the antimeridian', async ({ phone }) => {
+  await signUpRider(phone)
+  const track = simulateRide({ sportId: 'sailing', startT: START_T, durationSec: 600 })
+  // From Viti Levu to the Lau Islands of Fiji.
+  track.points.forEach((point, index) => {
+    const lon = 178.6 + index / 250
+    Object.assign(point, { lat: -18.2 + Math.sin(index / 100) / 4, lon: lon > 180 ? lon - 360 : lon })
+  })
+  await openSession(phone, await addSession(phone, { title: 'Koro Sea', sportId: 'sailing', track }))
+  await dragAlongChart(phone, 0.3, 0.8)
+  await captureScreen(phone, 'session-detail-antimeridian')
 })
 
 test('session editing', async ({ phone }) => {

@@ -110,5 +110,5 @@ function createSource(data) {
 }
 
 const styles = StyleSheet.create({
-  legend: { position: 'absolute', left: 12, bottom: 12 },
+  legend: { position: 'absolute', left: 12, bottom: 18 },
 })

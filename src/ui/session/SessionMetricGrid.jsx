@@ -2,15 +2,19 @@ import { useWindowDimensions } from 'react-native'
 
 import { MetricGrid } from '..'
 
-const MIN_WIDTH_FOR_LARGE_FIGURES = 360
-// "1:30:00" fits a column, and "40:12:05" does not.
-const MAX_LARGE_FIGURE_LENGTH = 7
+const MIN_WIDTH_FOR_THREE_COLUMNS = 360
+// "1:30:00" fits a third of the width, and "40:12:05" does not.
+const MAX_FIGURE_LENGTH = 7
 
-/** Three columns of `metrics`, in smaller figures where the large ones would not fit. */
+/** Three columns of `metrics`. Where they would not fit, a single row gets smaller figures, and more get two columns. */
 export function SessionMetricGrid({ metrics }) {
   const { width, fontScale } = useWindowDimensions()
   const hasRoom =
-    width / fontScale >= MIN_WIDTH_FOR_LARGE_FIGURES &&
-    metrics.every(({ value }) => value.length <= MAX_LARGE_FIGURE_LENGTH)
-  return <MetricGrid metrics={metrics} size={hasRoom ? 'medium' : 'small'} />
+    width / fontScale >= MIN_WIDTH_FOR_THREE_COLUMNS && metrics.every(({ value }) => value.length <= MAX_FIGURE_LENGTH)
+  if (hasRoom) return <MetricGrid metrics={metrics} />
+  return metrics.length > 3 ? (
+    <MetricGrid metrics={metrics} columnCount={2} />
+  ) : (
+    <MetricGrid metrics={metrics} size="small" />
+  )
 }

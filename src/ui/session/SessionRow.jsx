@@ -5,7 +5,7 @@ import { getSport } from '../../domain/sports'
 import { AppText, Card, Icon, Metric, useStyles } from '..'
 import { TraceThumbnail } from '../map/TraceThumbnail'
 import { useFormatters } from '../useFormatters'
-import { getSessionTitle, listCardMetrics } from './sessionMetrics'
+import { getSessionTitle, listRowMetrics } from './sessionMetrics'
 import { SyncBadge } from './SyncBadge'
 
 /** A session in a dense list. Other props go to its Card. */
@@ -32,7 +32,7 @@ export function SessionRow({ session, trailing, style, ...props }) {
           </AppText>
         </View>
         <View style={styles.metrics}>
-          {listCardMetrics({ session, sport, formatters, t }).map(({ label, value, unit }) => (
+          {listRowMetrics({ session, sport, formatters, t }).map(({ label, value, unit }) => (
             <Metric key={label} size="small" value={value} unit={unit} />
           ))}
         </View>
@@ -48,5 +48,5 @@ const createStyles = ({ spacing, radius }) => ({
   text: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   fill: { flex: 1 },
-  metrics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, marginTop: 3 },
+  metrics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, marginTop: 3 },
 })

@@ -10,6 +10,7 @@ import { ScrubArea } from './ScrubArea'
 const SPEED_HEIGHT = 84
 const ELEVATION_HEIGHT = 56
 const BAR_HEIGHT = 44
+const DAY_MS = 86_400_000
 // A smaller range is GPS noise, and is not stretched to the height of the chart.
 const MIN_ELEVATION_RANGE_M = 30
 
@@ -35,8 +36,9 @@ export function TrackChart({
   ...props
 }) {
   const styles = useStyles(createStyles)
-  const { formatTime } = useFormatters()
+  const { formatTime, formatWeekday } = useFormatters()
   const { getTime, getRatio } = profile.timeline
+  const isLongerThanDay = getTime(1) - getTime(0) > DAY_MS
   const toPercent = (ratio) => `${ratio * 100}%`
   return (
     <View style={styles.chart}>
@@ -63,6 +65,7 @@ export function TrackChart({
       <View style={styles.axis}>
         {[0, 0.5, 1].map((ratio) => (
           <AppText key={ratio} variant="footnote" color="textSecondary">
+            {isLongerThanDay && `${formatWeekday(getTime(ratio), timeZone)} `}
             {formatTime(getTime(ratio), timeZone)}
           </AppText>
         ))}

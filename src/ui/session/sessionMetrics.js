@@ -7,6 +7,13 @@ export function listCardMetrics(context) {
   return [...new Set(candidates.filter(Boolean))].slice(0, 3)
 }
 
+/** The figures of a row have no labels, so a pace there is always the average. */
+export function listRowMetrics(context) {
+  if (!context.formatters.showsPace) return listCardMetrics(context)
+  const { distance, movingTime, average } = buildMetrics(context)
+  return [distance, movingTime, average]
+}
+
 /** The figures of the session page, which depend on the sport's family. */
 export function listDetailMetrics(context) {
   const metrics = buildMetrics(context)
