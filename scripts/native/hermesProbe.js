@@ -3,18 +3,16 @@ import './hermesGlobals.js'
 import 'intl-pluralrules'
 
 import { fromBase64 } from '@exodus/bytes/base64.js'
-import { legacyHookDecode } from '@exodus/bytes/encoding.js'
 import { createTidePredictor } from '@neaps/tide-predictor'
 import dayjs from 'dayjs'
-import { getEncoding } from 'encoding-sniffer/sniffer'
-import { XMLParser } from 'fast-xml-parser'
 import { createInstance } from 'i18next'
 import { v4 as generateUuid, validate as isUuid } from 'uuid'
 
-function decodeBase64File(base64) {
-  const bytes = fromBase64(base64)
-  return legacyHookDecode(bytes, getEncoding(bytes, { defaultEncoding: 'utf-8' }))
-}
+import { readGpx } from '../../src/domain/gpx/readGpx'
+import { runTask } from '../../src/domain/tasks'
+
+const writeGpxText = (title) => `<gpx><trk><name>${title}</name><trkpt lat="1" lon="2"/></trk></gpx>`
+const readGpxTitle = (binaryText) => runTask(readGpx(Uint8Array.from(binaryText, (byte) => byte.charCodeAt(0)))).title
 
 function translateFrenchPlural(count) {
   const resources = { fr: { translation: { jump_one: 'saut', jump_other: 'sauts' } } }
@@ -29,10 +27,14 @@ function countDailyTideExtremes() {
 }
 
 const PROBES = [
-  ['UTF-8 decoding', () => decodeBase64File('w6nwn4yK'), 'é🌊'],
-  ['UTF-16 decoding', () => decodeBase64File('//7pAA=='), 'é'],
-  ['Windows-1252 decoding', () => legacyHookDecode(Uint8Array.of(0xe9, 0x80), 'windows-1252'), 'é€'],
-  ['fast-xml-parser', () => new XMLParser().parse('<name>a &amp; b</name>').name, 'a & b'],
+  ['base64', () => fromBase64('w6k=').join(), '195,169'],
+  ['UTF-8 GPX', () => readGpxTitle(writeGpxText('\xc3\xa9 &amp; \xf0\x9f\x8c\x8a')), 'é & 🌊'],
+  ['UTF-16 GPX', () => readGpxTitle(`\xff\xfe${[...writeGpxText('é')].join('\0')}\0`), 'é'],
+  [
+    'Windows-1252 GPX',
+    () => readGpxTitle(`<?xml version="1.0" encoding="ISO-8859-1"?>${writeGpxText('\xe9\x80')}`),
+    'é€',
+  ],
   ['i18next', () => translateFrenchPlural(0), 'saut'],
   ['tide-predictor', countDailyTideExtremes, 4],
   ['dayjs', () => dayjs('2026-07-15T12:00:00Z').add(1, 'hour').toISOString(), '2026-07-15T13:00:00.000Z'],

@@ -3,15 +3,14 @@ import { getEncoding } from 'encoding-sniffer/sniffer'
 import { XMLParser } from 'fast-xml-parser'
 
 import { GpxError } from './GpxError'
-import { getNodeName, getNodeText, readDeclaredSegment, readJump, readPoint } from './readElements'
-import { CONTINUED_ATTRIBUTE, sliceXml } from './sliceXml'
+import { getChildren, getNodeName, getNodeText, readDeclaredSegment, readJump, readPoint } from './readElements'
+import { CONTINUED_ATTRIBUTE, getLocalName, sliceXml } from './sliceXml'
 
 const DECODED_BYTES_PER_YIELD = 32_768
 const PARSER_OPTIONS = {
   preserveOrder: true,
   ignoreAttributes: false,
   attributeNamePrefix: '',
-  removeNSPrefix: true,
   ignorePiTags: true,
   parseTagValue: false,
   jPath: false,
@@ -52,18 +51,18 @@ function addPoint(contents, node) {
 
 function addNodes(contents, nodes, parentName) {
   for (const node of nodes) {
-    const name = getNodeName(node)
+    const name = getLocalName(getNodeName(node))
     if (name === 'trkpt') addPoint(contents, node)
     else if (name === 'wpt') contents.waypointJumps.push(readJump(node))
     else if (name === 'rte') contents.hasRoute = true
-    else if (name === 'name') contents.namesByParent[parentName] ||= getNodeText(node.name)
-    else if (name === 'type' && parentName === 'trk') contents.activityType ||= getNodeText(node.type)
+    else if (name === 'name') contents.namesByParent[parentName] ||= getNodeText(node)
+    else if (name === 'type' && parentName === 'trk') contents.activityType ||= getNodeText(node)
     else if (name === 'extensions' && parentName === 'trkseg') {
       contents.segments[contents.segments.length - 1].declared = readDeclaredSegment(node)
     } else if (['gpx', 'metadata', 'trk', 'trkseg'].includes(name)) {
       // Some files put points directly in `trk`, so it starts a segment too. Empty segments are dropped later.
       if (name.startsWith('trk') && !node[':@']?.[CONTINUED_ATTRIBUTE]) startSegment(contents)
-      addNodes(contents, node[name], name)
+      addNodes(contents, getChildren(node), name)
     }
   }
 }

@@ -15,7 +15,7 @@ export function parseNumber(text, minimum, maximum) {
 export function parseTime(text) {
   const match = TIME_PATTERN.exec(text ?? '')
   if (!match) return null
-  const minuteT = Date.UTC(match[1], match[2] - 1, match[3], match[4], match[5])
+  const minuteT = Date.UTC(+match[1], match[2] - 1, +match[3], +match[4], +match[5])
   const offsetMinutes = (match[7] === '-' ? -1 : 1) * (Number(match[8] ?? 0) * 60 + Number(match[9] ?? 0))
   const t = minuteT - offsetMinutes * 60_000 + Math.round(parseNumber(match[6], 0, 61) * 1000)
   return t >= MIN_T && t < MAX_T ? t : null

@@ -1,4 +1,5 @@
 import { parseNumber, parseTime } from './parseValues'
+import { getLocalName } from './sliceXml'
 
 const MIN_SATELLITE_COUNT = 5
 const MAX_HDOP = 5
@@ -8,8 +9,14 @@ export function getNodeName(node) {
   for (const key in node) if (key !== ':@') return key
 }
 
-export function getNodeText(children) {
-  return children.length === 1 ? children[0]['#text'] : children.map((child) => child['#text'] ?? '').join(' ')
+export function getChildren(node) {
+  return node[getNodeName(node)]
+}
+
+export function getNodeText(node) {
+  return getChildren(node)
+    .map((child) => child['#text'] ?? '')
+    .join(' ')
 }
 
 // Collects the text of the descendants by lowercase local name, so that any extension's namespace and nesting works.
@@ -19,7 +26,7 @@ function collectTexts(children, texts) {
     if (name === '#text') continue
     const text = node[name][0]?.['#text']
     if (text === undefined) collectTexts(node[name], texts)
-    else texts[name.toLowerCase()] ??= text
+    else texts[getLocalName(name).toLowerCase()] ??= text
   }
   return texts
 }
@@ -32,7 +39,7 @@ function readPosition({ lat, lon } = {}) {
 export function readPoint(node) {
   const { lat, lon } = readPosition(node[':@'])
   if (lat === null || lon === null) return null
-  const texts = collectTexts(node.trkpt, {})
+  const texts = collectTexts(getChildren(node), {})
   const satelliteCount = parseNumber(texts.sat, 0, Infinity) ?? Infinity
   return {
     segmentIndex: 0,
@@ -52,7 +59,7 @@ export function readPoint(node) {
 
 /** Returns the Jump, without an id, of a `wpt` node that Gustline exported, or null for any other waypoint. */
 export function readJump(node) {
-  const texts = collectTexts(node.wpt, {})
+  const texts = collectTexts(getChildren(node), {})
   const jump = {
     takeoffT: parseTime(texts.time),
     heightM: parseNumber(texts.jumpheightm, 0, 50),
@@ -64,7 +71,7 @@ export function readJump(node) {
 
 /** Returns the Segment in the `extensions` node of a `trkseg` that Gustline exported, or null. */
 export function readDeclaredSegment(node) {
-  const texts = collectTexts(node.extensions, {})
+  const texts = collectTexts(getChildren(node), {})
   const startT = parseTime(texts.segmentstart)
   const endT = parseTime(texts.segmentend)
   if (startT === null || endT === null) return null

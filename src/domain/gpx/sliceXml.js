@@ -1,6 +1,6 @@
 import { GpxError } from './GpxError'
 
-const SLICE_LENGTH = 20_000
+const SLICE_LENGTH = 10_000
 const MAX_DEPTH = 50
 const MAX_POINT_COUNT = 500_000
 const MAX_SEGMENT_COUNT = 10_000
@@ -16,7 +16,7 @@ const [SPACE, DOUBLE_QUOTE, SINGLE_QUOTE, SLASH, GREATER_THAN] = [...' "\'/>'].m
 /** The attribute that marks an element which an earlier slice opened. */
 export const CONTINUED_ATTRIBUTE = 'continuedFromPreviousSlice'
 
-const getLocalName = (name) => name.slice(name.indexOf(':') + 1)
+export const getLocalName = (name) => name.slice(name.indexOf(':') + 1)
 
 // Regular expressions take quadratic time over a long string on Hermes, so the scanner reads characters.
 function findNameEnd(text, startIndex) {

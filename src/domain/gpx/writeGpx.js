@@ -1,6 +1,6 @@
 import { XMLBuilder } from 'fast-xml-parser'
 
-const POINTS_PER_CHUNK = 500
+const POINTS_PER_CHUNK = 100
 const HEADER = `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Gustline" xmlns="http://www.topografix.com/GPX/1/1" xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v2" xmlns:gustline="urn:gustline:gpx:1">
 `

@@ -50,17 +50,29 @@ export function computeWindowSpeedMs(start, end) {
 export function createSpeedFilter(maxAccelerationMs2 = MAX_ACCELERATION_MS2.at1Hz) {
   let previous = null
   let previousSpeedMs = null
+  // The start of the previous interval, if that was a spike.
+  let spikeOrigin = null
   let windowStarts = []
+
+  function detectSpike(point, speedMs, durationSec) {
+    const isPositional = point.speedMs == null
+    // A first fix can be far off, and a long interval is a window by itself, so it is compared with a standstill.
+    const initialSpeedMs = isPositional && durationSec * 1000 >= TOP_SPEED_WINDOW_MS - TIME_TOLERANCE_MS ? 0 : speedMs
+    if (Math.abs(speedMs - (previousSpeedMs ?? initialSpeedMs)) / durationSec > maxAccelerationMs2) return true
+    // The way back from a displaced fix is as fast as the way out, so it shows no acceleration.
+    return isPositional && spikeOrigin !== null && computeDistanceM(spikeOrigin, point) < (speedMs * durationSec) / 2
+  }
 
   function addInterval(sample) {
     const { point } = sample
     const durationSec = (point.t - previous.point.t) / 1000
     const speedMs = point.speedMs ?? computeDistanceM(previous.point, point) / durationSec
-    const isSpike = Math.abs(speedMs - (previousSpeedMs ?? speedMs)) / durationSec > maxAccelerationMs2
+    const isSpike = detectSpike(point, speedMs, durationSec)
     const isRejected = isSpike || point.isLowQuality || isSpeedGap(previous.point, point)
     sample.distanceM = previous.distanceM + (isRejected ? 0 : speedMs * durationSec)
     sample.rejectedCount = previous.rejectedCount + (isRejected ? 1 : 0)
     previousSpeedMs = speedMs
+    spikeOrigin = isSpike ? previous.point : null
     if (isRejected) windowStarts = []
   }
 

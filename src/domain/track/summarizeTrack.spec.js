@@ -21,6 +21,18 @@ describe('speed and distance', () => {
     expect(summarizeRun(SPIKED_WALK).maxSpeedMs).toBeCloseTo(1.5)
   })
 
+  test.each([0, 30])(
+    'a displaced fix at index %i of a track sampled every 5 s does not become the top speed',
+    (spikeIndex) => {
+      const points = buildPoints(60, (index) => ({
+        sec: index * 5,
+        northM: index * 7.5,
+        eastM: index === spikeIndex ? 400 : 0,
+      }))
+      expect(summarizeRun(points).maxSpeedMs).toBeCloseTo(1.5)
+    },
+  )
+
   test('a short real sprint is the top speed', () => {
     const speedsMs = [
       ...repeatValue(300, 5),
