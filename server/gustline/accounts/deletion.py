@@ -22,7 +22,6 @@ def mark_account_deleted(*, user: User) -> None:
     get_db().execute(delete(OutboxEntry).where(OutboxEntry.user_id == user.id))
     user.deleted_at = get_now()
     user.password_hash = None
-    # This frees the address for a new account.
     user.email = f"{user.id}@deleted.invalid"
     revoke_user_logins(user=user)
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Text
+from sqlalchemy import ForeignKey, Index, Text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -13,7 +13,7 @@ class User(Base):
     __tablename__ = "users"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    email: Mapped[str] = mapped_column(unique=True)
+    email: Mapped[str]
     email_verified_at: Mapped[datetime | None]
     password_hash: Mapped[str | None]
     display_name: Mapped[str]
@@ -53,6 +53,11 @@ class User(Base):
     @property
     def is_premium(self) -> bool:
         return self.premium_until is not None and self.premium_until > get_now()
+
+
+# Partial, because PostgreSQL treats a column with a full unique index as a key: erasing the address would then lock
+# out every insert that references the user, and can deadlock with one.
+Index("uq_users_email", User.email, unique=True, postgresql_where=User.deleted_at.is_(None))
 
 
 class Login(Base):

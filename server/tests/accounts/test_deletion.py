@@ -4,6 +4,7 @@ import pytest
 import time_machine
 from sqlalchemy import select
 
+from gustline.accounts.deletion import mark_account_deleted
 from gustline.accounts.jobs import JOBS
 from gustline.accounts.models import User
 from gustline.clock import get_now
@@ -77,6 +78,15 @@ def test_deletion_revokes_a_link_that_was_already_sent(client, tokens):
     client.delete("/api/me", headers=build_headers(tokens))
 
     assert redeem_code(client, code).json["code"] == "link_expired"
+
+
+def test_deletion_does_not_block_an_insert_that_references_the_user(app, rider):
+    foreign_key_check = select(User.id).with_for_update(read=True, key_share=True, nowait=True)
+
+    with open_transaction(app), app.extensions["engine"].connect() as other_connection:
+        mark_account_deleted(user=get_db().get_one(User, rider.id))
+
+        assert other_connection.scalar(foreign_key_check) == rider.id
 
 
 def test_purge_leaves_no_row_or_file_of_the_rider(app, rider, settings):
