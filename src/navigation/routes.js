@@ -1,8 +1,11 @@
 import { AboutScreen } from '../screens/AboutScreen/AboutScreen'
+import { AddMembersScreen } from '../screens/AddMembersScreen/AddMembersScreen'
 import { BlockedRidersScreen } from '../screens/BlockedRidersScreen/BlockedRidersScreen'
 import { BugReportScreen } from '../screens/BugReportScreen/BugReportScreen'
 import { BugReportsScreen } from '../screens/BugReportsScreen/BugReportsScreen'
 import { CommentsScreen } from '../screens/CommentsScreen/CommentsScreen'
+import { ConversationInfoScreen } from '../screens/ConversationInfoScreen/ConversationInfoScreen'
+import { ConversationScreen } from '../screens/ConversationScreen/ConversationScreen'
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen/DeleteAccountScreen'
 import { EditProfileScreen } from '../screens/EditProfileScreen/EditProfileScreen'
 import { EditSessionScreen } from '../screens/EditSessionScreen/EditSessionScreen'
@@ -14,8 +17,11 @@ import { LiveCounterScreen } from '../screens/LiveCounterScreen/LiveCounterScree
 import { ManualSessionScreen } from '../screens/ManualSessionScreen/ManualSessionScreen'
 import { MediaViewerScreen } from '../screens/MediaViewerScreen/MediaViewerScreen'
 import { MergeSessionScreen } from '../screens/MergeSessionScreen/MergeSessionScreen'
+import { MessagesScreen } from '../screens/MessagesScreen/MessagesScreen'
 import { ModerationScreen } from '../screens/ModerationScreen/ModerationScreen'
 import { MySessionsScreen } from '../screens/MySessionsScreen/MySessionsScreen'
+import { NewGroupScreen } from '../screens/NewGroupScreen/NewGroupScreen'
+import { NewMessageScreen } from '../screens/NewMessageScreen/NewMessageScreen'
 import { NotificationSettingsScreen } from '../screens/NotificationSettingsScreen/NotificationSettingsScreen'
 import { NotificationsScreen } from '../screens/NotificationsScreen/NotificationsScreen'
 import { PasswordScreen } from '../screens/PasswordScreen/PasswordScreen'
@@ -33,6 +39,7 @@ import { TrimSessionScreen } from '../screens/TrimSessionScreen/TrimSessionScree
 import { UnitSettingsScreen } from '../screens/UnitSettingsScreen/UnitSettingsScreen'
 import { VerifyEmailScreen } from '../screens/VerifyEmailScreen/VerifyEmailScreen'
 import { YouScreen } from '../screens/YouScreen/YouScreen'
+import { selectUnreadMessageCount } from '../store/messages/conversationsSlice'
 
 /**
  * The tabs, in order. `pane` is explained in `splitRoutes.js`; `selectBadgeCount` is an optional selector.
@@ -41,6 +48,14 @@ import { YouScreen } from '../screens/YouScreen/YouScreen'
 export const TAB_ROUTES = [
   { name: 'Feed', component: FeedScreen, labelKey: 'tabs.feed', icon: 'home', pane: 'list' },
   { name: 'Record', component: RecordScreen, labelKey: 'tabs.record', icon: 'record-circle-outline', pane: 'main' },
+  {
+    name: 'Messages',
+    component: MessagesScreen,
+    labelKey: 'tabs.messages',
+    icon: 'message',
+    pane: 'list',
+    selectBadgeCount: selectUnreadMessageCount,
+  },
   { name: 'You', component: YouScreen, labelKey: 'tabs.you', icon: 'account-circle', pane: 'list' },
 ]
 
@@ -84,4 +99,9 @@ export const STACK_ROUTES = [
   { name: 'Comments', component: CommentsScreen },
   { name: 'Moderation', component: ModerationScreen },
   { name: 'Notifications', component: NotificationsScreen },
+  { name: 'Conversation', component: ConversationScreen },
+  { name: 'ConversationInfo', component: ConversationInfoScreen },
+  { name: 'NewMessage', component: NewMessageScreen },
+  { name: 'NewGroup', component: NewGroupScreen },
+  { name: 'AddMembers', component: AddMembersScreen },
 ]

@@ -4,6 +4,7 @@ import { baseApi } from './api/baseApi'
 import { appLinksSlice } from './appLinks/appLinksSlice'
 import { authSlice } from './auth/authSlice'
 import { localApi } from './db/localApi'
+import { conversationsSlice } from './messages/conversationsSlice'
 import { recentSportsSlice } from './recording/recentSportsSlice'
 import { recordingSlice } from './recording/recordingSlice'
 import { toastSlice } from './toast/toastSlice'
@@ -11,4 +12,4 @@ import { toastSlice } from './toast/toastSlice'
 /** These survive a restart. */
 export const PERSISTED_SLICES = [authSlice, recentSportsSlice, accountChangesSlice, accountWipesSlice]
 
-export const TRANSIENT_SLICES = [baseApi, localApi, toastSlice, recordingSlice, appLinksSlice]
+export const TRANSIENT_SLICES = [baseApi, localApi, toastSlice, recordingSlice, appLinksSlice, conversationsSlice]

@@ -5,6 +5,8 @@ import { startCacheReset } from './auth/authThunks'
 import { startRevocationRetry } from './auth/signOut'
 import { startBugReportUploads } from './bugReports/bugReportQueue'
 import { startMediaUploads } from './media/mediaUploads'
+import { startConversationSync } from './messages/conversationSync'
+import { startMessageOutbox } from './messages/messageOutbox'
 import { startNotifications } from './notifications/notificationsApi'
 import { startRealtimeClient } from './realtime/realtimeClient'
 import { startRideRecovery } from './recording/recordingThunks'
@@ -28,4 +30,6 @@ export const STARTUP_TASKS = [
   startRevocationRetry,
   startBugReportUploads,
   startNotifications,
+  startConversationSync,
+  startMessageOutbox,
 ]

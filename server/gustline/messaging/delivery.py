@@ -44,6 +44,16 @@ def publish_conversation_update(*, conversation_id: UUID, user_id: UUID | None =
     publish_event(user_ids=user_ids, event_type="conversation.update", payload={"conversationId": conversation_id})
 
 
+def publish_shared_conversation_updates(*, user_id: UUID, rider_id: UUID) -> None:
+    """After a block or an unblock, make both riders fetch each conversation that they share."""
+    own_ids = select(Membership.conversation_id).filter_by(user_id=user_id)
+    for conversation_id in get_db().scalars(
+        own_ids.intersect(select(Membership.conversation_id).filter_by(user_id=rider_id))
+    ):
+        for member_id in (user_id, rider_id):
+            publish_conversation_update(conversation_id=conversation_id, user_id=member_id)
+
+
 def build_conversation_link(conversation_id: UUID) -> str:
     return f"conversations/{conversation_id}"
 

@@ -74,7 +74,12 @@ def update_membership(*, member: User, conversation_id: UUID, changes: Membershi
         membership.last_read_sequence = max(membership.last_read_sequence, read_sequence)
         if read_sequence == conversation.last_sequence:
             delete_notifications(user_id=member.id, kind="message", link=build_conversation_link(conversation_id))
-    publish_event(user_ids=[member.id], event_type="membership.update", payload={"conversationId": conversation_id})
+    payload = {
+        "conversationId": conversation_id,
+        "isMuted": membership.is_muted,
+        "lastReadSequence": membership.last_read_sequence,
+    }
+    publish_event(user_ids=[member.id], event_type="membership.update", payload=payload)
 
 
 def _check_attachment(sender: User, content: MessageCreate) -> dict[str, Any]:

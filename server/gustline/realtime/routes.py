@@ -28,7 +28,7 @@ def _init_realtime(state: BlueprintSetupState) -> None:
     state.app.extensions["hub"] = Hub(state.app)
 
 
-@Sock().route("/socket", bp=blueprint)
+@Sock().route("/socket", bp=blueprint)  # type: ignore[untyped-decorator]
 @allow_anonymous
 def serve_socket(socket: Server) -> None:
     """Stream events to a client whose first frame is `{"token": <access token>}`.

@@ -84,3 +84,10 @@ def test_deleted_account_disappears_from_a_group(app, rider, friend):
     with open_transaction(app):
         get_db().execute(update(User).where(User.id == friend.id).values(deleted_at=get_now()))
     assert (list_texts(rider, group_id), get_conversation(rider, group_id)["otherMembers"]) == ([], [])
+
+
+def test_block_makes_both_riders_fetch_their_conversation_again(rider, friend, conversation_id, socket_server):
+    sockets = [socket_server.connect(rider), socket_server.connect(friend)]
+    rider.put(f"/api/blocks/{friend.id}")
+    payloads = [socket.receive_payload("conversation.update") for socket in sockets]
+    assert payloads == [{"conversationId": conversation_id}] * 2

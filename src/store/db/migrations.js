@@ -1,6 +1,7 @@
 import { storedResponsesMigration } from '../api/storedResponses'
 import { bugReportsMigration } from '../bugReports/bugReportQueue'
 import { mediaMigration } from '../media/mediaRows'
+import { messagesMigration } from '../messages/messagesMigration'
 import { sessionsMigration } from '../sessions/sessionsMigration'
 import { spotsMigration } from '../spots/spotsDb'
 import { statsMigration } from '../stats/statsQueries'
@@ -19,4 +20,5 @@ export const MIGRATIONS = [
   spotsMigration,
   mediaMigration,
   bugReportsMigration,
+  messagesMigration,
 ]

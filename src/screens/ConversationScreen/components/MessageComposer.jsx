@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import fieldLimits from '../../../store/api/generated/fieldLimits.json'
+import { draftChanged, selectDraft } from '../../../store/messages/conversationsSlice'
+import { queueMessage } from '../../../store/messages/messageOutbox'
+import { AppText, IconButton, useStyles } from '../../../ui'
+import { Composer } from '../../../ui/Composer'
+import { usePickMedia } from '../../../ui/media/usePickMedia'
+
+const MAX_ATTACHMENT_COUNT = 10
+const MAX_TEXT_LENGTH = fieldLimits.MessageCreate.text.maxLength
+
+/** The draft is kept per conversation, so leaving the screen loses no text. */
+export function MessageComposer({ conversationId }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const styles = useStyles(createStyles)
+  const { pickMedia, isPicking } = usePickMedia()
+  const draft = useSelector((state) => selectDraft(state, conversationId))
+  const setDraft = (text) => dispatch(draftChanged({ id: conversationId, text }))
+  const text = draft.trim()
+  const isTooLong = text.length > MAX_TEXT_LENGTH
+
+  const sendText = async () => {
+    setDraft('')
+    if (!(await dispatch(queueMessage({ conversationId, text })))) setDraft(draft)
+  }
+  const sendMedia = async () => {
+    for (const mediaId of await pickMedia({ maxCount: MAX_ATTACHMENT_COUNT, allowsVideo: true }))
+      await dispatch(queueMessage({ conversationId, mediaId }))
+  }
+
+  return (
+    <View style={styles.composer}>
+      {isTooLong && (
+        <AppText variant="caption" color="error" role="alert">
+          {t('validation.maxLength', { limit: MAX_TEXT_LENGTH })}
+        </AppText>
+      )}
+      {isPicking && (
+        <AppText variant="caption" color="textSecondary" aria-live="polite">
+          {t('messages.preparing')}
+        </AppText>
+      )}
+      <Composer
+        placeholder={t('messages.placeholder')}
+        leading={
+          <IconButton icon="image-outline" label={t('messages.attach')} disabled={isPicking} onPress={sendMedia} />
+        }
+        value={draft}
+        onChangeText={setDraft}
+        canSend={text !== '' && !isTooLong}
+        onSend={sendText}
+      />
+    </View>
+  )
+}
+
+const createStyles = ({ spacing }) => ({
+  composer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+})

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectListedConversations } from '../../store/messages/conversationsSlice'
+import { queueMessage } from '../../store/messages/messageOutbox'
+import { ActionSheet, Banner, IconButton } from '..'
+import { ConversationAvatar } from './ConversationAvatar'
+import { getConversationTitle } from './messageText'
+
+const MAX_CONVERSATION_COUNT = 20
+
+/** Sends `session` to a recent conversation, or to any rider, and opens that conversation. */
+export function SendSessionButton({ session }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const navigation = useNavigation()
+  const conversations = useSelector(selectListedConversations)
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const sendSession = async (conversationId) => {
+    if (await dispatch(queueMessage({ conversationId, sessionId: session.id })))
+      navigation.navigate('Conversation', { conversationId })
+  }
+  const notice = session.visibility !== 'public' && (
+    <Banner
+      tone="info"
+      icon="lock-outline"
+      message={t(`messages.shareNotice.${session.visibility}`)}
+      style={styles.notice}
+    />
+  )
+  const actions = [
+    ...conversations.slice(0, MAX_CONVERSATION_COUNT).map((conversation) => ({
+      id: conversation.id,
+      leading: <ConversationAvatar conversation={conversation} size={40} />,
+      title: getConversationTitle(conversation),
+      onPress: () => sendSession(conversation.id),
+    })),
+    {
+      icon: 'account-search-outline',
+      title: t('messages.chooseRider'),
+      onPress: () => navigation.navigate('NewMessage', { sessionId: session.id }),
+    },
+  ]
+  return (
+    <>
+      <IconButton
+        variant="floating"
+        icon="send-outline"
+        label={t('messages.sendSession')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ActionSheet
+        title={t('messages.sendSession')}
+        header={notice}
+        actions={actions}
+        isVisible={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ notice: { marginHorizontal: 16, marginBottom: 8 } })
