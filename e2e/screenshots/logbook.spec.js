@@ -126,11 +126,11 @@ test("another rider's run", async ({ phone }) => {
 test('a crossing of the antimeridian', async ({ phone }) => {
   await signUpRider(phone)
   const track = simulateRide({ sportId: 'sailing', startT: START_T, durationSec: 600 })
-  // From Viti Levu to the Lau Islands of Fiji.
-  track.points.forEach((point, index) => {
-    const lon = 178.6 + index / 250
-    Object.assign(point, { lat: -18.2 + Math.sin(index / 100) / 4, lon: lon > 180 ? lon - 360 : lon })
-  })
+  const { lat: centerLat, lon: centerLon } = track.points[30]
+  for (const point of track.points) {
+    const offsetDeg = point.lon - centerLon
+    Object.assign(point, { lat: point.lat - centerLat - 17.5, lon: offsetDeg > 0 ? offsetDeg - 180 : offsetDeg + 180 })
+  }
   await openSession(phone, await addSession(phone, { title: 'Koro Sea', sportId: 'sailing', track }))
   await dragAlongChart(phone, 0.3, 0.8)
   await captureScreen(phone, 'session-detail-antimeridian')

@@ -7,6 +7,8 @@ import { computeSpeedSeries } from '../track/speedSeries'
 import { createTimeline } from './timeline'
 
 const BIN_COUNT = 200
+// A point stands for the times this close to it, or further in a sparsely sampled track.
+const MIN_TOLERANCE_MS = 15_000
 
 /**
  * Prepares `track` for a chart over its timeline. `speedBinsMs` and `altitudeBinsM` are means over equal shares of
@@ -20,13 +22,19 @@ export function buildTrackProfile(track) {
   const series = computeSpeedSeries(points)
   const pointTimes = computePointTimes(track)
   const findIndexFrom = (t) => findFirstIndex(0, points.length, (index) => pointTimes[index] >= t)
-  const isInManualSegment = (t) =>
-    segments.some(({ startT, endT, manualDistanceM }) => manualDistanceM !== null && t > startT && t < endT)
+  const toleranceMs = Math.max(MIN_TOLERANCE_MS, (2 * timeline.durationMs) / points.length)
   let distancesM = null
 
-  /** Returns the index of the first point from the time `t` on, else of the last; -1 without points. */
+  /** Returns false in a GPS gap, in a manual segment, and in the part of a trace that is hidden from the viewer. */
+  function hasPointNear(t) {
+    return Math.abs(pointTimes[findPointIndex(t)] - t) <= toleranceMs
+  }
+
+  /** Returns the index of the point that is nearest to the time `t`, or -1 without points. */
   function findPointIndex(t) {
-    return Math.min(findIndexFrom(t), points.length - 1)
+    const nextIndex = findIndexFrom(t)
+    const isPreviousNearer = nextIndex === points.length || t - pointTimes[nextIndex - 1] < pointTimes[nextIndex] - t
+    return isPreviousNearer ? nextIndex - 1 : nextIndex
   }
 
   /** Returns the distance covered by the time `t`. A manual segment's distance is spread evenly over its time. */
@@ -51,9 +59,9 @@ export function buildTrackProfile(track) {
   function computeBins(getValue) {
     return Array.from({ length: BIN_COUNT }, (_, binIndex) => {
       const [startT, middleT, endT] = [0, 0.5, 1].map((offset) => timeline.getTime((binIndex + offset) / BIN_COUNT))
-      if (points.length === 0 || isInManualSegment(middleT)) return null
-      const startIndex = findPointIndex(startT)
-      return computeMean(startIndex, Math.max(startIndex + 1, findIndexFrom(endT)), getValue)
+      const [startIndex, endIndex] = [startT, endT].map(findIndexFrom)
+      if (endIndex > startIndex) return computeMean(startIndex, endIndex, getValue)
+      return hasPointNear(middleT) ? getValue(findPointIndex(middleT)) : null
     })
   }
 
@@ -68,7 +76,7 @@ export function buildTrackProfile(track) {
     /** Returns the point at the time `t` with its filtered speed, or null where the track has no points. */
     findPoint(t) {
       const index = findPointIndex(t)
-      return index < 0 || isInManualSegment(t) ? null : { ...points[index], speedMs: series.speedsMs[index] }
+      return hasPointNear(t) ? { ...points[index], speedMs: series.speedsMs[index] } : null
     },
     speedBinsMs: computeBins((index) => series.speedsMs[index]),
     altitudeBinsM: computeBins((index) => points[index].altM),

@@ -166,6 +166,16 @@ describe("another rider's session", () => {
     expect(await screen.findByRole('slider')).toBeOnTheScreen()
   })
 
+  test('has no laps if it is on land, where its ends are hidden', async () => {
+    mockApi.respond('get', '/api/sessions/shared', { ...SESSION, sportId: 'running' })
+    respondWithTrack()
+
+    await renderSharedSession()
+
+    await screen.findByRole('slider')
+    expect(screen.queryByText(/^Laps/)).toBeNull()
+  })
+
   test('says so when it may not be seen', async () => {
     mockApi.respond('get', '/api/sessions/shared', { code: 'not_found' }, 404)
 

@@ -33,6 +33,8 @@ export function SessionPage({ session, trackQuery, isEditable }) {
   const profile = useMemo(() => (track?.points.length > 0 ? buildTrackProfile(track) : null), [track])
   const [selection, setSelection] = useSelection(track)
   const hasTrace = session.pointCount > 0
+  // Others get a land session without the points near its ends, from which laps would be wrong.
+  const hasLaps = !sport.detectsJumps && (isEditable || sport.surface === 'water')
   const { timeZone } = session
 
   return (
@@ -71,7 +73,7 @@ export function SessionPage({ session, trackQuery, isEditable }) {
                 onSelect={(jump) => setSelection({ jump, cursorT: jump.takeoffT })}
               />
             )}
-            {profile && !sport.detectsJumps && <LapsCard points={profile.points} sport={sport} />}
+            {profile && hasLaps && <LapsCard points={profile.points} sport={sport} />}
             <SessionFacts session={session} isOwner={isEditable} />
             {session.syncState !== 'local' && <CommentsCard sessionId={session.id} />}
           </View>
