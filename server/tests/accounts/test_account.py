@@ -45,3 +45,9 @@ def test_update_reaches_the_other_devices(rider, socket_server):
     rider.patch("/api/me", json={"appearance": "dark"})
 
     assert socket.receive_payload("account.update") == {}
+
+
+def test_legal_links_come_from_the_settings(client, settings):
+    settings.terms_url = "https://gustline.example/terms"
+
+    assert client.get("/api/auth/legal-links").json == {"termsUrl": settings.terms_url, "privacyUrl": None}

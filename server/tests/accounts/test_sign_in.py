@@ -104,3 +104,15 @@ def test_sign_in_limit_ends_after_15_minutes(client):
 
     with time_machine.travel(get_now() + timedelta(minutes=16)):
         assert sign_in(client).status_code == 200
+
+
+@pytest.mark.parametrize("path", ["sign-up", "sign-in", "refresh", "sign-out", "magic-links", "magic-links/redeem"])
+@pytest.mark.parametrize("text", ["", "password\x00", "password\ud800", "é.é.é", None, 1])
+def test_malformed_credential_is_never_a_server_error(client, path, text):
+    body = {
+        "email": EMAIL,
+        "purpose": "signUp",
+        **dict.fromkeys(["password", "refreshToken", "code", "displayName"], text),
+    }
+
+    assert client.post(f"/api/auth/{path}", json=body).status_code < 500

@@ -5,13 +5,13 @@ import { LANGUAGE_NAMES } from '../../domain/languages'
 import { Card, ListRow, Screen, SwitchRow } from '../../ui'
 import { SignOutSheet } from '../../ui/accounts/SignOutSheet'
 import { RiderAvatar } from '../../ui/media/RiderAvatar'
+import { VisibilityRow } from '../../ui/session/VisibilityRow'
 import { describeHome } from '../../ui/settings/HomeRegionEditor'
 import { useAccountSettings } from '../../ui/settings/useAccountSettings'
 import { ChoiceRow } from './components/ChoiceRow'
 import { VerificationBanner } from './components/VerificationBanner'
 
 const APPEARANCE_ICONS = { system: 'cellphone', light: 'weather-sunny', dark: 'weather-night' }
-const VISIBILITY_ICONS = { public: 'earth', followers: 'account-multiple-outline', private: 'lock-outline' }
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation()
@@ -78,16 +78,10 @@ export function SettingsScreen({ navigation }) {
       </Card>
 
       <Card isFlush title={t('settings.sections.privacy')}>
-        <ChoiceRow
-          field="defaultVisibility"
-          icon="eye-outline"
+        <VisibilityRow
           title={t('settings.defaultVisibility')}
-          options={Object.entries(VISIBILITY_ICONS).map(([value, icon]) => ({
-            value,
-            icon,
-            label: t(`settings.visibilities.${value}`),
-            description: t(`settings.visibilityHints.${value}`),
-          }))}
+          value={user.defaultVisibility}
+          onChange={(defaultVisibility) => changeSettings({ defaultVisibility })}
         />
         <SwitchRow
           icon="account-check-outline"

@@ -98,3 +98,12 @@ it('returns to the open screen after signing in again', async () => {
 
   await waitForStack('Tabs', 'About')
 })
+
+it("links to the operator's terms at sign-up", async () => {
+  api.respond('get', '/api/auth/legal-links', { termsUrl: 'https://gustline.example/terms', privacyUrl: null })
+  const { services } = await renderApp({ user: null, route: 'SignUp' })
+
+  fireEvent.press(await screen.findByRole('link', { name: 'Terms of use' }))
+
+  expect(services.outputs).toContainEqual({ type: 'openedUrl', url: 'https://gustline.example/terms' })
+})

@@ -6,10 +6,10 @@ import { ChoiceSheet, ListRow } from '..'
 const ICONS_BY_VISIBILITY = { public: 'earth', followers: 'account-multiple-outline', private: 'lock-outline' }
 
 /** A row of a flush Card that chooses who can see a session. */
-export function VisibilityRow({ value, onChange }) {
+export function VisibilityRow({ title: customTitle, value, onChange }) {
   const { t } = useTranslation()
   const [isOpen, setIsOpen] = useState(false)
-  const title = t('sessionDetails.visibility')
+  const title = customTitle ?? t('sessionDetails.visibility')
   const options = Object.entries(ICONS_BY_VISIBILITY).map(([visibility, icon]) => ({
     value: visibility,
     icon,
