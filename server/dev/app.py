@@ -25,8 +25,6 @@ def create_dev_app(*, database_url: str, public_url: str) -> APIFlask:
     app.register_blueprint(blueprint)
     app.register_blueprint(account_routes.blueprint)
     app.after_request(_allow_cross_origin_request)
-    # The preview is served from another port, and a socket accepts only its own origin by default.
-    app.config["SOCK_SERVER_OPTIONS"]["cors_allowed_origins"] = "*"
     return app
 
 

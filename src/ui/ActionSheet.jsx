@@ -10,7 +10,7 @@ export function ActionSheet({ actions, onClose, ...props }) {
   return (
     <Sheet isFlush onClose={onClose} {...props}>
       {actions.filter(Boolean).map((action) => (
-        <ListRow key={action.title} trailing={null} {...action} onPress={() => runAction(action)} />
+        <ListRow key={action.id ?? action.title} trailing={null} {...action} onPress={() => runAction(action)} />
       ))}
     </Sheet>
   )

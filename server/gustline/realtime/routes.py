@@ -24,7 +24,8 @@ blueprint = APIBlueprint("realtime", __name__, url_prefix="/api", enable_openapi
 @blueprint.record_once
 def _init_realtime(state: BlueprintSetupState) -> None:
     assert isinstance(state.app, Flask)
-    state.app.config["SOCK_SERVER_OPTIONS"] = {"max_message_size": MAX_CLIENT_FRAME_BYTES}
+    # No cookie authenticates a socket, so an origin check protects nothing and fails behind a proxy that changes Host.
+    state.app.config["SOCK_SERVER_OPTIONS"] = {"max_message_size": MAX_CLIENT_FRAME_BYTES, "cors_allowed_origins": "*"}
     state.app.extensions["hub"] = Hub(state.app)
 
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { AppText, Card, Metric, Pill, Touchable, useStyles } from '../../../ui'
+import { AppText, Button, Card, Metric, Pill, Touchable, useStyles } from '../../../ui'
 import { FollowButton } from '../../../ui/community/FollowButton'
 import { RiderAvatar } from '../../../ui/media/RiderAvatar'
 import { useFormatters } from '../../../ui/useFormatters'
@@ -40,6 +40,14 @@ export function ProfileCard({ rider, isOwnProfile }) {
       {!isOwnProfile && (
         <View style={styles.row}>
           <FollowButton rider={rider} variant="primary" style={styles.fill} />
+          <Button
+            variant="secondary"
+            size="small"
+            icon="message-outline"
+            label={t('riders.message')}
+            onPress={() => navigation.navigate('Conversation', { riderId: rider.id })}
+            style={styles.fill}
+          />
         </View>
       )}
     </Card>

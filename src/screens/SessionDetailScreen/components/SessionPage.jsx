@@ -9,6 +9,7 @@ import { BackButton, Card, Skeleton, useStyles } from '../../../ui'
 import { CommentsCard } from '../../../ui/community/CommentsCard'
 import { ReportButton } from '../../../ui/community/ReportButton'
 import { PhotoStrip } from '../../../ui/media/PhotoStrip'
+import { SendSessionButton } from '../../../ui/messages/SendSessionButton'
 import { HeldRecordsCard } from '../../../ui/records/HeldRecordsCard'
 import { SessionMetricGrid } from '../../../ui/session/SessionMetricGrid'
 import { listDetailMetrics } from '../../../ui/session/sessionMetrics'
@@ -43,6 +44,7 @@ export function SessionPage({ session, trackQuery, isEditable }) {
       <View style={[styles.toolbar, { top: insets.top, left: insets.left, right: insets.right }]}>
         <BackButton variant="floating" />
         <View style={styles.actions}>
+          <SendSessionButton session={session} />
           {isEditable ? (
             <SessionMenu session={session} />
           ) : (
