@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { getSport } from '../../domain/sports'
 import { useGetLocalTrackQuery, useUpdateSessionMutation } from '../../store/sessions/sessionsApi'
 import { Button, Card, ListRow, Screen, useToast } from '../../ui'
-import { fromDetailsValues, SessionDetailsFields, toDetailsValues } from '../../ui/session/SessionDetailsFields'
+import { listChangedFields, SessionDetailsFields, toDetailsValues } from '../../ui/session/SessionDetailsFields'
 import { SessionLoader } from '../../ui/session/SessionLoader'
 import { SportPickerSheet } from '../../ui/sports/SportPickerSheet'
 import { useDiscardPrompt } from '../../ui/useDiscardPrompt'
@@ -36,7 +36,7 @@ function SessionEditor({ session, onDone }) {
   const firstVertex = session.preview[0]?.[0]
 
   const saveChanges = async (values) => {
-    const changes = listChanges(values, formState.defaultValues)
+    const changes = listChangedFields(values, formState.defaultValues)
     if (values.deletedJumpIds.length > 0) {
       changes.track = { ...track, jumps: track.jumps.filter(({ id }) => !values.deletedJumpIds.includes(id)) }
     }
@@ -80,16 +80,4 @@ function SessionEditor({ session, onDone }) {
       {discardSheet}
     </Screen>
   )
-}
-
-/** Returns only the fields that the rider has changed, so that saving never undoes an edit from another device. */
-function listChanges(values, defaultValues) {
-  const toFields = (formValues) => ({ ...fromDetailsValues(formValues), sportId: formValues.sportId })
-  const defaultFields = toFields(defaultValues)
-  const changes = Object.fromEntries(
-    Object.entries(toFields(values)).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaultFields[name]),
-    ),
-  )
-  return 'spotId' in changes ? { ...changes, spotName: values.spot?.name ?? null } : changes
 }

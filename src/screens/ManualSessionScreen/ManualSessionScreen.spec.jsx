@@ -4,7 +4,7 @@ import { renderApp } from '../../../dev/test/renderApp'
 import { flushPromises } from '../../../dev/test/testRider'
 import { TEST_USER } from '../../../dev/test/testRuntime'
 import { TEST_START_T } from '../../../dev/test/testServices'
-import { createTestSession } from '../../../dev/test/testSessions'
+import { createTestSession, runSessionMutation } from '../../../dev/test/testSessions'
 import { navigationRef } from '../../navigation/RootNavigator'
 import { listSessions } from '../../store/sessions/sessionQueries'
 import { buildManualTrack } from '../../ui/session/manualSessionValues'
@@ -88,4 +88,17 @@ test('editing the duration keeps the exact stored distance', async () => {
   await fillAndSave({ Minutes: '20' })
 
   expect(await readSessions(services)).toMatchObject([{ id: sessionId, movingSec: 1200, distanceM: 1234.5 }])
+})
+
+test('saving keeps a visibility that was restricted while the form was open', async () => {
+  const { store, services } = await renderApp()
+  const track = buildManualTrack({ startT: TEST_START_T - 86_400_000, durationMs: 600_000, distanceM: 1000 })
+  const sessionId = await act(() => createTestSession(store, { source: 'manual', track, visibility: 'public' }))
+  await act(async () => navigationRef.navigate('ManualSession', { sessionId }))
+  await screen.findByLabelText('Minutes')
+  await act(() => runSessionMutation(store, 'updateSession', { id: sessionId, visibility: 'private' }))
+
+  await fillAndSave({ Minutes: '20' })
+
+  expect(await readSessions(services)).toMatchObject([{ movingSec: 1200, visibility: 'private' }])
 })

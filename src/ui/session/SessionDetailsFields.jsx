@@ -17,6 +17,18 @@ export function fromDetailsValues({ title, spot, visibility, photoIds }) {
   return { title: title.trim(), spotId: spot?.id ?? null, spotName: spot?.name ?? null, visibility, photoIds }
 }
 
+/** Returns only the fields that the rider has changed, so that saving never undoes an edit from another device. */
+export function listChangedFields(values, defaultValues) {
+  const toFields = (formValues) => ({ ...fromDetailsValues(formValues), sportId: formValues.sportId })
+  const defaultFields = toFields(defaultValues)
+  const changes = Object.fromEntries(
+    Object.entries(toFields(values)).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaultFields[name]),
+    ),
+  )
+  return 'spotId' in changes ? { ...changes, spotName: values.spot?.name ?? null } : changes
+}
+
 /** A session's title, spot, visibility and photos, in a react-hook-form. Spots near `position` are listed first. */
 export function SessionDetailsFields({ control, position, titlePlaceholder }) {
   const { t } = useTranslation()

@@ -10,7 +10,12 @@ import { selectUser } from '../../../store/auth/authSlice'
 import { selectSuggestedSportIds } from '../../../store/recording/recentSportsSlice'
 import { useCreateSessionMutation, useUpdateSessionMutation } from '../../../store/sessions/sessionsApi'
 import { Button, Screen, SectionHeader, useToast } from '../../../ui'
-import { fromDetailsValues, SessionDetailsFields, toDetailsValues } from '../../../ui/session/SessionDetailsFields'
+import {
+  fromDetailsValues,
+  listChangedFields,
+  SessionDetailsFields,
+  toDetailsValues,
+} from '../../../ui/session/SessionDetailsFields'
 import { useDiscardPrompt } from '../../../ui/useDiscardPrompt'
 import {
   buildBlankValues,
@@ -60,10 +65,15 @@ export function ManualSessionForm({ session, initialSportId }) {
 
   const submitForm = handleSubmit(async (values) => {
     const track = buildChangedTrack(values)
-    const fields = { sportId, ...fromDetailsValues(values), ...(track && { track }) }
     const { data: createdId, error } = await (session
-      ? updateSession({ id: session.id, ...fields })
-      : createSession({ source: 'manual', timeZone: locale.getTimeZone(), ...fields }))
+      ? updateSession({ id: session.id, ...listChangedFields(values, formState.defaultValues), track })
+      : createSession({
+          source: 'manual',
+          timeZone: locale.getTimeZone(),
+          sportId,
+          track,
+          ...fromDetailsValues(values),
+        }))
     if (error) return toast.showError(error)
     allowLeaving()
     if (session) navigation.goBack()
