@@ -40,6 +40,12 @@ import { UnitSettingsScreen } from '../screens/UnitSettingsScreen/UnitSettingsSc
 import { VerifyEmailScreen } from '../screens/VerifyEmailScreen/VerifyEmailScreen'
 import { YouScreen } from '../screens/YouScreen/YouScreen'
 import { selectUnreadMessageCount } from '../store/messages/conversationsSlice'
+import { SpotDetailScreen } from '../screens/SpotDetailScreen/SpotDetailScreen'
+import { SpotReviewScreen } from '../screens/SpotReviewScreen/SpotReviewScreen'
+import { SpotReviewsScreen } from '../screens/SpotReviewsScreen/SpotReviewsScreen'
+import { SpotAlertsScreen } from '../screens/SpotAlertsScreen/SpotAlertsScreen'
+import { StationDetailScreen } from '../screens/StationDetailScreen/StationDetailScreen'
+import { PaywallScreen } from '../screens/PaywallScreen/PaywallScreen'
 
 /**
  * The tabs, in order. `pane` is explained in `splitRoutes.js`; `selectBadgeCount` is an optional selector.
@@ -104,4 +110,10 @@ export const STACK_ROUTES = [
   { name: 'NewMessage', component: NewMessageScreen },
   { name: 'NewGroup', component: NewGroupScreen },
   { name: 'AddMembers', component: AddMembersScreen },
+  { name: 'SpotDetail', component: SpotDetailScreen },
+  { name: 'SpotReview', component: SpotReviewScreen },
+  { name: 'SpotReviews', component: SpotReviewsScreen },
+  { name: 'SpotAlerts', component: SpotAlertsScreen },
+  { name: 'StationDetail', component: StationDetailScreen },
+  { name: 'Paywall', component: PaywallScreen },
 ]

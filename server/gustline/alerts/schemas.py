@@ -7,7 +7,7 @@ from gustline.spots.schemas import SpotSummary
 
 
 class SpotAlertRequest(ApiModel):
-    """`minKn` defaults to the spot's `idealMinKn`."""
+    """`minKn` defaults to the alert's previous threshold, else to the spot's `idealMinKn`."""
 
     min_kn: float | None = Field(default=None, ge=1, le=60)
 

@@ -39,7 +39,7 @@ def switch_alert_on(*, user: User, spot_id: str, min_kn: float | None) -> None:
     if not alert.is_on:
         _check_alert_limit(user, alert_count=sum(alert.is_on for alert in alerts))
         alert.is_on, alert.switched_on_at = True, get_now()
-    alert.min_kn = min_kn or spot.ideal_min_kn
+    alert.min_kn = min_kn or alert.min_kn or spot.ideal_min_kn
     db.add(alert)
 
 

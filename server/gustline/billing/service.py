@@ -4,6 +4,7 @@ from sqlalchemy import func, update
 from sqlalchemy.dialects.postgresql import insert
 
 from gustline.accounts.models import User
+from gustline.accounts.service import publish_account_update
 from gustline.billing.models import Purchase
 from gustline.billing.schemas import PremiumStatus, PurchaseRequest
 from gustline.clock import get_now
@@ -28,6 +29,7 @@ def redeem_purchase(*, user: User, purchase: PurchaseRequest) -> PremiumStatus:
     if paid_until <= get_now():
         raise ApiError("subscription_expired", "This subscription has ended.")
     _bind_receipt(user, purchase.receipt)
+    publish_account_update(user=user)
     statement = (
         update(User).where(User.id == user.id).values(premium_until=func.greatest(User.premium_until, paid_until))
     )

@@ -34,7 +34,7 @@ def rank_spots(*, user: User, query: BestWindQuery) -> BestWindRanking:
     items = []
     for spot, hours in zip(spots, hours_by_spot, strict=True):
         today = now.astimezone(ZoneInfo(spot.time_zone)).date()
-        days = [summarize_day(spot, hours, today + timedelta(days=offset)) for offset in range(DAY_COUNT)]
+        days = [summarize_day(hours, today + timedelta(days=offset)) for offset in range(DAY_COUNT)]
         items.append(
             RankedSpot(
                 spot=summarize_spot(spot, search.origin),

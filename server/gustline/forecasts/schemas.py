@@ -25,6 +25,9 @@ class ForecastHour(ApiModel):
 
 
 class SpotForecastHour(ForecastHour):
+    # In the spot's time zone.
+    local_date: date
+    local_hour: int
     # In daylight, in an open period, and within the spot's ideal speeds and directions.
     is_good: bool
 

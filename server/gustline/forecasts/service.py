@@ -62,18 +62,14 @@ def compute_spot_hours(
     lats, lons = [spot.lat for spot in spots], [spot.lon for spot in spots]
     samples = sample_wind(lats=lats, lons=lons, times=times, requires_fresh_run=requires_fresh_run)
     hours_by_spot = [
-        [
-            SpotForecastHour(**vars(hour), is_good=_is_good_hour(spot, hour))
-            for hour in _build_hours(samples, times, spot, index)
-        ]
+        [_build_spot_hour(spot, hour) for hour in _build_hours(samples, times, spot, index)]
         for index, spot in enumerate(spots)
     ]
     return describe_sources(samples.runs), hours_by_spot
 
 
-def summarize_day(spot: Spot, hours: Iterable[SpotForecastHour], day: date) -> SpotDay:
-    time_zone = ZoneInfo(spot.time_zone)
-    daylight_hours = [hour for hour in hours if hour.is_daylight and hour.at.astimezone(time_zone).date() == day]
+def summarize_day(hours: Iterable[SpotForecastHour], day: date) -> SpotDay:
+    daylight_hours = [hour for hour in hours if hour.is_daylight and hour.local_date == day]
     good_hours = [hour for hour in daylight_hours if hour.is_good]
     return SpotDay(
         date=day,
@@ -101,6 +97,13 @@ def _build_hours(
         for at, wind_kn, gust_kn, dir_deg, temp_c in rows
         if not math.isnan(wind_kn)
     ]
+
+
+def _build_spot_hour(spot: Spot, hour: ForecastHour) -> SpotForecastHour:
+    local_at = hour.at.astimezone(ZoneInfo(spot.time_zone))
+    return SpotForecastHour(
+        **vars(hour), local_date=local_at.date(), local_hour=local_at.hour, is_good=_is_good_hour(spot, hour)
+    )
 
 
 def _is_good_hour(spot: Spot, hour: ForecastHour) -> bool:

@@ -80,7 +80,7 @@ def _group_tomorrows_good_days(user_ids: Sequence[UUID], local_now: datetime) ->
     spots = list({spot for _, spot in pairs})
     _, hours_by_spot = compute_spot_hours(spots, list_hours(local_now, 48), requires_fresh_run=True)
     tomorrow = local_now.date() + timedelta(days=1)
-    days = {spot: summarize_day(spot, hours, tomorrow) for spot, hours in zip(spots, hours_by_spot, strict=True)}
+    days = {spot: summarize_day(hours, tomorrow) for spot, hours in zip(spots, hours_by_spot, strict=True)}
 
     good_days_by_user_id = defaultdict(list)
     for user_id, spot in sorted(pairs, key=lambda pair: (-days[pair.Spot].good_hour_count, pair.Spot.name)):

@@ -11,3 +11,15 @@ export function getCompassPoint(dirDeg) {
 export function getWindColor(windScale, windKn) {
   return windScale.findLast((band) => Math.round(windKn) >= band.minKn).color
 }
+
+const MAX_FRESH_READING_AGE_MS = 30 * 60_000
+
+export function isReadingStale(reading, nowT) {
+  return nowT - Date.parse(reading.measuredAt) > MAX_FRESH_READING_AGE_MS
+}
+
+/** Returns the nearest of `stations`, which are sorted by distance, with a fresh reading, else with any reading. */
+export function findReportingStation(stations, nowT) {
+  const reportingStations = stations.filter((station) => station.latest)
+  return reportingStations.find((station) => !isReadingStale(station.latest, nowT)) ?? reportingStations[0] ?? null
+}

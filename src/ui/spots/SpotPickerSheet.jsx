@@ -13,9 +13,9 @@ const SPOT_COUNT = 20
 
 /**
  * Lists spots nearest to `position` first, or to the home region without one. `value` is a spot id or null, and
- * `onChange` receives the spot, or null for "No spot". It works offline, from the cached spots.
+ * `onChange` receives the spot, or null for "No spot", which `isRequired` removes. It works offline, from the cache.
  */
-export function SpotPickerSheet({ isVisible, position, value, onChange, onClose }) {
+export function SpotPickerSheet({ isVisible, isRequired, position, value, onChange, onClose }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const { formatDistance } = useFormatters()
@@ -41,7 +41,9 @@ export function SpotPickerSheet({ isVisible, position, value, onChange, onClose 
       title={t('spots.picker.title')}
       header={<SearchField placeholder={t('spots.search')} value={text} onChangeText={setText} style={styles.search} />}
     >
-      <ListRow icon="map-marker-off-outline" title={t('spots.picker.noSpot')} {...getChoiceProps(null)} />
+      {!isRequired && (
+        <ListRow icon="map-marker-off-outline" title={t('spots.picker.noSpot')} {...getChoiceProps(null)} />
+      )}
       {spots.map((spot) => (
         <ListRow
           key={spot.id}

@@ -1,0 +1,23 @@
+import { createTidePredictor } from '@neaps/tide-predictor'
+
+import tideStations from '../../../server/data/tide_stations.json'
+import { predictTide } from './predictTide'
+
+const TARIFA = tideStations.find((station) => station.id === 'ticon/tarifa-tari-esp-ieo')
+const [START_T, END_T] = [Date.UTC(2026, 6, 15), Date.UTC(2026, 6, 16)]
+
+test('Tarifa has two highs and two lows above chart datum on 15 July 2026', () => {
+  const { extremes } = predictTide(TARIFA, START_T, END_T)
+
+  expect(extremes.map(({ isHigh }) => isHigh)).toEqual([true, false, true, false])
+  expect(extremes.map(({ levelM }) => levelM)).toEqual([1.42, 0.16, 1.45, 0.22].map((m) => expect.closeTo(m, 1)))
+})
+
+test("highs and lows from the curve are within a minute of the library's own search", () => {
+  const predictor = createTidePredictor(TARIFA.constituents)
+  const expectedExtremes = predictor.getExtremesPrediction({ start: new Date(START_T), end: new Date(END_T) })
+
+  const { extremes } = predictTide(TARIFA, START_T, END_T)
+
+  extremes.forEach(({ t }, index) => expect(Math.abs(t - expectedExtremes[index].time)).toBeLessThan(60_000))
+})

@@ -1,0 +1,16 @@
+import { useMemo } from 'react'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { AppMap } from '../../../ui/map/AppMap'
+import { SpotMarker } from '../../../ui/spots/SpotMarker'
+
+export const SHEET_OVERLAP = 20
+const MAP_HEIGHT = 150
+const ZOOM = 11.3
+
+export function SpotMap({ spot: { lat, lon } }) {
+  const { top } = useSafeAreaInsets()
+  const camera = useMemo(() => ({ center: [lon, lat], zoom: ZOOM }), [lat, lon])
+  const markers = [{ id: 'spot', position: camera.center, anchor: 'center', element: <SpotMarker /> }]
+  return <AppMap camera={camera} markers={markers} bottomInset={SHEET_OVERLAP} style={{ height: top + MAP_HEIGHT }} />
+}

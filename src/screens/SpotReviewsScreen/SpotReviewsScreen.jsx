@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next'
+
+import { useListReviewPagesInfiniteQuery } from '../../store/spots/spotsApi'
+import { Card, EmptyState, Screen } from '../../ui'
+import { PagedList } from '../../ui/PagedList'
+import { ReviewItem } from '../../ui/spots/ReviewItem'
+
+export function SpotReviewsScreen({ route: { params } }) {
+  const { t } = useTranslation()
+  const query = useListReviewPagesInfiniteQuery(params.spotId, { refetchOnMountOrArgChange: true })
+  return (
+    <Screen title={t('reviews.title')} subtitle={params.spotName} isScrollable={false}>
+      <PagedList
+        query={query}
+        itemHeight={110}
+        emptyState={<EmptyState icon="star-outline" message={t('reviews.none')} />}
+        renderItem={(review) => (
+          <Card>
+            <ReviewItem review={review} />
+          </Card>
+        )}
+      />
+    </Screen>
+  )
+}

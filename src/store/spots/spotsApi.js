@@ -1,0 +1,50 @@
+import { buildPagedQuery } from '../api/buildPagedQuery'
+import { api } from '../api/generated/api'
+import { requestOrReadStored } from '../api/storedResponses'
+
+/** Makes a generated query answer offline with its last response, which then has `storedT`. */
+function storeForOfflineUse(definition) {
+  const buildRequest = definition.query
+  delete definition.query
+  definition.queryFn = (queryArg, { dispatch }) => dispatch(requestOrReadStored(buildRequest(queryArg)))
+}
+
+const spotsApi = api
+  .enhanceEndpoints({
+    endpoints: {
+      getSpot: storeForOfflineUse,
+      getSpotForecast: storeForOfflineUse,
+      getReviewSummary: storeForOfflineUse,
+      getStation: storeForOfflineUse,
+      listNearbyStations: storeForOfflineUse,
+      listSpotAlerts: storeForOfflineUse,
+      listBestWind: { providesTags: ['Forecasts', 'Alerts'] },
+      verifyPurchase: { invalidatesTags: (result) => (result ? ['Alerts', 'Forecasts', 'Stations'] : []) },
+    },
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listReviewPages: build.infiniteQuery(
+        buildPagedQuery({
+          buildRequest: (spotId) => ({ url: `/api/spots/${encodeURIComponent(spotId)}/reviews` }),
+          storesFirstPage: true,
+          providesTags: ['Reviews'],
+        }),
+      ),
+    }),
+  })
+
+export const {
+  useDeleteReviewMutation,
+  useDeleteSpotAlertMutation,
+  useGetReviewSummaryQuery,
+  useGetSpotForecastQuery,
+  useGetSpotQuery,
+  useGetStationQuery,
+  useListNearbyStationsQuery,
+  useListReviewPagesInfiniteQuery,
+  useListSpotAlertsQuery,
+  useSaveReviewMutation,
+  useSetSpotAlertMutation,
+  useVerifyPurchaseMutation,
+} = spotsApi

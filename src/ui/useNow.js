@@ -1,0 +1,11 @@
+import { useSyncExternalStore } from 'react'
+
+import { useServices } from '../services/ServicesContext'
+
+const MINUTE_MS = 60_000
+
+/** Returns the start of the current minute in epoch milliseconds, and re-renders when it changes. */
+export function useNow() {
+  const { clock } = useServices()
+  return useSyncExternalStore(clock.onTick, () => Math.floor(clock.now() / MINUTE_MS) * MINUTE_MS)
+}
