@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectUser } from '../../store/auth/authSlice'
-import { useIsPremium } from '../../store/billing/useIsPremium'
+import { useIsPremium } from '../../ui/useIsPremium'
 import { useListSpotAlertsQuery } from '../../store/spots/spotsApi'
 import { AppText, Banner, Button, Card, EmptyState, ErrorState, ListRow, Screen, Skeleton } from '../../ui'
 import { AlertButton } from '../../ui/spots/AlertButton'

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { useIsPremium } from '../../../store/billing/useIsPremium'
+import { useIsPremium } from '../../../ui/useIsPremium'
 import { ListRow } from '../../../ui'
 
 export function SubscriptionRow() {

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux'
 
-import { useServices } from '../../services/ServicesContext'
-import { selectUser } from '../auth/authSlice'
+import { useServices } from '../services/ServicesContext'
+import { selectUser } from '../store/auth/authSlice'
 
 /** Decides only what the app offers. The server enforces premium. */
 export function useIsPremium() {
