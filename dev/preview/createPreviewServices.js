@@ -7,6 +7,7 @@ import { BrowserMapView } from './BrowserMapView'
 import { chooseFiles, pickMedia } from './browserPickers'
 import { openBrowserStorage } from './browserStorage'
 import { BrowserVideoPlayer } from './BrowserVideoPlayer'
+import { connectBrowserLinks } from './connectBrowserLinks'
 import { startPreviewClock } from './previewClock'
 
 /** Returns the services of the preview, and the `controls` that only the panel and the tests use. */
@@ -35,5 +36,6 @@ export async function createPreviewServices() {
     DateTimePicker: BrowserDateTimePicker,
     VideoPlayer: BrowserVideoPlayer,
   })
+  connectBrowserLinks(services)
   return { services, controls: { clock: clockControl, isSaved } }
 }

@@ -4,8 +4,9 @@ from apiflask import APIFlask
 from flask import Response, request
 from pydantic import SecretStr
 
-from dev import account_routes
+from dev import account_routes, app_links
 from dev.fakes import FakeBilling, FakeMailer, FakePush
+from dev.fitness_platform import FakeFitnessPlatform, build_platform_settings
 from dev.routes import blueprint
 from gustline.app import create_app
 from gustline.services import Services
@@ -20,10 +21,14 @@ def create_dev_app(*, database_url: str, public_url: str) -> APIFlask:
         public_url=public_url,
         secret_key=SecretStr(DEV_SECRET_KEY),
         rate_limits_enabled=False,
+        fitness_a=build_platform_settings(name="Demo Stride", server_url=public_url),
+        fitness_b=build_platform_settings(name="Demo Summit", server_url=public_url),
     )
     app = create_app(settings, Services(mailer=FakeMailer(), push=FakePush(), billing=FakeBilling()))
     app.register_blueprint(blueprint)
     app.register_blueprint(account_routes.blueprint)
+    app.register_blueprint(app_links.blueprint)
+    FakeFitnessPlatform().register_routes(app)
     app.after_request(_allow_cross_origin_request)
     return app
 

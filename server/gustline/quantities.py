@@ -1,27 +1,89 @@
-"""Numbers in a rider's language and units, for notifications and mail."""
+"""Numbers in a rider's language and units, for notifications, mail and web pages."""
 
+from dataclasses import dataclass
 from functools import cache
+from typing import NamedTuple, Self
 
 from babel.numbers import format_decimal
 
 from gustline.accounts.models import User
 from gustline.translation import load_translations
 
+METERS_PER_FOOT = 0.3048
 METERS_PER_MILE = 1609.344
-METERS_PER_NAUTICAL_MILE = 1852
+MS_PER_KNOT = 1852 / 3600
+# Slower than this is a standstill, which has no pace.
+MIN_PACE_SPEED_MS = 0.3
 
-# For each `units_water` setting: its symbol, and how many of it make a knot.
-_WIND_UNITS = {
-    "knots": ("kn", 1),
-    "kmh": ("km/h", METERS_PER_NAUTICAL_MILE / 1000),
-    "mph": ("mph", METERS_PER_NAUTICAL_MILE / METERS_PER_MILE),
-    "ms": ("m/s", METERS_PER_NAUTICAL_MILE / 3600),
+# For each speed setting: its symbol, and its size in m/s.
+_SPEED_UNITS = {
+    "knots": ("kn", MS_PER_KNOT),
+    "kmh": ("km/h", 1000 / 3600),
+    "mph": ("mph", METERS_PER_MILE / 3600),
+    "ms": ("m/s", 1),
 }
 
 
+class Quantity(NamedTuple):
+    value: str
+    unit: str
+
+    def __str__(self) -> str:
+        return f"{self.value} {self.unit}"
+
+
+@dataclass(frozen=True)
+class Units:
+    """Formats SI values by one `units_water` or `units_land` setting."""
+
+    setting: str
+    language: str
+
+    @classmethod
+    def select(cls, user: User, *, surface: str, language: str) -> Self:
+        return cls(user.units_water if surface == "water" else user.units_land, language)
+
+    @property
+    def shows_pace(self) -> bool:
+        return self.setting in ("pace_km", "pace_mi")
+
+    @property
+    def is_imperial(self) -> bool:
+        return self.setting in ("mph", "pace_mi")
+
+    def format_distance(self, distance_m: float) -> Quantity:
+        symbol, size_m = self._get_distance_unit()
+        return self._format_number(distance_m / size_m, symbol, 1)
+
+    def format_height(self, height_m: float, *, digit_count: int = 1) -> Quantity:
+        symbol, size_m = ("ft", METERS_PER_FOOT) if self.is_imperial else ("m", 1)
+        return self._format_number(height_m / size_m, symbol, digit_count)
+
+    def format_speed_or_pace(self, speed_ms: float) -> Quantity:
+        if self.shows_pace:
+            symbol, size_m = self._get_distance_unit()
+            pace = format_clock_time(size_m / speed_ms) if speed_ms >= MIN_PACE_SPEED_MS else "\N{EN DASH}"
+            return Quantity(pace, f"min/{symbol}")
+        symbol, size_ms = _SPEED_UNITS[self.setting]
+        return self._format_number(speed_ms / size_ms, symbol, 1)
+
+    def _get_distance_unit(self) -> tuple[str, float]:
+        return ("mi", METERS_PER_MILE) if self.is_imperial else ("km", 1000)
+
+    def _format_number(self, number: float, symbol: str, digit_count: int) -> Quantity:
+        pattern = f"#,##0.{'0' * digit_count}".rstrip(".")
+        return Quantity(format_decimal(number, format=pattern, locale=self.language), symbol)
+
+
+def format_clock_time(duration_sec: float) -> str:
+    minutes, seconds = divmod(round(duration_sec), 60)
+    hours, minutes = divmod(minutes, 60)
+    return f"{hours}:{minutes:02}:{seconds:02}" if hours else f"{minutes}:{seconds:02}"
+
+
 def format_wind_speed(wind_kn: float, user: User) -> str:
-    symbol, units_per_knot = _WIND_UNITS[user.units_water]
-    return f"{wind_kn * units_per_knot:.0f} {symbol}"
+    symbol, size_ms = _SPEED_UNITS[user.units_water]
+    return f"{wind_kn * MS_PER_KNOT / size_ms:.0f} {symbol}"
 
 
 def format_compass_point(dir_deg: float, user: User) -> str:
@@ -29,9 +91,7 @@ def format_compass_point(dir_deg: float, user: User) -> str:
 
 
 def format_distance(distance_m: float, user: User, *, surface: str) -> str:
-    is_imperial = (user.units_water if surface == "water" else user.units_land) in ("mph", "pace_mi")
-    distance, symbol = (distance_m / METERS_PER_MILE, "mi") if is_imperial else (distance_m / 1000, "km")
-    return f"{format_decimal(distance, format='#,##0.0', locale=user.language)} {symbol}"
+    return str(Units.select(user, surface=surface, language=user.language).format_distance(distance_m))
 
 
 @cache

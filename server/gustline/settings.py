@@ -4,12 +4,27 @@ from pathlib import Path
 from typing import Literal
 
 from flask import current_app
-from pydantic import Field, SecretStr
-from pydantic_settings import BaseSettings
+from pydantic import BaseModel, Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class FitnessPlatform(BaseModel):
+    """Read from variables such as FITNESS_A__CLIENT_ID."""
+
+    name: str
+    client_id: str
+    client_secret: SecretStr
+    scope: str | None = None
+    authorize_url: str
+    token_url: str
+    upload_url: str
+    revoke_url: str | None = None
 
 
 class Settings(BaseSettings):
     """Each field is read from the environment variable of the same name in upper case."""
+
+    model_config = SettingsConfigDict(env_nested_delimiter="__", hide_input_in_errors=True)
 
     database_url: str
     database_pool_size: int = Field(default=10, ge=1)
@@ -25,6 +40,8 @@ class Settings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_sender: str = "Gustline <no-reply@localhost>"
+    fitness_a: FitnessPlatform | None = None
+    fitness_b: FitnessPlatform | None = None
     terms_url: str | None = None
     privacy_url: str | None = None
 

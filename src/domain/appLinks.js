@@ -13,6 +13,7 @@ const SCREENS_BY_PATH = {
   safety: 'Safety',
   counter: 'LiveCounter',
   'linked-services': 'LinkedServices',
+  'linked-services/:ticket': 'LinkedServices',
 }
 
 /**

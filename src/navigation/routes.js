@@ -13,6 +13,7 @@ import { FeedScreen } from '../screens/FeedScreen/FeedScreen'
 import { FollowRequestsScreen } from '../screens/FollowRequestsScreen/FollowRequestsScreen'
 import { HomeRegionScreen } from '../screens/HomeRegionScreen/HomeRegionScreen'
 import { GpxImportScreen } from '../screens/GpxImportScreen/GpxImportScreen'
+import { LinkedServicesScreen } from '../screens/LinkedServicesScreen/LinkedServicesScreen'
 import { LiveCounterScreen } from '../screens/LiveCounterScreen/LiveCounterScreen'
 import { ManualSessionScreen } from '../screens/ManualSessionScreen/ManualSessionScreen'
 import { MediaViewerScreen } from '../screens/MediaViewerScreen/MediaViewerScreen'
@@ -116,4 +117,5 @@ export const STACK_ROUTES = [
   { name: 'SpotAlerts', component: SpotAlertsScreen },
   { name: 'StationDetail', component: StationDetailScreen },
   { name: 'Paywall', component: PaywallScreen },
+  { name: 'LinkedServices', component: LinkedServicesScreen },
 ]

@@ -9,6 +9,7 @@ from gustline.accounts.mail_codes import revoke_mail_codes
 from gustline.accounts.models import User
 from gustline.clock import get_now
 from gustline.database import get_db
+from gustline.linked_services.service import disconnect_all_services
 from gustline.media.files import delete_user_files
 from gustline.outbox.models import OutboxEntry
 
@@ -24,6 +25,7 @@ def mark_account_deleted(*, user: User) -> None:
     user.password_hash = None
     user.email = f"{user.id}@deleted.invalid"
     revoke_user_logins(user=user)
+    disconnect_all_services(user=user)
 
 
 def purge_deleted_accounts(scheduled_at: datetime) -> None:

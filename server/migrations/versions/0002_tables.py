@@ -200,6 +200,27 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_forecast_grids_run_id"), "forecast_grids", ["run_id"], unique=False)
     op.create_table(
+        "link_attempts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("provider", sa.Text(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("code_verifier", sa.Text(), nullable=False),
+        sa.Column("encrypted_code", sa.LargeBinary(), nullable=True),
+        sa.Column("ticket", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_link_attempts_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_link_attempts")),
+        sa.UniqueConstraint("state", name=op.f("uq_link_attempts_state")),
+    )
+    op.create_table(
+        "linked_services",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("provider", sa.Text(), nullable=False),
+        sa.Column("encrypted_token", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_linked_services_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "provider", name=op.f("pk_linked_services")),
+    )
+    op.create_table(
         "logins",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -580,6 +601,16 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "spot_id", name=op.f("uq_reviews_user_id_spot_id")),
     )
     op.create_index(op.f("ix_reviews_spot_id_sequence_number"), "reviews", ["spot_id", "sequence_number"], unique=False)
+    op.create_table(
+        "session_exports",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("provider", sa.Text(), nullable=False),
+        sa.Column("track_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_session_exports_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("session_id", "provider", "track_id", name=op.f("pk_session_exports")),
+    )
     op.create_table(
         "socket_leases",
         sa.Column("id", sa.Uuid(), nullable=False),

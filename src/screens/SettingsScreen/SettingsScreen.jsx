@@ -104,6 +104,7 @@ export function SettingsScreen({ navigation }) {
           title={user.hasPassword ? t('password.changeTitle') : t('password.chooseTitle')}
           onPress={openScreen('Password')}
         />
+        <ListRow icon="link-variant" title={t('linkedServices.title')} onPress={openScreen('LinkedServices')} />
       </Card>
 
       <Card isFlush title={t('settings.sections.help')}>

@@ -5,8 +5,10 @@ import { selectUserId } from '../auth/authSlice'
 import { loadTrack } from '../sessions/loadTrack'
 import { createSessionError, requireSession } from '../sessions/sessionQueries'
 
-/** Opens the share sheet with the GPX file of one of the rider's sessions. */
-export function exportSessionGpx(sessionId) {
+export const GPX_MIME_TYPE = 'application/gpx+xml'
+
+/** Writes the GPX file of one of the rider's sessions, and resolves to its URI. */
+export function writeSessionGpx(sessionId) {
   return async (dispatch, getState, { services }) => {
     const context = { services, database: services.database, userId: selectUserId(getState()), dispatch }
     const session = await requireSession(context, sessionId)
@@ -14,7 +16,12 @@ export function exportSessionGpx(sessionId) {
     const track = await loadTrack(context, session)
     // The title stays out of the name, since it may hold characters that a file system refuses.
     const fileName = `gustline-${session.sportId}-${dayjs(session.startAt).format('YYYY-MM-DD-HHmm')}.gpx`
-    const uri = await services.fileSystem.writeTemporaryFile(fileName, writeGpx(session, track))
-    await services.shareSheet.shareFile({ uri, mimeType: 'application/gpx+xml' })
+    return services.fileSystem.writeTemporaryFile(fileName, writeGpx(session, track))
   }
+}
+
+/** Opens the share sheet with that file. */
+export function exportSessionGpx(sessionId) {
+  return async (dispatch, _getState, { services }) =>
+    services.shareSheet.shareFile({ uri: await dispatch(writeSessionGpx(sessionId)), mimeType: GPX_MIME_TYPE })
 }

@@ -7,6 +7,7 @@ import { exportSessionGpx } from '../../../store/gpx/exportSessionGpx'
 import { useDeleteSessionMutation } from '../../../store/sessions/sessionsApi'
 import { ActionSheet, ConfirmSheet, IconButton, useToast } from '../../../ui'
 import { getSessionTitle } from '../../../ui/session/sessionMetrics'
+import { useSendActions } from './useSendActions'
 
 /** What the owner can do with a session. */
 export function SessionMenu({ session }) {
@@ -17,6 +18,7 @@ export function SessionMenu({ session }) {
   const [deleteSession] = useDeleteSessionMutation()
   const [openSheet, setOpenSheet] = useState(null)
   const closeSheet = () => setOpenSheet(null)
+  const sendActions = useSendActions(session)
   const hasTrace = session.pointCount > 0
 
   const buildLink = (screenName, icon, title) => ({
@@ -54,6 +56,7 @@ export function SessionMenu({ session }) {
             title: t('gpx.export'),
             onPress: () => dispatch(exportSessionGpx(session.id)).catch(showError),
           },
+          ...sendActions,
           {
             icon: 'trash-can-outline',
             title: t('common.delete'),

@@ -21,6 +21,7 @@ import { SessionHeading } from './SessionHeading'
 import { SessionMap, SHEET_OVERLAP } from './SessionMap'
 import { SessionMenu } from './SessionMenu'
 import { SessionNotices } from './SessionNotices'
+import { ShareButton } from './ShareButton'
 import { SpeedCard } from './SpeedCard'
 
 /** The map stays in view while the rest scrolls, since the chart, the records and the jumps all point into it. */
@@ -44,6 +45,8 @@ export function SessionPage({ session, trackQuery, isEditable }) {
       <View style={[styles.toolbar, { top: insets.top, left: insets.left, right: insets.right }]}>
         <BackButton variant="floating" />
         <View style={styles.actions}>
+          <ShareButton session={session} isEditable={isEditable} />
+
           <SendSessionButton session={session} />
           {isEditable ? (
             <SessionMenu session={session} />

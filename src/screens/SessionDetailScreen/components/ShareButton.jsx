@@ -1,0 +1,54 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch } from 'react-redux'
+
+import { getSport } from '../../../domain/sports'
+import { useServices } from '../../../services/ServicesContext'
+import { useUpdateSessionMutation } from '../../../store/sessions/sessionsApi'
+import { syncNow } from '../../../store/sync/syncThunks'
+import { ConfirmSheet, IconButton, useToast } from '../../../ui'
+import { getSessionTitle } from '../../../ui/session/sessionMetrics'
+
+/** Shares the link to a session's public page. Its owner can make it public on the way. */
+export function ShareButton({ session, isEditable }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const { config, shareSheet } = useServices()
+  const { showMessage, showError } = useToast()
+  const [updateSession] = useUpdateSessionMutation()
+  const [isConfirming, setIsConfirming] = useState(false)
+  const isPublic = session.visibility === 'public'
+  if (!isPublic && !isEditable) return null
+
+  const shareLink = async () => {
+    if (!isPublic) await updateSession({ id: session.id, visibility: 'public' }).unwrap()
+    // A chat app fetches the preview card once, at the moment the link is pasted.
+    const needsUpload = !isPublic || session.syncState === 'local'
+    if (needsUpload && !(await dispatch(syncNow()))) showMessage(t('sharing.worksOnceOnline'))
+    await shareSheet.shareLink({ url: `${config.apiUrl}/sessions/${session.id}`, message: getSessionTitle(session, t) })
+  }
+  const share = () => shareLink().catch(showError)
+
+  return (
+    <>
+      <IconButton
+        variant="floating"
+        icon="share-variant-outline"
+        label={t('sharing.share')}
+        onPress={isPublic ? share : () => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title={t('sharing.notPublicTitle')}
+        message={
+          getSport(session.sportId).surface === 'water'
+            ? t('sharing.notPublicMessage')
+            : t('sharing.notPublicLandMessage')
+        }
+        confirmLabel={t('sharing.makePublicAndShare')}
+        onConfirm={share}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  )
+}
