@@ -5,11 +5,21 @@ import { appLinksSlice } from './appLinks/appLinksSlice'
 import { authSlice } from './auth/authSlice'
 import { localApi } from './db/localApi'
 import { conversationsSlice } from './messages/conversationsSlice'
+import { liveDeliverySlice } from './live/liveDeliverySlice'
+import { liveSharingSlice } from './live/liveSharingSlice'
 import { recentSportsSlice } from './recording/recentSportsSlice'
 import { recordingSlice } from './recording/recordingSlice'
 import { toastSlice } from './toast/toastSlice'
 
 /** These survive a restart. */
-export const PERSISTED_SLICES = [authSlice, recentSportsSlice, accountChangesSlice, accountWipesSlice]
+export const PERSISTED_SLICES = [authSlice, recentSportsSlice, accountChangesSlice, accountWipesSlice, liveSharingSlice]
 
-export const TRANSIENT_SLICES = [baseApi, localApi, toastSlice, recordingSlice, appLinksSlice, conversationsSlice]
+export const TRANSIENT_SLICES = [
+  baseApi,
+  localApi,
+  toastSlice,
+  recordingSlice,
+  appLinksSlice,
+  conversationsSlice,
+  liveDeliverySlice,
+]

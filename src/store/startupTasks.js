@@ -4,6 +4,7 @@ import { startLanguageSync } from './account/languageSync'
 import { startCacheReset } from './auth/authThunks'
 import { startRevocationRetry } from './auth/signOut'
 import { startBugReportUploads } from './bugReports/bugReportQueue'
+import { startLiveSharing } from './live/startLiveSharing'
 import { startMediaUploads } from './media/mediaUploads'
 import { startConversationSync } from './messages/conversationSync'
 import { startMessageOutbox } from './messages/messageOutbox'
@@ -26,6 +27,7 @@ export const STARTUP_TASKS = [
   startMediaUploads,
   startRealtimeClient,
   startRideRecovery,
+  startLiveSharing,
   startAccountSync,
   startRevocationRetry,
   startBugReportUploads,

@@ -1,0 +1,23 @@
+"""How long a ride counts as live, and how long its link works."""
+
+from datetime import datetime, timedelta
+
+from sqlalchemy import ColumnElement, func
+
+from gustline.clock import get_now
+from gustline.live.models import LiveRide
+
+SIGNAL_LOST_AFTER = timedelta(minutes=5)
+LIVE_DURATION = timedelta(minutes=30)
+SILENCE_TIMEOUT = timedelta(hours=72)
+LINK_LIFETIME_AFTER_END = timedelta(hours=12)
+
+
+def is_expired() -> ColumnElement[bool]:
+    """A ride that was never finished ends SILENCE_TIMEOUT after its last report. A later report reopens it."""
+    ended_at = func.coalesce(LiveRide.finished_at, LiveRide.reported_at + SILENCE_TIMEOUT)
+    return ended_at <= get_now() - LINK_LIFETIME_AFTER_END
+
+
+def compute_age_sec(last_at: datetime) -> float:
+    return max(0, (get_now() - last_at).total_seconds())

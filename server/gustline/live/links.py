@@ -1,0 +1,74 @@
+"""The tracking link. Whoever has its token sees the exact position, whatever the ride's visibility."""
+
+import re
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+
+from gustline.accounts.models import User
+from gustline.clock import get_now
+from gustline.database import get_db
+from gustline.geography import Position
+from gustline.live.lifetimes import SIGNAL_LOST_AFTER, SILENCE_TIMEOUT, compute_age_sec, is_expired
+from gustline.live.models import LiveRide
+from gustline.live.schemas import TOKEN_PATTERN, LastPosition, LiveTotals, TrackedRide, TrackingState, TrackingStatus
+from gustline.live.traces import read_trace
+from gustline.settings import get_settings
+
+
+class TrackingLink(NamedTuple):
+    url: str
+    position: LastPosition | None
+    is_finished: bool
+
+
+def build_tracking_url(token: str) -> str:
+    return f"{get_settings().public_url}/live/{token}"
+
+
+def find_tracking_link(*, user_id: UUID, session_id: UUID) -> TrackingLink | None:
+    """Return None if the ride was never reported, its sharing is off or its link has expired."""
+    ride = _find_linked_ride(LiveRide.user_id == user_id, LiveRide.session_id == session_id)
+    if ride is None or ride.token is None:
+        return None
+    return TrackingLink(build_tracking_url(ride.token), _build_last_position(ride), ride.finished_at is not None)
+
+
+def get_tracking_state(*, token: str) -> TrackingState:
+    """A token that is unknown, not yet bound, replaced, switched off or expired has the same state, `none`."""
+    ride = _find_linked_ride(LiveRide.token == token) if re.fullmatch(TOKEN_PATTERN, token) else None
+    if ride is None:
+        return TrackingState(status="none")
+    tracked_ride = TrackedRide(
+        **dict(LiveTotals.model_validate(ride)),
+        rider_name=ride.owner.display_name,
+        sport_id=ride.sport_id,
+        is_paused=ride.is_paused,
+        finished_at=ride.finished_at,
+        position=_build_last_position(ride),
+        trace=read_trace(ride, lambda lat, lon: Position(lat=lat, lon=lon)),
+    )
+    return TrackingState(status=_determine_status(ride), ride=tracked_ride)
+
+
+def _find_linked_ride(*conditions: ColumnElement[bool]) -> LiveRide | None:
+    query = select(LiveRide).join(LiveRide.owner).where(*conditions, ~is_expired(), User.deleted_at.is_(None))
+    return get_db().scalar(query)
+
+
+def _determine_status(ride: LiveRide) -> TrackingStatus:
+    if ride.finished_at:
+        return "finished"
+    if get_now() - ride.reported_at >= SILENCE_TIMEOUT:
+        return "timedOut"
+    if get_now() - (ride.last_at or ride.reported_at) > SIGNAL_LOST_AFTER:
+        return "signalLost"
+    return "live" if ride.last_at else "waiting"
+
+
+def _build_last_position(ride: LiveRide) -> LastPosition | None:
+    if ride.last_at is None:
+        return None
+    stored_fields = {name: getattr(ride, name) for name in LastPosition.model_fields.keys() - {"age_sec"}}
+    return LastPosition(**stored_fields, age_sec=compute_age_sec(ride.last_at))

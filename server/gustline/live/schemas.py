@@ -1,0 +1,119 @@
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from gustline.geography import Position
+from gustline.schemas import ApiModel, Latitude, Longitude, StorableText, Visibility
+from gustline.sessions.schemas import SessionOwner
+from gustline.sessions.track_schemas import EpochMs, Magnitude
+from gustline.sports.schemas import SportId
+
+TOKEN_PATTERN = r"^[A-Za-z0-9]{22}$"
+MAX_BACKLOG_POINT_COUNT = 360
+
+TrackingToken = Annotated[str, Field(pattern=TOKEN_PATTERN)]
+TrackingStatus = Literal["none", "waiting", "live", "signalLost", "timedOut", "finished"]
+
+
+class LiveTracePoint(ApiModel):
+    t: EpochMs
+    lat: Latitude
+    lon: Longitude
+
+
+class LiveFix(LiveTracePoint):
+    # How long the phone has held the fix. Unlike `t`, it does not depend on the phone's clock being right.
+    age_sec: float = Field(ge=0, le=1e9)
+    accuracy_m: Magnitude
+    speed_ms: Magnitude | None = None
+    battery_level: Annotated[float, Field(ge=0, le=1)] | None = None
+
+
+class LiveTotals(ApiModel):
+    moving_sec: Magnitude = 0
+    distance_m: Magnitude = 0
+    max_speed_ms: Magnitude | None = None
+    best_jump_height_m: Magnitude | None = None
+
+
+class LiveReportRequest(ApiModel):
+    """The whole state of a ride. It replaces any report with a lower `sequence`. A null `token` turns sharing off."""
+
+    sequence: int = Field(ge=0, le=2**52)
+    token: TrackingToken | None
+    sport_id: SportId
+    visibility: Visibility = "private"
+    is_paused: bool = False
+    end_t: EpochMs | None = None
+    origin: Position | None = None
+    fix: LiveFix | None = None
+    totals: LiveTotals = Field(default_factory=LiveTotals)
+
+
+class LiveReportResponse(ApiModel):
+    """`sequence` is above the request's if the report was ignored."""
+
+    sequence: int
+
+
+class LiveBacklogRequest(ApiModel):
+    points: list[LiveTracePoint] = Field(min_length=1, max_length=MAX_BACKLOG_POINT_COUNT)
+
+
+class LiveFeedQuery(ApiModel):
+    scope: Literal["following", "everyone"] = "following"
+
+
+class LiveSpotQuery(ApiModel):
+    spot_id: Annotated[StorableText, Field(max_length=200)]
+
+
+class LiveRideView(LiveTotals):
+    """What one signed-in viewer may see of a ride. `position` is null inside a land ride's mask."""
+
+    session_id: UUID
+    owner: SessionOwner
+    sport_id: str
+    spot_id: str | None
+    spot_name: str | None
+    is_paused: bool
+    speed_ms: float | None
+    position: Position | None
+    is_exact: bool
+    last_at: datetime
+    age_sec: float
+
+
+class LiveRideDetail(LiveRideView):
+    # Lines of `[lon, lat]`, split wherever points are missing or masked.
+    trace: list[list[tuple[float, float]]]
+
+
+class LiveRideList(ApiModel):
+    items: list[LiveRideView]
+
+
+class LastPosition(Position):
+    last_at: datetime
+    age_sec: float
+    accuracy_m: float
+    speed_ms: float | None
+    battery_level: float | None
+
+
+class TrackedRide(LiveTotals):
+    rider_name: str
+    sport_id: str
+    is_paused: bool
+    finished_at: datetime | None
+    position: LastPosition | None
+    trace: list[list[tuple[float, float]]]
+
+
+class TrackingState(ApiModel):
+    """What the holder of a tracking link sees. `ride` is null if, and only if, `status` is `none`."""
+
+    status: TrackingStatus
+    ride: TrackedRide | None = None
