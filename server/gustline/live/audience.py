@@ -75,7 +75,7 @@ def _list_recipients(ride: LiveRide) -> dict[UUID, bool]:
         .where(LiveRide.session_id == ride.session_id, Follow.is_approved, is_live_ride_visible(Follow.follower_id))
         .where(exists().where(SocketLease.user_id == Follow.follower_id))
     )
-    return {user_id: is_exact for user_id, is_exact in get_db().execute(query)}
+    return dict(get_db().execute(query).all())
 
 
 def _is_own_or_followed(viewer: User) -> ColumnElement[bool]:

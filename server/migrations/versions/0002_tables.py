@@ -221,6 +221,39 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "provider", name=op.f("pk_linked_services")),
     )
     op.create_table(
+        "live_rides",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=True),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column("sport_id", sa.Text(), nullable=False),
+        sa.Column("visibility", sa.Text(), nullable=False),
+        sa.Column("is_paused", sa.Boolean(), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("moving_sec", sa.Double(), nullable=False),
+        sa.Column("distance_m", sa.Double(), nullable=False),
+        sa.Column("max_speed_ms", sa.Double(), nullable=True),
+        sa.Column("best_jump_height_m", sa.Double(), nullable=True),
+        sa.Column("last_fix_t", sa.BigInteger(), nullable=True),
+        sa.Column("last_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lon", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("speed_ms", sa.Double(), nullable=True),
+        sa.Column("battery_level", sa.Double(), nullable=True),
+        sa.Column("origin_lat", sa.Double(), nullable=True),
+        sa.Column("origin_lon", sa.Double(), nullable=True),
+        sa.Column("rounded_lat", sa.Double(), nullable=True),
+        sa.Column("rounded_lon", sa.Double(), nullable=True),
+        sa.Column("spot_id", sa.Text(), nullable=True),
+        sa.Column("spot_name", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_live_rides_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_live_rides")),
+        sa.UniqueConstraint("token", name=op.f("uq_live_rides_token")),
+    )
+    op.create_index(op.f("ix_live_rides_user_id"), "live_rides", ["user_id"], unique=False)
+    op.create_table(
         "logins",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -525,6 +558,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("session_id", "user_id", name=op.f("pk_likes")),
     )
     op.create_index(op.f("ix_likes_user_id"), "likes", ["user_id"], unique=False)
+    op.create_table(
+        "live_points",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("t", sa.BigInteger(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["live_rides.session_id"], name=op.f("fk_live_points_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("session_id", "t", name=op.f("pk_live_points")),
+    )
     op.create_table(
         "memberships",
         sa.Column("conversation_id", sa.Uuid(), nullable=False),

@@ -3,6 +3,8 @@ import { selectUser } from '../auth/authSlice'
 import { liveSharingActions, selectIsShownInFeed } from './liveSharingSlice'
 
 const REPORT_TIMEOUT_MS = 15_000
+// The reported fix joins the trace itself, so a backlog point this close to it is not worth a request.
+const MIN_POINT_INTERVAL_MS = 5000
 
 /** Returns `sendReport(userId, ride, progress)`, which rejects with an ApiError. `progress` may be undefined. */
 export function createReportSender({ dispatch, getState, clock }) {
@@ -37,7 +39,7 @@ export function createReportSender({ dispatch, getState, clock }) {
     if (revision !== deliveredRevision) dispatch(liveSharingActions.revisionDelivered({ userId, sessionId, revision }))
 
     if (!progress || !body.fix) return
-    const points = progress.listBacklogBefore(body.fix.t)
+    const points = progress.listBacklogBefore(body.fix.t - MIN_POINT_INTERVAL_MS)
     if (points.length > 0) await sendRequest({ url: `${url}/points`, method: 'POST', body: { points }, userId })
     progress.removeBacklogUntil(body.fix.t)
   }

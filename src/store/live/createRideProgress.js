@@ -5,9 +5,10 @@ const MAX_BACKLOG_POINT_COUNT = 360
 const MAX_PREFERRED_FIX_AGE_MS = 60_000
 
 /** Keeps what there is to report of one ride, from the recorder's snapshots. */
-export function createRideProgress({ clock, track }) {
+export function createRideProgress(clock) {
   let snapshot = null
   let fix = null
+  let firstPoint
   let backlog = []
 
   /** A poor fix replaces an accurate one only once that is MAX_PREFERRED_FIX_AGE_MS old. */
@@ -16,7 +17,9 @@ export function createRideProgress({ clock, track }) {
   }
 
   return {
-    addSnapshot(newSnapshot) {
+    /** `track` is null for the first snapshot, which the recorder publishes while it starts. */
+    addSnapshot(newSnapshot, track) {
+      firstPoint ??= track?.points[0]
       const { lastFix } = newSnapshot
       if (lastFix && lastFix !== snapshot?.lastFix && isPreferredFix(lastFix)) {
         const speedMs = isAccurateFix(lastFix) ? newSnapshot.speedMs : null
@@ -29,7 +32,6 @@ export function createRideProgress({ clock, track }) {
     getProgress() {
       const { movingSec, distanceM, maxSpeedMs } = snapshot.totals
       const bestJumpHeightM = snapshot.jumps.length ? Math.max(...snapshot.jumps.map((jump) => jump.heightM)) : null
-      const [firstPoint] = track.points
       return {
         fix,
         isPaused: snapshot.isPaused,

@@ -39,12 +39,9 @@ export function startLiveSharing() {
       if (!snapshot.session) return
       const { id: sessionId, userId, sportId } = snapshot.session
       const isNewRide = !isRecording({ sessionId })
-      if (isNewRide) {
-        const progress = createRideProgress({ clock, track: dispatch(getLiveTrack()) })
-        latest = { userId, sessionId, progress, isRecording: true }
-      }
+      if (isNewRide) latest = { userId, sessionId, progress: createRideProgress(clock), isRecording: true }
       const hadFix = latest.progress.hasFix()
-      latest.progress.addSnapshot(snapshot)
+      latest.progress.addSnapshot(snapshot, dispatch(getLiveTrack()))
       if (isNewRide) {
         // Its link would otherwise be bound to two rides.
         listInterruptedRides(userId).forEach((ride) => finishRide(userId, ride.sessionId, { endT: clock.now() }))
