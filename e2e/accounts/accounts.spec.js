@@ -71,6 +71,22 @@ test('a rider whose token was revoked signs in again from the banner', async ({ 
   await expect(phone.getByText('You are signed out')).toHaveCount(0)
 })
 
+test('a rider whose token was revoked signs in again with a link, and is back on the screen they left', async ({
+  phone,
+}) => {
+  const { user } = await signUpRider(phone)
+  await followMailedLink(phone, await waitForMail(phone, user.email, /Confirm your email/))
+  await expect(phone.getByText('Your email address is confirmed.')).toBeVisible()
+  await openScreen(phone, 'About')
+  await revokeTokens(phone)
+  await openScreen(phone, 'Reauthenticate')
+
+  await pressButton(phone, 'Email me a sign-in link')
+  await followMailedLink(phone, await waitForMail(phone, user.email, /sign-in link/))
+
+  await expect(phone.getByRole('heading', { name: 'About' })).toBeVisible()
+})
+
 test('deleting an account signs its other phone out', async ({ phone }) => {
   const rider = await signUpRider(phone)
 

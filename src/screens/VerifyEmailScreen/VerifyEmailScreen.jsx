@@ -19,5 +19,12 @@ export function VerifyEmailScreen({ navigation, route }) {
     if (navigation.isFocused()) navigation.goBack()
   }
 
-  return <LinkProgress title={t('auth.verifying')} redeemLink={redeemLink} onClose={navigation.goBack} />
+  return (
+    <LinkProgress
+      key={route.params.code}
+      title={t('auth.verifying')}
+      redeemLink={redeemLink}
+      onClose={navigation.goBack}
+    />
+  )
 }
