@@ -70,10 +70,10 @@ def refresh_demo_forecast() -> None:
         return
     valid_times = [run_at + timedelta(hours=offset) for offset in STEP_OFFSETS_HOURS]
     for geometry in GRIDS:
-        store_run(RunDraft(DEMO_SOURCE, run_at, geometry, valid_times, partial(_compute_grid, geometry)))
+        store_run(RunDraft(DEMO_SOURCE, run_at, geometry, valid_times, partial(compute_weather_grid, geometry)))
 
 
-def _compute_grid(geometry: GridGeometry, valid_at: datetime) -> FloatArray:
+def compute_weather_grid(geometry: GridGeometry, valid_at: datetime) -> FloatArray:
     lats = geometry.south + geometry.lat_step * np.arange(geometry.row_count, dtype=float)[:, None]
     lons = geometry.west + geometry.lon_step * np.arange(geometry.column_count, dtype=float)
     return compute_weather(lats, lons, np.array(valid_at.timestamp() / 3600))

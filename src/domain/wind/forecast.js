@@ -1,6 +1,7 @@
 /** @typedef {import('../../store/api/generated/schema').components['schemas']['SpotForecastHour']} SpotForecastHour */
 
 const HOUR_MS = 3_600_000
+const NOON_HOUR = 12
 
 const getEndT = (hour) => Date.parse(hour.at) + HOUR_MS
 
@@ -30,8 +31,10 @@ export function findOutlook(hours, nowT) {
   return { kind: 'goodUntil', t: getEndT(lastHour) }
 }
 
-/** Returns the hours of each of the spot's days that has not ended. */
+/** Returns the hours of each of the spot's days that has not ended, without a last day that stops before noon. */
 export function groupRemainingDays(hours, nowT) {
   const dates = [...new Set(hours.filter((hour) => getEndT(hour) > nowT).map((hour) => hour.localDate))]
-  return dates.map((date) => ({ date, hours: hours.filter((hour) => hour.localDate === date) }))
+  return dates
+    .map((date) => ({ date, hours: hours.filter((hour) => hour.localDate === date) }))
+    .filter((day, index) => index === 0 || day.hours.at(-1).localHour >= NOON_HOUR)
 }

@@ -7,7 +7,7 @@ const toT = (hour) => Date.UTC(2026, 6, 15) + hour * HOUR_MS
 function buildHours(goodHourIndexes) {
   return Array.from({ length: 48 }, (_, index) => {
     const at = new Date(toT(index)).toISOString()
-    return { at, localDate: at.slice(0, 10), isGood: goodHourIndexes.includes(index) }
+    return { at, localDate: at.slice(0, 10), localHour: index % 24, isGood: goodHourIndexes.includes(index) }
   })
 }
 
@@ -36,6 +36,10 @@ test('a stored forecast that has run out has no outlook', () => {
 
 test('days that have ended are left out', () => {
   expect(groupRemainingDays(buildHours([]), toT(30)).map((day) => day.date)).toEqual(['2026-07-16'])
+})
+
+test('a last day that stops before noon is left out', () => {
+  expect(groupRemainingDays(buildHours([]).slice(0, 30), toT(1)).map((day) => day.date)).toEqual(['2026-07-15'])
 })
 
 test('a fresh station is preferred to a nearer one that is over 30 minutes old', () => {

@@ -9,6 +9,7 @@ import { VisibilityRow } from '../../ui/session/VisibilityRow'
 import { describeHome } from '../../ui/settings/HomeRegionEditor'
 import { useAccountSettings } from '../../ui/settings/useAccountSettings'
 import { ChoiceRow } from './components/ChoiceRow'
+import { SubscriptionRow } from './components/SubscriptionRow'
 import { VerificationBanner } from './components/VerificationBanner'
 
 const APPEARANCE_ICONS = { system: 'cellphone', light: 'weather-sunny', dark: 'weather-night' }
@@ -99,6 +100,7 @@ export function SettingsScreen({ navigation }) {
       </Card>
 
       <Card isFlush title={t('settings.sections.account')}>
+        <SubscriptionRow />
         <ListRow
           icon="key-outline"
           title={user.hasPassword ? t('password.changeTitle') : t('password.chooseTitle')}

@@ -18,6 +18,11 @@ export function YouScreen({ navigation }) {
           onPress={() => navigation.navigate('MySessions')}
         />
         <ListRow icon="chart-bar" title={t('stats.title')} onPress={() => navigation.navigate('Stats')} />
+        <ListRow
+          icon="bell-ring-outline"
+          title={t('spotAlerts.title')}
+          onPress={() => navigation.navigate('SpotAlerts')}
+        />
       </Card>
       <Card isFlush>
         <ListRow

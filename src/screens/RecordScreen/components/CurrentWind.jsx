@@ -1,20 +1,18 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { useServices } from '../../../services/ServicesContext'
-import { useGetSpotForecastQuery } from '../../../store/api/generated/api'
+import { findCurrentHour } from '../../../domain/wind/forecast'
+import { useGetSpotForecastQuery } from '../../../store/spots/spotsApi'
 import { AppText } from '../../../ui'
+import { useNow } from '../../../ui/useNow'
+import { useWeatherQueryOptions } from '../../../ui/wind/useWeatherQueryOptions'
 import { WindPill } from '../../../ui/wind/WindPill'
-
-const HOUR_MS = 3_600_000
 
 /** The spot's forecast for this hour. It renders nothing without one, since a ride can start all the same. */
 export function CurrentWind({ spotId }) {
   const { t } = useTranslation()
-  const { clock } = useServices()
-  const { currentData: forecast } = useGetSpotForecastQuery({ spotId }, { refetchOnMountOrArgChange: true })
-  const hourStartT = Math.floor(clock.now() / HOUR_MS) * HOUR_MS
-  const hour = forecast?.hours.find(({ at }) => Date.parse(at) === hourStartT)
+  const { currentData: forecast } = useGetSpotForecastQuery({ spotId }, useWeatherQueryOptions())
+  const hour = findCurrentHour(forecast?.hours ?? [], useNow())
   if (!hour) return null
   return (
     <View style={styles.wind}>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { useNearestSpots } from '../../../store/spots/useNearestSpots'
@@ -10,6 +11,7 @@ const MAX_SHORT_DISTANCE_M = 300
 
 export function NearestSpotRow({ position }) {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const { formatDistance, formatHeight } = useFormatters()
   const [spot] = useNearestSpots(position).spots
   if (!position) return <ListRow title={t('record.noPosition')} subtitle={t('record.noPositionHint')} />
@@ -23,6 +25,7 @@ export function NearestSpotRow({ position }) {
       title={spot.name}
       subtitle={t('record.nearestSpot', { distance: distance.text })}
       trailing={<CurrentWind spotId={spot.id} />}
+      onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id })}
     />
   )
 }

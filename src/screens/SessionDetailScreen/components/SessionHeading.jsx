@@ -14,7 +14,7 @@ export function SessionHeading({ session, sport }) {
   const navigation = useNavigation()
   const styles = useStyles(createStyles)
   const { formatDateTime } = useFormatters()
-  const { owner, spotName, wind } = session
+  const { owner, spotId, spotName, wind } = session
   return (
     <View style={styles.heading}>
       {owner && (
@@ -34,12 +34,21 @@ export function SessionHeading({ session, sport }) {
       <View style={styles.details}>
         <Icon name={sport.icon} size={16} color="textSecondary" />
         <AppText variant="caption" color="textSecondary" style={styles.fill}>
-          {[t(`sports.${sport.id}`), spotName, formatDateTime(session.startAt, session.timeZone)]
+          {[t(`sports.${sport.id}`), !spotId && spotName, formatDateTime(session.startAt, session.timeZone)]
             .filter(Boolean)
             .join(' · ')}
         </AppText>
         <SyncBadge session={session} />
       </View>
+      {spotId && (
+        <Touchable role="link" onPress={() => navigation.navigate('SpotDetail', { spotId })} style={styles.spotLink}>
+          <Icon name="windsock" size={16} color="primary" />
+          <AppText variant="label" color="primary" numberOfLines={1} style={styles.title}>
+            {spotName}
+          </AppText>
+          <Icon name="chevron-right" size={16} color="primary" />
+        </Touchable>
+      )}
     </View>
   )
 }
@@ -57,5 +66,7 @@ const createStyles = ({ spacing }) => ({
   },
   title: { flexShrink: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // The touch target overlaps the gaps around it.
+  spotLink: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: 44, marginVertical: -spacing.md },
   fill: { flex: 1 },
 })

@@ -16,7 +16,7 @@ export function WindNowCard({ spot, forecast, stations }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const styles = useStyles(createStyles)
-  const { formatAge, formatWind } = useFormatters()
+  const { formatAge, formatDistance, formatWind } = useFormatters()
   const nowT = useNow()
   const currentHour = findCurrentHour(forecast?.hours ?? [], nowT)
   const station = findReportingStation(stations, nowT)
@@ -54,7 +54,11 @@ export function WindNowCard({ spot, forecast, stations }) {
         <AppText variant="caption">{conditions.join(' · ')}</AppText>
         {station && (
           <AppText variant="footnote" color="textSecondary">
-            {t('wind.measuredAt', { station: station.name, age: formatAge(station.latest.measuredAt) })}
+            {t('wind.measuredAt', {
+              station: station.name,
+              distance: formatDistance(station.distanceM, 0).text,
+              age: formatAge(station.latest.measuredAt),
+            })}
           </AppText>
         )}
       </View>

@@ -1,0 +1,109 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { HttpResponse } from 'msw'
+
+import { setUpMockApi } from '../../../dev/test/mockApi'
+import { renderApp } from '../../../dev/test/renderApp'
+import { TEST_FORECAST, TEST_SPOT, TEST_STATION } from '../../../dev/test/testSpots'
+
+const api = setUpMockApi()
+const REVIEWS = { averageRating: null, reviewCount: 0, own: null, latest: [], photoIds: [] }
+const ALERTS = { freeLimit: 3, items: [{ spot: TEST_SPOT, minKn: 15, lastFiredAt: null, isPaused: false }] }
+
+beforeEach(() => {
+  api.respond('get', '/api/spots/bay', TEST_SPOT)
+  api.respond('get', '/api/spots/bay/forecast', TEST_FORECAST)
+  api.respond('get', '/api/spots/bay/review-summary', REVIEWS)
+  api.respond('get', '/api/stations/nearby', { items: [TEST_STATION] })
+  api.respond('get', '/api/spot-alerts', { freeLimit: 3, items: [] })
+})
+
+const openSpot = (options) => renderApp({ route: 'SpotDetail', params: { spotId: 'bay' }, ...options })
+
+async function pressRole(role, name) {
+  const element = await screen.findByRole(role, { name, disabled: false })
+  await act(async () => fireEvent.press(element))
+}
+
+function recordRequests(method, path, response) {
+  const bodies = []
+  api.respond(method, path, async ({ request }) => {
+    bodies.push(await request.json())
+    return HttpResponse.json(response)
+  })
+  return bodies
+}
+
+it('sets the forecast beside the measured wind', async () => {
+  await openSpot()
+
+  expect(await screen.findByLabelText('Forecast 24 kn')).toBeOnTheScreen()
+  expect(await screen.findByLabelText('Measured 26 kn')).toBeOnTheScreen()
+  expect(screen.getByText('Good until 17:00')).toBeOnTheScreen()
+})
+
+it('shows no data, not zero, without a forecast', async () => {
+  api.respond('get', '/api/spots/bay/forecast', { sources: [], hours: [] })
+  await openSpot()
+
+  expect(await screen.findByLabelText('Forecast No data')).toBeOnTheScreen()
+})
+
+it('says so when a tidal spot has no gauge', async () => {
+  await openSpot()
+
+  expect(await screen.findByText(/^Tidal, no gauge nearby/)).toBeOnTheScreen()
+})
+
+it('opens offline after a restart, with its age', async () => {
+  const { services } = await openSpot()
+  await screen.findByLabelText('Forecast 24 kn')
+  screen.unmount()
+
+  await openSpot({
+    services: { database: services.database },
+    prepare: ({ services: { clock, networkStatus } }) => {
+      networkStatus.setOnline(false)
+      clock.setTime(clock.now() + 3_600_000)
+    },
+  })
+
+  expect(await screen.findByLabelText('Forecast 22 kn')).toBeOnTheScreen()
+  expect(screen.getByText('You are offline. Last updated: 1 h ago.')).toBeOnTheScreen()
+})
+
+it("saves a threshold in knots after a step in the rider's unit", async () => {
+  api.respond('get', '/api/spot-alerts', ALERTS)
+  const bodies = recordRequests('put', '/api/spot-alerts/bay', ALERTS)
+  await openSpot({ user: { unitsWater: 'kmh' } })
+
+  await pressRole('button', 'Alert from 28 km/h, change')
+  await pressRole('button', 'More wind')
+  await pressRole('button', 'Save')
+
+  await waitFor(() => expect(bodies).toEqual([{ minKn: expect.closeTo(29 / 1.852) }]))
+})
+
+it('asks for a rating before it posts a review', async () => {
+  const bodies = recordRequests('put', '/api/spots/bay/reviews/mine', REVIEWS)
+  await openSpot()
+  await pressRole('button', 'Add review')
+
+  await pressRole('button', 'Post review')
+  expect(await screen.findByText('Choose from 1 to 5 stars.')).toBeOnTheScreen()
+  await pressRole('radio', '4 stars')
+  await pressRole('button', 'Post review')
+
+  await waitFor(() => expect(bodies).toEqual([{ rating: 4, text: '', photoIds: [] }]))
+})
+
+it('keeps the text of a review that could not be sent', async () => {
+  await openSpot()
+  await pressRole('button', 'Add review')
+  await pressRole('radio', '5 stars')
+  fireEvent.changeText(screen.getByLabelText('What should riders know?'), 'Wide launch')
+
+  await pressRole('button', 'Post review')
+
+  expect(await screen.findByText(/^No connection/)).toBeOnTheScreen()
+  expect(screen.getByDisplayValue('Wide launch')).toBeOnTheScreen()
+})
