@@ -1,8 +1,9 @@
 """Re-encodes a photo from its pixels, which leaves its metadata behind."""
 
+import struct
 from pathlib import Path
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from gustline.errors import ApiError
 from gustline.media.files import FILE_NAMES_BY_KIND, THUMBNAIL_FILE_NAME, ConvertedMedia
@@ -21,10 +22,12 @@ def convert_photo(source_path: Path, output_directory: Path) -> ConvertedMedia:
                 raise Image.DecompressionBombError
             color_profile = source.info.get("icc_profile") if source.mode in ("RGB", "RGBA") else None
             image = _flatten_image(source)
+        if 0 in image.size:
+            raise ValueError(f"image size is {image.size}")
     except Image.DecompressionBombError as error:
         raise ApiError("photo_too_many_pixels", "That photo is over 52 megapixels. Choose a smaller one.") from error
     # Pillow's decoders report damaged input with each of these.
-    except (OSError, SyntaxError, ValueError) as error:
+    except (IndexError, OSError, SyntaxError, ValueError, struct.error) as error:
         raise ApiError("photo_unreadable", "That file is damaged, or is not a JPEG, PNG, WebP or GIF photo.") from error
     image.save(output_directory / FILE_NAMES_BY_KIND["photo"], quality=JPEG_QUALITY, icc_profile=color_profile)
     save_thumbnail(image, output_directory, color_profile=color_profile)
@@ -40,10 +43,11 @@ def save_thumbnail(image: Image.Image, output_directory: Path, *, color_profile:
 def _flatten_image(source: Image.Image) -> Image.Image:
     """Return the upright, downscaled pixels of `source` on white, in a new image with no metadata."""
     source.draft(None, (MAX_EDGE_PX, MAX_EDGE_PX))
-    ImageOps.exif_transpose(source, in_place=True)
     # `convert` clips 16-bit greys instead of scaling them.
     pixels = (source.point(lambda value: value / 256) if source.mode == "I;16" else source).convert("RGBA")
     pixels.thumbnail((MAX_EDGE_PX, MAX_EDGE_PX))
     canvas = Image.new("RGB", pixels.size, "white")
     canvas.paste(pixels, mask=pixels)
-    return canvas
+    # `exif_transpose` on `source` would rewrite all of its tags, and fail on one that a camera has mistyped.
+    canvas.getexif()[ExifTags.Base.Orientation] = source.getexif().get(ExifTags.Base.Orientation, 1)
+    return ImageOps.exif_transpose(canvas)

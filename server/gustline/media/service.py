@@ -34,7 +34,7 @@ def store_media(*, owner: User, media_id: UUID, kind: MediaKind, upload: FileSto
     key = create_media_key(owner.id)
     try:
         converted = _convert_upload(upload, kind=kind, output_directory=get_directory(key))
-    except ApiError:
+    except Exception:
         delete_directory(key)
         raise
     values = {"id": media_id, "owner_id": owner.id, "kind": kind, "key": key, **asdict(converted)}

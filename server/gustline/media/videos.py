@@ -30,7 +30,7 @@ def convert_video(source_path: Path, output_directory: Path) -> ConvertedMedia:
         if round(duration_sec) > MAX_DURATION_SEC:
             raise ApiError("video_too_long", "Videos can be up to 60 seconds long.")
         frame = _read_first_frame(output_path)
-    except (ffmpeg.Error, subprocess.SubprocessError, UnidentifiedImageError) as error:
+    except (ffmpeg.Error, subprocess.CalledProcessError, UnidentifiedImageError) as error:
         raise _create_unreadable_error() from error
     save_thumbnail(frame, output_directory)
     return ConvertedMedia(width=frame.width, height=frame.height, duration_sec=duration_sec)

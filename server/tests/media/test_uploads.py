@@ -6,6 +6,8 @@ from uuid import uuid4
 import pytest
 from PIL import ExifTags, Image
 
+from gustline.errors import ApiError
+from gustline.media.photos import convert_photo
 from tests.support.media import encode_image, encode_video, send_upload
 from tests.support.riders import create_rider
 
@@ -53,6 +55,26 @@ def test_photo_orientation_is_applied(rider, client):
     exif[ExifTags.Base.Orientation] = 6
     media = send_upload(rider, encode_image(exif=exif)).json
     assert download_image(client, media["filePath"]).size == (media["width"], media["height"]) == (40, 60)
+
+
+def test_photo_with_a_mistyped_exif_tag_is_still_turned_upright(rider):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Camera"})
+    # Renumber the text tag Make (0x010F) as XResolution (0x011A), which must be a rational.
+    content = encode_image(exif=exif).replace(b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02", 1)
+    assert send_upload(rider, content).json["width"] == 40
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "GIF"])
+def test_photo_with_any_header_byte_zeroed_is_converted_or_refused(tmp_path, image_format):
+    content, codes = encode_image(image_format=image_format), set()
+    for offset in range(min(len(content), 200)):
+        (tmp_path / "upload").write_bytes(content[:offset] + b"\0" + content[offset + 1 :])
+        try:
+            convert_photo(tmp_path / "upload", tmp_path)
+        except ApiError as error:
+            codes.add(error.code)
+    assert codes == {"photo_unreadable"}
 
 
 @pytest.mark.parametrize("variant", ["filePath", "thumbnailPath"])
@@ -115,6 +137,11 @@ def test_photo_of_exactly_10_megabytes_is_accepted(rider):
 def test_video_of_60_seconds_is_accepted(rider, tmp_path):
     media = send_upload(rider, encode_video(tmp_path, duration_sec=60), kind="video").json
     assert media["durationSec"] == pytest.approx(60, abs=0.3)
+
+
+def test_hevc_video_is_stored_under_the_tag_that_ios_plays(rider, client, tmp_path):
+    media = send_upload(rider, encode_video(tmp_path, vcodec="libx265", suffix=".mov"), kind="video").json
+    assert probe_video(client.get(media["filePath"]).data)["streams"][0]["codec_tag_string"] == "hvc1"
 
 
 def test_video_without_sound_is_accepted(rider, tmp_path):

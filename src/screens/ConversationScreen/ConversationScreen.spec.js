@@ -59,6 +59,15 @@ test('a shared session that the viewer may not see says so', async () => {
   expect(await screen.findByText('Not visible to you')).toBeOnTheScreen()
 })
 
+test('a web address in a message opens from its menu', async () => {
+  const { services } = await openConversation({
+    messages: [buildMessage(1, { text: 'See https://example.com/wind.' })],
+  })
+  fireEvent.press(await screen.findByRole('button', { name: /^See https/ }))
+  fireEvent.press(await screen.findByText('Open link'))
+  expect(services.outputs).toContainEqual({ type: 'openedUrl', url: 'https://example.com/wind' })
+})
+
 test('a video opens in the player', async () => {
   mockApi.respond('get', '/api/media/clip', buildMediaResponse('clip', { kind: 'video' }))
   await openConversation({ messages: [buildMessage(1, { kind: 'video', text: null, mediaId: 'clip' })] })

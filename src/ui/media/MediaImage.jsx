@@ -5,15 +5,18 @@ import { Image, StyleSheet, View } from 'react-native'
 import { useResolveMediaQuery } from '../../store/media/mediaApi'
 import { useStyles } from '../../styles/ThemeProvider'
 import { Icon } from '../Icon'
+import { useIsOnline } from '../useIsOnline'
 
 /** The thumbnail of a photo or video, cropped to the size in `style`. A queued photo shows from its local file. */
 export function MediaImage({ mediaId, style }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const { currentData: media, isError } = useResolveMediaQuery(mediaId)
-  const [failedUri, setFailedUri] = useState()
   const uri = media?.thumbnailUri
-  const isUnavailable = isError || media?.state === 'rejected' || (Boolean(uri) && uri === failedUri)
+  // A load that failed is tried again when the network changes.
+  const attemptKey = `${useIsOnline()} ${uri}`
+  const [failedAttemptKey, setFailedAttemptKey] = useState()
+  const isUnavailable = isError || media?.state === 'rejected' || attemptKey === failedAttemptKey
   return (
     <View style={[styles.frame, style]}>
       {isUnavailable && (
@@ -22,7 +25,12 @@ export function MediaImage({ mediaId, style }) {
         </View>
       )}
       {uri && !isUnavailable && (
-        <Image aria-hidden source={{ uri }} onError={() => setFailedUri(uri)} style={StyleSheet.absoluteFill} />
+        <Image
+          aria-hidden
+          source={{ uri }}
+          onError={() => setFailedAttemptKey(attemptKey)}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {media?.kind === 'video' && !isUnavailable && (
         <View style={styles.playIcon}>

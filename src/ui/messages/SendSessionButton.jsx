@@ -6,10 +6,11 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectListedConversations } from '../../store/messages/conversationsSlice'
 import { queueMessage } from '../../store/messages/messageOutbox'
-import { ActionSheet, Banner, IconButton } from '..'
+import { ActionSheet, Banner, Icon, IconButton } from '..'
 import { ConversationAvatar } from './ConversationAvatar'
 import { getConversationTitle } from './messageText'
 
+const AVATAR_SIZE = 40
 const MAX_CONVERSATION_COUNT = 20
 
 /** Sends `session` to a recent conversation, or to any rider, and opens that conversation. */
@@ -34,12 +35,12 @@ export function SendSessionButton({ session }) {
   const actions = [
     ...conversations.slice(0, MAX_CONVERSATION_COUNT).map((conversation) => ({
       id: conversation.id,
-      leading: <ConversationAvatar conversation={conversation} size={40} />,
+      leading: <ConversationAvatar conversation={conversation} size={AVATAR_SIZE} />,
       title: getConversationTitle(conversation),
       onPress: () => sendSession(conversation.id),
     })),
     {
-      icon: 'account-search-outline',
+      leading: <Icon name="account-search-outline" color="primary" style={styles.searchIcon} />,
       title: t('messages.chooseRider'),
       onPress: () => navigation.navigate('NewMessage', { sessionId: session.id }),
     },
@@ -63,4 +64,7 @@ export function SendSessionButton({ session }) {
   )
 }
 
-const styles = StyleSheet.create({ notice: { marginHorizontal: 16, marginBottom: 8 } })
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: 16, marginBottom: 8 },
+  searchIcon: { width: AVATAR_SIZE, textAlign: 'center' },
+})

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
@@ -5,19 +6,24 @@ import { useDispatch, useSelector } from 'react-redux'
 import { describeError } from '../../../i18n/describeError'
 import { useServices } from '../../../services/ServicesContext'
 import { selectUserId } from '../../../store/auth/authSlice'
+import { useResolveMediaQuery } from '../../../store/media/mediaApi'
 import { discardMessage, retryMessage } from '../../../store/messages/messageOutbox'
 import { ActionSheet, Banner, useToast } from '../../../ui'
 import { ReportSheet } from '../../../ui/community/ReportSheet'
 import { useFormatters } from '../../../ui/useFormatters'
 
+// Punctuation at the end belongs to the sentence.
+const WEB_ADDRESS_PATTERN = /https?:\/\/\S*[^\s.,;:!?)]/gi
+
 /** `sheet` is menu, report or null. */
 export function MessageActions({ message, sheet, onChangeSheet }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { clipboard } = useServices()
-  const { showMessage } = useToast()
+  const { clipboard, linking } = useServices()
+  const { showMessage, showError } = useToast()
   const { formatDateTime } = useFormatters()
   const isOwn = useSelector(selectUserId) === message.sender.id
+  const { currentData: media } = useResolveMediaQuery(message.mediaId ?? skipToken)
   const isFailed = message.status === 'failed'
   const closeSheet = () => onChangeSheet(null)
 
@@ -26,7 +32,19 @@ export function MessageActions({ message, sheet, onChangeSheet }) {
     showMessage(t('messages.copied'))
   }
   const actions = [
-    isFailed && { icon: 'refresh', title: t('common.retry'), onPress: () => dispatch(retryMessage(message)) },
+    isFailed &&
+      media?.state !== 'rejected' && {
+        icon: 'refresh',
+        title: t('common.retry'),
+        onPress: () => dispatch(retryMessage(message)),
+      },
+    ...[...new Set(message.text?.match(WEB_ADDRESS_PATTERN))].map((url) => ({
+      id: url,
+      icon: 'open-in-new',
+      title: t('messages.openLink'),
+      subtitle: url,
+      onPress: () => linking.openUrl(url).catch(showError),
+    })),
     message.text && { icon: 'content-copy', title: t('messages.copy'), onPress: copyText },
     !isOwn && { icon: 'flag-outline', title: t('messages.report'), onPress: () => onChangeSheet('report') },
     message.status && {

@@ -38,6 +38,10 @@ function SessionSummary({ session }) {
   const styles = useStyles(createStyles)
   const sport = getSport(session.sportId)
   const metrics = listCardMetrics({ session, sport, formatters: useFormatters(sport), t })
+  const describeMetric = ({ label, value, unit }) => {
+    const text = [value, unit].join(' ').trim()
+    return label === t('session.bestJump') ? t('messages.jumpHeight', { height: text }) : text
+  }
   return (
     <>
       <TraceThumbnail preview={session.preview} sport={sport} style={styles.picture} />
@@ -46,7 +50,7 @@ function SessionSummary({ session }) {
           {getSessionTitle(session, t)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {metrics.map(({ value, unit }) => [value, unit].join(' ').trim()).join(' · ')}
+          {metrics.map(describeMetric).join(' · ')}
         </AppText>
       </View>
     </>

@@ -1,0 +1,46 @@
+import { uploadPhoto } from '../../dev/seed/messagingRequests'
+import { signIn, signUpRider } from '../support/accounts'
+import { expect, openScreen, restartApp, setAirplaneMode, test } from '../support/fixtures'
+import { addSession } from '../support/logbook'
+import { createPhotoFile, getImageWidth, pickFiles } from '../support/messages'
+
+test('a photo added to a session offline reaches a second device', async ({ phone, openPhone }) => {
+  const rider = await signUpRider(phone)
+  await setAirplaneMode(phone, true)
+  const sessionId = await addSession(phone, { startT: Date.now() - 3_600_000, durationSec: 300, visibility: 'private' })
+  await openScreen(phone, 'SessionDetail', { sessionId })
+  await openScreen(phone, 'EditSession', { sessionId })
+  await pickFiles(phone, 'Add photos', [createPhotoFile()])
+  await expect(phone.getByRole('button', { name: 'Remove photo 1' })).toBeVisible()
+  await phone.getByRole('button', { name: /^Save/ }).click()
+  const getPhoto = (device) => device.getByRole('button', { name: 'Open photo 1 of 1' })
+  await expect(getPhoto(phone).getByLabel('Waiting to upload')).toBeVisible()
+
+  await restartApp(phone)
+  await setAirplaneMode(phone, false)
+  const readPhotoIds = () =>
+    rider.request('GET', `/api/sessions/${sessionId}`).then(
+      ({ photoIds }) => photoIds,
+      () => [],
+    )
+  await expect.poll(readPhotoIds).toHaveLength(1)
+
+  const secondDevice = await openPhone()
+  await signIn(secondDevice, rider.user.email)
+  await openScreen(secondDevice, 'SessionDetail', { sessionId })
+  await expect.poll(() => getImageWidth(getPhoto(secondDevice))).toBe(720)
+})
+
+test('the viewer moves to the next photo on a swipe, and zooms on a double tap', async ({ phone }) => {
+  const rider = await signUpRider(phone)
+  await openScreen(phone, 'MediaViewer', { mediaIds: [await uploadPhoto(rider), await uploadPhoto(rider)] })
+  const photo = phone.getByRole('img', { name: 'Photo' })
+  await photo.hover()
+  await phone.mouse.down()
+  await phone.mouse.move(20, 420, { steps: 10 })
+  await phone.mouse.up()
+  await expect(phone.getByText('2 / 2')).toBeVisible()
+
+  await photo.dblclick({ delay: 30 })
+  await expect.poll(async () => (await photo.boundingBox()).width).toBe(390 * 2.5)
+})
