@@ -1,5 +1,7 @@
 """gunicorn reads this file from the working directory. WEB_CONCURRENCY sets the process count, and PORT the port."""
 
+import gc
+
 from psycogreen.gevent import patch_psycopg
 
 wsgi_app = "gustline.wsgi:app"
@@ -11,5 +13,8 @@ accesslog = None
 
 
 def post_worker_init(_worker: object) -> None:
-    """Let other greenlets run while psycopg2 waits for PostgreSQL."""
+    # Other greenlets run while psycopg2 waits for PostgreSQL.
     patch_psycopg()
+    # A full collection would walk every object of the loaded application, and stall a request for tens of ms.
+    gc.freeze()
+    gc.set_threshold(50_000)

@@ -1,3 +1,5 @@
+import { writeFileSync } from 'node:fs'
+
 import { signInDemoRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { expect, getApiUrl, openScreen, test } from '../support/fixtures'
@@ -13,6 +15,6 @@ test('linked services and the public session page', async ({ phone }) => {
   const url = `${await getApiUrl(phone)}/sessions/${session.id}`
   await phone.goto(url)
   await captureScreen(phone, 'web-session')
-  await phone.goto(`${url}/card.png`)
-  await phone.screenshot({ path: `screenshots/${test.info().project.name}/web-session-card.png` })
+  const card = await phone.request.get(`${url}/card.png`)
+  writeFileSync(`screenshots/${test.info().project.name}/web-session-card.png`, await card.body())
 })

@@ -3,6 +3,8 @@
 from typing import Any
 
 from apiflask import APIFlask
+from flask.json.provider import DefaultJSONProvider
+from pydantic_core import to_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from gustline.accounts.authentication import init_authentication
@@ -19,7 +21,16 @@ from gustline.settings import Settings
 MAX_REQUEST_BYTES = 2 * 1024 * 1024
 
 
+class FastJsonProvider(DefaultJSONProvider):
+    """Writes a page of traces several times faster than the standard library."""
+
+    def dumps(self, obj: Any, **_kwargs: Any) -> str:
+        return to_json(obj).decode()
+
+
 class GustlineApp(APIFlask):
+    json_provider_class = FastJsonProvider
+
     def log_exception(self, exc_info: Any) -> None:
         """Log the route pattern in place of Flask's default, the path, which can hold a token."""
         self.logger.error("%s failed", describe_request(), exc_info=exc_info)

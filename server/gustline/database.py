@@ -6,6 +6,7 @@ from datetime import datetime
 from typing import Any, ClassVar
 
 from flask import Flask, Response, current_app, g
+from pydantic_core import from_json
 from sqlalchemy import URL, DateTime, Double, Engine, MetaData, Text, create_engine, make_url
 from sqlalchemy.orm import DeclarativeBase, Session
 
@@ -36,6 +37,7 @@ def init_database(app: Flask, settings: Settings) -> None:
         pool_size=settings.database_pool_size,
         pool_pre_ping=True,
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={"options": "-c timezone=UTC"},
     )
     app.after_request(_commit_successful_request)

@@ -25,6 +25,8 @@ class Mask:
     def covers(self, *, lat: float, lon: float) -> bool:
         for endpoint_lon, endpoint_lat, lon_scale in self._endpoints:
             north_m = (lat - endpoint_lat) * _METRES_PER_DEGREE - self._offset_north_m
+            if abs(north_m) > MASK_RADIUS_M:
+                continue
             east_m = ((lon - endpoint_lon + 180) % 360 - 180) * lon_scale * _METRES_PER_DEGREE - self._offset_east_m
             if math.hypot(east_m, north_m) <= MASK_RADIUS_M:
                 return True

@@ -10,25 +10,26 @@ from gustline.social.models import Block, Follow
 
 RiderId = SQLColumnExpression[UUID] | UUID
 
+# Aliases keep the subqueries from correlating with a caller's tables. Making one takes longer than running the query.
+_follow, _rider, _block = aliased(Follow), aliased(User), aliased(Block)
+
 
 def is_following(viewer_id: RiderId | None, rider_id: RiderId) -> ColumnElement[bool]:
     """True if the rider has the viewer as an approved follower."""
     if viewer_id is None:
         return false()
-    follow = aliased(Follow)
-    return exists().where(follow.follower_id == viewer_id, follow.followee_id == rider_id, follow.is_approved)
+    return exists().where(_follow.follower_id == viewer_id, _follow.followee_id == rider_id, _follow.is_approved)
 
 
 def is_rider_visible(viewer_id: RiderId | None, rider_id: RiderId) -> ColumnElement[bool]:
     """True unless the rider's account is deleted or either of the two has blocked the other."""
-    rider, block = aliased(User), aliased(Block)
-    is_active = exists().where(rider.id == rider_id, rider.deleted_at.is_(None))
+    is_active = exists().where(_rider.id == rider_id, _rider.deleted_at.is_(None))
     if viewer_id is None:
         return is_active
     return and_(
         is_active,
-        ~exists().where(block.blocker_id == viewer_id, block.blocked_id == rider_id),
-        ~exists().where(block.blocker_id == rider_id, block.blocked_id == viewer_id),
+        ~exists().where(_block.blocker_id == viewer_id, _block.blocked_id == rider_id),
+        ~exists().where(_block.blocker_id == rider_id, _block.blocked_id == viewer_id),
     )
 
 

@@ -12,9 +12,13 @@ from gustline.sessions.models import SportSession
 
 def is_session_visible(viewer_id: UUID | None) -> ColumnElement[bool]:
     """Return the SQL condition on `SportSession`. Add `visibility != 'private'` to use the feed's index."""
-    is_owner = SportSession.user_id == viewer_id if viewer_id else false()
-    is_shared = and_(~SportSession.is_hidden, is_in_audience(viewer_id, SportSession.user_id, SportSession.visibility))
-    return and_(or_(is_owner, is_shared), is_rider_visible(viewer_id, SportSession.user_id))
+    return and_(is_session_shared(viewer_id, SportSession), is_rider_visible(viewer_id, SportSession.user_id))
+
+
+def is_session_shared(viewer_id: UUID | None, session: type[SportSession]) -> ColumnElement[bool]:
+    """The part of `is_session_visible` that depends on the session, which may be an alias, and not on its owner."""
+    is_owner = session.user_id == viewer_id if viewer_id else false()
+    return or_(is_owner, and_(~session.is_hidden, is_in_audience(viewer_id, session.user_id, session.visibility)))
 
 
 def find_visible_session(*, viewer_id: UUID | None, session_id: UUID) -> SportSession | None:

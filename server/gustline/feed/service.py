@@ -1,11 +1,10 @@
-from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, literal, select, true, union_all
-from sqlalchemy.orm import joinedload
+from sqlalchemy import ColumnElement, Select, and_, exists, func, literal, select, true, union_all
+from sqlalchemy.orm import aliased, joinedload
 
-from gustline.access.sessions import is_session_visible
+from gustline.access.sessions import is_session_shared, is_session_visible
 from gustline.access.views import build_session_view
 from gustline.accounts.models import User
 from gustline.clock import get_now
@@ -19,9 +18,11 @@ from gustline.social.riders import get_visible_rider
 
 PAGE_SIZE = 10
 # Up to this many followees, reading the newest sessions of each is faster than filtering everyone's.
-MAX_MERGED_FOLLOWEE_COUNT = 120
+MAX_MERGED_FOLLOWEE_COUNT = 200
 # A session dated further ahead would stay at the top of every feed.
 MAX_CLOCK_SKEW = timedelta(days=1)
+
+_earlier = aliased(SportSession)
 
 
 def get_feed_page(*, viewer: User, scope: FeedScope, cursor: str | None) -> FeedPage:
@@ -61,31 +62,30 @@ def _select_page_ids(viewer: User, cursor: str | None, *conditions: ColumnElemen
 
 def _load_page(viewer: User, page_ids: Select[UUID], following_count: int | None = None) -> FeedPage:
     session_ids = get_db().scalars(page_ids).all()
-    query = select(SportSession).options(joinedload(SportSession.owner)).where(SportSession.id.in_(session_ids))
-    sessions = get_db().scalars(query.order_by(SportSession.start_at.desc(), SportSession.id.desc())).all()
+    query = select(SportSession, _has_record_jump(viewer)).options(joinedload(SportSession.owner))
+    query = query.where(SportSession.id.in_(session_ids)).order_by(SportSession.start_at.desc(), SportSession.id.desc())
+    rows = get_db().execute(query).all()
     reactions_by_id = count_reactions(viewer=viewer, session_ids=session_ids)
-    record_ids = _find_record_jump_ids(viewer, sessions)
     items = [
         FeedItem.model_construct(
             **dict(build_session_view(session, viewer_id=viewer.id)),
             reactions=reactions_by_id[session.id],
-            has_record_jump=session.id in record_ids,
+            has_record_jump=has_record_jump,
         )
-        for session in sessions
+        for session, has_record_jump in rows
         if session.id in reactions_by_id
     ]
-    next_cursor = build_next_cursor(sessions, PAGE_SIZE, lambda session: (session.start_at, session.id))
+    next_cursor = build_next_cursor(items, PAGE_SIZE, lambda item: (item.start_at, item.id))
     return FeedPage(items=items, next_cursor=next_cursor, following_count=following_count)
 
 
-def _find_record_jump_ids(viewer: User, sessions: Sequence[SportSession]) -> set[UUID]:
-    owner_ids = {session.user_id for session in sessions if session.best_jump_height_m}
-    earlier_best = func.max(SportSession.best_jump_height_m).over(
-        partition_by=SportSession.user_id, order_by=SportSession.start_at, rows=(None, -1)
+def _has_record_jump(viewer: User) -> ColumnElement[bool]:
+    """True if the session's best jump beats those of all the owner's earlier sessions that `viewer` may see."""
+    has_earlier_jump = exists().where(
+        _earlier.user_id == SportSession.user_id,
+        _earlier.start_at < SportSession.start_at,
+        _earlier.best_jump_height_m.is_not(None),
+        is_session_shared(viewer.id, _earlier),
     )
-    history = (
-        select(SportSession.id, (SportSession.best_jump_height_m > earlier_best).label("is_record"))
-        .where(SportSession.user_id.in_(owner_ids), is_session_visible(viewer.id))
-        .subquery()
-    )
-    return set(get_db().scalars(select(history.c.id).where(history.c.is_record)))
+    has_higher_jump = has_earlier_jump.where(_earlier.best_jump_height_m >= SportSession.best_jump_height_m)
+    return and_(SportSession.best_jump_height_m.is_not(None), ~has_higher_jump, has_earlier_jump)
