@@ -1,9 +1,11 @@
 """Runs the development server: `python -m dev [--port PORT] [--temporary-database]`."""
 
 import logging
+import os
 import signal
 import sys
 from contextlib import ExitStack
+from tempfile import TemporaryDirectory
 from uuid import uuid4
 
 import click
@@ -22,7 +24,7 @@ from gustline.scheduler.service import list_jobs
 @click.command()
 @click.option("--host", default="127.0.0.1")
 @click.option("--port", default=8000)
-@click.option("--temporary-database", is_flag=True, help="Use a new database and drop it on exit.")
+@click.option("--temporary-database", is_flag=True, help="Use a new database and media directory, deleted on exit.")
 @click.option("--log-requests", is_flag=True)
 def run_dev_server(host: str, port: int, temporary_database: bool, log_requests: bool) -> None:
     logging.basicConfig(level=logging.WARNING, format="%(name)s: %(message)s")
@@ -35,6 +37,7 @@ def run_dev_server(host: str, port: int, temporary_database: bool, log_requests:
         _create_database(database_url)
         if temporary_database:
             cleanup.callback(drop_database, database_url)
+            os.environ["MEDIA_DIRECTORY"] = cleanup.enter_context(TemporaryDirectory(ignore_cleanup_errors=True))
         upgrade_database(database_url)
         app = create_dev_app(database_url=database_url, public_url=f"http://{host}:{port}")
         seed_database(app)

@@ -22,8 +22,6 @@ def convert_photo(source_path: Path, output_directory: Path) -> ConvertedMedia:
                 raise Image.DecompressionBombError
             color_profile = source.info.get("icc_profile") if source.mode in ("RGB", "RGBA") else None
             image = _flatten_image(source)
-        if 0 in image.size:
-            raise ValueError(f"image size is {image.size}")
     except Image.DecompressionBombError as error:
         raise ApiError("photo_too_many_pixels", "That photo is over 52 megapixels. Choose a smaller one.") from error
     # Pillow's decoders report damaged input with each of these.
@@ -35,9 +33,14 @@ def convert_photo(source_path: Path, output_directory: Path) -> ConvertedMedia:
 
 
 def save_thumbnail(image: Image.Image, output_directory: Path, *, color_profile: bytes | None = None) -> None:
-    thumbnail = image.copy()
-    thumbnail.thumbnail((THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX))
+    thumbnail = _downscale_image(image, max_edge_px=THUMBNAIL_EDGE_PX)
     thumbnail.save(output_directory / THUMBNAIL_FILE_NAME, quality=JPEG_QUALITY, icc_profile=color_profile)
+
+
+def _downscale_image(image: Image.Image, *, max_edge_px: int) -> Image.Image:
+    """Unlike `Image.thumbnail`, keep at least one pixel of a very narrow image."""
+    scale = min(1, max_edge_px / max(image.size))
+    return image.resize((max(1, round(image.width * scale)), max(1, round(image.height * scale))), reducing_gap=2)
 
 
 def _flatten_image(source: Image.Image) -> Image.Image:
@@ -45,7 +48,7 @@ def _flatten_image(source: Image.Image) -> Image.Image:
     source.draft(None, (MAX_EDGE_PX, MAX_EDGE_PX))
     # `convert` clips 16-bit greys instead of scaling them.
     pixels = (source.point(lambda value: value / 256) if source.mode == "I;16" else source).convert("RGBA")
-    pixels.thumbnail((MAX_EDGE_PX, MAX_EDGE_PX))
+    pixels = _downscale_image(pixels, max_edge_px=MAX_EDGE_PX)
     canvas = Image.new("RGB", pixels.size, "white")
     canvas.paste(pixels, mask=pixels)
     # `exif_transpose` on `source` would rewrite all of its tags, and fail on one that a camera has mistyped.

@@ -90,6 +90,11 @@ def test_thumbnail_is_downscaled(rider, client):
     assert download_image(client, media["thumbnailPath"]).size == (720, 360)
 
 
+def test_very_narrow_photo_keeps_one_pixel(rider, client):
+    media = send_upload(rider, encode_image(Image.new("RGB", (2, 20_000)), "PNG")).json
+    assert download_image(client, media["thumbnailPath"]).size == (1, 720)
+
+
 def test_repeated_upload_keeps_the_first_files_only(rider, settings):
     first = send_upload(rider, encode_image()).json
     second = send_upload(rider, encode_image(Image.new("RGB", (10, 10))), media_id=first["id"]).json
