@@ -14,9 +14,13 @@ export function getNumberFormat(language, fractionDigits) {
   return getCachedFormat(`${language}/${fractionDigits}`, () => new Intl.NumberFormat(getLocale(language), options))
 }
 
+/** An `options.timeZone` that this phone lacks, such as one from a newer phone, falls back to the phone's own. */
 export function getDateTimeFormat(language, options) {
-  return getCachedFormat(
-    `${language}/${JSON.stringify(options)}`,
-    () => new Intl.DateTimeFormat(getLocale(language), options),
-  )
+  return getCachedFormat(`${language}/${JSON.stringify(options)}`, () => {
+    try {
+      return new Intl.DateTimeFormat(getLocale(language), options)
+    } catch {
+      return new Intl.DateTimeFormat(getLocale(language), { ...options, timeZone: undefined })
+    }
+  })
 }

@@ -1,5 +1,6 @@
 import BackgroundGeolocation, { SQLQueryOrder } from 'react-native-background-geolocation'
 
+import { createFixTimeConverter } from './fixTimes'
 import { LOCATION_CONFIG } from './locationConfig'
 import { createLocationPermission } from './locationPermission'
 
@@ -11,6 +12,7 @@ const STORED_PAGE_SIZE = 1000
 export function createLocation() {
   const { getPermission, requestPermission } = createLocationPermission()
   const listeners = new Set()
+  const convertLocation = createLocationConverter()
   let appConfig = LOCATION_CONFIG.app
   let readiness = Promise.resolve()
   let lastFixT = null
@@ -76,6 +78,7 @@ function enterMovingState() {
 }
 
 async function readStoredFixes(afterT) {
+  const convertLocation = createLocationConverter()
   const fixesByTime = new Map()
   for (let offset = 0; ; offset += STORED_PAGE_SIZE) {
     const page = await BackgroundGeolocation.getLocations({ limit: STORED_PAGE_SIZE, offset, order: SQLQueryOrder.Asc })
@@ -84,20 +87,24 @@ async function readStoredFixes(afterT) {
   }
 }
 
-/** Returns null for an invalid location. The library reports an unknown value as -1. */
-function convertLocation({ timestamp, coords, battery }) {
-  if (!coords || coords.accuracy < 0) return null
-  return {
-    t: new Date(timestamp).getTime(),
-    lat: coords.latitude,
-    lon: coords.longitude,
-    accuracyM: coords.accuracy,
-    altM: coords.altitude_accuracy < 0 ? null : (coords.altitude ?? null),
-    speedMs: convertUnknownToNull(coords.speed),
-    batteryLevel: convertUnknownToNull(battery?.level),
+/** Returns a function from each location of a sequence to its fix, or to null for an invalid location. */
+function createLocationConverter() {
+  const convertFixTime = createFixTimeConverter()
+  return ({ timestamp, recorded_at: recordedAt = timestamp, coords, battery }) => {
+    if (!coords || coords.accuracy < 0) return null
+    return {
+      t: convertFixTime({ fixT: new Date(timestamp).getTime(), arrivalT: new Date(recordedAt).getTime() }),
+      lat: coords.latitude,
+      lon: coords.longitude,
+      accuracyM: coords.accuracy,
+      altM: coords.altitude_accuracy < 0 ? null : (coords.altitude ?? null),
+      speedMs: convertUnknownToNull(coords.speed),
+      batteryLevel: convertUnknownToNull(battery?.level),
+    }
   }
 }
 
+// The library reports an unknown value as -1.
 function convertUnknownToNull(value) {
   return typeof value === 'number' && value >= 0 ? value : null
 }

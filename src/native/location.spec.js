@@ -55,6 +55,39 @@ describe('onFix', () => {
   })
 })
 
+describe('fix times', () => {
+  const HOUR_MS = 3_600_000
+
+  /** Each pair is a fix's timestamp and its arrival on the phone's clock. All times are relative to NOW_T. */
+  function convertTimes(...pairs) {
+    const locations = pairs.map(([fixMs, arrivalMs]) =>
+      buildLocation({ t: NOW_T + fixMs, recorded_at: new Date(NOW_T + arrivalMs).toISOString() }),
+    )
+    return collectFixes(...locations).map(({ t }) => t - NOW_T)
+  }
+
+  it('keeps the timestamps of fixes with a normal delay', () => {
+    expect(convertTimes([0, 300], [1000, 1900])).toEqual([0, 1000])
+  })
+
+  it('follows a phone clock that is an hour behind', () => {
+    expect(convertTimes([HOUR_MS, 0], [HOUR_MS + 1000, 1200])).toEqual([0, 1000])
+  })
+
+  it('follows a phone clock that is an hour ahead, from the second fix', () => {
+    const times = convertTimes([-HOUR_MS, 0], [1000 - HOUR_MS, 1000], [2000 - HOUR_MS, 2200])
+    expect(times.slice(1)).toEqual([1000, 2000])
+  })
+
+  it('keeps the timestamp of a cached fix', () => {
+    expect(convertTimes([-HOUR_MS, 0], [1000, 1000])).toEqual([-HOUR_MS, 1000])
+  })
+
+  it('keeps the timestamps of a delayed batch', () => {
+    expect(convertTimes([0, 60_000], [1000, 60_001], [2000, 60_002])).toEqual([0, 1000, 2000])
+  })
+})
+
 describe('permission', () => {
   it.each([
     ['ios', { status: 0 }, 'undetermined'],

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Animated, Easing, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Animated, Easing, Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -22,6 +22,10 @@ export function Sheet({ isVisible, onClose, title, header, isFlush, children }) 
     const easing = Easing.out(Easing.cubic)
     Animated.timing(translateY, { toValue, easing, duration: SLIDE_DURATION_MS, useNativeDriver: true }).start()
   }, [isVisible, translateY])
+  // A keyboard that is already open would cover the sheet: KeyboardAvoidingView reacts only to later events.
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss()
+  }, [isVisible])
 
   return (
     <Portal>
@@ -67,7 +71,8 @@ export function Sheet({ isVisible, onClose, title, header, isFlush, children }) 
 
 const createStyles = ({ colors, spacing, radius }) => ({
   wrapper: { marginTop: 0, marginBottom: 0 },
-  container: { flex: 1 },
+  // On iOS, Paper's Surface has an inner view that stretches for `height`, and collapses for `flex`.
+  container: { height: '100%' },
   keyboardArea: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   sheet: {
     width: '100%',

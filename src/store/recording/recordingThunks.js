@@ -94,10 +94,11 @@ function recoverRide() {
   return async (dispatch, getState, extra) => {
     const { database, location, clock } = extra.services
     const context = { database, userId: selectUserId(getState()) }
-    if (!context.userId) return
     try {
-      const session = (await listUnsavedSessions(context)).find(({ state }) => state !== 'finished')
-      if (!session || extra.recorder) return
+      const session = context.userId && (await listUnsavedSessions(context)).find(({ state }) => state !== 'finished')
+      if (extra.recorder || extra.isRideStarting) return
+      // Tracking outlives the process, so a crash during Start or Finish leaves it on without a ride.
+      if (!session) return stopTracking(location)
       const ride = await dispatch(loadRide(session))
       await replayStoredFixes({ ride, location, nowT: clock.now() })
       dispatch(attachRecorder({ session, ride }))

@@ -26,6 +26,15 @@ test('a crash loses at most 5 s, even without stored fixes', async () => {
   expect(getRecording().totals.pointCount).toBeGreaterThanOrEqual(295)
 })
 
+test('tracking that outlived its ride stops at the next launch', async () => {
+  const location = createFakeLocation({ permission: 'granted' })
+  await location.startTracking()
+
+  await startTestRuntime({ services: { location } })
+
+  expect(location.state.isTracking).toBe(false)
+})
+
 test('recording goes on without any screen', async () => {
   const { rider, getRecording } = await relaunch(await startTestRide())
   const { pointCount } = getRecording().totals

@@ -1,3 +1,5 @@
+import { getDateTimeFormat } from '../../i18n/intlFormats'
+
 /**
  * @typedef {object} SessionFields
  * @property {string} id
@@ -52,8 +54,6 @@ const SELECT_SQL = `SELECT ${FIELDS.map((field) => `${getColumnName(field)} AS $
 const INSERT_SQL = `INSERT OR REPLACE INTO sessions (${FIELDS.map(getColumnName).join(', ')})
   VALUES (${buildPlaceholders(FIELDS)})`
 
-const monthFormatsByTimeZone = new Map()
-
 export function buildPlaceholders(values) {
   return values.map(() => '?').join(', ')
 }
@@ -97,17 +97,7 @@ function serializeField(field, value) {
 }
 
 function getYearAndMonth({ startAt, timeZone }) {
-  if (!monthFormatsByTimeZone.has(timeZone)) monthFormatsByTimeZone.set(timeZone, createMonthFormat(timeZone))
-  const [month, year] = monthFormatsByTimeZone.get(timeZone).format(new Date(startAt)).match(/\d+/g).map(Number)
+  const monthFormat = getDateTimeFormat('en', { year: 'numeric', month: 'numeric', timeZone })
+  const [month, year] = monthFormat.format(new Date(startAt)).match(/\d+/g).map(Number)
   return { year, month }
-}
-
-function createMonthFormat(timeZone) {
-  const options = { year: 'numeric', month: 'numeric' }
-  try {
-    return new Intl.DateTimeFormat('en-US', { ...options, timeZone })
-  } catch {
-    // An old phone can lack the zone of a session from a newer one, which must not stop the pull.
-    return new Intl.DateTimeFormat('en-US', { ...options, timeZone: 'UTC' })
-  }
 }
