@@ -16,6 +16,7 @@ from gustline.media.service import ORPHAN_LIFETIME, delete_orphaned_media
 from tests.support.media import encode_image, send_upload, upload_photo
 from tests.support.riders import create_rider
 from tests.support.sessions import add_block, add_follow, create_session, send_creation, update_session, upload_track
+from tests.support.spots import create_spot
 
 SIGNED_IN_ROLES = {"owner", "follower", "stranger", "moderator"}
 
@@ -32,6 +33,11 @@ def attach_to_session(visibility):
 
 def attach_as_avatar(owner, media_id):
     return owner.patch("/api/me", json={"avatarMediaId": media_id})
+
+
+def attach_to_review(owner, media_id):
+    path = f"/api/spots/{create_spot(owner.application)}/reviews/mine"
+    return owner.put(path, json={"rating": 5, "photoIds": [media_id]})
 
 
 def attach_to_bug_report(owner, media_id):
@@ -63,6 +69,7 @@ def count_files(settings):
         (attach_to_session("followers"), {"owner", "follower"}),
         (attach_to_session("public"), {*SIGNED_IN_ROLES, "anonymous"}),
         (attach_as_avatar, SIGNED_IN_ROLES),
+        (attach_to_review, SIGNED_IN_ROLES),
         (attach_to_bug_report, {"owner", "moderator"}),
     ],
 )

@@ -53,6 +53,8 @@ export function discardMessage({ id, conversationId }) {
   return async (dispatch, _getState, { services }) => {
     await deleteOutgoingMessage(services, id)
     dispatch(rereadThread(conversationId))
+    // The list shows a queued message as the last one.
+    dispatch(refreshConversations(conversationId))
   }
 }
 
