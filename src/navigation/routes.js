@@ -15,6 +15,7 @@ import { HomeRegionScreen } from '../screens/HomeRegionScreen/HomeRegionScreen'
 import { GpxImportScreen } from '../screens/GpxImportScreen/GpxImportScreen'
 import { LinkedServicesScreen } from '../screens/LinkedServicesScreen/LinkedServicesScreen'
 import { LiveCounterScreen } from '../screens/LiveCounterScreen/LiveCounterScreen'
+import { LiveRideScreen } from '../screens/LiveRideScreen/LiveRideScreen'
 import { ManualSessionScreen } from '../screens/ManualSessionScreen/ManualSessionScreen'
 import { MediaViewerScreen } from '../screens/MediaViewerScreen/MediaViewerScreen'
 import { MergeSessionScreen } from '../screens/MergeSessionScreen/MergeSessionScreen'
@@ -76,6 +77,7 @@ export const STACK_ROUTES = [
     animation: 'slide_from_bottom',
     gestureEnabled: false,
   },
+  { name: 'LiveRide', component: LiveRideScreen },
   { name: 'SessionSave', component: SessionSaveScreen },
   { name: 'ManualSession', component: ManualSessionScreen },
   { name: 'MySessions', component: MySessionsScreen, pane: 'list' },

@@ -4,6 +4,7 @@ import { startLanguageSync } from './account/languageSync'
 import { startCacheReset } from './auth/authThunks'
 import { startRevocationRetry } from './auth/signOut'
 import { startBugReportUploads } from './bugReports/bugReportQueue'
+import { startLiveRideUpdates } from './live/liveRidesApi'
 import { startLiveSharing } from './live/startLiveSharing'
 import { startMediaUploads } from './media/mediaUploads'
 import { startConversationSync } from './messages/conversationSync'
@@ -28,6 +29,7 @@ export const STARTUP_TASKS = [
   startRealtimeClient,
   startRideRecovery,
   startLiveSharing,
+  startLiveRideUpdates,
   startAccountSync,
   startRevocationRetry,
   startBugReportUploads,

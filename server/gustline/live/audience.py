@@ -19,7 +19,7 @@ from gustline.realtime.models import SocketLease
 from gustline.realtime.service import publish_event
 from gustline.social.models import Follow
 
-MAX_FEED_RIDE_COUNT = 20
+MAX_FEED_RIDE_COUNT = 10
 MAX_MAP_RIDE_COUNT = 200
 
 _STORED_FIELD_NAMES = LiveRideView.model_fields.keys() - {"position", "is_exact", "age_sec"}

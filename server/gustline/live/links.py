@@ -15,6 +15,8 @@ from gustline.live.models import LiveRide
 from gustline.live.schemas import TOKEN_PATTERN, LastPosition, LiveTotals, TrackedRide, TrackingState, TrackingStatus
 from gustline.live.traces import read_trace
 from gustline.settings import get_settings
+from gustline.sports.catalogue import SPORTS_BY_ID
+from gustline.translation import load_translations
 
 
 class TrackingLink(NamedTuple):
@@ -35,7 +37,7 @@ def find_tracking_link(*, user_id: UUID, session_id: UUID) -> TrackingLink | Non
     return TrackingLink(build_tracking_url(ride.token), _build_last_position(ride), ride.finished_at is not None)
 
 
-def get_tracking_state(*, token: str) -> TrackingState:
+def get_tracking_state(*, token: str, language: str) -> TrackingState:
     """A token that is unknown, not yet bound, replaced, switched off or expired has the same state, `none`."""
     ride = _find_linked_ride(LiveRide.token == token) if re.fullmatch(TOKEN_PATTERN, token) else None
     if ride is None:
@@ -43,7 +45,7 @@ def get_tracking_state(*, token: str) -> TrackingState:
     tracked_ride = TrackedRide(
         **dict(LiveTotals.model_validate(ride)),
         rider_name=ride.owner.display_name,
-        sport_id=ride.sport_id,
+        sport_name=load_translations(language).gettext(SPORTS_BY_ID[ride.sport_id].name),
         is_paused=ride.is_paused,
         finished_at=ride.finished_at,
         position=_build_last_position(ride),

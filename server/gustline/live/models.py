@@ -60,3 +60,4 @@ class LivePoint(Base):
     t: Mapped[int] = mapped_column(BigInteger, primary_key=True)
     lat: Mapped[float]
     lon: Mapped[float]
+    speed_ms: Mapped[float | None]

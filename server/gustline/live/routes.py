@@ -5,7 +5,8 @@ from flask import Response
 
 from gustline.accounts.authentication import allow_anonymous, get_current_user
 from gustline.geography import Viewport
-from gustline.live import audience, links, reports
+from gustline.live import audience, links, preview_card, reports
+from gustline.live.lifetimes import SIGNAL_LOST_AFTER
 from gustline.live.schemas import (
     LiveBacklogRequest,
     LiveFeedQuery,
@@ -15,7 +16,10 @@ from gustline.live.schemas import (
     LiveRideList,
     LiveSpotQuery,
 )
-from gustline.pages import PAGE_HEADERS
+from gustline.pages import PAGE_HEADERS, render_page
+from gustline.rate_limits.service import limit_by_ip_address
+from gustline.sharing.cards import build_png_response
+from gustline.translation import get_request_language
 
 blueprint = APIBlueprint("live", __name__)
 
@@ -61,9 +65,32 @@ def list_live_spot_rides(query_data: LiveSpotQuery) -> LiveRideList:
     return audience.list_spot_rides(viewer=get_current_user(), spot_id=query_data.spot_id)
 
 
+@blueprint.get("/live/<token>")
+@blueprint.doc(hide=True)
+@allow_anonymous
+def show_tracking_page(token: str) -> Response:
+    """The HTML holds no position, since chat apps fetch it for their previews. Its script polls the state."""
+    ride = links.get_tracking_state(token=token, language=get_request_language()).ride
+    card_url = f"{links.build_tracking_url(token)}/card.png" if ride else None
+    signal_lost_sec = SIGNAL_LOST_AFTER.total_seconds()
+    return render_page("tracking.html", ride=ride, card_url=card_url, signal_lost_sec=signal_lost_sec)
+
+
+@blueprint.get("/live/<token>/card.png")
+@blueprint.doc(hide=True)
+@allow_anonymous
+@limit_by_ip_address("120 per minute")
+def get_tracking_card(token: str) -> Response:
+    language = get_request_language()
+    ride = links.get_tracking_state(token=token, language=language).ride
+    return build_png_response(
+        preview_card.draw_tracking_card(heading=ride.sport_name if ride else "", language=language)
+    )
+
+
 @blueprint.get("/live/<token>/state")
 @blueprint.doc(hide=True)
 @allow_anonymous
 def get_tracking_state(token: str) -> Response:
-    state = links.get_tracking_state(token=token)
+    state = links.get_tracking_state(token=token, language=get_request_language())
     return Response(state.model_dump_json(by_alias=True), mimetype="application/json", headers=PAGE_HEADERS)

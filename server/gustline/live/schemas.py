@@ -14,6 +14,8 @@ TOKEN_PATTERN = r"^[A-Za-z0-9]{22}$"
 MAX_BACKLOG_POINT_COUNT = 360
 
 TrackingToken = Annotated[str, Field(pattern=TOKEN_PATTERN)]
+# Lines of `[lon, lat, shade index]`, like the preview of a session, split wherever points are missing or masked.
+LiveTrace = list[list[tuple[float, float, int]]]
 TrackingStatus = Literal["none", "waiting", "live", "signalLost", "timedOut", "finished"]
 
 
@@ -21,13 +23,13 @@ class LiveTracePoint(ApiModel):
     t: EpochMs
     lat: Latitude
     lon: Longitude
+    speed_ms: Magnitude | None = None
 
 
 class LiveFix(LiveTracePoint):
     # How long the phone has held the fix. Unlike `t`, it does not depend on the phone's clock being right.
     age_sec: float = Field(ge=0, le=1e9)
     accuracy_m: Magnitude
-    speed_ms: Magnitude | None = None
     battery_level: Annotated[float, Field(ge=0, le=1)] | None = None
 
 
@@ -87,8 +89,7 @@ class LiveRideView(LiveTotals):
 
 
 class LiveRideDetail(LiveRideView):
-    # Lines of `[lon, lat]`, split wherever points are missing or masked.
-    trace: list[list[tuple[float, float]]]
+    trace: LiveTrace
 
 
 class LiveRideList(ApiModel):
@@ -105,11 +106,11 @@ class LastPosition(Position):
 
 class TrackedRide(LiveTotals):
     rider_name: str
-    sport_id: str
+    sport_name: str
     is_paused: bool
     finished_at: datetime | None
     position: LastPosition | None
-    trace: list[list[tuple[float, float]]]
+    trace: LiveTrace
 
 
 class TrackingState(ApiModel):

@@ -8,14 +8,13 @@ from sqlalchemy.dialects.postgresql import insert
 from gustline.database import get_db
 from gustline.geography import Position
 from gustline.live.models import LivePoint, LiveRide
-from gustline.live.schemas import LiveTracePoint
+from gustline.live.schemas import LiveTrace, LiveTracePoint
 
 TRACE_DURATION_MS = 3_600_000
 # One point is kept for each interval, which bounds the rows of a ride and makes a retry change nothing.
 POINT_INTERVAL_MS = 5000
 MAX_JOINED_GAP_MS = 60_000
-
-TraceLine = list[tuple[float, float]]
+MAX_SHADE_INDEX = 17
 
 
 def store_points(ride: LiveRide, points: Iterable[LiveTracePoint]) -> None:
@@ -26,6 +25,7 @@ def store_points(ride: LiveRide, points: Iterable[LiveTracePoint]) -> None:
             "t": int(point.t - point.t % POINT_INTERVAL_MS),
             "lat": point.lat,
             "lon": point.lon,
+            "speed_ms": point.speed_ms,
         }
         for point in points
         if ride.last_fix_t is not None and 0 <= ride.last_fix_t - int(point.t) <= TRACE_DURATION_MS
@@ -34,19 +34,26 @@ def store_points(ride: LiveRide, points: Iterable[LiveTracePoint]) -> None:
         get_db().execute(insert(LivePoint).on_conflict_do_nothing(), rows)
 
 
-def read_trace(ride: LiveRide, filter_position: Callable[[float, float], Position | None]) -> list[TraceLine]:
-    """Return lines of `(lon, lat)`. A line ends at a gap in time and where `filter_position` returns None."""
+def read_trace(ride: LiveRide, filter_position: Callable[[float, float], Position | None]) -> LiveTrace:
+    """A line ends at a gap in time, and where `filter_position` returns None for a point's `lat` and `lon`."""
     if ride.last_fix_t is None:
         return []
-    is_recent = LivePoint.t.between(ride.last_fix_t - TRACE_DURATION_MS, ride.last_fix_t)
-    query = select(LivePoint.t, LivePoint.lat, LivePoint.lon).where(LivePoint.session_id == ride.session_id, is_recent)
-    lines: list[TraceLine] = []
-    previous_t = None
-    for t, lat, lon in get_db().execute(query.order_by(LivePoint.t)):
+    query = (
+        select(LivePoint.t, LivePoint.lat, LivePoint.lon, LivePoint.speed_ms)
+        .where(LivePoint.session_id == ride.session_id)
+        .where(LivePoint.t.between(ride.last_fix_t - TRACE_DURATION_MS, ride.last_fix_t))
+    )
+    points = get_db().execute(query.order_by(LivePoint.t)).all()
+    top_speed_ms = max((point.speed_ms or 0 for point in points), default=0)
+    lines: LiveTrace = []
+    previous_t, previous_position = 0, None
+    for t, lat, lon, speed_ms in points:
         position = filter_position(lat, lon)
-        if position and (previous_t is None or t - previous_t > MAX_JOINED_GAP_MS):
+        starts_line = previous_position is None or t - previous_t > MAX_JOINED_GAP_MS
+        if position and starts_line:
             lines.append([])
-        if position and lines[-1][-1:] != [(position.lon, position.lat)]:
-            lines[-1].append((position.lon, position.lat))
-        previous_t = t if position else None
+        if position and (starts_line or position != previous_position):
+            shade_index = round(MAX_SHADE_INDEX * speed_ms / top_speed_ms) if speed_ms else 0
+            lines[-1].append((position.lon, position.lat, shade_index))
+        previous_t, previous_position = t, position
     return lines

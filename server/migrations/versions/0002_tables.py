@@ -564,6 +564,7 @@ def upgrade() -> None:
         sa.Column("t", sa.BigInteger(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("speed_ms", sa.Double(), nullable=True),
         sa.ForeignKeyConstraint(
             ["session_id"], ["live_rides.session_id"], name=op.f("fk_live_points_session_id"), ondelete="CASCADE"
         ),

@@ -68,7 +68,7 @@ def test_mutual_follower_gets_the_exact_position(owner):
 
     detail = create_mutual_follower(owner).get(ride.url).json
 
-    assert (detail["position"], detail["trace"]) == (EXACT_POSITION, [[[RIDE_LON, RIDE_LAT]]])
+    assert (detail["position"], detail["trace"]) == (EXACT_POSITION, [[[RIDE_LON, RIDE_LAT, 17]]])
 
 
 @pytest.mark.parametrize("role", ["follower", "requester", "stranger", "moderator"])
@@ -117,7 +117,7 @@ def test_land_trace_starts_outside_the_mask(clock, owner):
 
     ride.report(lat=36.04)
 
-    assert create_mutual_follower(owner).get(ride.url).json["trace"] == [[[RIDE_LON, 36.04]]]
+    assert create_mutual_follower(owner).get(ride.url).json["trace"] == [[[RIDE_LON, 36.04, 17]]]
 
 
 @pytest.mark.parametrize(("silence_min", "ride_count"), [(29, 1), (30, 0)])

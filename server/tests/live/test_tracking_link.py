@@ -65,7 +65,7 @@ def test_late_backlog_fills_the_trace_and_leaves_the_position_old(clock, ride):
     ride.rider.post(f"{ride.url}/points", json={"points": points})
 
     state = ride.read_link()
-    assert state["ride"]["trace"] == [[[-5.6, 36.0], [RIDE_LON, RIDE_LAT]]]
+    assert state["ride"]["trace"] == [[[-5.6, 36.0, 0], [RIDE_LON, RIDE_LAT, 17]]]
     assert (state["status"], state["ride"]["position"]["lat"]) == ("signalLost", RIDE_LAT)
 
 

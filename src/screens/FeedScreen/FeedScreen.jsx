@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch } from 'react-redux'
@@ -6,6 +6,8 @@ import { useDispatch } from 'react-redux'
 import { syncNow } from '../../store/sync/syncThunks'
 import { IconButton, Screen, SegmentedControl, useStyles } from '../../ui'
 import { FeedCard } from '../../ui/community/FeedCard'
+import { LiveFeedCard } from '../../ui/live/LiveFeedCard'
+import { useLiveFeedRides } from '../../ui/live/useLiveRides'
 import { NotificationsButton } from '../../ui/notifications/NotificationsButton'
 import { PagedList } from '../../ui/PagedList'
 import { FirstSessionPrompt } from '../../ui/session/FirstSessionPrompt'
@@ -20,7 +22,12 @@ export function FeedScreen({ navigation }) {
   const dispatch = useDispatch()
   const styles = useStyles(createStyles)
   const [scope, setScope] = useState('following')
-  const { query, items } = useFeed(scope)
+  const { query, items: sessions } = useFeed(scope)
+  const liveRides = useLiveFeedRides(scope)
+  const items = useMemo(
+    () => [...liveRides.map((liveRide) => ({ id: `live-${liveRide.sessionId}`, liveRide })), ...sessions],
+    [liveRides, sessions],
+  )
   const followingCount = query.currentData?.pages[0].followingCount
   const scopes = [
     { value: 'following', label: t('feed.following') },
@@ -49,7 +56,8 @@ export function FeedScreen({ navigation }) {
         items={items}
         itemHeight={380}
         header={showsSuggestions && <SuggestedRiders followsNobody={followingCount === 0} />}
-        renderItem={(session) => <FeedCard session={session} />}
+        getItemType={(item) => (item.liveRide ? 'liveRide' : 'session')}
+        renderItem={(item) => (item.liveRide ? <LiveFeedCard ride={item.liveRide} /> : <FeedCard session={item} />)}
         emptyState={<FirstSessionPrompt />}
         onRefresh={() => dispatch(syncNow())}
       />

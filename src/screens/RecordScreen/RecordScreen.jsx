@@ -7,6 +7,7 @@ import { getSport } from '../../domain/sports'
 import { selectSuggestedSportIds } from '../../store/recording/recentSportsSlice'
 import { selectRecordingSession } from '../../store/recording/recordingSlice'
 import { Button, Card, EmptyState, ListRow, Screen, SectionHeader } from '../../ui'
+import { LiveSharingSummary } from '../../ui/live/LiveSharingSummary'
 import { LiveMetricRow } from '../../ui/recording/LiveMetric'
 import { SportGrid } from '../../ui/sports/SportGrid'
 import { SportPickerSheet } from '../../ui/sports/SportPickerSheet'
@@ -66,6 +67,7 @@ function RideSetup({ navigation }) {
         style={styles.sportHeader}
       />
       <SportGrid sports={gridSportIds.map(getSport)} selectedIds={[sportId]} onPress={setSportId} />
+      <LiveSharingSummary />
       <Card isFlush>
         <ListRow icon="pencil-plus-outline" title={t('record.addManual')} onPress={openManualSession} />
       </Card>

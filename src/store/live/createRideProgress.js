@@ -41,7 +41,9 @@ export function createRideProgress(clock) {
     },
     addFixToBacklog() {
       if (!fix || !isAccurateFix(fix) || backlog.at(-1)?.t === fix.t) return
-      backlog = [...backlog, { t: fix.t, lat: fix.lat, lon: fix.lon }].slice(-MAX_BACKLOG_POINT_COUNT)
+      backlog = [...backlog, { t: fix.t, lat: fix.lat, lon: fix.lon, speedMs: fix.speedMs }].slice(
+        -MAX_BACKLOG_POINT_COUNT,
+      )
     },
     listBacklogBefore: (t) => backlog.filter((point) => point.t < t),
     removeBacklogUntil: (t) => void (backlog = backlog.filter((point) => point.t > t)),

@@ -5,13 +5,16 @@ import { getSport } from '../../domain/sports'
 import { AppText, Icon, Touchable, useStyles } from '..'
 import { useFormatters } from '../useFormatters'
 
-/** Who rode what, where and when. `accessory` stands at the right, and `onPress` usually opens the rider. */
-export function SessionCardHeader({ session, riderName, avatar, accessory, onPress }) {
+/**
+ * Who rode what, where and when. `accessory` stands at the right, and `onPress` usually opens the rider.
+ * `timeText` replaces the age of the session.
+ */
+export function SessionCardHeader({ session, timeText, riderName, avatar, accessory, onPress }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const { formatAge } = useFormatters()
   const Container = onPress ? Touchable : View
-  const details = [t(`sports.${session.sportId}`), session.spotName, formatAge(session.startAt)]
+  const details = [t(`sports.${session.sportId}`), session.spotName, timeText ?? formatAge(session.startAt)]
   return (
     <View style={styles.header}>
       <Container onPress={onPress} style={styles.rider}>

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 
 import { isAccurateFix } from '../../../domain/track/isAccurateFix'
 import { IconButton, Pill, useStyles } from '../../../ui'
+import { LiveSharingButton } from '../../../ui/live/LiveSharingButton'
 import { useLiveSelector } from '../../../ui/recording/useLiveSelector'
 import { useFormatters } from '../../../ui/useFormatters'
 
@@ -23,6 +24,7 @@ export function CounterHeader({ sport, isLocked }) {
       <View style={styles.pills}>
         <Pill icon={sport.icon} label={t(`sports.${sport.id}`)} />
         <GpsPill sport={sport} />
+        <LiveSharingButton disabled={isLocked} />
       </View>
     </View>
   )

@@ -7,6 +7,7 @@ import {
   useListNearbyStationsQuery,
 } from '../../../store/spots/spotsApi'
 import { BackButton, Skeleton, useStyles } from '../../../ui'
+import { RidingNowCard } from '../../../ui/live/RidingNowCard'
 import { PhotoStrip } from '../../../ui/media/PhotoStrip'
 import { StoredDataBanner } from '../../../ui/StoredDataBanner'
 import { ForecastCard } from '../../../ui/wind/ForecastCard'
@@ -55,6 +56,7 @@ export function SpotPage({ spot, spotQuery }) {
             ) : (
               <WindNowCard spot={spot} forecast={forecast} stations={stations?.items ?? []} />
             )}
+            <RidingNowCard spotId={spot.id} />
             {forecast && <ForecastCard forecast={forecast} timeZone={spot.timeZone} />}
             {spot.hasTide && <TideCard spot={spot} />}
             <HazardsBanner hazards={spot.hazards} />

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import { RiderAvatar } from '../media/RiderAvatar'
+import { SessionCardHeader } from '../session/SessionCardHeader'
+import { useFormatters } from '../useFormatters'
+import { useNow } from '../useNow'
+import { LiveBadge } from './LiveBadge'
+
+export function LiveRideHeader({ ride }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { formatAge } = useFormatters()
+  const isRecent = useNow() < ride.fixT + 60_000
+  const { owner } = ride
+  return (
+    <SessionCardHeader
+      session={ride}
+      timeText={isRecent ? '' : t('live.ride.updated', { age: formatAge(ride.fixT) })}
+      riderName={owner.displayName}
+      avatar={<RiderAvatar rider={owner} />}
+      accessory={<LiveBadge ride={ride} />}
+      onPress={() => navigation.navigate('RiderProfile', { riderId: owner.id })}
+    />
+  )
+}

@@ -1,0 +1,50 @@
+import { skipToken } from '@reduxjs/toolkit/query'
+import { useMemo, useSyncExternalStore } from 'react'
+
+import { useServices } from '../../services/ServicesContext'
+import { useLiveRideDetailQuery, useLiveRidesQuery } from '../../store/live/liveRidesApi'
+import { useIsAppActive } from '../recording/useIsAppActive'
+import { useIsScreenVisible } from '../screenVisibility'
+import { useNow } from '../useNow'
+
+const POLLING_INTERVAL_MS = 10_000
+const SIGNAL_LOST_AFTER_MS = 5 * 60_000
+const LIVE_DURATION_MS = 30 * 60_000
+
+export function useLiveFeedRides(scope) {
+  return useUnexpiredRides(useLiveRidesQuery({ path: 'feed', scope }, usePollingOptions()).currentData)
+}
+
+export function useLiveSpotRides(spotId) {
+  return useUnexpiredRides(useLiveRidesQuery({ path: 'spot', spotId }, usePollingOptions()).currentData)
+}
+
+/** `viewport` is `{ west, south, east, north }`, or null for none. The previous rides stay while the next load. */
+export function useLiveMapRides(viewport) {
+  const { data } = useLiveRidesQuery(viewport ? { path: 'map', ...viewport } : skipToken, usePollingOptions())
+  return useUnexpiredRides(viewport ? data : undefined)
+}
+
+export function useLiveRideDetail(sessionId) {
+  return useLiveRideDetailQuery(sessionId, usePollingOptions())
+}
+
+/** @returns {'live' | 'paused' | 'signalLost'} */
+export function useLiveRideStatus({ fixT, isPaused }) {
+  const { clock } = useServices()
+  const isSignalLost = useSyncExternalStore(clock.onTick, () => clock.now() - fixT > SIGNAL_LOST_AFTER_MS)
+  if (isSignalLost) return 'signalLost'
+  return isPaused ? 'paused' : 'live'
+}
+
+function usePollingOptions() {
+  const isScreenVisible = useIsScreenVisible()
+  const isAppActive = useIsAppActive()
+  return { pollingInterval: isScreenVisible && isAppActive ? POLLING_INTERVAL_MS : 0, refetchOnMountOrArgChange: true }
+}
+
+/** The server leaves out expired rides, but a phone that is offline keeps its last response. */
+function useUnexpiredRides(rides) {
+  const nowT = useNow()
+  return useMemo(() => rides?.filter((ride) => nowT - ride.fixT < LIVE_DURATION_MS) ?? [], [rides, nowT])
+}
