@@ -2,9 +2,12 @@ import { fromBase64 } from '@exodus/bytes/base64.js'
 import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/picker'
 import RNFS from 'react-native-fs'
 
+import { runTaskInSlices } from '../domain/tasks'
 import { convertPathToUri, convertUriToPath } from './fileUris'
 
 const STORED_FILE_DIRECTORY = `${RNFS.DocumentDirectoryPath}/files`
+// A multiple of 4, so that each chunk is valid base64.
+const BASE64_CHUNK_LENGTH = 32_768
 
 /** @type {import('../services/interfaces/storage').FileSystem} */
 export const fileSystem = {
@@ -24,7 +27,7 @@ export const fileSystem = {
     if (copy.status !== 'success') throw new Error(`cannot copy ${uri}: ${copy.copyError}`)
     const path = convertUriToPath(copy.localUri)
     try {
-      return fromBase64(await RNFS.readFile(path, 'base64'))
+      return await runTaskInSlices(decodeBase64(await RNFS.readFile(path, 'base64')))
     } finally {
       await deleteFile(path)
     }
@@ -47,6 +50,19 @@ export const fileSystem = {
   },
   getStoredFileUri: (name) => convertPathToUri(getStoredFilePath(name)),
   deleteStoredFile: (name) => deleteFile(getStoredFilePath(name)),
+}
+
+// A Task, because decoding a file of several megabytes in one call blocks the UI for about a second on Hermes.
+function* decodeBase64(text) {
+  const bytes = new Uint8Array(Math.ceil((text.length * 3) / 4))
+  let byteCount = 0
+  for (let index = 0; index < text.length; index += BASE64_CHUNK_LENGTH) {
+    const chunk = fromBase64(text.slice(index, index + BASE64_CHUNK_LENGTH))
+    bytes.set(chunk, byteCount)
+    byteCount += chunk.length
+    yield
+  }
+  return bytes.subarray(0, byteCount)
 }
 
 function getStoredFilePath(name) {

@@ -26,6 +26,13 @@ it('reads the bytes of the local copy at its decoded path', async () => {
   expect(RNFS.readFile).toHaveBeenCalledWith('/app/my cache/picked-file', 'base64')
 })
 
+it('reads a file that is longer than one base64 chunk', async () => {
+  const contents = Buffer.from(Array.from({ length: 100_000 }, (_, index) => index % 251))
+  keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///app/cache/picked-file' }])
+  RNFS.readFile.mockResolvedValue(contents.toString('base64'))
+  expect(contents.equals(await fileSystem.readBytes(PICKED_FILE))).toBe(true)
+})
+
 it('rejects when the copy fails', async () => {
   keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'disk full' }])
   await expect(fileSystem.readBytes(PICKED_FILE)).rejects.toThrow('disk full')

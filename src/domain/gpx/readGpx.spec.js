@@ -47,6 +47,19 @@ describe('text', () => {
     expect([track.segments.length, track.points.length]).toEqual([1, 2000])
   })
 
+  test('a file reads the same wherever a decoded chunk ends', () => {
+    const contents = CLEAN_FILE.replace('<trkseg>', '<!-- a > b --><desc><![CDATA[<trkpt>]]></desc><trkseg>')
+    const expectedFile = readFile(contents)
+    for (let paddingLength = 8192 - contents.length; paddingLength < 8192; paddingLength += 1) {
+      expect(readFile(contents.replace('<gpx', `${' '.repeat(paddingLength)}<gpx`))).toEqual(expectedFile)
+    }
+  })
+
+  test("the author's name is not the title", () => {
+    const metadata = '<metadata><author><name>Léa</name></author></metadata>'
+    expect(readFile(`<gpx>${metadata}<trk>${writePoints(3)}</trk></gpx>`).title).toBe('')
+  })
+
   test.each([
     ['Biking', 'cycling'],
     ['trail_running', 'trail_running'],
@@ -137,7 +150,9 @@ describe('bad input', () => {
     ['gpx_empty', () => writeFile('')],
     ['gpx_route_only', () => '<gpx><rte><rtept lat="1" lon="2"/></rte></gpx>'],
     ['gpx_truncated', () => CLEAN_FILE.slice(0, -40)],
+    ['gpx_truncated', () => '<gpx version="1.'],
     ['gpx_malformed', () => CLEAN_FILE.replace('</time>', '')],
+    ['gpx_malformed', () => `<gpx><!--${' '.repeat(1_100_000)}`],
     ['gpx_malformed', () => `<gpx>${'<a>'.repeat(100)}`],
     ['gpx_not_gpx', () => '<kml></kml>'],
     ['gpx_not_gpx', () => '<!DOCTYPE html><html></html>'],

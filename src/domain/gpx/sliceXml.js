@@ -1,7 +1,10 @@
 import { GpxError } from './GpxError'
 
 const SLICE_LENGTH = 10_000
+const DOCTYPE_PREFIX_LENGTH = 100
 const MAX_DEPTH = 50
+// The longest tag, comment or CDATA section. An unclosed one is scanned again with each chunk.
+const MAX_MARKUP_LENGTH = 1_000_000
 const MAX_POINT_COUNT = 500_000
 const MAX_SEGMENT_COUNT = 10_000
 // A slice ends only directly inside these elements, so that it never divides a point.
@@ -18,7 +21,6 @@ export const CONTINUED_ATTRIBUTE = 'continuedFromPreviousSlice'
 
 export const getLocalName = (name) => name.slice(name.indexOf(':') + 1)
 
-// Regular expressions take quadratic time over a long string on Hermes, so the scanner reads characters.
 function findNameEnd(text, startIndex) {
   let index = startIndex
   let code = text.charCodeAt(index)
@@ -44,12 +46,13 @@ function findSectionEnd(text, startIndex) {
     const closingIndex = text.indexOf(section.closing, startIndex + section.opening.length)
     return closingIndex === -1 ? 0 : closingIndex + section.closing.length
   }
-  const isGpxDoctype = /^<!DOCTYPE\s+(\w+:)?gpx/i.test(text.slice(startIndex, startIndex + 100))
-  throw new GpxError(isGpxDoctype ? 'gpx_doctype' : 'gpx_not_gpx', `Declaration at index ${startIndex} is not allowed`)
+  if (!text.includes('>', startIndex)) return 0
+  const isGpxDoctype = /^<!DOCTYPE\s+(\w+:)?gpx/i.test(text.slice(startIndex, startIndex + DOCTYPE_PREFIX_LENGTH))
+  throw new GpxError(isGpxDoctype ? 'gpx_doctype' : 'gpx_not_gpx', 'A declaration is not allowed')
 }
 
-/** Checks the nesting of tags, and records the slices. */
-function createScanner(text) {
+/** Checks the nesting of tags, and records the slices. Their indexes count from the start of the document. */
+function createScanner() {
   const openNames = []
   const slices = []
   let slice = null
@@ -80,42 +83,66 @@ function createScanner(text) {
     slice = openNames.length > 0 ? { startIndex: endIndex, prefix } : null
   }
 
-  // Returns the index after the markup at `startIndex`, or 0 if the text ends inside it.
-  function readMarkup(startIndex) {
+  // Returns the index after the markup at `startIndex`, or 0 if `text` ends inside it.
+  function readMarkup(text, offset, startIndex) {
     const marker = text[startIndex + 1]
     if (marker === '!' || marker === '?') return findSectionEnd(text, startIndex)
     const nameStart = startIndex + (marker === '/' ? 2 : 1)
     const nameEnd = findNameEnd(text, nameStart)
     const endIndex = findTagEnd(text, nameEnd)
+    if (endIndex === 0) return 0
     const name = text.slice(nameStart, nameEnd)
-    if (marker !== '/') openElement(name, startIndex)
-    if (endIndex > 0 && (marker === '/' || text[endIndex - 2] === '/')) closeElement(name, endIndex)
+    if (marker !== '/') openElement(name, offset + startIndex)
+    if (marker === '/' || text[endIndex - 2] === '/') closeElement(name, offset + endIndex)
     return endIndex
   }
 
-  /** Reads the markup from `startIndex` for one slice's length. Returns the index of the next markup, or -1. */
-  function readChunk(startIndex) {
-    let index = startIndex
-    while (index !== -1 && index < startIndex + SLICE_LENGTH) {
-      const endIndex = readMarkup(index)
-      index = endIndex === 0 ? -1 : text.indexOf('<', endIndex)
+  /** Reads the complete markup in `text`, which starts at index `offset` of the document. Returns the length read. */
+  function readText(text, offset) {
+    let index = text.indexOf('<')
+    while (index !== -1) {
+      const endIndex = readMarkup(text, offset, index)
+      if (endIndex === 0) return index
+      index = text.indexOf('<', endIndex)
     }
-    return index
+    return text.length
   }
 
-  return { readChunk, slices, isComplete: () => openNames.length === 0 }
+  return { readText, slices, isComplete: () => openNames.length === 0 }
 }
 
 /**
- * A Task that divides a GPX document into slices short enough to parse without blocking the UI. For each slice,
- * `prefix + text.slice(startIndex, endIndex) + suffix` is a document of its own.
+ * A Task that checks the GPX document in the text `chunks`, and returns slices of it that are short enough to parse
+ * without blocking the UI.
  *
  * @throws {GpxError}
  */
-export function* sliceXml(text) {
-  const scanner = createScanner(text)
-  for (let index = text.indexOf('<'); index !== -1; index = scanner.readChunk(index)) yield
-  if (!scanner.isComplete()) throw new GpxError('gpx_truncated', 'The text ends inside an element')
+export function* findSlices(chunks) {
+  const scanner = createScanner()
+  let text = ''
+  let offset = 0
+  for (const chunk of chunks) {
+    text += chunk
+    const readLength = scanner.readText(text, offset)
+    text = text.slice(readLength)
+    offset += readLength
+    if (text.length > MAX_MARKUP_LENGTH) throw new GpxError('gpx_malformed', `Markup at index ${offset} is too long`)
+    yield
+  }
+  const endsInRootTag = /^<(\w+:)?gpx/.test(text)
+  if (!scanner.isComplete() || endsInRootTag) throw new GpxError('gpx_truncated', 'The text ends inside an element')
   if (scanner.slices.length === 0) throw new GpxError('gpx_not_gpx', 'The text has no gpx element')
   return scanner.slices
+}
+
+/** Yields each of `slices` as a document of its own. `chunks` is a new iterator over the text given to `findSlices`. */
+export function* readSlices(chunks, slices) {
+  let text = ''
+  let offset = 0
+  for (const { prefix, startIndex, endIndex, suffix } of slices) {
+    while (offset + text.length < endIndex) text += chunks.next().value
+    yield prefix + text.slice(startIndex - offset, endIndex - offset) + suffix
+    text = text.slice(endIndex - offset)
+    offset = endIndex
+  }
 }

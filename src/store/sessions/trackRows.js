@@ -1,7 +1,7 @@
 // 90 rows of 11 columns stay within Android's limit of 999 parameters.
 const ROWS_PER_INSERT = 90
-// One slice is one call to the database, short enough for the recorder's writes to run in between.
-const POINTS_PER_SLICE = 9000
+// One slice is one call to the database, short enough for the UI and the recorder's writes to run in between.
+const POINTS_PER_SLICE = 1800
 const ROW_PLACEHOLDERS = '(?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)'
 
 export function buildTrackInsert(userId, trackId, { isComplete }) {
