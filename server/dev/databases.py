@@ -24,6 +24,12 @@ def create_database_if_missing(database_url: str) -> None:
         _execute_on_server(database_url, f"CREATE DATABASE \"{name}\" ENCODING 'UTF8' TEMPLATE template0")
 
 
+def create_temporary_database(database_url: str) -> None:
+    """Create a database whose commits do not wait for the disk, as it need not survive a crash of PostgreSQL."""
+    create_database_if_missing(database_url)
+    _execute_on_server(database_url, f'ALTER DATABASE "{make_url(database_url).database}" SET synchronous_commit = off')
+
+
 def drop_database(database_url: str) -> None:
     _execute_on_server(database_url, f'DROP DATABASE IF EXISTS "{make_url(database_url).database}" WITH (FORCE)')
 

@@ -10,7 +10,7 @@ from gustline.schemas import ApiModel, Latitude, Longitude
 
 EARTH_RADIUS_M = 6_371_008.8
 
-Coordinate = SQLColumnExpression[float]
+Coordinate = SQLColumnExpression[float] | SQLColumnExpression[float | None]
 
 
 class Position(ApiModel):

@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import text
 
-from dev.databases import build_database_url, create_database_if_missing, drop_database
+from dev.databases import build_database_url, create_temporary_database, drop_database
 from dev.fakes import FakeBilling, FakeMailer, FakePush
 from gustline.app import create_app
 from gustline.database import Base
@@ -15,21 +15,31 @@ from gustline.settings import Settings
 from tests.support.riders import create_rider
 from tests.support.sockets import serve_sockets
 
+SECRET_KEY = "test-secret-key-of-32-characters"
+
 
 @pytest.fixture(scope="session")
 def database_url():
     url = build_database_url(f"gustline_test_{uuid4().hex}")
-    create_database_if_missing(url)
+    create_temporary_database(url)
     upgrade_database(url)
     yield url
     drop_database(url)
+
+
+@pytest.fixture(scope="session")
+def shared_app(database_url):
+    """Reused by every test of the process, with its connections and compiled SQL. Tests take `app`."""
+    app = create_app(Settings(database_url=database_url, secret_key=SECRET_KEY), Services(mailer=FakeMailer()))
+    yield app
+    app.extensions["engine"].dispose()
 
 
 @pytest.fixture
 def settings(database_url, tmp_path):
     return Settings(
         database_url=database_url,
-        secret_key="test-secret-key-of-32-characters",
+        secret_key=SECRET_KEY,
         public_url="https://gustline.example",
         media_directory=tmp_path / "media",
     )
@@ -41,13 +51,11 @@ def services():
 
 
 @pytest.fixture
-def app(settings, services):
-    app = create_app(settings, services)
-    yield app
-    engine = app.extensions["engine"]
-    with engine.begin() as connection:
+def app(shared_app, settings, services):
+    shared_app.extensions.update(settings=settings, services=services)
+    yield shared_app
+    with shared_app.extensions["engine"].begin() as connection:
         connection.execute(text(";".join(f'DELETE FROM "{table.name}"' for table in Base.metadata.sorted_tables[::-1])))
-    engine.dispose()
 
 
 @pytest.fixture

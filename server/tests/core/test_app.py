@@ -7,9 +7,18 @@ from pydantic import ValidationError
 from sqlalchemy import func, select
 
 from gustline.accounts.models import User
+from gustline.app import create_app
 from gustline.database import Base, get_db, run_after_commit
 from gustline.errors import ConflictError
 from gustline.settings import Settings
+
+
+@pytest.fixture
+def app(app, settings, services):
+    """A new application, since Flask accepts no route after its first request."""
+    new_app = create_app(settings, services)
+    yield new_app
+    new_app.extensions["engine"].dispose()
 
 
 def test_health_answers_without_a_token(client):

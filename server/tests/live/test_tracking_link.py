@@ -29,7 +29,7 @@ def test_link_shows_the_exact_position_of_a_private_land_ride(clock, rider):
     assert (position["lat"], position["lon"], position["batteryLevel"]) == (RIDE_LAT, RIDE_LON, 0.6)
 
 
-@pytest.mark.parametrize("token", [create_token(), "short", "%00"])
+@pytest.mark.parametrize("token", ["A" * 22, "short", "%00"])
 def test_unknown_token_has_the_neutral_state(ride, token):
     assert ride.report().read_link(token) == NEUTRAL_STATE
 
