@@ -22,8 +22,13 @@ async function openHarbourStation(phone, rider) {
 test('spot page and reviews', async ({ phone }) => {
   await signUpRider(phone)
   const ride = { spotId: 'valdevaqueros', spotName: 'Valdevaqueros', startT: Date.now() - 7_200_000, durationSec: 900 }
-  await addSession(phone, { title: 'Levante at last', ...ride })
-  await openSpot(phone, 'valdevaqueros')
+  await openScreen(phone, 'SessionDetail', {
+    sessionId: await addSession(phone, { title: 'Levante at last', ...ride }),
+  })
+  await expect(phone.getByRole('img', { name: /kn, East/ })).toBeVisible()
+  await captureScreen(phone, 'session-wind')
+  await phone.getByRole('link', { name: 'Valdevaqueros' }).click()
+  await expect(getHeading(phone, 'Forecast')).toBeVisible()
   await captureScreen(phone, 'spot')
   await pressButton(phone, 'Alert me')
   await scrollToTop(getHeading(phone, 'Tide'))

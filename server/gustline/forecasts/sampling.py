@@ -56,7 +56,7 @@ def sample_wind(
         position_indexes = np.flatnonzero(is_missing[time_indexes].any(axis=0))
         if position_indexes.size == 0 or (requires_fresh_run and is_run_stale(run)):
             continue
-        run_times = [times[index] for index in time_indexes]
+        run_times = [times[index] for index in time_indexes.tolist()]
         run_fields = _interpolate_run(run, grid, lat_array[position_indexes], lon_array[position_indexes], run_times)
         block = np.ix_(time_indexes, position_indexes)
         is_supplied = is_missing[block] & ~np.isnan(run_fields[..., :2]).any(axis=-1)

@@ -45,6 +45,17 @@ def store_spots(records: Sequence[SpotRecord]) -> None:
     words = select(func.unnest(func.string_to_array(func.trim(Spot.search_text), " "))).distinct()
     db.execute(insert(SpotWord).from_select(["word"], words))
     rebuild_spot_clusters()
+    _prepare_for_search()
+
+
+def _prepare_for_search() -> None:
+    db = get_db()
+    # A search scans each GIN index's pending list in full until it is merged.
+    db.execute(
+        text("SELECT gin_clean_pending_list('ix_spots_search_text'), gin_clean_pending_list('ix_spot_words_word')")
+    )
+    # With the default sample the planner takes a rare word for a common one, and scans the whole position index.
+    db.execute(text("ALTER TABLE spots ALTER search_text SET STATISTICS 1000"))
     db.execute(text("ANALYZE spots, spot_words, spot_clusters"))
 
 

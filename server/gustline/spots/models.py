@@ -32,7 +32,6 @@ class Spot(Base):
             "search_text",
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
-            postgresql_with={"fastupdate": "off"},
         ),
     )
 
@@ -73,7 +72,6 @@ class SpotWord(Base):
             "word",
             postgresql_using="gin",
             postgresql_ops={"word": "gin_trgm_ops"},
-            postgresql_with={"fastupdate": "off"},
         ),
     )
 

@@ -61,7 +61,7 @@ def _contains_word(word: str) -> ColumnElement[bool]:
 
 def _find_corrections(word: str) -> list[str]:
     """Return the closest spellings of `word`, or none if it is short or is itself a known word."""
-    if len(word) < MIN_CORRECTABLE_LENGTH or get_db().get(SpotWord, word):
+    if len(word) < MIN_CORRECTABLE_LENGTH or get_db().get(SpotWord, word) is not None:
         return []
     get_db().execute(select(func.set_config("pg_trgm.similarity_threshold", str(MIN_TRIGRAM_SIMILARITY), True)))
     candidates = get_db().scalars(

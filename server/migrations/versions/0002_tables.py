@@ -55,7 +55,6 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"word": "gin_trgm_ops"},
-        postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
         "stations",
@@ -498,7 +497,6 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
-        postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
         "station_readings",

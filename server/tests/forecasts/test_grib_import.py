@@ -108,6 +108,19 @@ def test_wind_turning_through_north_is_interpolated_as_a_vector(rider, import_fi
     assert [hour["dirDeg"] for hour in get_hours(rider)] == [349, 0, 11]
 
 
+def test_message_that_packs_u_and_v_together_is_read_in_full(rider, import_files):
+    u_message, v_message = build_message("u", -3), build_message("v", -4)
+    # Sections 0 to 3 describe the run and the grid. A second field repeats only the sections that follow.
+    offset = 16
+    while v_message[offset + 4] < 4:
+        offset += int.from_bytes(v_message[offset : offset + 4])
+    body = u_message[16:-4] + v_message[offset:]
+
+    import_files(u_message[:8] + (16 + len(body)).to_bytes(8) + body)
+
+    assert get_hours(rider)[0]["windKn"] == 9.7
+
+
 def test_masked_area_has_no_forecast(rider, import_files):
     import_files(build_wind(lambda lat, _: np.where(lat > 0, np.nan, 5)))
 

@@ -43,6 +43,13 @@ def test_arrows_cover_the_viewport(app, premium_rider, bounds):
     assert {(arrow["windKn"], arrow["dirDeg"]) for arrow in arrows} == {(22, 270)}
 
 
+@pytest.mark.parametrize("bounds", [(0, 0, 0, 0), (-180, 89, 180, 90), (5, -90, 5, 90)])
+def test_viewport_without_an_area_is_answered(app, premium_rider, bounds):
+    store_uniform_wind(app, 22)
+
+    assert premium_rider.get(request_wind_map(premium_rider, *bounds).json["imagePath"]).status_code == 200
+
+
 def test_wide_viewport_reads_an_overview_with_the_same_wind(app, premium_rider):
     store_uniform_wind(app, 22, geometry=GridGeometry(-90, 0, 1, 1, 181, 360))
 

@@ -9,9 +9,8 @@ import { useWindText } from './useWindText'
 import { WindArrow } from './WindArrow'
 
 const HOURS_PER_COLUMN = 2
-const VISIBLE_COLUMN_COUNT = 8
-const MIN_COLUMN_WIDTH = 36
-const MAX_COLUMN_WIDTH = 56
+const COLUMNS_PER_DAY = 24 / HOURS_PER_COLUMN
+const MIN_COLUMN_WIDTH = 38
 
 /** One day of a spot's forecast. It opens at the first daylight hour and scrolls to the night. */
 export function ForecastTable({ hours, timeZone }) {
@@ -19,7 +18,8 @@ export function ForecastTable({ hours, timeZone }) {
   const [width, setWidth] = useState(0)
   const evenHours = hours.filter((hour) => hour.localHour % HOURS_PER_COLUMN === 0)
   const columns = evenHours.length > 0 ? evenHours : hours
-  const columnWidth = Math.min(Math.max(width / VISIBLE_COLUMN_COUNT, MIN_COLUMN_WIDTH), MAX_COLUMN_WIDTH)
+  const visibleColumnCount = Math.min(Math.floor(width / MIN_COLUMN_WIDTH), COLUMNS_PER_DAY)
+  const columnWidth = visibleColumnCount > 0 ? width / visibleColumnCount : MIN_COLUMN_WIDTH
   const scrollToDaylight = () => {
     const firstIndex = Math.max(
       0,
