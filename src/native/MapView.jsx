@@ -27,9 +27,11 @@ function MeasuredMap({ mapStyle, sources, layers, markers, camera, width, onPres
   const cameraRef = useRef(null)
   const [initialViewState] = useState(() => buildCameraStop(camera, width))
   const [isLoaded, setIsLoaded] = useState(false)
+  // Only bounds are refitted on a resize: returning to a centre would undo the user's panning.
+  const fitWidth = camera.bounds ? width : null
   useEffect(() => {
-    if (isLoaded) cameraRef.current.setStop({ ...buildCameraStop(camera, width), ...CAMERA_ANIMATION })
-  }, [isLoaded, camera, width])
+    if (isLoaded) cameraRef.current.setStop({ ...buildCameraStop(camera, fitWidth), ...CAMERA_ANIMATION })
+  }, [isLoaded, camera, fitWidth])
 
   async function handlePress({ nativeEvent: { lngLat, point } }) {
     const features = await queryFeatures(mapRef.current, point, layers)
@@ -61,8 +63,8 @@ function MeasuredMap({ mapStyle, sources, layers, markers, camera, width, onPres
       {Object.entries(sources).map(([id, source]) => (
         <MapSource key={id} id={id} source={source} layers={layers} />
       ))}
-      {markers.map(({ id, position, anchor, element }) => (
-        <Marker key={id} id={id} lngLat={position} anchor={anchor}>
+      {markers.map(({ id, position, anchor, element, onPress: onMarkerPress }) => (
+        <Marker key={id} id={id} lngLat={position} anchor={anchor} onPress={onMarkerPress}>
           {element}
         </Marker>
       ))}

@@ -17,6 +17,7 @@ import { LinkedServicesScreen } from '../screens/LinkedServicesScreen/LinkedServ
 import { LiveCounterScreen } from '../screens/LiveCounterScreen/LiveCounterScreen'
 import { LiveRideScreen } from '../screens/LiveRideScreen/LiveRideScreen'
 import { ManualSessionScreen } from '../screens/ManualSessionScreen/ManualSessionScreen'
+import { MapScreen } from '../screens/MapScreen/MapScreen'
 import { MediaViewerScreen } from '../screens/MediaViewerScreen/MediaViewerScreen'
 import { MergeSessionScreen } from '../screens/MergeSessionScreen/MergeSessionScreen'
 import { MessagesScreen } from '../screens/MessagesScreen/MessagesScreen'
@@ -43,6 +44,7 @@ import { VerifyEmailScreen } from '../screens/VerifyEmailScreen/VerifyEmailScree
 import { YouScreen } from '../screens/YouScreen/YouScreen'
 import { selectUnreadMessageCount } from '../store/messages/conversationsSlice'
 import { SpotDetailScreen } from '../screens/SpotDetailScreen/SpotDetailScreen'
+import { SpotFinderScreen } from '../screens/SpotFinderScreen/SpotFinderScreen'
 import { SpotReviewScreen } from '../screens/SpotReviewScreen/SpotReviewScreen'
 import { SpotReviewsScreen } from '../screens/SpotReviewsScreen/SpotReviewsScreen'
 import { SpotAlertsScreen } from '../screens/SpotAlertsScreen/SpotAlertsScreen'
@@ -55,6 +57,7 @@ import { PaywallScreen } from '../screens/PaywallScreen/PaywallScreen'
  */
 export const TAB_ROUTES = [
   { name: 'Feed', component: FeedScreen, labelKey: 'tabs.feed', icon: 'home', pane: 'list' },
+  { name: 'Map', component: MapScreen, labelKey: 'tabs.map', icon: 'map', pane: 'main' },
   { name: 'Record', component: RecordScreen, labelKey: 'tabs.record', icon: 'record-circle-outline', pane: 'main' },
   {
     name: 'Messages',
@@ -113,6 +116,7 @@ export const STACK_ROUTES = [
   { name: 'NewMessage', component: NewMessageScreen },
   { name: 'NewGroup', component: NewGroupScreen },
   { name: 'AddMembers', component: AddMembersScreen },
+  { name: 'SpotFinder', component: SpotFinderScreen },
   { name: 'SpotDetail', component: SpotDetailScreen },
   { name: 'SpotReview', component: SpotReviewScreen },
   { name: 'SpotReviews', component: SpotReviewsScreen },

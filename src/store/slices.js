@@ -4,6 +4,7 @@ import { baseApi } from './api/baseApi'
 import { appLinksSlice } from './appLinks/appLinksSlice'
 import { authSlice } from './auth/authSlice'
 import { localApi } from './db/localApi'
+import { mapPreferencesSlice } from './map/mapPreferencesSlice'
 import { conversationsSlice } from './messages/conversationsSlice'
 import { liveDeliverySlice } from './live/liveDeliverySlice'
 import { liveSharingSlice } from './live/liveSharingSlice'
@@ -12,7 +13,14 @@ import { recordingSlice } from './recording/recordingSlice'
 import { toastSlice } from './toast/toastSlice'
 
 /** These survive a restart. */
-export const PERSISTED_SLICES = [authSlice, recentSportsSlice, accountChangesSlice, accountWipesSlice, liveSharingSlice]
+export const PERSISTED_SLICES = [
+  authSlice,
+  recentSportsSlice,
+  accountChangesSlice,
+  mapPreferencesSlice,
+  accountWipesSlice,
+  liveSharingSlice,
+]
 
 export const TRANSIENT_SLICES = [
   baseApi,

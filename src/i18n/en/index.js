@@ -1,6 +1,7 @@
 import accounts from './accounts.json'
 import common from './common.json'
 import community from './community.json'
+import explore from './explore.json'
 import gpx from './gpx.json'
 import live from './live.json'
 import logbook from './logbook.json'
@@ -22,6 +23,7 @@ export const englishBundles = [
   accounts,
   common,
   community,
+  explore,
   gpx,
   live,
   logbook,

@@ -10,7 +10,8 @@
  *
  * @typedef {{ top: number, right: number, bottom: number, left: number }} Padding
  * @typedef {{ center: number[], zoom?: number } | { bounds: number[], padding: Padding, maxZoom: number }} Camera
- * @typedef {{ id: string, position: number[], anchor: 'center' | 'bottom', element: import('react').ReactElement }} Marker
+ * @typedef {{ id: string, position: number[], anchor: 'center' | 'bottom', element: import('react').ReactElement, onPress?: () => void }} Marker
+ *   The native map may take a touch before `element` does, and then calls `onPress`.
  * @typedef {object} MapViewProps
  * @property {object} mapStyle A style-spec document that rarely changes.
  * @property {Record<string, object>} sources Style-spec `geojson` and `image` sources by id. An image needs an http(s) URL.

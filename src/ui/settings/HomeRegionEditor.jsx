@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { describeError } from '../../i18n/describeError'
-import { useServices } from '../../services/ServicesContext'
 import { useSearchSpotsQuery } from '../../store/api/generated/api'
 import { selectHomePosition } from '../../store/spots/spotDownloads'
 import { Banner } from '../Banner'
@@ -11,10 +10,9 @@ import { Button } from '../Button'
 import { Card } from '../Card'
 import { EmptyState } from '../EmptyState'
 import { ListRow } from '../ListRow'
-import { LocationDisclosureSheet } from '../recording/LocationSheets'
 import { SearchField } from '../SearchField'
 import { Skeleton } from '../Skeleton'
-import { useToast } from '../useToast'
+import { useLocatePhone } from '../useLocatePhone'
 import { useAccountSettings } from './useAccountSettings'
 
 const SPOT_COUNT = 8
@@ -47,29 +45,10 @@ export function describeHome(t, { homeName, homeLat }) {
 
 function LocateButton({ onLocated }) {
   const { t } = useTranslation()
-  const { location } = useServices()
-  const { showMessage } = useToast()
-  const [isLocating, setIsLocating] = useState(false)
-  const [isDisclosureVisible, setIsDisclosureVisible] = useState(false)
-
-  const locatePhone = async () => {
-    setIsDisclosureVisible(false)
-    setIsLocating(true)
-    const fix = await location
-      .requestPermission()
-      .then(() => location.getCurrentFix())
-      .catch(() => null)
-    setIsLocating(false)
-    if (fix) onLocated(fix)
-    else showMessage(t('settings.locateFailed'))
-  }
-  // The system asks only once, and that one answer also covers recording.
-  const discloseOrLocate = async () => {
-    const permission = await location.getPermission().catch(() => null)
-    if (permission === 'undetermined') setIsDisclosureVisible(true)
-    else await locatePhone()
-  }
-
+  const { locatePhone, isLocating, disclosureSheet } = useLocatePhone({
+    onLocated,
+    failureMessage: t('settings.locateFailed'),
+  })
   return (
     <>
       <Button
@@ -77,13 +56,9 @@ function LocateButton({ onLocated }) {
         icon="crosshairs-gps"
         label={t('settings.locate')}
         isLoading={isLocating}
-        onPress={discloseOrLocate}
+        onPress={locatePhone}
       />
-      <LocationDisclosureSheet
-        isVisible={isDisclosureVisible}
-        onAccept={locatePhone}
-        onClose={() => setIsDisclosureVisible(false)}
-      />
+      {disclosureSheet}
     </>
   )
 }

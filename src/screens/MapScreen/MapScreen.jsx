@@ -1,0 +1,118 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSelector } from 'react-redux'
+
+import { selectMapPreferences } from '../../store/map/mapPreferencesSlice'
+import { IconButton, useStyles } from '../../ui'
+import { AppMap } from '../../ui/map/AppMap'
+import { buildPositionMarker } from '../../ui/map/PositionMarker'
+import { useLocatePhone } from '../../ui/useLocatePhone'
+import { useMyPosition } from '../../ui/useMyPosition'
+import { LayerChips } from './components/LayerChips'
+import { MapNotice } from './components/MapNotice'
+import { MapStyleSheet } from './components/MapStyleSheet'
+import { SearchButton } from './components/SearchButton'
+import { SpotSummary } from './components/SpotSummary'
+import { StationSummary } from './components/StationSummary'
+import { WindMapControls } from './components/WindMapControls'
+import { useMapCamera } from './useMapCamera'
+import { useSpotMarkers } from './useSpotMarkers'
+import { useStationMarkers } from './useStationMarkers'
+import { useWindMap } from './useWindMap'
+
+export function MapScreen() {
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  const insets = useSafeAreaInsets()
+  const { hasLightBackground } = useSelector(selectMapPreferences)
+  const [position, setPosition] = useMyPosition()
+  const { camera, area, zoom, onViewportChange, showPosition, showHome, zoomInOn } = useMapCamera(position)
+  const { locatePhone, isLocating, disclosureSheet } = useLocatePhone({
+    onLocated: (fix) => {
+      setPosition(fix)
+      showPosition(fix)
+    },
+    failureMessage: t('explore.locateFailed'),
+  })
+  // `{ spot }`, `{ station }` or null.
+  const [selection, setSelection] = useState(null)
+  const [isStyleSheetOpen, setIsStyleSheetOpen] = useState(false)
+
+  const layerOptions = { area, zoom, selection, onSelect: setSelection }
+  const spots = useSpotMarkers({ ...layerOptions, onClusterPress: zoomInOn })
+  const stations = useStationMarkers({ ...layerOptions, obstacles: spots.positions })
+  const windMap = useWindMap({ area, zoom })
+  const markers = [...(position ? [buildPositionMarker(position)] : []), ...stations.markers, ...spots.markers]
+  const hasSummary = Boolean(spots.selectedSpot ?? stations.selectedStation)
+
+  return (
+    <AppMap
+      {...{ camera, markers, hasLightBackground, onViewportChange }}
+      sources={windMap.sources}
+      layers={windMap.layers}
+      onPress={() => setSelection(null)}
+      style={styles.map}
+    >
+      <View style={[styles.overlay, { top: insets.top, left: insets.left, right: insets.right }]}>
+        <View style={styles.header}>
+          <SearchButton />
+          <LayerChips />
+          <MapNotice queries={[spots.query, stations.query]} />
+        </View>
+        <View style={styles.footer}>
+          <View style={[styles.buttons, windMap.isOn && styles.buttonRow]}>
+            <IconButton
+              variant="floating"
+              icon="layers-outline"
+              label={t('explore.style.title')}
+              onPress={() => setIsStyleSheetOpen(true)}
+            />
+            <IconButton
+              variant="floating"
+              icon="crosshairs-gps"
+              label={t('explore.myPosition')}
+              disabled={isLocating}
+              onPress={locatePhone}
+            />
+          </View>
+          {(hasSummary || windMap.isOn) && (
+            <View style={styles.panel}>
+              {spots.selectedSpot && <SpotSummary marker={spots.selectedSpot} isCompact={windMap.isOn} />}
+              {stations.selectedStation && (
+                <StationSummary station={stations.selectedStation} isCompact={windMap.isOn} />
+              )}
+              {windMap.isOn && <WindMapControls windMap={windMap} hasDivider={hasSummary} onTomorrow={showHome} />}
+            </View>
+          )}
+        </View>
+      </View>
+      <MapStyleSheet isVisible={isStyleSheetOpen} onClose={() => setIsStyleSheetOpen(false)} />
+      {disclosureSheet}
+    </AppMap>
+  )
+}
+
+const MAX_CONTROL_WIDTH = 440
+const ATTRIBUTION_HEIGHT = 20
+
+const createStyles = ({ colors, spacing, radius, floatingShadow }) => ({
+  map: { flex: 1 },
+  overlay: {
+    position: 'absolute',
+    bottom: ATTRIBUTION_HEIGHT,
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  header: {
+    maxWidth: MAX_CONTROL_WIDTH + 2 * spacing.md,
+    paddingTop: spacing.md,
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+  footer: { paddingHorizontal: spacing.md, gap: spacing.md, pointerEvents: 'box-none' },
+  buttons: { alignSelf: 'flex-end', gap: spacing.sm, pointerEvents: 'box-none' },
+  buttonRow: { flexDirection: 'row' },
+  panel: { maxWidth: MAX_CONTROL_WIDTH, borderRadius: radius.card, backgroundColor: colors.surface, ...floatingShadow },
+})

@@ -1,0 +1,92 @@
+import { skipToken } from '@reduxjs/toolkit/query'
+import { useMemo, useState } from 'react'
+import { useSelector } from 'react-redux'
+
+import { getWorldSizeDp } from '../../domain/map/viewport'
+import { buildWindArrows } from '../../domain/map/windArrows'
+import { useServices } from '../../services/ServicesContext'
+import { useGetWindMapQuery } from '../../store/api/generated/api'
+import { selectMapPreferences } from '../../store/map/mapPreferencesSlice'
+import { THEMES } from '../../styles/themes'
+import { useIsScreenVisible, useTheme } from '../../ui'
+import { useDebouncedValue } from '../../ui/useDebouncedValue'
+import { useIsPremium } from '../../ui/useIsPremium'
+import { useNow } from '../../ui/useNow'
+import { useWeatherQueryOptions } from '../../ui/wind/useWeatherQueryOptions'
+
+export const HOUR_MS = 3_600_000
+
+const MAX_FORECAST_DURATION_MS = 72 * HOUR_MS
+const ARROW_SPACING_DP = 46
+const MAX_ARROW_COLUMN_COUNT = 30
+const LOWEST_LABEL_LAYER_ID = 'world-seas'
+const NO_CONTENT = { sources: {}, layers: [] }
+
+export function useIsWindMapOn() {
+  const isPremium = useIsPremium()
+  return useSelector(selectMapPreferences).showsWindMap && isPremium
+}
+
+/** Returns the map content of the wind forecast at `selectedT`, which `setSelectedT` moves from `firstT` to `lastT`. */
+export function useWindMap({ area, zoom }) {
+  const { apiUrl } = useServices().config
+  const isOn = useIsWindMapOn()
+  const isActive = useIsScreenVisible() && isOn
+  const { hasLightBackground } = useSelector(selectMapPreferences)
+  const isDark = useTheme().isDark && !hasLightBackground
+  const firstT = Math.floor(useNow() / HOUR_MS) * HOUR_MS
+  const [requestedT, setSelectedT] = useState(0)
+  const selectedT = Math.max(firstT, requestedT)
+  const at = new Date(useDebouncedValue(selectedT)).toISOString()
+  const query = useGetWindMapQuery(
+    isActive ? { ...area, at, arrowColumnCount: countArrowColumns(area, zoom) } : skipToken,
+    useWeatherQueryOptions(),
+  )
+  // After a failure, `data` is that of another hour or area, and would be misread as the selected one.
+  const windMap = isOn ? (query.isError ? query.currentData : query.data) : undefined
+
+  const content = useMemo(
+    () => (windMap ? buildContent(windMap, { apiUrl, zoom, isDark }) : NO_CONTENT),
+    [windMap, apiUrl, zoom, isDark],
+  )
+  const forecastEndT = query.data?.lastAt ? Date.parse(query.data.lastAt) : Infinity
+  const lastT = Math.max(selectedT, firstT + HOUR_MS, Math.min(forecastEndT, firstT + MAX_FORECAST_DURATION_MS))
+  return { ...content, isOn, query, firstT, lastT, selectedT, setSelectedT }
+}
+
+function countArrowColumns({ west, east }, zoom) {
+  const widthDp = ((east - west) / 360) * getWorldSizeDp(zoom)
+  return Math.max(2, Math.min(MAX_ARROW_COLUMN_COUNT, Math.round(widthDp / ARROW_SPACING_DP)))
+}
+
+function buildContent({ bounds: [west, south, east, north], imagePath, arrows }, { apiUrl, zoom, isDark }) {
+  const { colors } = isDark ? THEMES.dark : THEMES.light
+  const coordinates = [
+    [west, north],
+    [east, north],
+    [east, south],
+    [west, south],
+  ]
+  return {
+    sources: {
+      windField: { type: 'image', url: apiUrl + imagePath, coordinates },
+      windArrows: { type: 'geojson', data: buildWindArrows(arrows, zoom) },
+    },
+    layers: [
+      {
+        id: 'windField',
+        type: 'raster',
+        source: 'windField',
+        beforeId: LOWEST_LABEL_LAYER_ID,
+        paint: { 'raster-opacity': isDark ? 0.42 : 0.6, 'raster-fade-duration': 0 },
+      },
+      {
+        id: 'windArrows',
+        type: 'line',
+        source: 'windArrows',
+        layout: { 'line-cap': 'round', 'line-join': 'round' },
+        paint: { 'line-color': colors.text, 'line-opacity': isDark ? 0.6 : 0.42, 'line-width': 1.3 },
+      },
+    ],
+  }
+}

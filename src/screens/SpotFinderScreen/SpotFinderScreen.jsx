@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { selectHomePosition } from '../../store/spots/spotDownloads'
+import { IconButton, Screen, SegmentedControl, useStyles } from '../../ui'
+import { useLocatePhone } from '../../ui/useLocatePhone'
+import { useMyPosition } from '../../ui/useMyPosition'
+import { BestWind } from './components/BestWind'
+import { SpotSearch } from './components/SpotSearch'
+
+const MODES = ['search', 'bestWind']
+
+// Two decimals are about 1 km, which is enough to sort spots and does not send the rider's address.
+const roundPosition = ({ lat, lon }) => ({ lat: Number(lat.toFixed(2)), lon: Number(lon.toFixed(2)) })
+
+export function SpotFinderScreen({ route }) {
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  const navigation = useNavigation()
+  const mode = route.params?.mode ?? 'search'
+  const home = useSelector(selectHomePosition)
+  const [position, setPosition] = useMyPosition()
+  const { locatePhone, isLocating, disclosureSheet } = useLocatePhone({
+    onLocated: setPosition,
+    failureMessage: t('explore.locateFailed'),
+  })
+  const origin = position ? roundPosition(position) : home
+
+  return (
+    <Screen
+      title={t('finder.title')}
+      subtitle={origin && (position ? t('finder.fromPosition') : t('finder.fromHome'))}
+      isScrollable={false}
+      actions={
+        <IconButton icon="crosshairs-gps" label={t('finder.locate')} disabled={isLocating} onPress={locatePhone} />
+      }
+    >
+      <SegmentedControl
+        label={t('finder.title')}
+        options={MODES.map((value) => ({ value, label: t(`finder.modes.${value}`) }))}
+        value={mode}
+        onChange={(newMode) => navigation.setParams({ mode: newMode })}
+        style={styles.modes}
+      />
+      {mode === 'search' ? <SpotSearch origin={origin} /> : <BestWind origin={origin} onLocate={locatePhone} />}
+      {disclosureSheet}
+    </Screen>
+  )
+}
+
+const createStyles = ({ spacing }) => ({
+  modes: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+})

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { useListBestWindQuery } from '../../../store/api/generated/api'
+import { AppText, Button, EmptyState, ErrorState, Skeleton, useStyles } from '../../../ui'
+import { FilterChip } from '../../../ui/FilterChip'
+import { useRetryOnReconnect } from '../../../ui/useRetryOnReconnect'
+import { SourceNote } from '../../../ui/wind/SourceNote'
+import { useRefreshControl } from '../../../ui/wind/useRefreshControl'
+import { useWeatherQueryOptions } from '../../../ui/wind/useWeatherQueryOptions'
+import { useSearchRadius } from '../useSearchRadius'
+import { RankedSpotCard } from './RankedSpotCard'
+import { ResultList } from './ResultList'
+import { WidenSearchState } from './WidenSearchState'
+
+const INITIAL_RADIUS = 100
+const HALF_EQUATOR_KM = 20_040
+
+export function BestWind({ origin, onLocate }) {
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  const navigation = useNavigation()
+  const radius = useSearchRadius({ origin, initialRadius: INITIAL_RADIUS })
+  const query = useListBestWindQuery(
+    { ...origin, maxDistanceKm: radius.maxDistanceKm ?? HALF_EQUATOR_KM },
+    useWeatherQueryOptions(),
+  )
+  const retryQuery = useRetryOnReconnect([query])
+  const refreshControl = useRefreshControl([query])
+  const ranking = query.currentData
+
+  const renderRanking = () => {
+    if (!ranking && query.isError) return <ErrorState error={query.error} onRetry={retryQuery} />
+    if (!ranking) return <Skeleton heights={[170, 170, 170]} />
+    if (ranking.items.length > 0) {
+      return (
+        <>
+          {ranking.items.map((item, index) => (
+            <RankedSpotCard key={item.spot.id} {...item} rank={index + 1} />
+          ))}
+          <SourceNote sources={ranking.sources} />
+        </>
+      )
+    }
+    if (radius.maxDistanceKm) return <WidenSearchState radius={radius} />
+    return (
+      <EmptyState
+        icon="weather-windy"
+        title={t('finder.bestWind.noOriginTitle')}
+        message={t('finder.bestWind.noOrigin')}
+      >
+        <Button icon="crosshairs-gps" label={t('finder.locate')} onPress={onLocate} />
+        <Button
+          variant="secondary"
+          label={t('finder.bestWind.chooseHome')}
+          onPress={() => navigation.navigate('HomeRegion')}
+        />
+      </EmptyState>
+    )
+  }
+
+  return (
+    <ResultList refreshControl={refreshControl}>
+      <View style={styles.intro}>
+        <AppText variant="caption" color="textSecondary" style={styles.introText}>
+          {t('finder.bestWind.intro')}
+        </AppText>
+        {origin && <FilterChip {...radius.chipProps} />}
+      </View>
+      {renderRanking()}
+    </ResultList>
+  )
+}
+
+const createStyles = ({ spacing }) => ({
+  intro: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  introText: { flex: 1 },
+})
