@@ -15,6 +15,7 @@ from werkzeug.serving import make_server
 
 from dev.app import create_dev_app
 from dev.databases import build_database_url, create_database_if_missing, drop_database, get_dev_database_url
+from dev.demo_live_rides import DEMO_LIVE_JOB
 from dev.seed import DEV_JOBS, seed_database
 from gustline.migration.service import upgrade_database
 from gustline.scheduler.polling import start_polling
@@ -42,7 +43,9 @@ def run_dev_server(host: str, port: int, temporary_database: bool, log_requests:
         app = create_dev_app(database_url=database_url, public_url=f"http://{host}:{port}")
         seed_database(app)
         scheduler = BackgroundScheduler(timezone="UTC")
-        start_polling(scheduler, app, [*list_jobs(), *DEV_JOBS])
+        # Live demo riders would enter the feeds and maps of the end-to-end tests at an unpredictable moment.
+        live_jobs = [] if temporary_database else [DEMO_LIVE_JOB]
+        start_polling(scheduler, app, [*list_jobs(), *DEV_JOBS, *live_jobs])
         cleanup.callback(scheduler.shutdown)
         make_server(host, port, app, threaded=True).serve_forever()
 

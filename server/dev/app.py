@@ -4,7 +4,7 @@ from apiflask import APIFlask
 from flask import Response, request
 from pydantic import SecretStr
 
-from dev import account_routes, app_links
+from dev import account_routes, app_links, live_routes
 from dev.fakes import FakeBilling, FakeMailer, FakePush
 from dev.fitness_platform import FakeFitnessPlatform, build_platform_settings
 from dev.routes import blueprint
@@ -29,6 +29,7 @@ def create_dev_app(*, database_url: str, public_url: str) -> APIFlask:
     app.register_blueprint(account_routes.blueprint)
     app.register_blueprint(app_links.blueprint)
     FakeFitnessPlatform().register_routes(app)
+    app.register_blueprint(live_routes.blueprint)
     app.after_request(_allow_cross_origin_request)
     return app
 
