@@ -17,6 +17,7 @@ import { SearchButton } from './components/SearchButton'
 import { SpotSummary } from './components/SpotSummary'
 import { StationSummary } from './components/StationSummary'
 import { WindMapControls } from './components/WindMapControls'
+import { useLiveRiderMarkers } from './useLiveRiderMarkers'
 import { useMapCamera } from './useMapCamera'
 import { useSpotMarkers } from './useSpotMarkers'
 import { useStationMarkers } from './useStationMarkers'
@@ -43,8 +44,14 @@ export function MapScreen() {
   const layerOptions = { area, zoom, selection, onSelect: setSelection }
   const spots = useSpotMarkers({ ...layerOptions, onClusterPress: zoomInOn })
   const stations = useStationMarkers({ ...layerOptions, obstacles: spots.positions })
+  const liveRiderMarkers = useLiveRiderMarkers(area)
   const windMap = useWindMap({ area, zoom })
-  const markers = [...(position ? [buildPositionMarker(position)] : []), ...stations.markers, ...spots.markers]
+  const markers = [
+    ...(position ? [buildPositionMarker(position)] : []),
+    ...stations.markers,
+    ...liveRiderMarkers,
+    ...spots.markers,
+  ]
   const hasSummary = Boolean(spots.selectedSpot ?? stations.selectedStation)
 
   return (

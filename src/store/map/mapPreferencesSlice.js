@@ -8,6 +8,7 @@ export const mapPreferencesSlice = createSlice({
   initialState: {
     showsSpots: true,
     showsStations: true,
+    showsLiveRiders: true,
     showsWindMap: false,
     hasLightBackground: false,
     stationStyle: STATION_STYLES[0],

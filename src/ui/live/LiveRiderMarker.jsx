@@ -5,53 +5,59 @@ import { Touchable, useStyles } from '..'
 import { RiderAvatar } from '../media/RiderAvatar'
 import { useLiveRideStatus } from './useLiveRides'
 
-const FAN_RADIUS = 20
+const ROW_SPACING = 30
+const MAX_ROW_LENGTH = 5
 
-/** Returns map markers for `rides`. Riders who share one rounded position fan out around it, so that each is visible. */
+/** Returns map markers for `rides`. Up to MAX_ROW_LENGTH riders who share a rounded position stand side by side. */
 export function buildLiveRiderMarkers(rides, onPress) {
-  const locatedRides = rides.filter((ride) => ride.position)
-  return locatedRides.map((ride) => {
-    const { lat, lon } = ride.position
-    const group = locatedRides.filter(({ position }) => position.lat === lat && position.lon === lon)
-    const angle = group.length > 1 ? (2 * Math.PI * group.indexOf(ride)) / group.length : null
-    const element = <LiveRiderMarker ride={ride} angle={angle} onPress={() => onPress(ride)} />
-    return { id: `live-${ride.sessionId}`, position: [lon, lat], anchor: 'center', element }
-  })
+  const ridesByPosition = new Map()
+  for (const ride of rides.filter(({ position }) => position)) {
+    const key = `${ride.position.lat},${ride.position.lon}`
+    ridesByPosition.set(key, [...(ridesByPosition.get(key) ?? []), ride].slice(0, MAX_ROW_LENGTH))
+  }
+  return [...ridesByPosition.values()].flatMap((row) =>
+    row.map((ride, index) => {
+      const offset = (index - (row.length - 1) / 2) * ROW_SPACING
+      const handlePress = () => onPress(ride)
+      return {
+        id: `live-${ride.sessionId}`,
+        position: [ride.position.lon, ride.position.lat],
+        anchor: 'bottom',
+        element: <LiveRiderMarker ride={ride} offset={offset} onPress={handlePress} />,
+        onPress: handlePress,
+      }
+    }),
+  )
 }
 
-function LiveRiderMarker({ ride, angle, onPress }) {
+/** A pin, so that the avatar shows above the marker of the rider's spot. */
+function LiveRiderMarker({ ride, offset, onPress }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const isSignalLost = useLiveRideStatus(ride) === 'signalLost'
+  const colorStyle = useLiveRideStatus(ride) === 'signalLost' ? styles.signalLost : styles.live
+  // Padding keeps the pin inside the marker's bounds, outside which a native map delivers no touches.
+  const padding = { paddingLeft: Math.max(0, 2 * offset), paddingRight: Math.max(0, -2 * offset) }
   return (
-    <View style={angle !== null && [styles.fanArea, computeFanPadding(angle)]}>
+    <View style={[styles.marker, padding]}>
       <Touchable
         aria-label={t('live.ride.open', { name: ride.owner.displayName })}
         onPress={onPress}
-        style={styles.target}
+        style={styles.pin}
       >
-        <View style={[styles.ring, isSignalLost && styles.staleRing]}>
-          <RiderAvatar rider={ride.owner} size={30} />
+        <View style={[styles.tip, colorStyle]} />
+        <View style={[styles.ring, colorStyle]}>
+          <RiderAvatar rider={ride.owner} size={32} />
         </View>
       </Touchable>
     </View>
   )
 }
 
-/** Padding moves the avatar without leaving the marker's bounds, outside which a native map delivers no touches. */
-function computeFanPadding(angle) {
-  const [x, y] = [Math.cos(angle) * FAN_RADIUS, Math.sin(angle) * FAN_RADIUS]
-  return {
-    paddingLeft: FAN_RADIUS + x,
-    paddingRight: FAN_RADIUS - x,
-    paddingTop: FAN_RADIUS + y,
-    paddingBottom: FAN_RADIUS - y,
-  }
-}
-
 const createStyles = ({ colors, radius, minTouchSize }) => ({
-  fanArea: { pointerEvents: 'box-none' },
-  target: { width: minTouchSize, height: minTouchSize, alignItems: 'center', justifyContent: 'center' },
-  ring: { padding: 3, borderRadius: radius.chip, backgroundColor: colors.live },
-  staleRing: { backgroundColor: colors.textSecondary },
+  marker: { pointerEvents: 'box-none' },
+  pin: { width: minTouchSize, height: 46, alignItems: 'center' },
+  ring: { padding: 3, borderRadius: radius.chip },
+  tip: { position: 'absolute', bottom: 3, width: 14, height: 14, transform: [{ rotate: '45deg' }] },
+  live: { backgroundColor: colors.live },
+  signalLost: { backgroundColor: colors.textSecondary },
 })

@@ -6,14 +6,9 @@ import { Card, ListRow } from '..'
 import { RiderAvatar } from '../media/RiderAvatar'
 import { useFormatters } from '../useFormatters'
 import { LiveBadge } from './LiveBadge'
-import { useLiveSpotRides } from './useLiveRides'
+import { useRidesOnWater } from './useLiveRides'
 
 const MAX_ROW_COUNT = 5
-
-/** Returns the rides on the water at a spot. They are only those that are shared with the viewer. */
-export function useRidesOnWater(spotId) {
-  return useLiveSpotRides(spotId).filter((ride) => getSport(ride.sportId).surface === 'water')
-}
 
 /** It is absent without riders, since an empty list would not mean that nobody is out. */
 export function RidingNowCard({ spotId }) {

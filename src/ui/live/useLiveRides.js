@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query'
 import { useMemo, useSyncExternalStore } from 'react'
 
+import { getSport } from '../../domain/sports'
 import { useServices } from '../../services/ServicesContext'
 import { useLiveRideDetailQuery, useLiveRidesQuery } from '../../store/live/liveRidesApi'
 import { useIsAppActive } from '../recording/useIsAppActive'
@@ -15,8 +16,10 @@ export function useLiveFeedRides(scope) {
   return useUnexpiredRides(useLiveRidesQuery({ path: 'feed', scope }, usePollingOptions()).currentData)
 }
 
-export function useLiveSpotRides(spotId) {
-  return useUnexpiredRides(useLiveRidesQuery({ path: 'spot', spotId }, usePollingOptions()).currentData)
+/** Returns the rides on the water at a spot. They are only those that are shared with the viewer. */
+export function useRidesOnWater(spotId) {
+  const rides = useUnexpiredRides(useLiveRidesQuery({ path: 'spot', spotId }, usePollingOptions()).currentData)
+  return rides.filter((ride) => getSport(ride.sportId).surface === 'water')
 }
 
 /** `viewport` is `{ west, south, east, north }`, or null for none. The previous rides stay while the next load. */

@@ -10,7 +10,7 @@ import { getSessionTitle, listCardMetrics } from './sessionMetrics'
 import { SyncBadge } from './SyncBadge'
 
 /** Any rider's session in a feed. `header` and `footer` lie outside the pressable area, so they may hold buttons. */
-export function SessionCard({ session, header, windPill, footer, isLive, onPress, style }) {
+export function SessionCard({ session, header, windPill, footer, onPress, style }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const sport = getSport(session.sportId)
@@ -20,7 +20,7 @@ export function SessionCard({ session, header, windPill, footer, isLive, onPress
     <Card isFlush style={style}>
       {header}
       <Touchable onPress={onPress}>
-        <TraceThumbnail {...{ preview, sport, isLive }} style={preview.length > 0 ? styles.trace : styles.sportIcon}>
+        <TraceThumbnail {...{ preview, sport }} style={preview.length > 0 ? styles.trace : styles.sportIcon}>
           <View style={styles.windPill}>{windPill}</View>
         </TraceThumbnail>
         <View style={styles.body}>

@@ -37,6 +37,7 @@ export function LayerChips() {
     >
       <Chip label={t('explore.layers.spots')} {...getToggleProps('showsSpots')} />
       <Chip label={t('explore.layers.stations')} {...getToggleProps('showsStations')} />
+      <Chip label={t('live.mapLayer')} {...getToggleProps('showsLiveRiders')} />
       <Chip
         label={t('explore.layers.windMap')}
         icon={isPremium ? undefined : 'lock-outline'}

@@ -6,6 +6,7 @@ import { findCurrentHour } from '../../../domain/wind/forecast'
 import { findReportingStation, isReadingStale } from '../../../domain/wind/wind'
 import { useGetSpotForecastQuery, useGetSpotQuery, useListNearbyStationsQuery } from '../../../store/spots/spotsApi'
 import { AppText, Skeleton, useStyles } from '../../../ui'
+import { useRidesOnWater } from '../../../ui/live/useLiveRides'
 import { useFormatters } from '../../../ui/useFormatters'
 import { useNow } from '../../../ui/useNow'
 import { OutlookPill } from '../../../ui/wind/OutlookPill'
@@ -24,6 +25,7 @@ export function SpotSummary({ marker: { id: spotId, name, lat, lon }, isCompact 
   const { currentData: spot } = useGetSpotQuery({ spotId })
   const forecastQuery = useGetSpotForecastQuery({ spotId }, queryOptions)
   const stationsQuery = useListNearbyStationsQuery({ lat, lon }, queryOptions)
+  const riderCount = useRidesOnWater(spotId).length
   const forecast = forecastQuery.currentData
   const source = forecast?.sources[0]
   const station = findReportingStation(stationsQuery.currentData?.items ?? [], nowT)
@@ -31,9 +33,7 @@ export function SpotSummary({ marker: { id: spotId, name, lat, lon }, isCompact 
   return (
     <SummaryButton
       title={name}
-      subtitle={
-        spot ? `${t(`spots.waterTypes.${spot.waterType}`)} · ${t(`spots.levels.${spot.level}`)}` : t('spots.title')
-      }
+      subtitle={spot ? describeSpot(spot, riderCount, t) : t('spots.title')}
       accessory={spot && <OutlookPill forecast={forecast} timeZone={spot.timeZone} style={styles.outlook} />}
       onPress={() => navigation.navigate('SpotDetail', { spotId })}
     >
@@ -59,6 +59,11 @@ export function SpotSummary({ marker: { id: spotId, name, lat, lon }, isCompact 
       )}
     </SummaryButton>
   )
+}
+
+function describeSpot({ waterType, level }, riderCount, t) {
+  const ridingNow = riderCount > 0 && t('live.ridingNow', { count: riderCount })
+  return [ridingNow, t(`spots.waterTypes.${waterType}`), t(`spots.levels.${level}`)].filter(Boolean).join(' · ')
 }
 
 function WindColumn({ title, query, wind, isStale, sourceName, age }) {
