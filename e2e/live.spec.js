@@ -21,7 +21,7 @@ test('a ride that is finished in airplane mode reads as finished once the phone 
   await setAirplaneMode(phone, true)
   const link = await copyTrackingLink(phone)
   await startRide(phone)
-  await expect(phone.getByRole('button', { name: 'Live sharing: No connection' })).toBeVisible()
+  await expect(phone.getByRole('button', { name: 'Live sharing: Offline' })).toBeVisible()
   await finishRide(phone)
 
   await setAirplaneMode(phone, false)

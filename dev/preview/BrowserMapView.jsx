@@ -63,12 +63,12 @@ export function BrowserMapView(props) {
   return (
     <View style={style}>
       <div ref={containerRef} data-map-state="loading" style={{ position: 'absolute', inset: 0 }} />
-      {map && markers.map((marker) => <BrowserMarker key={marker.id} map={map} {...marker} />)}
+      {map && markers.map((marker, zIndex) => <BrowserMarker key={marker.id} map={map} zIndex={zIndex} {...marker} />)}
     </View>
   )
 }
 
-function BrowserMarker({ map, position: [lon, lat], anchor, element }) {
+function BrowserMarker({ map, position: [lon, lat], anchor, element, zIndex }) {
   const [marker] = useState(() => new Marker({ element: document.createElement('div'), anchor }).setLngLat([lon, lat]))
   useEffect(() => {
     marker.addTo(map)
@@ -79,6 +79,9 @@ function BrowserMarker({ map, position: [lon, lat], anchor, element }) {
   useEffect(() => {
     marker.setLngLat([lon, lat])
   }, [marker, lon, lat])
+  useEffect(() => {
+    marker.getElement().style.setProperty('z-index', zIndex)
+  }, [marker, zIndex])
   return createPortal(element, marker.getElement())
 }
 

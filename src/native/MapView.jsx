@@ -63,8 +63,8 @@ function MeasuredMap({ mapStyle, sources, layers, markers, camera, width, onPres
       {Object.entries(sources).map(([id, source]) => (
         <MapSource key={id} id={id} source={source} layers={layers} />
       ))}
-      {markers.map(({ id, position, anchor, element, onPress: onMarkerPress }) => (
-        <Marker key={id} id={id} lngLat={position} anchor={anchor} onPress={onMarkerPress}>
+      {markers.map(({ id, position, anchor, element, onPress: onMarkerPress }, zIndex) => (
+        <Marker key={id} id={id} lngLat={position} anchor={anchor} onPress={onMarkerPress} style={{ zIndex }}>
           {element}
         </Marker>
       ))}

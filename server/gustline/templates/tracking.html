@@ -60,7 +60,10 @@
         </div>
       </div>
 
-      <p class="notice" data-status="waiting" hidden>{{ _("The ride has started. The phone has not sent a position yet.") }}</p>
+      <div class="card message" data-status="waiting" hidden>
+        <span class="beacon"></span>
+        <p>{{ _("The ride has started. The phone has not sent a position yet.") }}</p>
+      </div>
       <p class="notice warning" data-status="signalLost" hidden>
         {{ _("No new position for over 5 minutes. The phone may be out of coverage or out of battery. If you fear for the rider, call the emergency services.") }}
       </p>

@@ -16,7 +16,7 @@
  * @property {object} mapStyle A style-spec document that rarely changes.
  * @property {Record<string, object>} sources Style-spec `geojson` and `image` sources by id. An image needs an http(s) URL.
  * @property {object[]} layers Style-spec layers of those sources, bottom first. One with `beforeId` goes below that layer of `mapStyle`.
- * @property {Marker[]} markers React Native views pinned to positions.
+ * @property {Marker[]} markers React Native views pinned to positions, bottom first. iOS chooses its own order.
  * @property {Camera} camera The map moves whenever this is a new object.
  * @property {boolean} isInteractive
  * @property {(event: { position: number[], features: object[] }) => void} [onPress] Features come from `layers`.

@@ -7,6 +7,7 @@ import { useFormatters } from '../useFormatters'
 import { useNow } from '../useNow'
 import { LiveBadge } from './LiveBadge'
 
+/** The age of a position that is over a minute old replaces the spot, so that it is never cut off. */
 export function LiveRideHeader({ ride }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
@@ -15,7 +16,7 @@ export function LiveRideHeader({ ride }) {
   const { owner } = ride
   return (
     <SessionCardHeader
-      session={ride}
+      session={isRecent ? ride : { sportId: ride.sportId }}
       timeText={isRecent ? '' : t('live.ride.updated', { age: formatAge(ride.fixT) })}
       riderName={owner.displayName}
       avatar={<RiderAvatar rider={owner} />}

@@ -44,7 +44,7 @@ function LiveRiderMarker({ ride, offset, onPress }) {
         onPress={onPress}
         style={styles.pin}
       >
-        <View style={[styles.tip, colorStyle]} />
+        <View style={[styles.stem, colorStyle]} />
         <View style={[styles.ring, colorStyle]}>
           <RiderAvatar rider={ride.owner} size={32} />
         </View>
@@ -55,9 +55,9 @@ function LiveRiderMarker({ ride, offset, onPress }) {
 
 const createStyles = ({ colors, radius, minTouchSize }) => ({
   marker: { pointerEvents: 'box-none' },
-  pin: { width: minTouchSize, height: 46, alignItems: 'center' },
+  pin: { width: minTouchSize, height: 62, alignItems: 'center' },
   ring: { padding: 3, borderRadius: radius.chip },
-  tip: { position: 'absolute', bottom: 3, width: 14, height: 14, transform: [{ rotate: '45deg' }] },
+  stem: { position: 'absolute', top: 30, bottom: 0, width: 3, borderRadius: radius.chip },
   live: { backgroundColor: colors.live },
   signalLost: { backgroundColor: colors.textSecondary },
 })

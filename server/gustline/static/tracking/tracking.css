@@ -8,7 +8,7 @@
 .tracking .brand { align-self: center; margin-top: 16px; font-size: 20px; gap: 8px; }
 .panel { position: relative; display: grid; align-content: start; gap: 12px; width: 100%; max-width: 560px; margin: 0 auto; padding: 16px; background: var(--background); }
 .ride, .position { display: grid; gap: 12px; }
-.ride .card { padding: 16px; }
+.position .card { padding: 16px; }
 .skeleton { height: 280px; background: var(--surface-variant); }
 .beacon { justify-self: center; width: 24px; height: 24px; margin: 36px; border-radius: 50%; background: var(--primary); box-shadow: 0 0 0 14px color-mix(in srgb, var(--primary) 22%, transparent), 0 0 0 32px color-mix(in srgb, var(--primary) 9%, transparent); }
 
