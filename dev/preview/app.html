@@ -15,6 +15,8 @@
       }
       #root {
         display: flex;
+        /* A drag that selects text cancels a swipe. */
+        user-select: none;
       }
       * {
         scrollbar-width: none;

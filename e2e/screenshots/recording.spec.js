@@ -1,3 +1,4 @@
+import { simulateRide } from '../../dev/fakes/simulateRide'
 import { revokeTokens, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { expect, restartApp, test } from '../support/fixtures'
@@ -13,6 +14,22 @@ import {
 } from '../support/rides'
 
 const openPage = (phone, name) => phone.getByRole('tab', { name, exact: true }).last().click()
+
+/** Returns the points of a 15 min run, and of a drive to the north at 60 km/h. */
+function buildRunAndDrive() {
+  const { points } = simulateRide({ sportId: 'running', startT: 0, durationSec: 900 })
+  const end = points.at(-1)
+  const buildDrivePoint = (sec) => ({ ...end, t: end.t + sec * 1000, lat: end.lat + sec * 0.00015, speedMs: 16.7 })
+  return [...points, ...Array.from({ length: 120 }, (_, index) => buildDrivePoint(index + 1))]
+}
+
+function setStorageFull(phone, isFull) {
+  return phone.evaluate((rejectsWrites) => {
+    const { database } = window.gustline.services
+    database.originalExecuteBatch ??= database.executeBatch
+    database.executeBatch = rejectsWrites ? () => Promise.reject(new Error('disk full')) : database.originalExecuteBatch
+  }, isFull)
+}
 
 test('Record and Manual session', async ({ phone }) => {
   await signUpRider(phone)
@@ -79,4 +96,22 @@ test('a long run, and a small phone', async ({ phone }) => {
   await revokeTokens(phone)
   await pressButton(phone, 'Lock the screen')
   await captureScreen(phone, 'counter-small-locked-signed-out')
+})
+
+test('a full phone, and the drive home', async ({ phone }) => {
+  await signUpRider(phone)
+  await stopClock(phone)
+  await setRideControls(phone, { replayPoints: buildRunAndDrive() })
+  await startRide(phone, 'Running')
+  await advanceTime(phone, 900)
+  await setStorageFull(phone, true)
+  await advanceTime(phone, 5)
+  await expect(phone.getByRole('alert')).toBeVisible()
+  await captureScreen(phone, 'counter-storage-full')
+
+  await setStorageFull(phone, false)
+  await advanceTime(phone, 90)
+  await finishRide(phone)
+  await expect(phone.getByRole('switch')).toBeVisible()
+  await captureScreen(phone, 'session-save-trim')
 })

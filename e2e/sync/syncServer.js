@@ -27,6 +27,10 @@ export const test = baseTest.extend({
       let api = await startDevServer(options)
       await use({
         url: api.url,
+        executeSql(statement) {
+          const script = `import sys, psycopg2; c = psycopg2.connect(sys.argv[1]); c.cursor().execute(sys.argv[2]); c.commit()`
+          execFileSync(PYTHON_PATH, ['-c', script, databaseUrl, statement])
+        },
         async restart() {
           api.child.kill('SIGKILL')
           await once(api.child, 'exit')

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from gustline.database import get_db
@@ -63,4 +63,5 @@ def list_changes(*, user_id: UUID, after: int) -> SessionChanges:
         deleted_ids=[change.session_id for change in page if isinstance(change, SessionDeletion)],
         change_number=page[-1].change_number if has_more else latest_number,
         has_more=has_more,
+        session_count=db.scalars(select(func.count()).where(SportSession.user_id == user_id)).one(),
     )

@@ -133,3 +133,4 @@ class SessionChanges(ApiModel):
     deleted_ids: list[UUID]
     change_number: int
     has_more: bool
+    session_count: int = Field(description="All of the user's sessions, by which a device detects a restored backup.")

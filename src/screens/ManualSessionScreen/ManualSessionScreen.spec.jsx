@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { renderApp } from '../../../dev/test/renderApp'
+import { buildPickedPhoto } from '../../../dev/test/testMedia'
 import { flushPromises } from '../../../dev/test/testRider'
 import { TEST_USER } from '../../../dev/test/testRuntime'
 import { TEST_START_T } from '../../../dev/test/testServices'
@@ -59,6 +60,16 @@ test.each([
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen()
   expect(await readSessions(services)).toEqual([])
+})
+
+test('a picked photo is saved with the session', async () => {
+  const { services } = await renderForm({ services: { mediaPicker: { pickMedia: async () => [buildPickedPhoto()] } } })
+
+  await fillAndPress('Add photos', { Hours: '1' })
+  await screen.findByRole('button', { name: 'Remove photo 1' })
+  await fillAndSave({})
+
+  expect(await readSessions(services)).toMatchObject([{ photoIds: [expect.any(String)] }])
 })
 
 test('a start in the future is refused', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { renderApp } from '../../../dev/test/renderApp'
+import { buildPickedPhoto } from '../../../dev/test/testMedia'
 import { startRideOn } from '../../../dev/test/testRide'
 import { flushPromises } from '../../../dev/test/testRider'
 import { TEST_USER } from '../../../dev/test/testRuntime'
@@ -36,6 +37,25 @@ test("a session is saved with its title and the rider's default visibility", asy
   await pressButton('Save session')
 
   expect(await readStoredSession()).toMatchObject({ state: 'saved', title: 'Levante at last', visibility: 'public' })
+})
+
+test("the summary shows the ride's distance, time and top speed", async () => {
+  await renderSaveScreen()
+
+  expect(screen.getByLabelText('Distance 0.10 km')).toBeOnTheScreen()
+  expect(screen.getByLabelText('Moving time 0:20')).toBeOnTheScreen()
+  expect(screen.getByLabelText('Top speed 9.7 kn')).toBeOnTheScreen()
+})
+
+test('a picked photo is saved with the session', async () => {
+  const { services, readStoredSession } = await renderSaveScreen()
+  services.mediaPicker.pickMedia = async () => [buildPickedPhoto()]
+
+  await pressButton('Add photos')
+  await screen.findByRole('button', { name: 'Remove photo 1' })
+  await pressButton('Save session')
+
+  expect(await readStoredSession()).toMatchObject({ state: 'saved', photoIds: [expect.any(String)] })
 })
 
 test('a typed title stays with the draft when the rider leaves', async () => {

@@ -33,6 +33,13 @@ export function requestOrReadStored(request) {
   }
 }
 
+/** Makes a generated query answer offline with its last response, which then has `storedT`. */
+export function storeForOfflineUse(definition) {
+  const buildRequest = definition.query
+  delete definition.query
+  definition.queryFn = (queryArg, { dispatch }) => dispatch(requestOrReadStored(buildRequest(queryArg)))
+}
+
 function buildStoreStatements(values) {
   return [
     ['INSERT OR REPLACE INTO stored_responses VALUES (?, ?, ?, ?)', values],

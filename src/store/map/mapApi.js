@@ -1,4 +1,5 @@
 import { api } from '../api/generated/api'
+import { storeForOfflineUse } from '../api/storedResponses'
 import { localApi } from '../db/localApi'
 
 const COASTLINE_CACHE_DURATION_SEC = 3600
@@ -10,5 +11,12 @@ export const { useGetBasemapUrlsQuery } = localApi.injectEndpoints({
 })
 
 export const { useGetCoastlineQuery, useGetTileMetadataQuery } = api.enhanceEndpoints({
-  endpoints: { getCoastline: { keepUnusedDataFor: COASTLINE_CACHE_DURATION_SEC } },
+  endpoints: {
+    getCoastline(definition) {
+      definition.keepUnusedDataFor = COASTLINE_CACHE_DURATION_SEC
+      storeForOfflineUse(definition)
+    },
+    // Offline, the map must ask for the zoom levels that it has cached.
+    getTileMetadata: storeForOfflineUse,
+  },
 })

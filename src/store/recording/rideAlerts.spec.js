@@ -72,8 +72,8 @@ test('auto-resume vibrates', async () => {
 test('a long ride uploads its points while it is recording', async () => {
   const sendRequest = jest.fn(async ({ url }) => {
     const body = url.includes('/api/session-changes')
-      ? { sessions: [], deletedIds: [], changeNumber: 0, hasMore: false }
-      : {}
+      ? { sessions: [], deletedIds: [], changeNumber: 0, hasMore: false, sessionCount: 0 }
+      : { items: [] }
     return { status: 200, body: JSON.stringify(body) }
   })
   const { rider } = await startTestRide({

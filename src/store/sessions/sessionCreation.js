@@ -1,14 +1,22 @@
 import { v4 as generateUuid } from 'uuid'
 
+import { getSport } from '../../domain/sports'
+import { runTaskInSlices } from '../../domain/tasks'
+import { buildTrackSummary } from '../../domain/track/summarizeTrack'
 import FIELD_LIMITS from '../api/generated/fieldLimits.json'
 import { commitChanges } from './commitChanges'
 import { describeTrack } from './describeTrack'
 import { requireSession } from './sessionQueries'
 import { buildTrackDeletion, readTrack, writeIncompleteTrack } from './trackRows'
 
+async function describeTrackInSlices(track, options) {
+  const summary = options.summary ?? (await runTaskInSlices(buildTrackSummary(track, getSport(options.sportId))))
+  return describeTrack(track, { ...options, summary })
+}
+
 /** Stores the points of `track` and returns its description. They become visible with the operation that uses it. */
 export async function storeTrack(context, track, { onProgress, ...options }) {
-  const description = describeTrack(track, options)
+  const description = await describeTrackInSlices(track, options)
   try {
     await writeIncompleteTrack(context, description.trackId, track.points, onProgress)
   } catch (error) {
@@ -41,7 +49,7 @@ export async function saveSession(context, { id, sportId, track, ...details }) {
   // The recorded track keeps its id, so that the batches that were uploaded during the ride count.
   const description = track
     ? await storeTrack(context, track, options)
-    : { ...describeTrack(await readTrack(context, draft), options), trackId: draft.trackId }
+    : { ...(await describeTrackInSlices(await readTrack(context, draft), options)), trackId: draft.trackId }
   await commitChanges(context, async () => {
     const isAlreadySaved = (await requireSession(context, id)).state === 'saved'
     return isAlreadySaved ? {} : { addedOperation: buildCreation(id, { ...draft, ...details }, description) }
@@ -49,7 +57,7 @@ export async function saveSession(context, { id, sportId, track, ...details }) {
   return id
 }
 
-function buildCreation(sessionId, details, track) {
+export function buildCreation(sessionId, details, track) {
   const { title = '', visibility, timeZone, spotId = null, spotName = null, photoIds = [] } = details
   const body = { title: limitTitle(title), visibility, timeZone, spotId, spotName, photoIds, track }
   return { id: generateUuid(), kind: 'create', sessionId, body }

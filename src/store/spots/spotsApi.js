@@ -1,13 +1,6 @@
 import { buildPagedQuery } from '../api/buildPagedQuery'
 import { api } from '../api/generated/api'
-import { requestOrReadStored } from '../api/storedResponses'
-
-/** Makes a generated query answer offline with its last response, which then has `storedT`. */
-function storeForOfflineUse(definition) {
-  const buildRequest = definition.query
-  delete definition.query
-  definition.queryFn = (queryArg, { dispatch }) => dispatch(requestOrReadStored(buildRequest(queryArg)))
-}
+import { storeForOfflineUse } from '../api/storedResponses'
 
 const spotsApi = api
   .enhanceEndpoints({

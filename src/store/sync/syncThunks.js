@@ -6,6 +6,7 @@ import { deleteIncompleteTracks } from '../sessions/trackRows'
 import { toastShown } from '../toast/toastSlice'
 import { createRetryLoop } from './createRetryLoop'
 import { pullChanges } from './pullChanges'
+import { countConfirmedSessions, queueLostSessions } from './queueLostSessions'
 import { uploadOperations } from './uploadOperations'
 import { uploadUnsavedPoints } from './uploadPoints'
 
@@ -34,6 +35,16 @@ export function startSync() {
       onUndo: ({ kind }) => dispatch(toastShown(i18n.t(`sync.undone.${kind}`))),
     })
 
+    // Once for each launch, since a lost session whose points are on another phone keeps the counts apart.
+    const reconciledUserIds = new Set()
+    async function reconcileSessions(context, serverSessionCount) {
+      if (reconciledUserIds.has(context.userId)) return
+      if (serverSessionCount === (await countConfirmedSessions(context))) return
+      await queueLostSessions(context)
+      reconciledUserIds.add(context.userId)
+      wake()
+    }
+
     // Rejected operations are tried again once after a launch, and whenever the rider asks.
     let retriesRejected = true
     async function runAttempt(userId) {
@@ -41,7 +52,8 @@ export function startSync() {
       const options = { retriesRejected }
       retriesRejected = false
       const isUploaded = await uploadOperations(context, options)
-      await pullChanges(context)
+      const { serverSessionCount } = await pullChanges(context)
+      await reconcileSessions(context, serverSessionCount)
       await uploadUnsavedPoints(context)
       return isUploaded
     }

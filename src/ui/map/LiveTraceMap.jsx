@@ -17,7 +17,8 @@ const BOUNDS_STEP_DEG = 0.001
 const PADDING = 44
 
 /**
- * A TraceMap of a ride in progress, which follows `position` until the rider moves the map.
+ * A TraceMap of a ride in progress, which follows `position`. It takes no gesture until the rider presses its button,
+ * since it would capture the swipes between the counter's pages.
  * `points` may be one array that grows in place.
  */
 export const LiveTraceMap = freezeWhileHidden(function LiveTraceMap({ points, position, children, ...props }) {
@@ -38,15 +39,15 @@ export const LiveTraceMap = freezeWhileHidden(function LiveTraceMap({ points, po
       tailPoints={points.slice(Math.max(0, settledPoints.length - 1))}
       camera={camera}
       markers={position ? [buildPositionMarker(position)] : []}
-      onViewportChange={({ isUserGesture }) => isUserGesture && setPinnedCamera(camera)}
+      isInteractive={pinnedCamera !== null}
     >
-      {pinnedCamera && (
+      {camera && (
         <IconButton
-          variant="floating"
-          icon="crosshairs-gps"
-          label={t('map.recenter')}
-          onPress={() => setPinnedCamera(null)}
-          style={styles.recenterButton}
+          variant={pinnedCamera ? 'filled' : 'floating'}
+          icon={pinnedCamera ? 'crosshairs-gps' : 'cursor-move'}
+          label={pinnedCamera ? t('map.recenter') : t('map.explore')}
+          onPress={() => setPinnedCamera(pinnedCamera ? null : camera)}
+          style={styles.modeButton}
         />
       )}
       {children}
@@ -69,5 +70,5 @@ function useFollowingCamera(positions, pinnedCamera, bottomInset = 0) {
 }
 
 const styles = StyleSheet.create({
-  recenterButton: { position: 'absolute', top: 12, right: 12 },
+  modeButton: { position: 'absolute', top: 12, right: 12 },
 })

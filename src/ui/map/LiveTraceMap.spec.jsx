@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { fireEvent, render, screen } from '@testing-library/react-native'
 import { I18nextProvider } from 'react-i18next'
 import { View } from 'react-native'
 import { Provider } from 'react-redux'
@@ -40,8 +40,8 @@ async function renderLiveMap() {
   return (...options) => screen.rerender(buildTree(...options))
 }
 
-function moveMapByHand() {
-  act(() => getMapProps().onViewportChange({ center: [1, 1], zoom: 12, isUserGesture: true }))
+function enableGestures() {
+  fireEvent.press(screen.getByRole('button', { name: 'Move and zoom the map' }))
 }
 
 test('a new fix is drawn without reloading the whole trace', async () => {
@@ -84,11 +84,20 @@ test('a map catches up when it is shown again', async () => {
   expect(getMapProps().markers).toMatchObject([{ position: [0, POINTS[2499].lat] }])
 })
 
-test('the camera stays where the rider has moved it', async () => {
+test('the map takes gestures only on request, so that a swipe turns the page', async () => {
+  await renderLiveMap()
+  expect(getMapProps().isInteractive).toBe(false)
+
+  enableGestures()
+
+  expect(getMapProps().isInteractive).toBe(true)
+})
+
+test('the camera stays still while the rider moves the map', async () => {
   const showPoints = await renderLiveMap()
   const { camera } = getMapProps()
 
-  moveMapByHand()
+  enableGestures()
   showPoints(2500)
 
   expect(getMapProps().camera).toBe(camera)
@@ -96,7 +105,7 @@ test('the camera stays where the rider has moved it', async () => {
 
 test('the centre button follows the rider again', async () => {
   const showPoints = await renderLiveMap()
-  moveMapByHand()
+  enableGestures()
   showPoints(2500)
 
   fireEvent.press(screen.getByRole('button', { name: 'Centre the map' }))

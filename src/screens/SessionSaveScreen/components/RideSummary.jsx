@@ -11,10 +11,11 @@ import { useFormatters } from '../../../ui/useFormatters'
 const MAX_METRIC_COUNT = 3
 const MAP_PADDING = { top: 16, right: 24, bottom: 36, left: 24 }
 
-export function RideSummary({ session, track, sport }) {
+/** The draft holds the recorder's totals, so only a trimmed `track` is summarized. */
+export function RideSummary({ session, track, isTrimmed, sport }) {
   const { t } = useTranslation()
   const formatters = useFormatters(sport)
-  const summary = useMemo(() => summarizeTrack(track, sport), [track, sport])
+  const summary = useMemo(() => (isTrimmed ? summarizeTrack(track, sport) : null), [track, isTrimmed, sport])
   const metrics = listDetailMetrics({ session: { ...session, ...summary }, sport, formatters, t })
   return (
     <Card isFlush>

@@ -41,7 +41,7 @@ export function SaveForm({ session, track, suggestedSpot }) {
       subtitle={`${t(`sports.${sport.id}`)} · ${formatDateTime(session.startAt, session.timeZone)}`}
       footer={<Button label={t('sessionSave.save')} isLoading={isSaving} onPress={submitForm} />}
     >
-      <RideSummary session={session} track={isTrimmed ? trimmedTrack : track} sport={sport} />
+      <RideSummary session={session} track={isTrimmed ? trimmedTrack : track} isTrimmed={isTrimmed} sport={sport} />
       {track.points.length === 0 && (
         <Banner
           icon="crosshairs-off"
