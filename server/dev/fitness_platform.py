@@ -27,6 +27,7 @@ def build_platform_settings(*, name: str, server_url: str) -> FitnessPlatform:
 class FakeFitnessPlatform:
     token_lifetime_sec: int = 3600
     upload_status: int = 201
+    token_refusal: tuple[dict[str, str], int] | None = None
     challenges_by_code: dict[str, str] = field(default_factory=dict)
     access_tokens_by_refresh_token: dict[str, str] = field(default_factory=dict)
     uploads: list[dict[str, str]] = field(default_factory=list)
@@ -52,6 +53,8 @@ class FakeFitnessPlatform:
         )
 
     def issue_token(self) -> ResponseReturnValue:
+        if self.token_refusal:
+            return self.token_refusal
         form = request.form
         if form["grant_type"] == "refresh_token":
             is_valid = self.access_tokens_by_refresh_token.pop(form["refresh_token"], None) is not None

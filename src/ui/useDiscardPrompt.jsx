@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next'
 
 import { ConfirmSheet } from './ConfirmSheet'
 
-/** Asks before a screen with changes closes. Render `discardSheet`, and call `allowLeaving` once the changes are saved. */
-export function useDiscardPrompt(hasChanges) {
+/**
+ * Asks before a screen with changes closes. Render `discardSheet`, and call `allowLeaving` once the changes are saved.
+ * `texts` are ConfirmSheet props that replace the default wording.
+ */
+export function useDiscardPrompt(hasChanges, texts) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const isLeavingAllowed = useRef(false)
@@ -21,6 +24,7 @@ export function useDiscardPrompt(hasChanges) {
       message={t('discardPrompt.message')}
       confirmLabel={t('discardPrompt.confirm')}
       cancelLabel={t('discardPrompt.cancel')}
+      {...texts}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />

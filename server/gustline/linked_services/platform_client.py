@@ -37,7 +37,7 @@ def build_authorization_url(platform: FitnessPlatform, *, state: str, code_verif
 
 def exchange_code(platform: FitnessPlatform, *, code: str, code_verifier: str) -> Token:
     with _open_client(platform) as client:
-        return dict(
+        return _check_token(
             client.fetch_token(
                 platform.token_url, grant_type="authorization_code", code=code, code_verifier=code_verifier
             )
@@ -46,7 +46,7 @@ def exchange_code(platform: FitnessPlatform, *, code: str, code_verifier: str) -
 
 def refresh_token_if_expired(platform: FitnessPlatform, token: Token) -> Token:
     with _open_client(platform, token) as client:
-        return dict(client.refresh_token(platform.token_url)) if client.token.is_expired() else token
+        return _check_token(client.refresh_token(platform.token_url)) if client.token.is_expired() else token
 
 
 def revoke_token(platform: FitnessPlatform, token: Token) -> None:
@@ -69,6 +69,13 @@ def upload_gpx(platform: FitnessPlatform, token: Token, *, file: IO[bytes], exte
         raise ApiError("platform_refused", "That service refused the session.")
 
 
+def _check_token(token: Token) -> Token:
+    """Authlib returns any JSON without an `error` key as a token, such as the body of a 429 response."""
+    if "access_token" not in token:
+        raise PlatformUnavailableError
+    return dict(token)
+
+
 @contextmanager
 def _open_client(platform: FitnessPlatform, token: Token | None = None) -> Iterator[Any]:
     client = OAuth2Session(
@@ -85,7 +92,8 @@ def _open_client(platform: FitnessPlatform, token: Token | None = None) -> Itera
     try:
         yield client
     except OAuthError as error:
-        raise GrantRevokedError from error
+        # Other errors, such as `temporarily_unavailable` or `invalid_client`, leave the rider's grant valid.
+        raise (GrantRevokedError if error.error == "invalid_grant" else PlatformUnavailableError) from error
     except requests.RequestException as error:
         raise PlatformUnavailableError from error
     finally:

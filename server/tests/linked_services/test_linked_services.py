@@ -123,6 +123,20 @@ def test_refreshed_token_survives_a_failed_upload(rider, platform, time_machine)
     assert len(platform.uploads) == 1
 
 
+@pytest.mark.parametrize("refusal", [({"message": "Rate limit"}, 429), ({"error": "temporarily_unavailable"}, 400)])
+def test_grant_survives_a_temporary_refusal_to_refresh(rider, platform, time_machine, refusal):
+    connect_platform(rider)
+    session = create_session(rider)
+    time_machine.move_to(get_now() + timedelta(hours=2))
+    platform.token_refusal = refusal
+    send_session(rider, session)
+
+    platform.token_refusal = None
+    send_session(rider, session)
+
+    assert len(platform.uploads) == 1
+
+
 def test_grant_revoked_on_the_platform_disconnects_it(rider, platform):
     connect_platform(rider)
     platform.access_tokens_by_refresh_token.clear()

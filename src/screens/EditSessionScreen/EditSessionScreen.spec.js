@@ -7,14 +7,14 @@ import { createTestSession, runSessionMutation, runSessionQuery } from '../../..
 
 setUpMockApi()
 
-async function openEditScreen() {
+async function openEditScreen(fields) {
   const track = buildTrack(buildPointsAtSpeeds(Array(60).fill(8)))
   track.jumps = [9, 2].map((heightM) => ({
     ...{ heightM, airtimeSec: 1, distanceM: 8, lat: 0, lon: 0 },
     id: `00000000-0000-4000-8000-00000000000${heightM}`,
     takeoffT: track.points[heightM].t,
   }))
-  const runtime = await renderSession((store) => createTestSession(store, { track }))
+  const runtime = await renderSession((store) => createTestSession(store, { track, ...fields }))
   await chooseSessionAction('Edit')
   return runtime
 }
@@ -46,4 +46,16 @@ test('saving keeps a visibility that changed while the form was open', async () 
 
   await screen.findByText('Session updated')
   expect(await act(() => runSessionQuery(store, 'getLocalSession', sessionId))).toMatchObject({ visibility: 'private' })
+})
+
+test('removing a photo keeps one that was added while the form was open', async () => {
+  const [firstId, secondId] = ['a1', 'a2'].map((suffix) => `00000000-0000-4000-8000-0000000000${suffix}`)
+  const { store, sessionId } = await openEditScreen({ photoIds: [firstId] })
+  await pressButton('Remove photo 1')
+  await act(() => runSessionMutation(store, 'updateSession', { id: sessionId, photoIds: [firstId, secondId] }))
+
+  await pressButton('Save')
+
+  await screen.findByText('Session updated')
+  expect(await act(() => runSessionQuery(store, 'getLocalSession', sessionId))).toMatchObject({ photoIds: [secondId] })
 })

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { AppText, Banner, Button, EmptyState, Screen, useStyles, useToast } from '../../ui'
+import { useDiscardPrompt } from '../../ui/useDiscardPrompt'
 import { FileRow } from './components/FileRow'
 import { ImportOptions } from './components/ImportOptions'
 import { MissingTimesSheet } from './components/MissingTimesSheet'
@@ -17,6 +18,12 @@ export function GpxImportScreen({ navigation }) {
   const gpxImport = useGpxImport()
   const { entries, waitingCount, isBusy } = gpxImport
   const [untimedEntry, setUntimedEntry] = useState(null)
+  const { discardSheet } = useDiscardPrompt(isBusy, {
+    title: t('gpx.leavePrompt.title'),
+    message: t('gpx.leavePrompt.message'),
+    confirmLabel: t('gpx.leavePrompt.confirm'),
+    cancelLabel: t('gpx.leavePrompt.cancel'),
+  })
   const chooseFiles = () => gpxImport.chooseFiles().catch(showError)
 
   if (entries.length === 0) {
@@ -66,6 +73,7 @@ export function GpxImportScreen({ navigation }) {
           onClose={() => setUntimedEntry(null)}
         />
       )}
+      {isBusy && discardSheet}
     </Screen>
   )
 }

@@ -77,3 +77,29 @@ test('cancelling keeps the finished files and offers the rest again', async () =
   await screen.findByRole('button', { name: 'Import 1 file' }, WAIT_OPTIONS)
   expect(await readSessions()).toHaveLength(1)
 })
+
+describe('going back during an import', () => {
+  async function goBackDuringSecondFile() {
+    let finishReading
+    const readSessions = await chooseFiles(RIDE, () => new Promise((resolve) => (finishReading = resolve)))
+    await pressButton('Import 2 files')
+    await findText('File 2 of 2')
+    await pressButton('Back')
+    return { readSessions, finishSecondFile: () => act(async () => finishReading(RUN)) }
+  }
+
+  test('goes on if the rider stays', async () => {
+    const { finishSecondFile } = await goBackDuringSecondFile()
+    await pressButton('Keep importing')
+    await finishSecondFile()
+    expect(await findText('2 of 2 files imported')).toBeOnTheScreen()
+  })
+
+  test('keeps only the finished files if the rider leaves', async () => {
+    const { readSessions, finishSecondFile } = await goBackDuringSecondFile()
+    await pressButton('Stop and leave')
+    await finishSecondFile()
+    expect(screen.queryByText('Import GPX')).toBeNull()
+    expect(await readSessions()).toHaveLength(1)
+  })
+})

@@ -113,3 +113,16 @@ test('saving keeps a visibility that was restricted while the form was open', as
 
   expect(await readSessions(services)).toMatchObject([{ movingSec: 1200, visibility: 'private' }])
 })
+
+test('entering the distance of a ride without GPS keeps its jumps', async () => {
+  const { store, services } = await renderApp()
+  const startT = TEST_START_T - 86_400_000
+  const jump = { id: 'a', takeoffT: startT + 5000, heightM: 1.2, airtimeSec: 1, distanceM: 0, lat: null, lon: null }
+  const track = buildManualTrack({ startT, durationMs: 600_000, distanceM: null, jumps: [jump] })
+  const sessionId = await act(() => createTestSession(store, { track }))
+  await act(async () => navigationRef.navigate('ManualSession', { sessionId }))
+
+  await fillAndSave({ Distance: '3' })
+
+  expect(await readSessions(services)).toMatchObject([{ distanceM: 3000, jumps: [jump] }])
+})

@@ -10,6 +10,7 @@ import { createSessionError, readSession, requireSession } from './sessionQuerie
 
 /**
  * Queues those of `title`, `visibility`, `spotId` with `spotName`, and `photoIds` that differ from the stored session.
+ * `basePhotoIds` is the list from which `photoIds` was edited, so that a photo added since then is kept.
  * A `track` or another `sportId` replaces the track, and the statistics are recomputed.
  */
 export async function updateSession(context, { id, sportId, track, ...details }) {
@@ -106,9 +107,17 @@ function listCoveredSpans(segments) {
   return spans
 }
 
-function findChangedDetails(session, { title, visibility, spotId, spotName = null, photoIds = session.photoIds }) {
-  const addedPhotoIds = photoIds.filter((photoId) => !session.photoIds.includes(photoId))
-  const removedPhotoIds = session.photoIds.filter((photoId) => !photoIds.includes(photoId))
+function findChangedDetails(session, details) {
+  const {
+    title,
+    visibility,
+    spotId,
+    spotName = null,
+    basePhotoIds = session.photoIds,
+    photoIds = basePhotoIds,
+  } = details
+  const addedPhotoIds = photoIds.filter((photoId) => !basePhotoIds.includes(photoId))
+  const removedPhotoIds = basePhotoIds.filter((photoId) => !photoIds.includes(photoId))
   return {
     ...(title !== undefined && title !== session.title && { title: limitTitle(title) }),
     ...(visibility !== undefined && visibility !== session.visibility && { visibility }),

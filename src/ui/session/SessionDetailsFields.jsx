@@ -26,7 +26,11 @@ export function listChangedFields(values, defaultValues) {
       ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaultFields[name]),
     ),
   )
-  return 'spotId' in changes ? { ...changes, spotName: values.spot?.name ?? null } : changes
+  return {
+    ...changes,
+    ...('spotId' in changes && { spotName: values.spot?.name ?? null }),
+    ...('photoIds' in changes && { basePhotoIds: defaultValues.photoIds }),
+  }
 }
 
 /** A session's title, spot, visibility and photos, in a react-hook-form. Spots near `position` are listed first. */

@@ -34,6 +34,12 @@ export function buildStoredValues(session, distanceUnitM) {
 }
 
 /** @returns {import('../../domain/track/types').Track} */
-export function buildManualTrack({ startT, durationMs, distanceM }) {
-  return { points: [], segments: [{ startT, endT: startT + durationMs, manualDistanceM: distanceM }], jumps: [] }
+export function buildManualTrack({ startT, durationMs, distanceM, jumps = [] }) {
+  return { points: [], segments: [{ startT, endT: startT + durationMs, manualDistanceM: distanceM }], jumps }
+}
+
+/** Returns the jumps of `session`, each as long after `startT` as it was after the old start, within `durationMs`. */
+export function moveJumps(session, { startT, durationMs }) {
+  const getOffsetMs = (jump) => Math.min(jump.takeoffT - Date.parse(session.startAt), durationMs - 1)
+  return session.jumps.map((jump) => ({ ...jump, takeoffT: startT + getOffsetMs(jump) }))
 }

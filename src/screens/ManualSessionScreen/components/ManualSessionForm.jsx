@@ -21,6 +21,7 @@ import {
   buildBlankValues,
   buildManualTrack,
   buildStoredValues,
+  moveJumps,
   parseAmount,
   parseDurationMs,
 } from '../../../ui/session/manualSessionValues'
@@ -56,9 +57,14 @@ export function ManualSessionForm({ session, initialSportId }) {
     const keepsDuration = session && !dirtyFields.hours && !dirtyFields.minutes
     const keepsDistance = session && !dirtyFields.distance && distanceUnitM === getDistanceUnitM(session.sportId)
     if (keepsDuration && keepsDistance && !dirtyFields.startT) return null
-    return buildManualTrack({
+    const times = {
       startT: values.startT,
       durationMs: keepsDuration ? Math.round(session.movingSec * 1000) : parseDurationMs(values),
+    }
+    return buildManualTrack({
+      ...times,
+      // A ride that was recorded without a GPS fix can have jumps.
+      jumps: session && moveJumps(session, times),
       distanceM: keepsDistance ? session.distanceM : parseAmount(values.distance) * distanceUnitM,
     })
   }
