@@ -151,6 +151,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_change_counters")),
     )
     op.create_table(
+        "contact_refusals",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("rider_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["rider_id"], ["users.id"], name=op.f("fk_contact_refusals_rider_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_contact_refusals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "rider_id", name=op.f("pk_contact_refusals")),
+    )
+    op.create_index(op.f("ix_contact_refusals_rider_id"), "contact_refusals", ["rider_id"], unique=False)
+    op.create_index(op.f("ix_contact_refusals_user_id"), "contact_refusals", ["user_id"], unique=False)
+    op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.Text(), nullable=False),
@@ -171,6 +185,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_conversations_first_user_id"), "conversations", ["first_user_id"], unique=False)
     op.create_index(op.f("ix_conversations_second_user_id"), "conversations", ["second_user_id"], unique=False)
+    op.create_table(
+        "emergency_contacts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone_number", sa.Text(), nullable=True),
+        sa.Column("rider_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["rider_id"], ["users.id"], name=op.f("fk_emergency_contacts_rider_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_emergency_contacts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_emergency_contacts")),
+        sa.UniqueConstraint("user_id", "rider_id", name=op.f("uq_emergency_contacts_user_id_rider_id")),
+    )
+    op.create_index(op.f("ix_emergency_contacts_rider_id"), "emergency_contacts", ["rider_id"], unique=False)
+    op.create_index(op.f("ix_emergency_contacts_user_id"), "emergency_contacts", ["user_id"], unique=False)
     op.create_table(
         "follows",
         sa.Column("follower_id", sa.Uuid(), nullable=False),
@@ -368,6 +401,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
     op.create_table(
+        "safety_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("tracking_token", sa.Text(), nullable=True),
+        sa.Column("position", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_safety_alerts_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_safety_alerts")),
+    )
+    op.create_index(op.f("ix_safety_alerts_user_id"), "safety_alerts", ["user_id"], unique=False)
+    op.create_table(
         "session_deletions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -518,6 +566,39 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_summary_claims_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_summary_claims")),
     )
+    op.create_table(
+        "alert_recipients",
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column("rider_id", sa.Uuid(), nullable=False),
+        sa.Column("has_push", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["alert_id"], ["safety_alerts.id"], name=op.f("fk_alert_recipients_alert_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["rider_id"], ["users.id"], name=op.f("fk_alert_recipients_rider_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("alert_id", "rider_id", name=op.f("pk_alert_recipients")),
+    )
+    op.create_index(op.f("ix_alert_recipients_rider_id"), "alert_recipients", ["rider_id"], unique=False)
+    op.create_table(
+        "check_ins",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_reminded", sa.Boolean(), nullable=False),
+        sa.Column("alert_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["alert_id"], ["safety_alerts.id"], name=op.f("fk_check_ins_alert_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_check_ins_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "session_id", name=op.f("pk_check_ins")),
+    )
+    op.create_index(op.f("ix_check_ins_alert_id"), "check_ins", ["alert_id"], unique=False)
+    op.create_index(
+        "ix_check_ins_pending", "check_ins", ["due_at"], unique=False, postgresql_where=sa.text("alert_id IS NULL")
+    )
+    op.create_index(op.f("ix_check_ins_user_id"), "check_ins", ["user_id"], unique=False)
     op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,93 @@
+"""The return time of a ride. The server keeps the timer, so it fires whatever happens to the phone."""
+
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import or_, select
+from sqlalchemy.dialects.postgresql import insert
+
+from gustline.accounts.models import User
+from gustline.clock import get_now
+from gustline.database import get_db
+from gustline.errors import ApiError
+from gustline.safety import wording
+from gustline.safety.delivery import (
+    alert_contacts,
+    find_live_position,
+    list_reachable_riders,
+    notify_about_safety,
+    send_follow_up,
+)
+from gustline.safety.models import CheckIn, SafetyAlert
+from gustline.safety.schemas import CheckInRequest
+
+GRACE_PERIOD = timedelta(minutes=15)
+MAX_DURATION = timedelta(hours=72)
+
+
+def store_check_in(*, user: User, session_id: UUID, request: CheckInRequest) -> None:
+    db = get_db()
+    due_at = None if request.due_t is None else datetime.fromtimestamp(request.due_t / 1000, UTC)
+    if due_at and due_at > get_now() + MAX_DURATION:
+        raise ApiError("check_in_too_late", "Choose a return time within the next 3 days.")
+    db.execute(insert(CheckIn).values(user_id=user.id, session_id=session_id, revision=0).on_conflict_do_nothing())
+    check_in = db.get_one(CheckIn, (user.id, session_id), with_for_update=True)
+    if request.revision <= check_in.revision:
+        return
+    check_in.revision = request.revision
+    if due_at == check_in.due_at:
+        return
+    if check_in.alert_id:
+        _resolve_alert(db.get_one(SafetyAlert, check_in.alert_id), due_at)
+    check_in.due_at, check_in.is_reminded, check_in.alert_id = due_at, False, None
+
+
+def process_due_check_ins(_scheduled_at: datetime) -> None:
+    overdue_before = get_now() - GRACE_PERIOD
+    query = (
+        select(CheckIn)
+        .join(CheckIn.owner)
+        .where(CheckIn.due_at <= get_now(), CheckIn.alert_id.is_(None), User.deleted_at.is_(None))
+        .where(or_(~CheckIn.is_reminded, CheckIn.due_at <= overdue_before))
+        .with_for_update(of=CheckIn, skip_locked=True)
+    )
+    for check_in in get_db().scalars(query).all():
+        assert check_in.due_at, "the query excludes a null due_at"
+        if check_in.due_at <= overdue_before:
+            _raise_alert(check_in)
+        else:
+            _remind_rider(check_in.owner, alert_at=check_in.due_at + GRACE_PERIOD)
+        check_in.is_reminded = True
+
+
+def _remind_rider(owner: User, *, alert_at: datetime) -> None:
+    notice = wording.describe_reminder(owner, alert_at=alert_at, has_contacts=bool(list_reachable_riders(owner.id)))
+    notify_about_safety(owner, notice, actor=owner, link="safety")
+
+
+def _raise_alert(check_in: CheckIn) -> None:
+    owner = check_in.owner
+    position = find_live_position(user_id=owner.id, session_id=check_in.session_id)
+    alert = SafetyAlert(
+        owner=owner,
+        kind="overdue",
+        occurred_at=check_in.due_at,
+        session_id=check_in.session_id,
+        position=position.model_dump() if position else None,
+    )
+    get_db().add(alert)
+    get_db().flush()
+    check_in.alert_id = alert.id
+    alert_contacts(alert, wording.describe_missed_check_in)
+    if list_reachable_riders(owner.id):
+        notify_about_safety(owner, wording.describe_own_missed_check_in(owner), actor=owner, link="safety")
+
+
+def _resolve_alert(alert: SafetyAlert, due_at: datetime | None) -> None:
+    alert.resolved_at = get_now()
+    send_follow_up(
+        [alert],
+        lambda reader: wording.describe_late_check_in(reader, alert.owner, due_at),
+        message_kind="checkedIn",
+        details={"dueAt": due_at.isoformat() if due_at else None},
+    )

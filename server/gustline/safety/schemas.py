@@ -1,0 +1,92 @@
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from gustline.live.schemas import TrackingToken
+from gustline.schemas import ApiModel, Latitude, Longitude, StorableText
+from gustline.sessions.schemas import SessionOwner
+from gustline.sessions.track_schemas import Magnitude
+
+# Epoch milliseconds from 1970 to 2248: a phone whose clock is wrong can still send an SOS.
+PhoneTime = Annotated[float, Field(ge=0, le=2**43)]
+# `none` is a contact without an account; `unavailable` is a block or a deleted account.
+ContactAppStatus = Literal["none", "reachable", "declined", "unavailable"]
+
+
+class EmergencyContactRequest(ApiModel):
+    """`riderId` is read only when the contact is created."""
+
+    name: StorableText = Field(min_length=1, max_length=80)
+    phone_number: Annotated[str, Field(pattern=r"^\+?[0-9]{5,17}$")] | None = None
+    rider_id: UUID | None = None
+
+
+class EmergencyContactView(ApiModel):
+    id: UUID
+    name: str
+    phone_number: str | None
+    rider_id: UUID | None
+    avatar_media_id: UUID | None
+    app_status: ContactAppStatus
+
+
+class ContactRole(ApiModel):
+    """`rider` has the viewer as an emergency contact."""
+
+    rider: SessionOwner
+    is_declined: bool
+
+
+class ContactRoleUpdate(ApiModel):
+    is_declined: bool
+
+
+class EmergencyContactList(ApiModel):
+    contacts: list[EmergencyContactView]
+    roles: list[ContactRole]
+
+
+class AlertPosition(ApiModel):
+    t: PhoneTime
+    lat: Latitude
+    lon: Longitude
+    accuracy_m: Magnitude
+
+
+class SosRequest(ApiModel):
+    """The whole state of an SOS. `isSafe` ends it, and every earlier one, for good."""
+
+    occurred_t: PhoneTime
+    position: AlertPosition | None = None
+    session_id: UUID | None = None
+    tracking_token: TrackingToken | None = None
+    is_safe: bool = False
+
+
+class AlertedContact(ApiModel):
+    """A rider whose conversation has the alert and whose mail is queued. `hasPush` adds a queued push message."""
+
+    rider_id: UUID
+    has_push: bool
+
+
+class SosReceipt(ApiModel):
+    recipients: list[AlertedContact]
+
+
+class SafetyAlertView(ApiModel):
+    alert_id: UUID
+    occurred_at: datetime
+    received_at: datetime
+    resolved_at: datetime | None
+    position: AlertPosition | None
+    tracking_url: str | None
+
+
+class CheckInRequest(ApiModel):
+    """Replaces any request with a lower `revision`. A null `dueT` cancels the check-in."""
+
+    revision: int = Field(ge=1, le=2**31 - 1)
+    due_t: PhoneTime | None

@@ -1,0 +1,18 @@
+import pytest
+
+from tests.support.clock import clock  # noqa: F401
+from tests.support.riders import create_rider
+from tests.support.safety import add_contact
+
+
+@pytest.fixture
+def rider(app, clock):  # noqa: F811
+    return create_rider(app, display_name="Léa")
+
+
+@pytest.fixture
+def contact(app, rider):
+    contact = create_rider(app, display_name="Tomás", time_zone="Europe/Madrid")
+    add_contact(rider, contact)
+    contact.put("/api/push-device", json={"token": "contact-device"})
+    return contact

@@ -1,0 +1,151 @@
+import subprocess
+import sys
+from datetime import timedelta
+
+import pytest
+
+from gustline.clock import get_now
+from gustline.safety.jobs import JOBS
+from gustline.scheduler.service import run_job_if_due
+from tests.support.live import SharedRide, get_now_ms
+from tests.support.safety import list_mail_texts, list_message_kinds, list_notification_titles
+
+# Arguments: the database's URL, the secret key and the time. It runs the job once a line arrives on stdin.
+WORKER_SCRIPT = """
+import sys, time_machine
+from datetime import datetime
+from dev.fakes import FakeMailer
+from gustline.app import create_app
+from gustline.safety.jobs import JOBS
+from gustline.scheduler.service import run_job_if_due
+from gustline.services import Services
+from gustline.settings import Settings
+
+settings = Settings(database_url=sys.argv[1], secret_key=sys.argv[2], public_url="https://gustline.example")
+app = create_app(settings, Services(mailer=FakeMailer()))
+print("ready", flush=True)
+sys.stdin.readline()
+with time_machine.travel(datetime.fromisoformat(sys.argv[3]), tick=False):
+    run_job_if_due(app, JOBS[0])
+"""
+
+
+def set_check_in(ride, *, revision, minutes):
+    due_t = None if minutes is None else get_now_ms() + minutes * 60_000
+    return ride.rider.put(f"/api/check-ins/{ride.session_id}", json={"revision": revision, "dueT": due_t})
+
+
+@pytest.fixture
+def ride(rider):
+    """A ride that is due back in 60 min, and whose phone has sent one position."""
+    ride = SharedRide(rider).report(lat=36.5, lon=-5.5)
+    assert set_check_in(ride, revision=1, minutes=60).status_code == 204
+    return ride
+
+
+@pytest.fixture
+def advance_time(app, clock):
+    def shift_and_run_job(*, minutes):
+        clock.shift(timedelta(minutes=minutes))
+        run_job_if_due(app, JOBS[0])
+
+    return shift_and_run_job
+
+
+def test_nothing_happens_before_the_return_time(rider, contact, ride, advance_time):
+    advance_time(minutes=59)
+
+    assert list_notification_titles(rider) == []
+
+
+def test_only_the_rider_is_reminded_during_the_grace_period(rider, contact, ride, advance_time):
+    advance_time(minutes=60)
+    advance_time(minutes=14)
+
+    assert list_notification_titles(rider) == ["Are you back?"]
+    assert list_message_kinds(contact, rider) == []
+
+
+def test_contacts_get_the_last_position_and_link_once(app, services, rider, contact, ride, advance_time):
+    advance_time(minutes=75)
+    advance_time(minutes=1)
+
+    [mail_text] = list_mail_texts(app, services)
+    assert "36.50000 N, 5.50000 W, within 5 m, on 15 Jul, 14:00" in mail_text
+    assert f"/live/{ride.token}" in mail_text
+    assert [push.title for push in services.push.messages] == ["Léa has not checked in"]
+    assert list_message_kinds(contact, rider) == ["overdue"]
+
+
+def test_a_ride_without_a_position_still_alerts(app, services, rider, contact, advance_time):
+    set_check_in(SharedRide(rider), revision=1, minutes=60)
+    advance_time(minutes=75)
+
+    assert "No position is known." in list_mail_texts(app, services)[0]
+
+
+def test_the_rider_is_not_told_of_an_alert_that_reached_nobody(rider, ride, advance_time):
+    advance_time(minutes=60)
+    advance_time(minutes=15)
+
+    [reminder] = rider.get("/api/notifications").json["items"]
+    assert "nobody will be alerted" in reminder["body"]
+
+
+@pytest.mark.parametrize("minutes", [None, 120])
+def test_finishing_or_extending_prevents_the_alert(rider, contact, ride, advance_time, minutes):
+    set_check_in(ride, revision=2, minutes=minutes)
+    advance_time(minutes=80)
+
+    assert list_message_kinds(contact, rider) == []
+
+
+def test_a_delayed_request_does_not_restart_a_cancelled_check_in(rider, contact, ride, advance_time):
+    set_check_in(ride, revision=3, minutes=None)
+    set_check_in(ride, revision=2, minutes=30)
+    advance_time(minutes=80)
+
+    assert list_message_kinds(contact, rider) == []
+
+
+def test_alerted_contacts_are_told_once_of_the_finish(rider, contact, ride, advance_time):
+    advance_time(minutes=75)
+    set_check_in(ride, revision=2, minutes=None)
+    set_check_in(ride, revision=2, minutes=None)
+
+    assert list_message_kinds(contact, rider) == ["overdue", "checkedIn"]
+
+
+def test_a_check_in_extended_after_its_alert_can_fire_again(rider, contact, ride, advance_time):
+    advance_time(minutes=75)
+    set_check_in(ride, revision=2, minutes=30)
+    advance_time(minutes=45)
+
+    assert list_message_kinds(contact, rider) == ["overdue", "checkedIn", "overdue"]
+
+
+def test_another_rider_cannot_cancel_the_check_in(rider, contact, ride, advance_time):
+    contact.put(f"/api/check-ins/{ride.session_id}", json={"revision": 9, "dueT": None})
+    advance_time(minutes=75)
+
+    assert list_message_kinds(contact, rider) == ["overdue"]
+
+
+def test_a_return_time_beyond_three_days_is_refused(ride):
+    assert set_check_in(ride, revision=2, minutes=73 * 60).json["code"] == "check_in_too_late"
+
+
+def test_two_processes_alert_once(database_url, settings, rider, contact, ride):
+    overdue_at = get_now() + timedelta(minutes=75)
+    command = [sys.executable, "-c", WORKER_SCRIPT, database_url, settings.secret_key.get_secret_value()]
+    workers = [
+        subprocess.Popen([*command, overdue_at.isoformat()], stdin=subprocess.PIPE, stdout=subprocess.PIPE)
+        for _ in range(2)
+    ]
+    assert [worker.stdout.readline() for worker in workers] == [b"ready\n"] * 2
+    for worker in workers:
+        worker.stdin.close()
+        worker.stdout.close()
+
+    assert [worker.wait(timeout=60) for worker in workers] == [0, 0]
+    assert list_message_kinds(contact, rider) == ["overdue"]
