@@ -1,0 +1,97 @@
+import { signInDemoRider, signUpRider } from '../support/accounts'
+import { captureScreen } from '../support/captureScreen'
+import { openScreen, setAirplaneMode, test } from '../support/fixtures'
+import { chooseFilter, openMapTab } from '../support/map'
+
+const SMALL_PHONE = { width: 320, height: 568 }
+
+test.use({ actionTimeout: 15000 })
+
+const press = (phone, role, name) => phone.getByRole(role, { name }).first().click()
+
+async function showWindMap(phone) {
+  await press(phone, 'checkbox', 'Wind map')
+  await phone
+    .getByText(/issued/)
+    .first()
+    .waitFor()
+}
+
+test('map', async ({ phone }) => {
+  await signInDemoRider(phone)
+  await openMapTab(phone)
+  await press(phone, 'button', /^Valdevaqueros$/)
+  await phone.getByText(/ · Demo$/).waitFor()
+  await captureScreen(phone, 'map-spot')
+  await showWindMap(phone)
+  await press(phone, 'button', 'Tomorrow')
+  await phone.waitForResponse(/wind-map/)
+  await captureScreen(phone, 'map-wind')
+  await press(phone, 'checkbox', 'Wind map')
+  await press(phone, 'button', 'Map style')
+  await press(phone, 'radio', 'Pointer')
+  await press(phone, 'switch', /Light background/)
+  await captureScreen(phone, 'map-style')
+  await press(phone, 'button', 'Close')
+  await phone
+    .getByRole('button', { name: /station/ })
+    .first()
+    .dispatchEvent('click')
+  await captureScreen(phone, 'map-station')
+})
+
+test('finder', async ({ phone }) => {
+  await signInDemoRider(phone)
+  await openMapTab(phone)
+  await press(phone, 'button', 'Find a spot')
+  await phone.getByRole('button', { name: /^Valdevaqueros.*Tarifa/ }).waitFor()
+  await captureScreen(phone, 'finder')
+  await chooseFilter(phone, 'Anywhere', 'Within 25 km')
+  await phone.getByRole('searchbox').fill('leucate')
+  await phone.getByText('No spots nearby').waitFor()
+  await captureScreen(phone, 'finder-widen')
+  await press(phone, 'radio', 'Best wind')
+  await phone
+    .getByText(/good hour/)
+    .first()
+    .waitFor()
+  await captureScreen(phone, 'finder-best-wind')
+  await setAirplaneMode(phone, true)
+  await press(phone, 'radio', 'Search')
+  await phone.getByRole('searchbox').fill('tarifa')
+  await phone.getByText('Only spots saved on this phone').waitFor()
+  await captureScreen(phone, 'finder-offline')
+})
+
+test('a new rider without a home region', async ({ phone }) => {
+  await signUpRider(phone, { homeLat: null, homeLon: null })
+  await openMapTab(phone)
+  await phone
+    .getByRole('button', { name: /spots, zoom in/ })
+    .first()
+    .waitFor()
+  await captureScreen(phone, 'map-world')
+  await press(phone, 'button', 'Best wind')
+  await phone.getByText('Where do you ride?').waitFor()
+  await captureScreen(phone, 'finder-no-origin')
+})
+
+test('small phone, and offline', async ({ phone }) => {
+  await phone.setViewportSize(SMALL_PHONE)
+  await signInDemoRider(phone)
+  await openMapTab(phone)
+  await press(phone, 'button', /^Valdevaqueros$/)
+  await showWindMap(phone)
+  await captureScreen(phone, 'map-small')
+  await openScreen(phone, 'SpotFinder', { mode: 'bestWind' })
+  await phone
+    .getByText(/good hour/)
+    .first()
+    .waitFor()
+  await captureScreen(phone, 'finder-best-wind-small')
+  await press(phone, 'button', 'Back')
+  await setAirplaneMode(phone, true)
+  await phone.locator('canvas:visible').first().press('-')
+  await phone.getByText('Offline: showing saved spots').waitFor()
+  await captureScreen(phone, 'map-offline-small')
+})
