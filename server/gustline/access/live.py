@@ -4,7 +4,7 @@ import math
 from collections.abc import Callable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_
+from sqlalchemy import ColumnElement, and_, bindparam, or_
 
 from gustline.access.masking import Mask, is_masked_sport
 from gustline.access.riders import RiderId, is_following, is_in_audience, is_rider_visible
@@ -30,7 +30,8 @@ def is_live_ride_visible(viewer_id: RiderId) -> ColumnElement[bool]:
     return and_(
         LiveRide.visibility != "private",
         LiveRide.finished_at.is_(None),
-        LiveRide.last_at > get_now() - LIVE_DURATION,
+        # Evaluated at each execution, so that a query with this condition can be built once.
+        LiveRide.last_at > bindparam(None, callable_=lambda: get_now() - LIVE_DURATION, type_=LiveRide.last_at.type),
         or_(LiveRide.user_id == viewer_id, is_admitted),
         is_rider_visible(viewer_id, LiveRide.user_id),
     )

@@ -1,8 +1,9 @@
 """Live rides as signed-in riders see them. Followers get socket events; the app polls for everyone else."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_, select, true
+from sqlalchemy import ColumnElement, Select, bindparam, exists, or_, select, true
 from sqlalchemy.orm import contains_eager
 
 from gustline.access.live import create_position_filter, is_live_ride_visible, is_position_exact
@@ -67,15 +68,20 @@ def _list_recipients(ride: LiveRide) -> dict[UUID, bool]:
     """Return, for each connected follower who may see `ride` now, whether they get the exact position."""
     if ride.visibility == "private":
         return {}
-    query = (
+    return dict(get_db().execute(_build_recipients_query(), {"ride_id": ride.session_id}).all())
+
+
+@cache
+def _build_recipients_query() -> Select[UUID, bool]:
+    """Building it takes longer than running it, and every report runs it."""
+    return (
         select(Follow.follower_id, is_position_exact(Follow.follower_id))
         .select_from(LiveRide)
         .join(LiveRide.owner)
         .join(Follow, Follow.followee_id == LiveRide.user_id)
-        .where(LiveRide.session_id == ride.session_id, Follow.is_approved, is_live_ride_visible(Follow.follower_id))
-        .where(exists().where(SocketLease.user_id == Follow.follower_id))
+        .where(LiveRide.session_id == bindparam("ride_id"), Follow.is_approved)
+        .where(is_live_ride_visible(Follow.follower_id), exists().where(SocketLease.user_id == Follow.follower_id))
     )
-    return dict(get_db().execute(query).all())
 
 
 def _is_own_or_followed(viewer: User) -> ColumnElement[bool]:

@@ -167,3 +167,13 @@ def test_leaving_the_audience_removes_the_ride_at_once(owner, socket_server, fie
 
     assert drain_payloads(socket, "live.ended") == [{"sessionId": str(ride.session_id)}]
     assert list_rides(viewer, FEED_URL) == []
+
+
+def test_no_event_carries_a_position_older_than_30_minutes(clock, owner, socket_server):
+    socket = socket_server.connect(create_viewer(owner, "follower"))
+    ride = SharedRide(owner).report()
+    clock.shift(timedelta(minutes=30))
+
+    ride.report(fix=None)
+
+    assert len(drain_payloads(socket, "live.position")) == 1
