@@ -25,6 +25,15 @@ test('Tracking page', async ({ phone, browser }) => {
   await capturePage('tracking-none')
   await report({ fix: null })
   await capturePage('tracking-waiting')
+  await page.setViewportSize({ width: 320, height: 640 })
+  await report({ fix: { t: Date.now(), lat: 47.1, lon: 19.4, ageSec: 0, accuracyM: 300, batteryLevel: 0.08 } })
+  await capturePage('tracking-narrow-inland')
+  for (let count = 0; count < 9; count++) await pressButton(page, 'Zoom out')
+  await page.mouse.move(100, 150)
+  await page.mouse.down()
+  await page.mouse.move(160, 90)
+  await page.mouse.up()
+  await captureScreen(page, 'tracking-zoomed-out')
 })
 
 test('Sharing controls', async ({ phone }) => {

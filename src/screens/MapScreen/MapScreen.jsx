@@ -44,7 +44,7 @@ export function MapScreen() {
   const layerOptions = { area, zoom, selection, onSelect: setSelection }
   const spots = useSpotMarkers({ ...layerOptions, onClusterPress: zoomInOn })
   const stations = useStationMarkers({ ...layerOptions, obstacles: spots.positions })
-  const liveRiderMarkers = useLiveRiderMarkers(area)
+  const liveRiderMarkers = useLiveRiderMarkers({ area, zoom })
   const windMap = useWindMap({ area, zoom })
   const markers = [
     ...(position ? [buildPositionMarker(position)] : []),

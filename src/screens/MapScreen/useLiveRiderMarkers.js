@@ -5,9 +5,10 @@ import { selectMapPreferences } from '../../store/map/mapPreferencesSlice'
 import { buildLiveRiderMarkers } from '../../ui/live/LiveRiderMarker'
 import { useLiveMapRides } from '../../ui/live/useLiveRides'
 
-export function useLiveRiderMarkers(area) {
+export function useLiveRiderMarkers({ area, zoom }) {
   const navigation = useNavigation()
   const { showsLiveRiders } = useSelector(selectMapPreferences)
   const rides = useLiveMapRides(showsLiveRiders ? area : null)
-  return buildLiveRiderMarkers(rides, ({ sessionId }) => navigation.navigate('LiveRide', { sessionId }))
+  const onPress = ({ sessionId }) => navigation.navigate('LiveRide', { sessionId })
+  return buildLiveRiderMarkers(rides, { zoom, onPress })
 }

@@ -1,21 +1,18 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { projectPosition } from '../../domain/map/mercator'
 import { Touchable, useStyles } from '..'
 import { RiderAvatar } from '../media/RiderAvatar'
 import { useLiveRideStatus } from './useLiveRides'
 
+const WORLD_SIZE_AT_ZOOM_0 = 512
 const ROW_SPACING = 30
 const MAX_ROW_LENGTH = 5
 
-/** Returns map markers for `rides`. Up to MAX_ROW_LENGTH riders who share a rounded position stand side by side. */
-export function buildLiveRiderMarkers(rides, onPress) {
-  const ridesByPosition = new Map()
-  for (const ride of rides.filter(({ position }) => position)) {
-    const key = `${ride.position.lat},${ride.position.lon}`
-    ridesByPosition.set(key, [...(ridesByPosition.get(key) ?? []), ride].slice(0, MAX_ROW_LENGTH))
-  }
-  return [...ridesByPosition.values()].flatMap((row) =>
+/** Returns map markers for `rides`. Up to MAX_ROW_LENGTH riders who would overlap at `zoom` stand side by side. */
+export function buildLiveRiderMarkers(rides, { zoom, onPress }) {
+  return groupOverlappingRides(rides, zoom).flatMap((row) =>
     row.map((ride, index) => {
       const offset = (index - (row.length - 1) / 2) * ROW_SPACING
       const handlePress = () => onPress(ride)
@@ -28,6 +25,18 @@ export function buildLiveRiderMarkers(rides, onPress) {
       }
     }),
   )
+}
+
+function groupOverlappingRides(rides, zoom) {
+  const maxDistance = ROW_SPACING / (WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom)
+  const groups = []
+  for (const ride of rides.filter(({ position }) => position)) {
+    const [x, y] = projectPosition([ride.position.lon, ride.position.lat])
+    const group = groups.find((other) => Math.hypot(other.x - x, other.y - y) < maxDistance)
+    if (group) group.rides.push(ride)
+    else groups.push({ x, y, rides: [ride] })
+  }
+  return groups.map((group) => group.rides.slice(0, MAX_ROW_LENGTH))
 }
 
 /** A pin, so that the avatar shows above the marker of the rider's spot. */
