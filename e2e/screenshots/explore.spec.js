@@ -2,10 +2,9 @@ import { signInDemoRider, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { openScreen, setAirplaneMode, test } from '../support/fixtures'
 import { chooseFilter, openMapTab } from '../support/map'
+import { setLocationPermission } from '../support/rides'
 
 const SMALL_PHONE = { width: 320, height: 568 }
-
-test.use({ actionTimeout: 15000 })
 
 const press = (phone, role, name) => phone.getByRole(role, { name }).first().click()
 
@@ -52,7 +51,7 @@ test('finder', async ({ phone }) => {
   await captureScreen(phone, 'finder-widen')
   await press(phone, 'radio', 'Best wind')
   await phone
-    .getByText(/good hour/)
+    .getByLabel(/good hour/)
     .first()
     .waitFor()
   await captureScreen(phone, 'finder-best-wind')
@@ -65,6 +64,7 @@ test('finder', async ({ phone }) => {
 
 test('a new rider without a home region', async ({ phone }) => {
   await signUpRider(phone, { homeLat: null, homeLon: null })
+  await setLocationPermission(phone, 'denied')
   await openMapTab(phone)
   await phone
     .getByRole('button', { name: /spots, zoom in/ })
@@ -85,7 +85,7 @@ test('small phone, and offline', async ({ phone }) => {
   await captureScreen(phone, 'map-small')
   await openScreen(phone, 'SpotFinder', { mode: 'bestWind' })
   await phone
-    .getByText(/good hour/)
+    .getByLabel(/good hour/)
     .first()
     .waitFor()
   await captureScreen(phone, 'finder-best-wind-small')

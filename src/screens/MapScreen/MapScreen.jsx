@@ -1,11 +1,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StatusBar, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 
 import { selectMapPreferences } from '../../store/map/mapPreferencesSlice'
-import { IconButton, useStyles } from '../../ui'
+import { ThemeProvider } from '../../styles/ThemeProvider'
+import { IconButton, useIsScreenVisible, useStyles, useTheme } from '../../ui'
 import { AppMap } from '../../ui/map/AppMap'
 import { buildPositionMarker } from '../../ui/map/PositionMarker'
 import { useLocatePhone } from '../../ui/useLocatePhone'
@@ -25,21 +26,43 @@ import { useWindMap } from './useWindMap'
 
 export function MapScreen() {
   const { t } = useTranslation()
-  const styles = useStyles(createStyles)
-  const insets = useSafeAreaInsets()
   const { hasLightBackground } = useSelector(selectMapPreferences)
+  const isDark = useTheme().isDark && !hasLightBackground
+  const isScreenVisible = useIsScreenVisible()
+  const [isStyleSheetOpen, setIsStyleSheetOpen] = useState(false)
   const [position, setPosition] = useMyPosition()
-  const { camera, area, zoom, onViewportChange, showPosition, showHome, zoomInOn } = useMapCamera(position)
+  const mapCamera = useMapCamera(position)
   const { locatePhone, isLocating, disclosureSheet } = useLocatePhone({
     onLocated: (fix) => {
       setPosition(fix)
-      showPosition(fix)
+      mapCamera.showPosition(fix)
     },
     failureMessage: t('explore.locateFailed'),
   })
+  // Sheets render in the app's portal, so they stay outside the map's own theme.
+  return (
+    <>
+      {isScreenVisible && hasLightBackground && <StatusBar barStyle="dark-content" />}
+      <ThemeProvider scheme={isDark ? 'dark' : 'light'}>
+        <LayeredMap
+          {...{ position, mapCamera, isLocating }}
+          onLocate={locatePhone}
+          onStylePress={() => setIsStyleSheetOpen(true)}
+        />
+      </ThemeProvider>
+      <MapStyleSheet isVisible={isStyleSheetOpen} onClose={() => setIsStyleSheetOpen(false)} />
+      {disclosureSheet}
+    </>
+  )
+}
+
+function LayeredMap({ position, mapCamera, isLocating, onLocate, onStylePress }) {
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  const insets = useSafeAreaInsets()
+  const { camera, area, zoom, onViewportChange, showHome, zoomInOn } = mapCamera
   // `{ spot }`, `{ station }` or null.
   const [selection, setSelection] = useState(null)
-  const [isStyleSheetOpen, setIsStyleSheetOpen] = useState(false)
 
   const layerOptions = { area, zoom, selection, onSelect: setSelection }
   const spots = useSpotMarkers({ ...layerOptions, onClusterPress: zoomInOn })
@@ -56,7 +79,7 @@ export function MapScreen() {
 
   return (
     <AppMap
-      {...{ camera, markers, hasLightBackground, onViewportChange }}
+      {...{ camera, markers, onViewportChange }}
       sources={windMap.sources}
       layers={windMap.layers}
       onPress={() => setSelection(null)}
@@ -74,14 +97,14 @@ export function MapScreen() {
               variant="floating"
               icon="layers-outline"
               label={t('explore.style.title')}
-              onPress={() => setIsStyleSheetOpen(true)}
+              onPress={onStylePress}
             />
             <IconButton
               variant="floating"
               icon="crosshairs-gps"
               label={t('explore.myPosition')}
               disabled={isLocating}
-              onPress={locatePhone}
+              onPress={onLocate}
             />
           </View>
           {(hasSummary || windMap.isOn) && (
@@ -95,8 +118,6 @@ export function MapScreen() {
           )}
         </View>
       </View>
-      <MapStyleSheet isVisible={isStyleSheetOpen} onClose={() => setIsStyleSheetOpen(false)} />
-      {disclosureSheet}
     </AppMap>
   )
 }

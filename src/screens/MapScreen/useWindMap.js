@@ -7,7 +7,6 @@ import { buildWindArrows } from '../../domain/map/windArrows'
 import { useServices } from '../../services/ServicesContext'
 import { useGetWindMapQuery } from '../../store/api/generated/api'
 import { selectMapPreferences } from '../../store/map/mapPreferencesSlice'
-import { THEMES } from '../../styles/themes'
 import { useIsScreenVisible, useTheme } from '../../ui'
 import { useDebouncedValue } from '../../ui/useDebouncedValue'
 import { useIsPremium } from '../../ui/useIsPremium'
@@ -19,6 +18,7 @@ export const HOUR_MS = 3_600_000
 const MAX_FORECAST_DURATION_MS = 72 * HOUR_MS
 const ARROW_SPACING_DP = 46
 const MAX_ARROW_COLUMN_COUNT = 30
+const LOWEST_SHORE_LAYER_ID = 'detail-shallows'
 const LOWEST_LABEL_LAYER_ID = 'world-seas'
 const NO_CONTENT = { sources: {}, layers: [] }
 
@@ -32,8 +32,7 @@ export function useWindMap({ area, zoom }) {
   const { apiUrl } = useServices().config
   const isOn = useIsWindMapOn()
   const isActive = useIsScreenVisible() && isOn
-  const { hasLightBackground } = useSelector(selectMapPreferences)
-  const isDark = useTheme().isDark && !hasLightBackground
+  const theme = useTheme()
   const firstT = Math.floor(useNow() / HOUR_MS) * HOUR_MS
   const [requestedT, setSelectedT] = useState(0)
   const selectedT = Math.max(firstT, requestedT)
@@ -46,8 +45,8 @@ export function useWindMap({ area, zoom }) {
   const windMap = isOn ? (query.isError ? query.currentData : query.data) : undefined
 
   const content = useMemo(
-    () => (windMap ? buildContent(windMap, { apiUrl, zoom, isDark }) : NO_CONTENT),
-    [windMap, apiUrl, zoom, isDark],
+    () => (windMap ? buildContent(windMap, { apiUrl, zoom, theme }) : NO_CONTENT),
+    [windMap, apiUrl, zoom, theme],
   )
   const forecastEndT = query.data?.lastAt ? Date.parse(query.data.lastAt) : Infinity
   const lastT = Math.max(selectedT, firstT + HOUR_MS, Math.min(forecastEndT, firstT + MAX_FORECAST_DURATION_MS))
@@ -59,8 +58,8 @@ function countArrowColumns({ west, east }, zoom) {
   return Math.max(2, Math.min(MAX_ARROW_COLUMN_COUNT, Math.round(widthDp / ARROW_SPACING_DP)))
 }
 
-function buildContent({ bounds: [west, south, east, north], imagePath, arrows }, { apiUrl, zoom, isDark }) {
-  const { colors } = isDark ? THEMES.dark : THEMES.light
+function buildContent({ bounds: [west, south, east, north], imagePath, arrows }, { apiUrl, zoom, theme }) {
+  const { colors, isDark } = theme
   const coordinates = [
     [west, north],
     [east, north],
@@ -73,13 +72,9 @@ function buildContent({ bounds: [west, south, east, north], imagePath, arrows },
       windArrows: { type: 'geojson', data: buildWindArrows(arrows, zoom) },
     },
     layers: [
-      {
-        id: 'windField',
-        type: 'raster',
-        source: 'windField',
-        beforeId: LOWEST_LABEL_LAYER_ID,
-        paint: { 'raster-opacity': isDark ? 0.42 : 0.6, 'raster-fade-duration': 0 },
-      },
+      // The field is drawn twice, and the land covers the lower copy, which keeps the coastline visible.
+      buildFieldLayer({ id: 'windFieldSea', beforeId: LOWEST_SHORE_LAYER_ID, opacity: isDark ? 0.25 : 0.5 }),
+      buildFieldLayer({ id: 'windField', beforeId: LOWEST_LABEL_LAYER_ID, opacity: isDark ? 0.3 : 0.36 }),
       {
         id: 'windArrows',
         type: 'line',
@@ -88,5 +83,15 @@ function buildContent({ bounds: [west, south, east, north], imagePath, arrows },
         paint: { 'line-color': colors.text, 'line-opacity': isDark ? 0.6 : 0.42, 'line-width': 1.3 },
       },
     ],
+  }
+}
+
+function buildFieldLayer({ id, beforeId, opacity }) {
+  return {
+    id,
+    beforeId,
+    type: 'raster',
+    source: 'windField',
+    paint: { 'raster-opacity': opacity, 'raster-fade-duration': 0 },
   }
 }

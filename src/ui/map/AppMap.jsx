@@ -6,7 +6,6 @@ import { shallowEqual } from 'react-redux'
 import { buildGrid, findCenterTile } from '../../domain/map/grid'
 import { useServices } from '../../services/ServicesContext'
 import { useGetBasemapUrlsQuery, useGetTileMetadataQuery } from '../../store/map/mapApi'
-import { THEMES } from '../../styles/themes'
 import { AppText, Touchable, useTheme } from '..'
 import { buildGridLayer, buildMapStyle } from './buildMapStyle'
 import { freezeWhileHidden } from './freezeWhileHidden'
@@ -26,7 +25,6 @@ export const AppMap = freezeWhileHidden(function AppMap({
   layers = NO_ITEMS,
   markers = NO_ITEMS,
   isInteractive = true,
-  hasLightBackground,
   bottomInset = 0,
   onPress,
   onViewportChange,
@@ -34,8 +32,7 @@ export const AppMap = freezeWhileHidden(function AppMap({
   children,
 }) {
   const { MapView } = useServices()
-  const theme = useTheme()
-  const { colors } = hasLightBackground ? THEMES.light : theme
+  const { colors } = useTheme()
   const mapStyle = useMapStyle(colors)
   const [gridTile, setGridTile] = useState(() => findCenterTile(estimateViewport(camera)))
   const grid = useMemo(() => ({ type: 'geojson', data: buildGrid(gridTile) }), [gridTile])

@@ -34,7 +34,7 @@ export function SpotSummary({ marker: { id: spotId, name, lat, lon }, isCompact 
     <SummaryButton
       title={name}
       subtitle={spot ? describeSpot(spot, riderCount, t) : t('spots.title')}
-      accessory={spot && <OutlookPill forecast={forecast} timeZone={spot.timeZone} style={styles.outlook} />}
+      accessory={spot && <OutlookPill forecast={forecast} timeZone={spot.timeZone} />}
       onPress={() => navigation.navigate('SpotDetail', { spotId })}
     >
       {!isCompact && (
@@ -83,7 +83,6 @@ function WindColumn({ title, query, wind, isStale, sourceName, age }) {
 }
 
 const createStyles = ({ spacing }) => ({
-  outlook: { maxWidth: '52%' },
   columns: { flexDirection: 'row', gap: spacing.md },
   column: { flex: 1, gap: spacing.xs },
   pill: { alignSelf: 'flex-start' },

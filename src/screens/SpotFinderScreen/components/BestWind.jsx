@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { useListBestWindQuery } from '../../../store/api/generated/api'
 import { AppText, Button, EmptyState, ErrorState, Skeleton, useStyles } from '../../../ui'
 import { FilterChip } from '../../../ui/FilterChip'
+import { useFormatters } from '../../../ui/useFormatters'
 import { useRetryOnReconnect } from '../../../ui/useRetryOnReconnect'
 import { SourceNote } from '../../../ui/wind/SourceNote'
 import { useRefreshControl } from '../../../ui/wind/useRefreshControl'
@@ -21,6 +22,7 @@ export function BestWind({ origin, onLocate }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const navigation = useNavigation()
+  const { formatWind } = useFormatters()
   const radius = useSearchRadius({ origin, initialRadius: INITIAL_RADIUS })
   const query = useListBestWindQuery(
     { ...origin, maxDistanceKm: radius.maxDistanceKm ?? HALF_EQUATOR_KM },
@@ -64,7 +66,7 @@ export function BestWind({ origin, onLocate }) {
     <ResultList refreshControl={refreshControl}>
       <View style={styles.intro}>
         <AppText variant="caption" color="textSecondary" style={styles.introText}>
-          {t('finder.bestWind.intro')}
+          {t('finder.bestWind.intro', { unit: formatWind(0).unit })}
         </AppText>
         {origin && <FilterChip {...radius.chipProps} />}
       </View>
@@ -74,6 +76,6 @@ export function BestWind({ origin, onLocate }) {
 }
 
 const createStyles = ({ spacing }) => ({
-  intro: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  introText: { flex: 1 },
+  intro: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  introText: { flexGrow: 1, flexBasis: 190 },
 })

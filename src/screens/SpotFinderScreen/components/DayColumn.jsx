@@ -24,7 +24,7 @@ export function DayColumn({ day: { date, goodHourCount, firstGoodAt, peak }, tim
           </AppText>
         )}
       </View>
-      <WindPill wind={peak} isStale={!isGood} style={styles.wind} />
+      <WindPill isCompact wind={peak} isStale={!isGood} style={styles.wind} />
       <View style={styles.track}>
         <View style={[styles.bar, { width: `${barPercent}%` }]} />
       </View>
@@ -39,7 +39,7 @@ export function DayColumn({ day: { date, goodHourCount, firstGoodAt, peak }, tim
 
 const createStyles = ({ colors, spacing, radius }) => ({
   day: { flex: 1, gap: spacing.xs },
-  labels: { flexDirection: 'row', justifyContent: 'space-between' },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs + 2 },
   wind: { justifyContent: 'center', minHeight: 36, paddingHorizontal: spacing.xs, borderRadius: 10 },
   track: { height: 5, borderRadius: radius.chip, backgroundColor: colors.surfaceVariant },
   bar: { height: 5, borderRadius: radius.chip, backgroundColor: colors.success },

@@ -36,11 +36,13 @@ export function RankedSpotCard({ rank, spot, hasAlert, goodHourCount, days }) {
           </AppText>
         </View>
         {hasForecast && (
-          <Pill
-            tone={goodHourCount > 0 ? 'success' : 'neutral'}
-            label={t('finder.bestWind.goodHours', { count: goodHourCount })}
-            style={styles.total}
-          />
+          <View accessible role="img" aria-label={t('finder.bestWind.goodHours', { count: goodHourCount })}>
+            <Pill
+              tone={goodHourCount > 0 ? 'success' : 'neutral'}
+              icon={goodHourCount > 0 && 'check'}
+              label={t('stations.hours', { hours: goodHourCount })}
+            />
+          </View>
         )}
       </View>
       <View style={styles.days}>
@@ -57,6 +59,5 @@ const createStyles = ({ spacing }) => ({
   titles: { flex: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
-  total: { maxWidth: '45%' },
   days: { flexDirection: 'row', gap: spacing.sm },
 })
