@@ -1,8 +1,9 @@
-import { Linking, Platform } from 'react-native'
+import { AppState, Linking, Platform } from 'react-native'
 
 /** @type {import('../services/interfaces/device').Linking} */
 export const linking = {
   openUrl: (url) => Linking.openURL(url),
+  canOpenApps: () => AppState.currentState === 'active',
   openSmsComposer: (sms) => Linking.openURL(buildSmsUrl(sms)),
   openSettings: () => Linking.openSettings(),
   getInitialUrl: () => Linking.getInitialURL(),

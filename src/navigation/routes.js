@@ -4,11 +4,13 @@ import { BlockedRidersScreen } from '../screens/BlockedRidersScreen/BlockedRider
 import { BugReportScreen } from '../screens/BugReportScreen/BugReportScreen'
 import { BugReportsScreen } from '../screens/BugReportsScreen/BugReportsScreen'
 import { CommentsScreen } from '../screens/CommentsScreen/CommentsScreen'
+import { ContactRiderScreen } from '../screens/ContactRiderScreen/ContactRiderScreen'
 import { ConversationInfoScreen } from '../screens/ConversationInfoScreen/ConversationInfoScreen'
 import { ConversationScreen } from '../screens/ConversationScreen/ConversationScreen'
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen/DeleteAccountScreen'
 import { EditProfileScreen } from '../screens/EditProfileScreen/EditProfileScreen'
 import { EditSessionScreen } from '../screens/EditSessionScreen/EditSessionScreen'
+import { EmergencyContactScreen } from '../screens/EmergencyContactScreen/EmergencyContactScreen'
 import { FeedScreen } from '../screens/FeedScreen/FeedScreen'
 import { FollowRequestsScreen } from '../screens/FollowRequestsScreen/FollowRequestsScreen'
 import { HomeRegionScreen } from '../screens/HomeRegionScreen/HomeRegionScreen'
@@ -50,6 +52,8 @@ import { SpotReviewsScreen } from '../screens/SpotReviewsScreen/SpotReviewsScree
 import { SpotAlertsScreen } from '../screens/SpotAlertsScreen/SpotAlertsScreen'
 import { StationDetailScreen } from '../screens/StationDetailScreen/StationDetailScreen'
 import { PaywallScreen } from '../screens/PaywallScreen/PaywallScreen'
+import { SafetyScreen } from '../screens/SafetyScreen/SafetyScreen'
+import { SosScreen } from '../screens/SosScreen/SosScreen'
 
 /**
  * The tabs, in order. `pane` is explained in `splitRoutes.js`; `selectBadgeCount` is an optional selector.
@@ -80,6 +84,10 @@ export const STACK_ROUTES = [
     animation: 'slide_from_bottom',
     gestureEnabled: false,
   },
+  { name: 'Safety', component: SafetyScreen },
+  { name: 'EmergencyContact', component: EmergencyContactScreen },
+  { name: 'ContactRider', component: ContactRiderScreen },
+  { name: 'Sos', component: SosScreen, pane: 'main', animation: 'fade', gestureEnabled: false },
   { name: 'LiveRide', component: LiveRideScreen },
   { name: 'SessionSave', component: SessionSaveScreen },
   { name: 'ManualSession', component: ManualSessionScreen },

@@ -10,6 +10,9 @@ import { liveDeliverySlice } from './live/liveDeliverySlice'
 import { liveSharingSlice } from './live/liveSharingSlice'
 import { recentSportsSlice } from './recording/recentSportsSlice'
 import { recordingSlice } from './recording/recordingSlice'
+import { checkInsSlice } from './safety/checkInsSlice'
+import { contactsSlice } from './safety/contactsSlice'
+import { sosSlice } from './safety/sosSlice'
 import { toastSlice } from './toast/toastSlice'
 
 /** These survive a restart. */
@@ -20,6 +23,9 @@ export const PERSISTED_SLICES = [
   mapPreferencesSlice,
   accountWipesSlice,
   liveSharingSlice,
+  contactsSlice,
+  sosSlice,
+  checkInsSlice,
 ]
 
 export const TRANSIENT_SLICES = [

@@ -12,6 +12,10 @@ import { startMessageOutbox } from './messages/messageOutbox'
 import { startNotifications } from './notifications/notificationsApi'
 import { startRealtimeClient } from './realtime/realtimeClient'
 import { startRideRecovery } from './recording/recordingThunks'
+import { startCheckInMonitor } from './safety/checkInThunks'
+import { startContactSync } from './safety/contactSync'
+import { startSafetyDelivery } from './safety/safetyDelivery'
+import { startSosTicker } from './safety/sosThunks'
 import { startSpotDownloads } from './spots/spotDownloads'
 import { startSync } from './sync/syncThunks'
 
@@ -30,6 +34,10 @@ export const STARTUP_TASKS = [
   startRideRecovery,
   startLiveSharing,
   startLiveRideUpdates,
+  startContactSync,
+  startCheckInMonitor,
+  startSafetyDelivery,
+  startSosTicker,
   startAccountSync,
   startRevocationRetry,
   startBugReportUploads,

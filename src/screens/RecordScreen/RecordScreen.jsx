@@ -1,18 +1,23 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { useSelector } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
 import { getSport } from '../../domain/sports'
 import { selectSuggestedSportIds } from '../../store/recording/recentSportsSlice'
 import { selectRecordingSession } from '../../store/recording/recordingSlice'
-import { Button, Card, EmptyState, ListRow, Screen, SectionHeader } from '../../ui'
+import { setCheckIn } from '../../store/safety/checkInThunks'
+import { selectAlertedContactCount } from '../../store/safety/contactsSlice'
+import { Button, Card, EmptyState, IconButton, ListRow, Screen, SectionHeader } from '../../ui'
 import { LiveSharingSummary } from '../../ui/live/LiveSharingSummary'
 import { LiveMetricRow } from '../../ui/recording/LiveMetric'
 import { SportGrid } from '../../ui/sports/SportGrid'
 import { SportPickerSheet } from '../../ui/sports/SportPickerSheet'
 import { DraftBanners } from './components/DraftBanners'
 import { LocationDisclosureSheet, LocationProblemSheet } from '../../ui/recording/LocationSheets'
+import { PlannedCheckInRow } from '../../ui/safety/PlannedCheckInRow'
+import { SafetyBanners } from '../../ui/safety/SafetyBanners'
+import { useNow } from '../../ui/useNow'
 import { PositionCard } from './components/PositionCard'
 import { useRideStart } from './useRideStart'
 
@@ -21,7 +26,8 @@ export function RecordScreen({ navigation }) {
   const session = useSelector(selectRecordingSession)
   if (!session) return <RideSetup navigation={navigation} />
   return (
-    <Screen isTab title={t('record.title')}>
+    <Screen isTab title={t('record.title')} actions={<SafetyButton navigation={navigation} />}>
+      <SafetyBanners />
       <EmptyState
         icon={getSport(session.sportId).icon}
         title={t('record.inProgress.title')}
@@ -41,7 +47,15 @@ function RideSetup({ navigation }) {
   const suggestedSportIds = useSelector(selectSuggestedSportIds)
   const [sportId, setSportId] = useState(suggestedSportIds[0])
   const [isPickingSport, setIsPickingSport] = useState(false)
-  const rideStart = useRideStart({ sportId, onStarted: () => navigation.navigate('LiveCounter') })
+  const dispatch = useDispatch()
+  const contactCount = useSelector(selectAlertedContactCount)
+  const [pickedDueT, setPickedDueT] = useState(null)
+  const dueT = pickedDueT > useNow() ? pickedDueT : null
+  const handleStart = () => {
+    if (dueT !== null) dispatch(setCheckIn(dueT))
+    navigation.navigate('LiveCounter')
+  }
+  const rideStart = useRideStart({ sportId, onStarted: handleStart })
   const gridSportIds = suggestedSportIds.includes(sportId)
     ? suggestedSportIds
     : [sportId, ...suggestedSportIds.slice(0, -1)]
@@ -57,7 +71,8 @@ function RideSetup({ navigation }) {
     />
   )
   return (
-    <Screen isTab title={t('record.title')} footer={startButton}>
+    <Screen isTab title={t('record.title')} actions={<SafetyButton navigation={navigation} />} footer={startButton}>
+      <SafetyBanners />
       <DraftBanners />
       <PositionCard permission={rideStart.permission} onEnableLocation={rideStart.enableLocation} />
       <SectionHeader
@@ -67,7 +82,9 @@ function RideSetup({ navigation }) {
         style={styles.sportHeader}
       />
       <SportGrid sports={gridSportIds.map(getSport)} selectedIds={[sportId]} onPress={setSportId} />
-      <LiveSharingSummary />
+      <LiveSharingSummary note={t('safety.contactCount', { count: contactCount })}>
+        <PlannedCheckInRow dueT={dueT} onChange={setPickedDueT} />
+      </LiveSharingSummary>
       <Card isFlush>
         <ListRow icon="pencil-plus-outline" title={t('record.addManual')} onPress={openManualSession} />
       </Card>
@@ -80,6 +97,13 @@ function RideSetup({ navigation }) {
       <LocationDisclosureSheet {...rideStart.disclosure} />
       <LocationProblemSheet {...rideStart.problem} onAddManualSession={openManualSession} />
     </Screen>
+  )
+}
+
+function SafetyButton({ navigation }) {
+  const { t } = useTranslation()
+  return (
+    <IconButton icon="shield-account-outline" label={t('safety.title')} onPress={() => navigation.navigate('Safety')} />
   )
 }
 

@@ -19,6 +19,11 @@ export function YouScreen({ navigation }) {
         />
         <ListRow icon="chart-bar" title={t('stats.title')} onPress={() => navigation.navigate('Stats')} />
         <ListRow
+          icon="shield-account-outline"
+          title={t('safety.title')}
+          onPress={() => navigation.navigate('Safety')}
+        />
+        <ListRow
           icon="bell-ring-outline"
           title={t('spotAlerts.title')}
           onPress={() => navigation.navigate('SpotAlerts')}

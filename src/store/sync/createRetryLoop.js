@@ -12,7 +12,7 @@ const MAX_RETRY_DELAY_MS = 120_000
  * An attempt that rejects or resolves `false` is repeated with exponential backoff, on the clock's ticks.
  * `wake` resolves, once an attempt that began after the call has ended, with whether that attempt succeeded.
  */
-export function createRetryLoop({ runAttempt, idleIntervalMs = Infinity }) {
+export function createRetryLoop({ runAttempt, idleIntervalMs = Infinity, maxRetryDelayMs = MAX_RETRY_DELAY_MS }) {
   return (dispatch, getState, { services: { clock, networkStatus } }) => {
     let failureCount = 0
     let lastAttemptT = clock.now()
@@ -38,9 +38,7 @@ export function createRetryLoop({ runAttempt, idleIntervalMs = Infinity }) {
       const isSuccess = await tryAttempt(userId)
       failureCount = isSuccess ? 0 : failureCount + 1
       lastAttemptT = clock.now()
-      delayMs = isSuccess
-        ? idleIntervalMs
-        : Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS)
+      delayMs = isSuccess ? idleIntervalMs : Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), maxRetryDelayMs)
       return isSuccess
     }
 

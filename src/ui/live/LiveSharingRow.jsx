@@ -4,8 +4,8 @@ import { useDispatch, useSelector } from 'react-redux'
 import { selectHasDelayedChange, selectSharingStatus, setLiveSharing } from '../../store/live/liveSharing'
 import { SwitchRow } from '../SwitchRow'
 
-/** The main switch of live sharing, for a flush Card. Its subtitle says what viewers can see now. */
-export function LiveSharingRow(props) {
+/** The main switch of live sharing, for a flush Card. Its subtitle says what viewers can see now, then `note`. */
+export function LiveSharingRow({ note, ...props }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const status = useSelector(selectSharingStatus)
@@ -14,7 +14,7 @@ export function LiveSharingRow(props) {
     <SwitchRow
       icon="access-point"
       title={t('live.sharing.title')}
-      subtitle={t(`live.sharing.status.${isStopDelayed ? 'stopDelayed' : status}`)}
+      subtitle={[t(`live.sharing.status.${isStopDelayed ? 'stopDelayed' : status}`), note].filter(Boolean).join(' · ')}
       isOn={status !== 'off'}
       onChange={(isOn) => dispatch(setLiveSharing(isOn))}
       {...props}

@@ -9,8 +9,8 @@ import { Card, ListRow } from '..'
 import { LiveSharingRow } from './LiveSharingRow'
 import { LiveSharingSheet } from './LiveSharingSheet'
 
-/** The switch and, while it is on, a row that names the audience and opens the other controls. */
-export function LiveSharingSummary() {
+/** The switch and, while it is on, a row that names the audience and opens the other controls. `children` are more rows. */
+export function LiveSharingSummary({ note, children }) {
   const { t } = useTranslation()
   const [isOpen, setIsOpen] = useState(false)
   const isLinkOn = useSelector(selectIsLinkOn)
@@ -19,7 +19,7 @@ export function LiveSharingSummary() {
   )
   return (
     <Card isFlush>
-      <LiveSharingRow />
+      <LiveSharingRow note={note} />
       {isLinkOn && (
         <ListRow
           icon="link-variant"
@@ -28,6 +28,7 @@ export function LiveSharingSummary() {
           onPress={() => setIsOpen(true)}
         />
       )}
+      {children}
       <LiveSharingSheet isVisible={isOpen} onClose={() => setIsOpen(false)} />
     </Card>
   )

@@ -8,6 +8,7 @@ import { selectUserId } from '../../../store/auth/authSlice'
 import { AppText, Button, Touchable, useStyles } from '../../../ui'
 import { RiderAvatar } from '../../../ui/media/RiderAvatar'
 import { describeMessage } from '../../../ui/messages/messageText'
+import { AlertCard, AlertEndNotice } from '../../../ui/safety/AlertMessages'
 import { useFormatters } from '../../../ui/useFormatters'
 import { MessageBubble } from './MessageBubble'
 
@@ -15,7 +16,13 @@ const DAY_MS = 86_400_000
 const AVATAR_SIZE = 28
 
 /** A kind listed here takes the whole width of the thread; any other is a bubble. */
-const FULL_WIDTH_COMPONENTS_BY_KIND = { event: GroupEvent }
+const FULL_WIDTH_COMPONENTS_BY_KIND = {
+  event: GroupEvent,
+  sos: AlertCard,
+  overdue: AlertCard,
+  safe: AlertEndNotice,
+  checkedIn: AlertEndNotice,
+}
 
 export function MessageRow({ message, startsDay, ...props }) {
   const styles = useStyles(createStyles)

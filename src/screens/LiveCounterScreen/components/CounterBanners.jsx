@@ -6,6 +6,8 @@ import { useSelector } from 'react-redux'
 import { selectIsTokenRevoked } from '../../../store/auth/authSlice'
 import { selectHasStorageError, selectIsGpsLost, selectIsPaused } from '../../../store/recording/recordingSlice'
 import { Banner } from '../../../ui'
+import { RideCheckIn } from '../../../ui/safety/RideCheckIn'
+import { SafetyBanners } from '../../../ui/safety/SafetyBanners'
 
 export function CounterBanners() {
   const navigation = useNavigation()
@@ -15,6 +17,7 @@ export function CounterBanners() {
   const isPaused = useSelector(selectIsPaused)
   return (
     <>
+      <SafetyBanners style={styles.banner} />
       {hasStorageError && <AlertBanner id="storageError" icon="database-alert-outline" tone="error" />}
       {isGpsLost && <AlertBanner id="gpsLost" icon="crosshairs-off" />}
       {isSignedOut && (
@@ -25,6 +28,7 @@ export function CounterBanners() {
         />
       )}
       {isPaused && <AlertBanner id="paused" icon="pause-circle-outline" tone="info" />}
+      <RideCheckIn style={styles.banner} />
     </>
   )
 }

@@ -6,6 +6,7 @@ import { isAccurateFix } from '../../../domain/track/isAccurateFix'
 import { IconButton, Pill, useStyles } from '../../../ui'
 import { LiveSharingButton } from '../../../ui/live/LiveSharingButton'
 import { useLiveSelector } from '../../../ui/recording/useLiveSelector'
+import { SosButton } from '../../../ui/safety/SosButton'
 import { useFormatters } from '../../../ui/useFormatters'
 
 export function CounterHeader({ sport, isLocked }) {
@@ -26,6 +27,7 @@ export function CounterHeader({ sport, isLocked }) {
         <GpsPill sport={sport} />
         <LiveSharingButton disabled={isLocked} />
       </View>
+      <SosButton isLocked={isLocked} />
     </View>
   )
 }

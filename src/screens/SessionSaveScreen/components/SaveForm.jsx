@@ -9,6 +9,7 @@ import { trimTrack } from '../../../domain/track/editTrack'
 import { findImplausibleEnd } from '../../../domain/track/findImplausibleEnd'
 import { selectRecordingSession } from '../../../store/recording/recordingSlice'
 import { Banner, Button, ConfirmSheet, Screen } from '../../../ui'
+import { SafetyBanners } from '../../../ui/safety/SafetyBanners'
 import { fromDetailsValues, SessionDetailsFields, toDetailsValues } from '../../../ui/session/SessionDetailsFields'
 import { useFormatters } from '../../../ui/useFormatters'
 import { useDraftActions } from '../useDraftActions'
@@ -41,6 +42,7 @@ export function SaveForm({ session, track, suggestedSpot }) {
       subtitle={`${t(`sports.${sport.id}`)} · ${formatDateTime(session.startAt, session.timeZone)}`}
       footer={<Button label={t('sessionSave.save')} isLoading={isSaving} onPress={submitForm} />}
     >
+      <SafetyBanners />
       <RideSummary session={session} track={isTrimmed ? trimmedTrack : track} isTrimmed={isTrimmed} sport={sport} />
       {track.points.length === 0 && (
         <Banner

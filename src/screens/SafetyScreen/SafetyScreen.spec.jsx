@@ -1,0 +1,77 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import { setUpMockApi } from '../../../dev/test/mockApi'
+import { renderApp } from '../../../dev/test/renderApp'
+import { APP_CONTACT, listOutputs, PHONE_CONTACT, recordRequests, storeContacts } from '../../../dev/test/testSafety'
+
+const mockApi = setUpMockApi()
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name })
+  await act(async () => fireEvent.press(button))
+}
+
+async function renderSos(options) {
+  const phone = await renderApp({ route: 'Safety', prepare: storeContacts, ...options })
+  await pressButton('SOS')
+  await act(async () => phone.services.clock.advance(5000))
+  return phone
+}
+
+test('a contact that is added offline is sent after the reconnection', async () => {
+  const requests = recordRequests(mockApi, '/api/emergency-contacts')
+  const { services } = await renderApp({
+    route: 'Safety',
+    prepare: (phone) => phone.services.networkStatus.setOnline(false),
+  })
+  await pressButton(/Add a phone number/)
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Mum')
+  fireEvent.changeText(screen.getByLabelText('Mobile number'), '+44 7700 900123')
+  await pressButton('Save contact')
+  expect(await screen.findByText(/not synced yet/)).toBeOnTheScreen()
+
+  act(() => services.networkStatus.setOnline(true))
+
+  await waitFor(() => expect(requests).toMatchObject([{ name: 'Mum', phoneNumber: '+447700900123' }]))
+})
+
+test('a rider can decline to be a contact', async () => {
+  const rider = { id: 'rider-2', displayName: 'Tomás', avatarMediaId: null }
+  mockApi.respond('get', '/api/emergency-contacts', { contacts: [], roles: [{ rider, isDeclined: false }] })
+  const requests = recordRequests(mockApi, '/api/contact-roles')
+  await renderApp({ route: 'Safety' })
+
+  await pressButton('Decline')
+
+  await waitFor(() => expect(requests).toEqual([{ id: 'rider-2', isDeclined: true }]))
+})
+
+test('an SOS claims no push that the server did not queue', async () => {
+  recordRequests(mockApi, '/api/sos', { recipients: [{ riderId: APP_CONTACT.riderId, hasPush: false }] })
+  await renderSos()
+
+  expect(await screen.findByText('Gustline message sent')).toBeOnTheScreen()
+  expect(screen.getByText('No push notification')).toBeOnTheScreen()
+  expect(screen.getByText('SMS opened: press Send')).toBeOnTheScreen()
+})
+
+test('if the composer does not open, the rider is told and can text one contact', async () => {
+  const prepare = (phone) => {
+    storeContacts(phone)
+    jest.spyOn(phone.services.linking, 'openSmsComposer').mockRejectedValueOnce(new Error('no SMS app'))
+  }
+  const phone = await renderSos({ prepare })
+  expect(await screen.findByText('The SMS app did not open')).toBeOnTheScreen()
+
+  await pressButton('Text Mum')
+
+  expect(listOutputs(phone, 'sms')).toMatchObject([{ phoneNumbers: [PHONE_CONTACT.phoneNumber] }])
+})
+
+test('the call button dials 112', async () => {
+  const phone = await renderSos()
+
+  await pressButton(/Call emergency services/)
+
+  expect(listOutputs(phone, 'openedUrl')).toMatchObject([{ url: 'tel:112' }])
+})

@@ -1,0 +1,62 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+import { selectRecordingSession } from '../recording/recordingSlice'
+import { createUserReducer, removeDeletedUser, selectUserEntry } from './userEntries'
+
+export const GRACE_PERIOD_MS = 15 * 60_000
+
+/**
+ * @typedef {object} CheckIn
+ * @property {string} sessionId
+ * @property {number | null} dueT Null is a cancellation that the server has not confirmed.
+ * @property {number | null} deliveredDueT The time that the server last confirmed.
+ * @property {number} revision
+ * @property {number} deliveredRevision
+ * @property {boolean} hasFailed The last request got no confirmation.
+ */
+
+/** `lastRevision` outlasts the check-ins, since the server ignores a revision that it has seen for a ride. */
+const DEFAULT_ENTRY = { lastRevision: 0, bySessionId: {} }
+const forUser = createUserReducer(DEFAULT_ENTRY)
+
+export const checkInsSlice = createSlice({
+  name: 'checkIns',
+  initialState: {},
+  reducers: {
+    checkInChanged: forUser((entry, { sessionId, dueT }) => {
+      entry.lastRevision += 1
+      entry.bySessionId[sessionId] ??= { sessionId, deliveredDueT: null, deliveredRevision: 0 }
+      Object.assign(entry.bySessionId[sessionId], { dueT, revision: entry.lastRevision, hasFailed: false })
+    }),
+    checkInDelivered: forCheckIn((checkIn, { revision, dueT }, entry) => {
+      Object.assign(checkIn, { deliveredRevision: revision, deliveredDueT: dueT, hasFailed: false })
+      if (dueT === null && checkIn.revision === revision) delete entry.bySessionId[checkIn.sessionId]
+    }),
+    deliveryFailed: forCheckIn((checkIn) => (checkIn.hasFailed = true)),
+  },
+  extraReducers: removeDeletedUser,
+})
+
+export const checkInActions = checkInsSlice.actions
+
+/** @returns {CheckIn[]} */
+export function listCheckIns(state, userId) {
+  return Object.values((selectUserEntry(state, checkInsSlice, userId) ?? DEFAULT_ENTRY).bySessionId)
+}
+
+/** Returns the running check-in of the ride in progress, or null. */
+export function selectCurrentCheckIn(state) {
+  const currentSessionId = selectRecordingSession(state)?.id
+  return listCheckIns(state).find(({ sessionId, dueT }) => sessionId === currentSessionId && dueT !== null) ?? null
+}
+
+export function selectUnconfirmedCancellation(state) {
+  return listCheckIns(state).find(({ dueT }) => dueT === null) ?? null
+}
+
+function forCheckIn(changeCheckIn) {
+  return forUser((entry, payload) => {
+    const checkIn = entry.bySessionId[payload.sessionId]
+    if (checkIn) changeCheckIn(checkIn, payload, entry)
+  })
+}

@@ -1,0 +1,93 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+import { createUserReducer, removeDeletedUser, selectUserEntry } from './userEntries'
+
+const COUNTDOWN_MS = 5000
+
+/**
+ * @typedef {object} Sos
+ * @property {string} id The idempotency key of its request.
+ * @property {'countdown' | 'active' | 'safe'} phase
+ * @property {number} startT When the rider pressed SOS.
+ * @property {{ t: number, lat: number, lon: number, accuracyM: number } | null} position
+ * @property {string} [sessionId]
+ * @property {string} [trackingToken]
+ * @property {'pending' | 'opened' | 'failed' | 'noRecipients'} smsStatus
+ * @property {number} revision Counts the changes. The server has those up to `deliveredRevision`.
+ * @property {number} deliveredRevision
+ * @property {boolean} hasFailed The last request got no confirmation.
+ * @property {{ riderId: string, hasPush: boolean }[] | null} recipients Null until the server first confirms.
+ */
+
+/** `items` are oldest first. */
+const DEFAULT_ENTRY = { items: [] }
+const NEW_SOS = {
+  phase: 'countdown',
+  position: null,
+  smsStatus: 'pending',
+  revision: 0,
+  deliveredRevision: 0,
+  hasFailed: false,
+  recipients: null,
+}
+const forUser = createUserReducer(DEFAULT_ENTRY)
+
+export const sosSlice = createSlice({
+  name: 'sos',
+  initialState: {},
+  reducers: {
+    countdownStarted: forUser((entry, { id, startT }) => {
+      const unsettledItems = entry.items.filter((sos) => sos.phase === 'active' || isUndelivered(sos))
+      entry.items = [...unsettledItems, { ...NEW_SOS, id, startT }]
+    }),
+    countdownCancelled: forUser((entry) => (entry.items = entry.items.filter((sos) => sos.phase !== 'countdown'))),
+    sosActivated: forSos((sos, { changes }) => Object.assign(sos, changes, { phase: 'active', revision: 1 })),
+    positionFound: forSos((sos, { position }) => {
+      sos.position = position
+      if (sos.phase === 'active') sos.revision += 1
+    }),
+    smsStatusChanged: forSos((sos, { smsStatus }) => (sos.smsStatus = smsStatus)),
+    /** The server then alerts the contacts that do not have the SOS yet. */
+    resendRequested: forUser((entry) => {
+      const sos = entry.items.at(-1)
+      if (sos?.phase === 'active') sos.revision += 1
+    }),
+    safeDeclared: forUser((entry) => {
+      const activeItems = entry.items.filter((sos) => sos.phase === 'active')
+      activeItems.forEach((sos) => Object.assign(sos, { phase: 'safe', revision: sos.revision + 1 }))
+    }),
+    sosDelivered: forSos((sos, { revision, recipients }) =>
+      Object.assign(sos, { deliveredRevision: revision, recipients, hasFailed: false }),
+    ),
+    deliveryFailed: forSos((sos) => (sos.hasFailed = true)),
+  },
+  extraReducers: removeDeletedUser,
+})
+
+export const sosActions = sosSlice.actions
+
+export function selectSosItems(state, userId) {
+  return (selectUserEntry(state, sosSlice, userId) ?? DEFAULT_ENTRY).items
+}
+
+/** @returns {Sos | null} */
+export function selectLatestSos(state) {
+  return selectSosItems(state).at(-1) ?? null
+}
+
+/** Takes an SOS or a check-in. */
+export function isUndelivered({ revision, deliveredRevision }) {
+  return revision !== deliveredRevision
+}
+
+/** The absolute value keeps a clock that was set back from extending the countdown. */
+export function getRemainingSec(sos, nowT) {
+  return Math.max(0, Math.ceil((COUNTDOWN_MS - Math.abs(nowT - sos.startT)) / 1000))
+}
+
+function forSos(changeSos) {
+  return forUser((entry, payload) => {
+    const sos = entry.items.find(({ id }) => id === payload.id)
+    if (sos) changeSos(sos, payload)
+  })
+}

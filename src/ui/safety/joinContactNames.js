@@ -1,0 +1,3 @@
+export function joinContactNames(contacts) {
+  return contacts.map(({ name }) => name).join(', ')
+}
