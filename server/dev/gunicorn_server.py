@@ -35,19 +35,23 @@ class GunicornServer:
             self.process.wait()
 
 
+def build_environment(settings: Settings) -> dict[str, str]:
+    """Return the environment in which the production entry point has `settings`, apart from third-party credentials."""
+    credential_names = {"smtp_password", "fitness_a", "fitness_b"}
+    values = settings.model_dump(exclude=credential_names, exclude_none=True)
+    values["secret_key"] = settings.secret_key.get_secret_value()
+    return {**os.environ, **{name.upper(): str(value) for name, value in values.items()}}
+
+
 @contextmanager
-def run_gunicorn(settings: Settings, *, worker_count: int = 1, is_logging: bool = True) -> Iterator[GunicornServer]:
-    environment = {
-        **os.environ,
-        "DATABASE_URL": settings.database_url,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "MEDIA_DIRECTORY": str(settings.media_directory),
-    }
+def run_gunicorn(
+    settings: Settings, *, worker_count: int = 1, is_logging: bool = True, directory: Path = SERVER_DIRECTORY
+) -> Iterator[GunicornServer]:
     with socket.create_server(("127.0.0.1", 0), backlog=LISTEN_BACKLOG) as listener:
         process = subprocess.Popen(
             [sys.executable, "-m", "gunicorn", f"--bind=fd://{listener.fileno()}", f"--workers={worker_count}"],
-            cwd=SERVER_DIRECTORY,
-            env=environment,
+            cwd=directory,
+            env=build_environment(settings),
             stderr=None if is_logging else subprocess.DEVNULL,
             pass_fds=[listener.fileno()],
             start_new_session=True,

@@ -3,8 +3,9 @@
 from typing import Any
 
 from apiflask import APIFlask
+from flask import Response
 from flask.json.provider import DefaultJSONProvider
-from pydantic_core import to_json
+from pydantic_core import from_json, to_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from gustline.accounts.authentication import init_authentication
@@ -22,10 +23,14 @@ MAX_REQUEST_BYTES = 2 * 1024 * 1024
 
 
 class FastJsonProvider(DefaultJSONProvider):
-    """Writes a page of traces several times faster than the standard library."""
+    """Several times faster than the standard library on a page of traces."""
 
     def dumps(self, obj: Any, **_kwargs: Any) -> str:
         return to_json(obj).decode()
+
+    def loads(self, s: str | bytes, **_kwargs: Any) -> Any:
+        """Unlike `json.loads`, this raises ValueError for deep nesting and for a lone surrogate."""
+        return from_json(s)
 
 
 class GustlineApp(APIFlask):
@@ -44,6 +49,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
 
     init_request_log(app)
+    app.after_request(_forbid_caching_by_default)
     init_database(app, settings)
     init_error_handlers(app)
     init_authentication(app)
@@ -56,3 +62,9 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     for module in import_feature_modules("commands"):
         app.cli.add_command(module.commands)
     return app
+
+
+def _forbid_caching_by_default(response: Response) -> Response:
+    """A phone's HTTP cache would keep tokens and messages on disk after a sign-out."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response

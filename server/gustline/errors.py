@@ -37,6 +37,10 @@ class ConflictError(ApiError):
     status = HTTPStatus.CONFLICT
 
 
+class ServerBusyError(ApiError):
+    status = HTTPStatus.SERVICE_UNAVAILABLE
+
+
 class RateLimitError(ApiError):
     status = HTTPStatus.TOO_MANY_REQUESTS
 

@@ -1,11 +1,13 @@
 """The server's settings."""
 
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
 from flask import current_app
-from pydantic import BaseModel, Field, SecretStr
+from pydantic import AfterValidator, BaseModel, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+BaseUrl = Annotated[str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda url: url.rstrip("/"))]
 
 
 class FitnessPlatform(BaseModel):
@@ -29,7 +31,7 @@ class Settings(BaseSettings):
     database_url: str
     database_pool_size: int = Field(default=10, ge=1)
     secret_key: SecretStr = Field(min_length=32)
-    public_url: str = "http://localhost:8000"
+    public_url: BaseUrl = "http://localhost:8000"
     trusted_proxy_count: int = Field(default=0, ge=0)
     rate_limits_enabled: bool = True
     media_directory: Path = Path("var/media")

@@ -26,8 +26,10 @@ def select_visible_conversations(viewer_id: UUID) -> Select[Conversation]:
 
 
 def get_visible_conversation(*, viewer_id: UUID, conversation_id: UUID, is_locking: bool = False) -> Conversation:
-    query = select_visible_conversations(viewer_id).where(Conversation.id == conversation_id)
-    conversation = get_db().scalar(query.with_for_update(key_share=True, of=Conversation) if is_locking else query)
+    if is_locking:
+        # The lock has its own statement, since one that waits for a lock goes on with the memberships it saw before.
+        get_db().execute(select(Conversation.id).filter_by(id=conversation_id).with_for_update(key_share=True))
+    conversation = get_db().scalar(select_visible_conversations(viewer_id).where(Conversation.id == conversation_id))
     if conversation is None:
         raise NotFoundError("conversation_unavailable", "This conversation is no longer available.")
     return conversation

@@ -56,18 +56,28 @@ def issue_access_token(login: Login) -> str:
 
 def authenticate_token(token: str, *, token_type: str = "access") -> tuple[User, Login]:
     """Return the user and login of `token`. Raise UnauthorizedError if it is invalid, expired or revoked."""
-    signed_out_error = UnauthorizedError("signed_out", "Please sign in again.")
     try:
         claims = decode_token(token)
     except (PyJWTError, JWTExtendedException) as error:
-        raise signed_out_error from error
+        raise _create_signed_out_error() from error
     query = select(User, Login).join(Login).where(Login.id == UUID(claims["sub"]), User.deleted_at.is_(None))
     row = get_db().execute(query).first()
     if row is None and "user_id" in claims and _is_account_deleted(UUID(claims["user_id"])):
         raise UnauthorizedError("account_deleted", "This account has been deleted.")
     if row is None or claims["type"] != token_type:
-        raise signed_out_error
+        raise _create_signed_out_error()
     return row.User, row.Login
+
+
+def lock_login(login: Login) -> None:
+    """Delay the revocation of `login` until the commit. Raise UnauthorizedError if it is already revoked."""
+    query = select(Login.id).where(Login.id == login.id).with_for_update(read=True, key_share=True)
+    if get_db().scalar(query) is None:
+        raise _create_signed_out_error()
+
+
+def _create_signed_out_error() -> UnauthorizedError:
+    return UnauthorizedError("signed_out", "Please sign in again.")
 
 
 def _is_account_deleted(user_id: UUID) -> bool:
@@ -79,5 +89,8 @@ def _authenticate_request() -> None:
     if request.endpoint is None or request.method == "OPTIONS":
         return
     if request.endpoint != "static" and not is_anonymous_view(current_app.view_functions[request.endpoint]):
+        if request.is_json:
+            # A slow client must not hold the pooled connection that authenticates it, so its body is read first.
+            request.get_data()
         token = request.headers.get("Authorization", "").removeprefix("Bearer ")
         g.user, g.login = authenticate_token(token)

@@ -11,6 +11,7 @@ from gustline.clock import get_now
 from gustline.database import get_db
 from gustline.linked_services.service import disconnect_all_services
 from gustline.media.files import delete_user_files
+from gustline.messaging.delivery import publish_member_conversation_updates
 from gustline.outbox.models import OutboxEntry
 
 # Until the purge, a token refresh tells the rider's other phones to wipe their copy.
@@ -26,6 +27,7 @@ def mark_account_deleted(*, user: User) -> None:
     user.email = f"{user.id}@deleted.invalid"
     revoke_user_logins(user=user)
     disconnect_all_services(user=user)
+    publish_member_conversation_updates(member_id=user.id)
 
 
 def purge_deleted_accounts(scheduled_at: datetime) -> None:

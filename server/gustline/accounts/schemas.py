@@ -38,7 +38,7 @@ DisplayName = Annotated[
         strip_whitespace=True, min_length=1, max_length=50, pattern=r"^[^\x00-\x1f\x7f-\x9f\u2028\u2029]*$"
     ),
 ]
-TimeZone = Annotated[str, AfterValidator(_check_time_zone)]
+TimeZone = Annotated[str, Field(max_length=100), AfterValidator(_check_time_zone)]
 UnitsWater = Literal["kmh", "knots", "mph", "ms"]
 UnitsLand = Literal["kmh", "mph", "pace_km", "pace_mi"]
 Appearance = Literal["system", "light", "dark"]
@@ -87,7 +87,7 @@ class AccountChanges(ApiModel):
     home_name: Annotated[StorableText, Field(max_length=200)] | None = None
     home_lat: Latitude | None = None
     home_lon: Longitude | None = None
-    notify_prefs: dict[NotificationToggle, bool] | None = None
+    notify_prefs: Annotated[dict[NotificationToggle, bool], Field(max_length=20, fail_fast=True)] | None = None
     is_onboarded: Literal[True] | None = None
 
     @field_validator(

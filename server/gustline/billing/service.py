@@ -1,6 +1,6 @@
 from hashlib import sha256
 
-from sqlalchemy import func, update
+from sqlalchemy import delete, func, update
 from sqlalchemy.dialects.postgresql import insert
 
 from gustline.accounts.models import User
@@ -37,7 +37,10 @@ def redeem_purchase(*, user: User, purchase: PurchaseRequest) -> PremiumStatus:
 
 
 def _bind_receipt(user: User, receipt: str) -> None:
-    statement = insert(Purchase).values(receipt_hash=sha256(receipt.encode()).hexdigest(), user_id=user.id)
+    receipt_hash = sha256(receipt.encode()).hexdigest()
+    has_deleted_owner = (Purchase.user_id == User.id, User.deleted_at.is_not(None))
+    get_db().execute(delete(Purchase).where(Purchase.receipt_hash == receipt_hash, *has_deleted_owner))
+    statement = insert(Purchase).values(receipt_hash=receipt_hash, user_id=user.id)
     # Unlike DO NOTHING, an update that changes nothing returns the existing row.
     statement = statement.on_conflict_do_update(
         index_elements=[Purchase.receipt_hash], set_={"user_id": Purchase.user_id}

@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload
 
 from gustline.access.comments import is_comment_visible
 from gustline.access.riders import is_rider_visible
-from gustline.access.sessions import get_visible_session
+from gustline.access.sessions import find_visible_session, get_visible_session
 from gustline.accounts.models import User
 from gustline.comments.models import Comment, Like
 from gustline.comments.schemas import CommentPage, CommentResponse, Reactions
@@ -49,7 +49,7 @@ def get_reactions(*, viewer: User, session_id: UUID) -> Reactions:
 
 
 def like_session(*, user: User, session_id: UUID) -> None:
-    session = get_visible_session(viewer_id=user.id, session_id=session_id)
+    session = _lock_visible_session(user, session_id)
     get_db().execute(insert(Like).values(session_id=session_id, user_id=user.id).on_conflict_do_nothing())
     if session.user_id != user.id:
         _ = load_translations(session.owner.language).gettext
@@ -94,7 +94,7 @@ def list_comments(*, viewer: User, session_id: UUID, cursor: str | None) -> Comm
 
 
 def add_comment(*, user: User, session_id: UUID, comment_id: UUID, text: str) -> Reactions:
-    session = get_visible_session(viewer_id=user.id, session_id=session_id)
+    session = _lock_visible_session(user, session_id)
     statement = insert(Comment).values(id=comment_id, session_id=session_id, user_id=user.id, text=text)
     is_new = get_db().scalar(statement.on_conflict_do_nothing().returning(Comment.id)) is not None
     if is_new and session.user_id != user.id:
@@ -114,6 +114,8 @@ def delete_comment(*, user: User, comment_id: UUID) -> Reactions:
         raise NotFoundError("not_found", "We could not find that comment.")
     delete_comment_notification(row.Comment)
     db.execute(delete(Comment).where(Comment.id == comment_id))
+    if find_visible_session(viewer_id=user.id, session_id=row.SportSession.id) is None:
+        return Reactions(like_count=0, comment_count=0, is_liked=False)
     return count_reactions(viewer=user, session_ids=[row.SportSession.id])[row.SportSession.id]
 
 
@@ -126,12 +128,22 @@ def delete_comment_notification(comment: Comment) -> None:
     )
 
 
-def move_reactions(*, from_session_id: UUID, to_session_id: UUID) -> None:
-    """Give a merged session the comments and likes of its other half, before that half is deleted."""
+def move_reactions(*, owner_id: UUID, from_session_id: UUID, to_session_id: UUID) -> None:
+    """Give a merged session the comments, likes and notifications of its other half, before that half is deleted."""
     db = get_db()
+    # The lock waits for the reactions being written, and holds back later ones.
+    db.execute(select(SportSession.id).filter_by(id=from_session_id).with_for_update())
+    notifications = update(Notification).filter_by(user_id=owner_id, link=f"sessions/{from_session_id}")
+    db.execute(notifications.values(link=f"sessions/{to_session_id}"))
     db.execute(update(Comment).where(Comment.session_id == from_session_id).values(session_id=to_session_id))
     likes = select(literal(to_session_id), Like.user_id).where(Like.session_id == from_session_id)
     db.execute(insert(Like).from_select(["session_id", "user_id"], likes).on_conflict_do_nothing())
+
+
+def _lock_visible_session(user: User, session_id: UUID) -> SportSession:
+    """The session cannot be deleted or merged away until the reaction to it is committed."""
+    get_db().execute(select(SportSession.id).filter_by(id=session_id).with_for_update(read=True, key_share=True))
+    return get_visible_session(viewer_id=user.id, session_id=session_id)
 
 
 def _can_delete(user: User, comment: Comment, session: SportSession) -> bool:

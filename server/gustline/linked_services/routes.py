@@ -5,6 +5,7 @@ from apiflask import APIBlueprint, EmptySchema
 from flask import Response, request
 
 from gustline.accounts.authentication import allow_anonymous, get_current_user
+from gustline.database import get_db
 from gustline.linked_services import exports, service
 from gustline.linked_services.schemas import (
     ExportResult,
@@ -26,6 +27,8 @@ blueprint = APIBlueprint("linkedServices", __name__)
 def _allow_gpx_upload() -> None:
     if request.endpoint == "linkedServices.send_session_to_service":
         request.max_content_length = MAX_GPX_BYTES
+        # A slow upload must not hold the pooled connection that authenticated it.
+        get_db().close()
 
 
 @blueprint.get("/api/linked-services")

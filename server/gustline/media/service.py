@@ -7,6 +7,7 @@ from tempfile import TemporaryDirectory
 from uuid import UUID
 
 from gevent import get_hub, monkey
+from gevent.lock import BoundedSemaphore
 from sqlalchemy import delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from werkzeug.datastructures import FileStorage
@@ -27,6 +28,9 @@ MAX_MEGABYTES_BY_KIND = {"photo": 10, "video": 50}
 BYTES_PER_MEGABYTE = 1024 * 1024
 # Long enough for a parent record that waits on a phone without a connection.
 ORPHAN_LIFETIME = timedelta(days=28)
+
+# A PNG at the pixel limit decodes to several hundred megabytes, however small its file.
+_photo_decoding_semaphore = BoundedSemaphore(2)
 
 
 def store_media(*, owner: User, media_id: UUID, kind: MediaKind, upload: FileStorage) -> Media:
@@ -81,5 +85,6 @@ def _convert_upload(upload: FileStorage, *, kind: MediaKind, output_directory: P
             return convert_video(source_path, output_directory)
         if monkey.is_module_patched("threading"):
             # Under gevent, decoding on the request's greenlet would stall every socket of the process.
-            return get_hub().threadpool.apply(convert_photo, (source_path, output_directory))
+            with _photo_decoding_semaphore:
+                return get_hub().threadpool.apply(convert_photo, (source_path, output_directory))
         return convert_photo(source_path, output_directory)

@@ -8,7 +8,7 @@ from typing import Any
 import ffmpeg
 from PIL import Image, UnidentifiedImageError
 
-from gustline.errors import ApiError
+from gustline.errors import ApiError, ServerBusyError
 from gustline.media.files import FILE_NAMES_BY_KIND, ConvertedMedia
 from gustline.media.photos import save_thumbnail
 
@@ -32,6 +32,8 @@ def convert_video(source_path: Path, output_directory: Path) -> ConvertedMedia:
         frame = _read_first_frame(output_path)
     except (ffmpeg.Error, subprocess.CalledProcessError, UnidentifiedImageError) as error:
         raise _create_unreadable_error() from error
+    except subprocess.TimeoutExpired as error:
+        raise ServerBusyError("server_busy", "The server is busy. Try again in a moment.") from error
     save_thumbnail(frame, output_directory)
     return ConvertedMedia(width=frame.width, height=frame.height, duration_sec=duration_sec)
 
@@ -51,7 +53,8 @@ def _probe_file(path: Path) -> Any:
 
 
 def _copy_streams(source_path: Path, output_path: Path, *, codec_tag: str) -> None:
-    source = ffmpeg.input(str(source_path), f=MP4_AND_MOV_DEMUXER)
+    # Reading stops just past the limit, so that the sound of a long video is not encoded before it is refused.
+    source = ffmpeg.input(str(source_path), f=MP4_AND_MOV_DEMUXER, t=MAX_DURATION_SEC + 2)
     options = {"vcodec": "copy", "tag:v": codec_tag, "acodec": "aac", "map_metadata": -1, "map_chapters": -1}
     _run_ffmpeg(ffmpeg.output(source["v:0"], source["a:0?"], str(output_path), movflags="+faststart", **options))
 

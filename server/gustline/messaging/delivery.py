@@ -54,6 +54,12 @@ def publish_shared_conversation_updates(*, user_id: UUID, rider_id: UUID) -> Non
             publish_conversation_update(conversation_id=conversation_id, user_id=member_id)
 
 
+def publish_member_conversation_updates(*, member_id: UUID) -> None:
+    """After an account deletion, make every member fetch each conversation of `member_id`."""
+    for conversation_id in get_db().scalars(select(Membership.conversation_id).filter_by(user_id=member_id)).all():
+        publish_conversation_update(conversation_id=conversation_id)
+
+
 def build_conversation_link(conversation_id: UUID) -> str:
     return f"conversations/{conversation_id}"
 

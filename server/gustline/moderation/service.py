@@ -70,9 +70,10 @@ def list_cases(*, moderator: User, status: str, cursor: str | None) -> CasePage:
 def decide_case(*, moderator: User, case_id: UUID, status: str) -> None:
     require_moderator(moderator)
     case = get_db().get(ModerationCase, case_id)
-    item = _find_item(case) if case else None
+    item = _lock_item(case) if case else None
     if case is None or item is None:
         raise NotFoundError("not_found", "That has been deleted in the meantime.")
+    get_db().refresh(case)
     case.status = status
     _set_item_hidden(case, item, is_hidden=status == "hidden")
     if status == "restored":
@@ -82,6 +83,12 @@ def decide_case(*, moderator: User, case_id: UUID, status: str) -> None:
 
 def _find_item(case: ModerationCase) -> Any:
     return get_db().get(ITEM_KINDS[case.item_type].model, case.item_id)
+
+
+def _lock_item(case: ModerationCase) -> Any:
+    """Take the lock that `report_item` takes, so that a decision covers a simultaneous report."""
+    model = ITEM_KINDS[case.item_type].model
+    return get_db().get(model, case.item_id, with_for_update={"key_share": True, "of": model})
 
 
 def _set_item_hidden(case: ModerationCase, item: Any, *, is_hidden: bool) -> None:

@@ -14,7 +14,7 @@ def build_unsubscribe_url(user: User) -> str:
 def unsubscribe_user(*, token: str) -> bool:
     """Turn off the `mail` toggle of the token's user. Return False if `token` names no user."""
     try:
-        user = get_db().get(User, UUID(_create_serializer().loads(token)))
+        user = get_db().get(User, UUID(_create_serializer().loads(token)), with_for_update={"key_share": True})
     except BadData:
         return False
     if user is not None:

@@ -6,10 +6,10 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, select, update
 
+from gustline.accounts.authentication import lock_login
 from gustline.accounts.models import Login, User
 from gustline.clock import get_now
 from gustline.database import get_db
-from gustline.errors import UnauthorizedError
 from gustline.realtime.models import SocketLease
 
 LEASE_RENEWAL_INTERVAL = timedelta(seconds=15)
@@ -18,9 +18,7 @@ LEASE_LIFETIME = timedelta(seconds=60)
 
 def create_lease(*, login: Login) -> SocketLease:
     """Raise UnauthorizedError if `login` has been revoked since its token was checked."""
-    locked_login = select(Login.id).where(Login.id == login.id).with_for_update(read=True, key_share=True)
-    if get_db().scalar(locked_login) is None:
-        raise UnauthorizedError("signed_out", "Please sign in again.")
+    lock_login(login)
     lease = SocketLease(user_id=login.user_id, login_id=login.id)
     get_db().add(lease)
     get_db().flush()

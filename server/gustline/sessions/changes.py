@@ -2,10 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from gustline.database import get_db
+from gustline.notifications.models import Notification
 from gustline.sessions.models import ChangeCounter, SessionDeletion, SportSession
 from gustline.sessions.schemas import SessionChanges, SessionResponse
 from gustline.sessions.tracks import delete_session_tracks
@@ -37,6 +38,7 @@ def record_deletion(*, user_id: UUID, session_id: UUID) -> None:
     session = db.get(SportSession, session_id)
     if session and session.user_id == user_id:
         db.delete(session)
+        db.execute(delete(Notification).filter_by(user_id=user_id, link=f"sessions/{session_id}"))
     delete_session_tracks(user_id=user_id, session_id=session_id)
     db.merge(SessionDeletion(user_id=user_id, session_id=session_id, change_number=increment_change_counter(user_id)))
 

@@ -9,6 +9,7 @@ from sqlalchemy import select
 from gustline.accounts.models import User
 from gustline.database import get_db
 from gustline.errors import ConflictError, NotFoundError
+from gustline.live.models import LiveRide
 from gustline.realtime.service import publish_event
 from gustline.sessions.changes import increment_change_counter
 from gustline.sessions.models import SessionDeletion, SessionOperation, SportSession
@@ -61,6 +62,8 @@ def find_own_session(user_id: UUID, session_id: UUID) -> SportSession | None:
     raise NotFoundError("not_found", "We could not find that session.")
 
 
-def check_id_is_free(session_id: UUID) -> None:
-    if get_db().get(SportSession, session_id):
+def check_id_is_free(user_id: UUID, session_id: UUID) -> None:
+    """A live ride reserves its id, which its viewers learn before the session is saved."""
+    live_ride = get_db().get(LiveRide, session_id)
+    if get_db().get(SportSession, session_id) or (live_ride and live_ride.user_id != user_id):
         raise ConflictError("session_exists", "This session has already been uploaded.")

@@ -7,6 +7,7 @@ from gustline.accounts.models import User
 from gustline.comments.service import move_reactions
 from gustline.database import get_db
 from gustline.errors import ApiError
+from gustline.moderation.session_cases import copy_session_case
 from gustline.sessions.changes import record_change, record_deletion
 from gustline.sessions.conflicts import get_stricter_visibility, record_successor
 from gustline.sessions.models import SportSession
@@ -33,7 +34,7 @@ _FIELDS_SHARED_BY_HALVES = [
 def apply_split(user: User, session_id: UUID, request: SessionSplitRequest) -> bool:
     """The first half keeps the id, the photos and everything that refers to the session."""
     session, other_id = find_own_session(user.id, session_id), request.other_session_id
-    check_id_is_free(other_id)
+    check_id_is_free(user.id, other_id)
     if session is None or session.revision != request.base_revision:
         _discard_track(session, request.track)
         record_deletion(user_id=user.id, session_id=other_id)
@@ -46,6 +47,7 @@ def apply_split(user: User, session_id: UUID, request: SessionSplitRequest) -> b
         half.revision = request.operation_id
         record_change(half)
     get_db().add(other_session)
+    copy_session_case(from_session_id=session_id, to_session_id=other_id)
     record_successor(user_id=user.id, session_id=session_id, successor_id=other_id)
     return True
 
@@ -79,7 +81,8 @@ def move_session_content(*, source: SportSession, target: SportSession) -> None:
     target.is_hidden = target.is_hidden or source.is_hidden
     target.photo_ids = list(dict.fromkeys(target.photo_ids + source.photo_ids))
     add_endpoints(target, source.endpoints)
-    move_reactions(from_session_id=source.id, to_session_id=target.id)
+    move_reactions(owner_id=source.user_id, from_session_id=source.id, to_session_id=target.id)
+    copy_session_case(from_session_id=source.id, to_session_id=target.id)
 
 
 def _check_merge_is_allowed(earlier: SportSession, later: SportSession) -> None:

@@ -19,7 +19,9 @@ MAX_PHOTO_COUNT = 100
 _TIME_ZONES = available_timezones()
 
 # A zone that this server does not know must not block an upload.
-SessionTimeZone = Annotated[str, AfterValidator(lambda name: name if name in _TIME_ZONES else "UTC")]
+SessionTimeZone = Annotated[
+    str, Field(max_length=100), AfterValidator(lambda name: name if name in _TIME_ZONES else "UTC")
+]
 Title = Annotated[StorableText, Field(max_length=120)]
 PhotoIds = Annotated[list[UUID], Field(max_length=MAX_PHOTO_COUNT)]
 
@@ -61,7 +63,7 @@ class SessionDeleteRequest(OperationRequest):
     """
 
     base_revision: UUID | None
-    known_spans: list[tuple[EpochMs, EpochMs]] = Field(max_length=MAX_SEGMENT_COUNT)
+    known_spans: list[tuple[EpochMs, EpochMs]] = Field(max_length=MAX_SEGMENT_COUNT, fail_fast=True)
 
 
 class SessionSplitRequest(OperationRequest):

@@ -7,19 +7,20 @@ from sqlalchemy import select
 
 from gustline.accounts.models import User
 from gustline.database import get_db
+from gustline.errors import ApiError
 from gustline.media.service import check_attachable_media
 from gustline.sessions.changes import record_change, record_deletion
 from gustline.sessions.conflicts import restrict_visibility
 from gustline.sessions.models import SportSession
 from gustline.sessions.operations import check_id_is_free, find_own_session, is_deleted
-from gustline.sessions.schemas import SessionCreateRequest, SessionDeleteRequest, SessionUpdateRequest
+from gustline.sessions.schemas import MAX_PHOTO_COUNT, SessionCreateRequest, SessionDeleteRequest, SessionUpdateRequest
 from gustline.sessions.tracks import delete_session_tracks, delete_track, set_track
 
 
 def apply_creation(user: User, session_id: UUID, request: SessionCreateRequest) -> bool:
     if is_deleted(user.id, session_id):
         return True
-    check_id_is_free(session_id)
+    check_id_is_free(user.id, session_id)
     check_attachable_media(owner=user, media_ids=request.photo_ids)
     session = SportSession(
         id=session_id,
@@ -87,3 +88,5 @@ def _update_details(session: SportSession, request: SessionUpdateRequest) -> Non
         session.spot_id, session.spot_name = request.spot.spot_id, request.spot.spot_name
     photo_ids = dict.fromkeys(session.photo_ids + request.added_photo_ids)
     session.photo_ids = [photo_id for photo_id in photo_ids if photo_id not in request.removed_photo_ids]
+    if request.added_photo_ids and len(session.photo_ids) > MAX_PHOTO_COUNT:
+        raise ApiError("too_many_photos", f"A session can have up to {MAX_PHOTO_COUNT} photos.")

@@ -27,6 +27,7 @@ Reading = Annotated[float, Field(ge=-1e6, le=1e6)]
 PointCount = Annotated[int, Field(ge=0, le=MAX_POINT_COUNT)]
 SegmentIndex = Annotated[int, Field(ge=0, le=MAX_SEGMENT_COUNT)]
 PreviewVertex = tuple[Annotated[float, Field(ge=-720, le=720)], Latitude, Annotated[int, Field(ge=0, le=17)]]
+PreviewLine = Annotated[list[PreviewVertex], Field(max_length=MAX_PREVIEW_VERTEX_COUNT, fail_fast=True)]
 SessionSource = Literal["gps", "manual", "gpx"]
 SpeedRecordName = Literal["best2s", "best10s", "best5x10s", "best500m", "bestNauticalMile", "best1h", "alpha500"]
 BestEffortName = Literal["best1km", "best5km", "best10km"]
@@ -100,11 +101,12 @@ class TrackDescription(ApiModel):
     jump_count: int = Field(ge=0, le=MAX_JUMP_COUNT)
     best_jump_height_m: Magnitude | None
     best_airtime_sec: Magnitude | None
-    speed_records_ms: dict[SpeedRecordName, Magnitude | None] | None
-    best_efforts_sec: dict[BestEffortName, Magnitude | None] | None
-    segments: list[Segment] = Field(min_length=1, max_length=MAX_SEGMENT_COUNT)
-    jumps: list[Jump] = Field(max_length=MAX_JUMP_COUNT)
-    preview: list[list[PreviewVertex]] = Field(max_length=MAX_SEGMENT_COUNT)
+    speed_records_ms: Annotated[dict[SpeedRecordName, Magnitude | None], Field(max_length=20, fail_fast=True)] | None
+    best_efforts_sec: Annotated[dict[BestEffortName, Magnitude | None], Field(max_length=20, fail_fast=True)] | None
+    # Without `fail_fast`, pydantic builds an error for each invalid item, which takes far more memory than the request.
+    segments: list[Segment] = Field(min_length=1, max_length=MAX_SEGMENT_COUNT, fail_fast=True)
+    jumps: list[Jump] = Field(max_length=MAX_JUMP_COUNT, fail_fast=True)
+    preview: list[PreviewLine] = Field(max_length=MAX_SEGMENT_COUNT, fail_fast=True)
 
     @model_validator(mode="after")
     def check_consistency(self) -> Self:

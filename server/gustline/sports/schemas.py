@@ -1,6 +1,6 @@
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, Field
 
 from gustline.schemas import ApiModel
 from gustline.sports.catalogue import SPORTS_BY_ID
@@ -12,7 +12,7 @@ def _check_sport_id(sport_id: str) -> str:
     return sport_id
 
 
-SportId = Annotated[str, AfterValidator(_check_sport_id)]
+SportId = Annotated[str, Field(max_length=50), AfterValidator(_check_sport_id)]
 
 
 class SportResponse(ApiModel):

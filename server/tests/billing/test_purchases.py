@@ -49,3 +49,11 @@ def test_server_without_a_vendor_refuses_purchases(app, services, rider):
     app.extensions["services"] = replace(services, billing=None)
 
     assert send_receipt(rider).json["code"] == "billing_unavailable"
+
+
+def test_receipt_of_a_deleted_account_serves_a_new_one(app, rider):
+    earlier_account = create_rider(app)
+    send_receipt(earlier_account)
+    earlier_account.delete("/api/me")
+
+    assert send_receipt(rider).status_code == 200

@@ -5,7 +5,7 @@ import pytest
 
 from tests.support.comments import add_comment, list_comment_texts, list_notification_titles
 from tests.support.riders import create_rider
-from tests.support.sessions import START_AT, add_block, create_session, merge_sessions
+from tests.support.sessions import START_AT, add_block, create_session, delete_session, merge_sessions, update_session
 from tests.support.viewers import ROLES_BY_VISIBILITY, VIEWER_ROLES, create_viewer
 
 
@@ -102,3 +102,31 @@ def test_merge_keeps_the_comments_and_likes_of_both_sessions(app, rider):
     merge_sessions(rider, *sessions)
 
     assert get_reactions(rider, sessions[0]) == {"likeCount": 2, "commentCount": 2, "isLiked": True}
+
+
+def test_deleting_a_comment_reveals_no_count_of_a_session_that_has_become_private(app, rider):
+    session, author = create_session(rider, point_count=2), create_rider(app)
+    comment_id = add_comment(author, session)
+    add_comment(rider, session)
+    update_session(rider, session, visibility="private")
+
+    assert author.delete(f"/api/comments/{comment_id}").json["commentCount"] == 0
+
+
+def test_deleting_a_session_deletes_its_notifications(app, rider):
+    session = create_session(rider, point_count=2)
+    add_comment(create_rider(app), session)
+
+    delete_session(rider, session)
+
+    assert list_notification_titles(rider) == []
+
+
+def test_notification_links_to_the_merged_session(app, rider):
+    earlier = create_session(rider, point_count=2)
+    later = create_session(rider, point_count=2, start_at=START_AT + timedelta(hours=1))
+    add_comment(create_rider(app), later)
+
+    merge_sessions(rider, earlier, later)
+
+    assert [item["link"] for item in rider.get("/api/notifications").json["items"]] == [f"sessions/{earlier['id']}"]

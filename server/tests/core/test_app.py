@@ -1,4 +1,6 @@
 import logging
+from io import BytesIO
+from uuid import uuid4
 
 import pytest
 from alembic.autogenerate import compare_metadata
@@ -81,3 +83,37 @@ def test_settings_require_variable(monkeypatch, variable):
 def test_migrations_build_the_schema_of_the_models(app):
     with app.extensions["engine"].connect() as connection:
         assert compare_metadata(MigrationContext.configure(connection), Base.metadata) == []
+
+
+def test_api_response_is_not_cached(rider):
+    assert rider.get("/api/me").headers["Cache-Control"] == "no-store"
+
+
+def test_public_url_loses_its_trailing_slash(settings):
+    assert Settings(**{**dict(settings), "public_url": "https://a.example/"}).public_url == "https://a.example"
+
+
+def test_public_url_requires_a_scheme(settings):
+    with pytest.raises(ValidationError, match="public_url"):
+        Settings(**{**dict(settings), "public_url": "a.example"})
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "content_type"),
+    [
+        ("PATCH", "/api/me", "application/json"),
+        ("PUT", "/api/media/{id}?kind=photo", "multipart/form-data; boundary=x"),
+        ("PUT", "/api/linked-services/fitnessA/sessions/{id}", "multipart/form-data; boundary=x"),
+    ],
+)
+def test_request_holds_no_database_connection_while_its_body_arrives(app, rider, method, path, content_type):
+    connection_counts = set()
+
+    class Body(BytesIO):
+        def readinto(self, buffer):
+            connection_counts.add(app.extensions["engine"].pool.checkedout())
+            return super().readinto(buffer)
+
+    rider.open(path.format(id=uuid4()), method=method, content_type=content_type, input_stream=Body(b"{}"))
+
+    assert connection_counts == {0}

@@ -91,3 +91,12 @@ def test_block_makes_both_riders_fetch_their_conversation_again(rider, friend, c
     rider.put(f"/api/blocks/{friend.id}")
     payloads = [socket.receive_payload("conversation.update") for socket in sockets]
     assert payloads == [{"conversationId": conversation_id}] * 2
+
+
+def test_deleting_an_account_makes_other_members_fetch_the_conversation_again(app, rider, socket_server):
+    member = create_rider(app)
+    group_id, socket = create_group(rider, member), socket_server.connect(member)
+
+    rider.delete("/api/me")
+
+    assert drain_payloads(socket, "conversation.update") == [{"conversationId": group_id}]

@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from uuid import uuid4
 
 import pytest
 
@@ -6,7 +7,7 @@ from tests.support.comments import add_comment, list_comment_texts, list_notific
 from tests.support.media import upload_photo
 from tests.support.messages import list_texts, open_direct_conversation, send_message
 from tests.support.riders import create_rider
-from tests.support.sessions import create_session
+from tests.support.sessions import START_AT, create_session, merge_sessions, split_session
 from tests.support.spots import create_spot
 
 
@@ -159,3 +160,21 @@ def test_hidden_review_is_hidden_from_other_riders(app, rider, moderator):
     decide_first_case(moderator, "hidden")
 
     assert rider.get(path).json["items"] == []
+
+
+def test_report_of_a_session_follows_it_into_a_merge(app, rider, moderator, session):
+    later = create_session(rider, point_count=2, start_at=START_AT.replace(hour=13))
+    report_as_new_riders(app, later["id"], 1, "session")
+
+    merge_sessions(rider, session, later)
+
+    assert [case["reportCount"] for case in list_cases(moderator)] == [1]
+
+
+def test_both_halves_of_a_hidden_session_can_be_restored(app, rider, moderator, session):
+    report_as_new_riders(app, session["id"], 1, "session")
+    decide_first_case(moderator, "hidden")
+
+    split_session(rider, session, str(uuid4()))
+
+    assert len(list_cases(moderator, "hidden")) == 2

@@ -8,6 +8,7 @@ from hypothesis import strategies as st
 from gustline.clock import get_now
 from gustline.sessions import changes
 from gustline.sessions.point_encoding import COLUMN_NAMES, decode_points, encode_points
+from tests.support.live import SharedRide
 from tests.support.riders import create_rider
 from tests.support.sessions import (
     build_points,
@@ -164,3 +165,16 @@ def test_pull_continues_on_the_next_page(rider, monkeypatch):
 
     assert (first_page["hasMore"], second_page["hasMore"]) == (True, False)
     assert first_page["sessions"] + second_page["sessions"] == sessions
+
+
+def test_viewer_of_a_live_ride_cannot_take_its_session_id(app, rider):
+    session_id, viewer = SharedRide(rider).report().session_id, create_rider(app)
+    send_creation(viewer, session_id, upload_track(viewer, session_id))
+
+    assert send_creation(rider, session_id, upload_track(rider, session_id)).status_code == 200
+
+
+def test_update_cannot_exceed_the_photo_limit(rider):
+    session = create_session(rider, details={"photoIds": [str(uuid4()) for _ in range(100)]})
+
+    assert update_session(rider, session, addedPhotoIds=[str(uuid4())]).json["code"] == "too_many_photos"

@@ -14,8 +14,8 @@ RECEIVE_TIMEOUT_SEC = 15
 
 
 class RiderSocket:
-    def __init__(self, port, first_frame):
-        self.client = Client.connect(f"ws://127.0.0.1:{port}/api/socket")
+    def __init__(self, port, first_frame, headers=None):
+        self.client = Client.connect(f"ws://127.0.0.1:{port}/api/socket", headers=headers)
         self.client.send(first_frame)
 
     def receive_event(self):
