@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util'
 import { createServer } from 'vite'
 
 import {
+  exitUnlessPortIsFree,
   exitUnlessVirtualEnvironmentExists,
   seedDemoData,
   startDevServer,
@@ -39,6 +40,9 @@ async function startPreview(apiUrl) {
 }
 
 exitUnlessVirtualEnvironmentExists()
+// Another server on the API's port would pass the health check, and be seeded.
+await exitUnlessPortIsFree(options['api-port'], 'api-port')
+if (!options['no-metro']) await exitUnlessPortIsFree(options['metro-port'], 'metro-port')
 process.on('SIGINT', () => stopAndExit(0))
 process.on('SIGTERM', () => stopAndExit(0))
 

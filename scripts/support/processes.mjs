@@ -18,12 +18,26 @@ export function exitUnlessVirtualEnvironmentExists() {
   process.exit(1)
 }
 
-export async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1')
+/** Opens and closes `requestedPort`, and returns its number. Rejects if it is in use. */
+async function probePort(requestedPort) {
+  const server = createServer().listen(requestedPort, '127.0.0.1')
   await once(server, 'listening')
   const { port } = server.address()
   await once(server.close(), 'close')
   return port
+}
+
+export function findFreePort() {
+  return probePort(0)
+}
+
+export async function exitUnlessPortIsFree(port, optionName) {
+  try {
+    await probePort(Number(port))
+  } catch (error) {
+    console.error(`Port ${port} is not available (${error.code}). Free it, or: npm run dev -- --${optionName} <port>`)
+    process.exit(1)
+  }
 }
 
 export function startProcess(command, args, options) {
@@ -49,7 +63,8 @@ export async function startDevServer({ port, flags, env }) {
     env,
   })
   while (!(await isHealthy(url))) {
-    if (child.exitCode !== null) throw new Error(`the server exited with code ${child.exitCode}`)
+    const exitStatus = child.exitCode ?? child.signalCode
+    if (exitStatus !== null) throw new Error(`the server exited with status ${exitStatus}`)
     await sleep(POLL_INTERVAL_MS)
   }
   return { url, child }

@@ -1,5 +1,6 @@
 import { getSport } from '../domain/sports'
 import { GPS_LOST_AFTER_MS } from './createRide'
+import { createRideClock } from './createRideClock'
 import { createTrackWriter } from './createTrackWriter'
 
 /**
@@ -16,16 +17,17 @@ import { createTrackWriter } from './createTrackWriter'
  */
 export function startRecorder({ session, ride, storedPointCount, services, writeChanges, onChange, onAutoResume }) {
   const { clock, location, sensors } = services
+  const rideClock = createRideClock(clock, ride.getEndT())
   const writer = createTrackWriter({ ride, storedPointCount, clock, writeChanges, onResult: handleWriteResult })
   let lastFix = null
-  let lastAcceptedT = clock.now()
+  let lastAcceptedT = rideClock.now()
   let hasStorageError = false
   let isStopped = false
   let isFinishing = false
 
   function publishSnapshot() {
     if (isStopped) return
-    const isGpsLost = clock.now() - lastAcceptedT >= GPS_LOST_AFTER_MS
+    const isGpsLost = rideClock.now() - lastAcceptedT >= GPS_LOST_AFTER_MS
     onChange({
       session,
       isPaused: ride.isPaused(),
@@ -53,7 +55,7 @@ export function startRecorder({ session, ride, storedPointCount, services, write
     if (isFinishing) return
     const wasPaused = ride.isPaused()
     lastFix = fix
-    if (ride.addFix(fix)) lastAcceptedT = clock.now()
+    if (ride.addFix(rideClock.convertSample(fix))) lastAcceptedT = rideClock.now()
     const hasResumed = wasPaused && !ride.isPaused()
     if (hasResumed) onAutoResume()
     if (hasResumed || isCommitDue()) commitAndPublish()
@@ -61,7 +63,7 @@ export function startRecorder({ session, ride, storedPointCount, services, write
   }
 
   function handleTick() {
-    ride.extendSegment(clock.now())
+    ride.extendSegment(rideClock.now())
     if (isCommitDue()) commitAndPublish()
     else publishSnapshot()
   }
@@ -72,7 +74,7 @@ export function startRecorder({ session, ride, storedPointCount, services, write
   }
 
   function handleAcceleration(sample) {
-    if (ride.addAcceleration(sample)) commitAndPublish()
+    if (ride.addAcceleration(rideClock.convertSample(sample))) commitAndPublish()
   }
 
   function stop() {
@@ -85,7 +87,7 @@ export function startRecorder({ session, ride, storedPointCount, services, write
     clock.keepTicking(),
     clock.onTick(handleTick),
     location.onFix(handleFix),
-    sensors.onPressure(ride.addPressure),
+    sensors.onPressure((sample) => ride.addPressure(rideClock.convertSample(sample))),
   ]
   if (getSport(session.sportId).detectsJumps) subscriptions.push(sensors.onAcceleration(handleAcceleration))
   commitAndPublish()
@@ -95,16 +97,16 @@ export function startRecorder({ session, ride, storedPointCount, services, write
     track: ride.track,
     stop,
     pause() {
-      ride.pause(clock.now())
+      ride.pause(rideClock.now())
       commitAndPublish()
     },
     resume() {
-      ride.resume(clock.now())
+      ride.resume(rideClock.now())
       commitAndPublish()
     },
     /** Resolves with whether the whole ride is on disk. If it is not, the recorder stays paused and keeps retrying. */
     async finish() {
-      ride.pause(clock.now())
+      ride.pause(rideClock.now())
       isFinishing = true
       const isStored = await writer.commit('finished')
       isFinishing = false

@@ -1,4 +1,4 @@
-import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit'
+import { addListener, combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit'
 import { persistReducer, persistStore } from 'redux-persist'
 
 import { createI18n } from '../i18n/i18n'
@@ -40,8 +40,18 @@ async function createRuntime(services) {
   const persistor = await new Promise((resolve) => {
     const loadingPersistor = persistStore(store, null, () => resolve(loadingPersistor))
   })
+  store.dispatch(flushOnChange(persistor))
   for (const startupTask of STARTUP_TASKS) await store.dispatch(startupTask())
   return { store, persistor, i18n }
+}
+
+// redux-persist writes on a JS timer, which does not run while an Android app is in the background.
+function flushOnChange(persistor) {
+  return addListener({
+    predicate: (_action, state, previousState) =>
+      PERSISTED_SLICES.some(({ reducerPath }) => state[reducerPath] !== previousState[reducerPath]),
+    effect: () => persistor.flush(),
+  })
 }
 
 function createStore(extra) {

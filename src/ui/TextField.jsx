@@ -21,7 +21,14 @@ export function TextField({ label, error, hint, suffix, isPassword, onBlur, styl
     <View style={[styles.field, style]}>
       <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
         <View style={styles.inputColumn}>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.label} aria-hidden>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
+            style={styles.label}
+            aria-hidden
+          >
             {label}
           </AppText>
           <TextInput

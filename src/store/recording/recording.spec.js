@@ -30,6 +30,16 @@ describe('fixes', () => {
     expect(getRecording().lastFix.accuracyM).toBe(200)
   })
 
+  test('a clock that is set back in mid-ride loses no distance', async () => {
+    const { rider, services, getRecording } = await startTestRide()
+    await rider.move(10, 3)
+
+    services.clock.setTime(services.clock.now() - 3_600_000)
+    await rider.move(10, 3)
+
+    expect(getRecording().totals.distanceM).toBeCloseTo(60, 1)
+  })
+
   test('a repeated timestamp adds no point', async () => {
     const { rider, getRecording } = await startTestRide()
 

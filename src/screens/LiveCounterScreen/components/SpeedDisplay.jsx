@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { MISSING_VALUE } from '../../../i18n/createDateFormatters'
 import { AppText, useStyles, useTheme } from '../../../ui'
 import { useLiveSelector } from '../../../ui/recording/useLiveSelector'
 import { useFormatters } from '../../../ui/useFormatters'
@@ -50,7 +51,12 @@ function SpeedFigure({ sport, width, height }) {
       <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2} style={styles.label}>
         {label}
       </AppText>
-      <AppText variant="figureLarge" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.1 }}>
+      <AppText
+        variant="figureLarge"
+        color={value === MISSING_VALUE ? 'textSecondary' : 'text'}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.1 }}
+      >
         {value}
       </AppText>
       <AppText variant="title" color="textSecondary" allowFontScaling={false}>
