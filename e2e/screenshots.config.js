@@ -4,6 +4,7 @@ import baseConfig from './playwright.config'
 
 const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 1.5 }
 const TABLET = { viewport: { width: 1180, height: 820 } }
+const SMALL_VIEWPORT = { width: 320, height: 700 }
 
 export default defineConfig(baseConfig, {
   testDir: 'screenshots',
@@ -11,6 +12,10 @@ export default defineConfig(baseConfig, {
   projects: [
     { name: 'phone-light', use: { ...PHONE, colorScheme: 'light' } },
     { name: 'phone-dark', use: { ...PHONE, colorScheme: 'dark' } },
+    // The specs run in English, and captureScreen switches the language and the viewport for each picture.
+    { name: 'phone-german-320', use: PHONE, metadata: { language: 'de', viewport: SMALL_VIEWPORT } },
+    { name: 'phone-french-320', use: PHONE, metadata: { language: 'fr', viewport: SMALL_VIEWPORT } },
+    { name: 'phone-spanish-320', use: PHONE, metadata: { language: 'es', viewport: SMALL_VIEWPORT } },
     { name: 'tablet-light', use: { ...TABLET, colorScheme: 'light' } },
     { name: 'tablet-dark', use: { ...TABLET, colorScheme: 'dark' } },
   ],

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider as ReduxProvider, useSelector } from 'react-redux'
 
+import { findSupportedLanguage } from './domain/languages'
 import { createI18n } from './i18n/i18n'
 import { RootNavigator } from './navigation/RootNavigator'
 import { ServicesContext } from './services/ServicesContext'
@@ -27,7 +28,7 @@ export function App({ services }) {
 
   if (error) {
     return (
-      <I18nextProvider i18n={createI18n()}>
+      <I18nextProvider i18n={createI18n(findSupportedLanguage(services.locale.getLanguageTags()))}>
         <CrashScreen resetErrorBoundary={() => setStartup({})} />
       </I18nextProvider>
     )

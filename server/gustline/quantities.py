@@ -15,14 +15,6 @@ MS_PER_KNOT = 1852 / 3600
 # Slower than this is a standstill, which has no pace.
 MIN_PACE_SPEED_MS = 0.3
 
-# For each speed setting: its symbol, and its size in m/s.
-_SPEED_UNITS = {
-    "knots": ("kn", MS_PER_KNOT),
-    "kmh": ("km/h", 1000 / 3600),
-    "mph": ("mph", METERS_PER_MILE / 3600),
-    "ms": ("m/s", 1),
-}
-
 
 class Quantity(NamedTuple):
     value: str
@@ -64,7 +56,7 @@ class Units:
             symbol, size_m = self._get_distance_unit()
             pace = format_clock_time(size_m / speed_ms) if speed_ms >= MIN_PACE_SPEED_MS else "\N{EN DASH}"
             return Quantity(pace, f"min/{symbol}")
-        symbol, size_ms = _SPEED_UNITS[self.setting]
+        symbol, size_ms = _get_speed_unit(self.setting, self.language)
         return self._format_number(speed_ms / size_ms, symbol, 1)
 
     def _get_distance_unit(self) -> tuple[str, float]:
@@ -82,7 +74,7 @@ def format_clock_time(duration_sec: float) -> str:
 
 
 def format_wind_speed(wind_kn: float, user: User) -> str:
-    symbol, size_ms = _SPEED_UNITS[user.units_water]
+    symbol, size_ms = _get_speed_unit(user.units_water, user.language)
     return f"{wind_kn * MS_PER_KNOT / size_ms:.0f} {symbol}"
 
 
@@ -92,6 +84,17 @@ def format_compass_point(dir_deg: float, user: User) -> str:
 
 def format_distance(distance_m: float, user: User, *, surface: str) -> str:
     return str(Units.select(user, surface=surface, language=user.language).format_distance(distance_m))
+
+
+def _get_speed_unit(setting: str, language: str) -> tuple[str, float]:
+    """Return the unit's symbol, and its size in m/s."""
+    _ = load_translations(language).gettext
+    return {
+        "knots": (_("kn"), MS_PER_KNOT),
+        "kmh": ("km/h", 1000 / 3600),
+        "mph": ("mph", METERS_PER_MILE / 3600),
+        "ms": ("m/s", 1),
+    }[setting]
 
 
 @cache

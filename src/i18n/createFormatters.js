@@ -23,6 +23,12 @@ export function createFormatters({ user, sport, t, language, getNow = Date.now }
     return getNumberFormat(language, fractionDigits).format(roundsToZero ? 0 : number)
   }
 
+  /** Returns the text of a number field, which `parseDecimal` reads back: at most two decimals, and no grouping. */
+  function formatDecimalInput(number) {
+    const decimalSeparator = formatNumber(0.5, 1).charAt(1)
+    return String(Number(number.toFixed(2))).replace('.', decimalSeparator)
+  }
+
   function createQuantity(value, unitId) {
     const unit = unitId && t(`units.${unitId}`)
     return { value, unit, text: unit && value !== MISSING_VALUE ? `${value} ${unit}` : value }
@@ -71,6 +77,7 @@ export function createFormatters({ user, sport, t, language, getNow = Date.now }
       ),
     formatWind: (windKn) => formatInUnit(windKn == null ? null : windKn * MS_PER_KNOT, windUnit, 0),
     formatTemperature,
+    formatDecimalInput,
     parseDecimal,
     ...createDateFormatters({ user, t, language, getNow }),
   }

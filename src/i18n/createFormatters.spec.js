@@ -60,6 +60,15 @@ test('German uses a decimal comma', () => {
   expect(buildFormatters({ language: 'de' }).formatDistance(27_040).value).toBe('27,0')
 })
 
+test.each([
+  ['en', '1234.5'],
+  ['fr', '1234,5'],
+  ['es', '1234,5'],
+  ['de', '1234,5'],
+])('a number field in %s is filled with "%s"', (language, expectedText) => {
+  expect(buildFormatters({ language }).formatDecimalInput(1234.499)).toBe(expectedText)
+})
+
 test("an evening session keeps its day in the session's time zone", () => {
   const text = buildFormatters().formatDateTime('2022-03-27T20:32:01.137Z', 'Europe/Paris')
   expect(text).toBe('27 Mar 2022, 22:32')

@@ -16,7 +16,7 @@
 {% if session.has_trace %}
 <figure class="trace">
   <img src="/sessions/{{ view.id }}/trace.png" width="1080" height="810" alt="{{ _('The trace, coloured by speed') }}" />
-  <figcaption><a href="https://www.openstreetmap.org/copyright">© OpenStreetMap contributors</a></figcaption>
+  <figcaption><a href="https://www.openstreetmap.org/copyright">{{ _("© OpenStreetMap contributors") }}</a></figcaption>
 </figure>
 {% endif %}
 <section class="heading">

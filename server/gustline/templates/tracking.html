@@ -27,7 +27,7 @@
     <footer class="map-footer">
       <span id="scale" class="scale"></span>
       <span id="uncovered" hidden>{{ _("No detailed map of this area") }}</span>
-      <a id="attribution" href="https://www.openstreetmap.org/copyright">© OpenStreetMap contributors</a>
+      <a id="attribution" href="https://www.openstreetmap.org/copyright">{{ _("© OpenStreetMap contributors") }}</a>
     </footer>
   </section>
 

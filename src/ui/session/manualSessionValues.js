@@ -22,14 +22,14 @@ export function buildBlankValues(nowT) {
   return { startT, hours: '', minutes: '', distance: '' }
 }
 
-/** Returns the same fields for a stored session. `distanceUnitM` is the length of the rider's distance unit. */
-export function buildStoredValues(session, distanceUnitM) {
+/** Returns the same fields for a stored session. The second argument is the result of `useFormatters`. */
+export function buildStoredValues(session, { distanceUnitM, formatDecimalInput }) {
   const minuteCount = Number((session.movingSec / 60).toFixed(2))
   return {
     startT: Date.parse(session.startAt),
     hours: String(Math.floor(minuteCount / 60)),
-    minutes: String(Number((minuteCount % 60).toFixed(2))),
-    distance: String(Number((session.distanceM / distanceUnitM).toFixed(2))),
+    minutes: formatDecimalInput(minuteCount % 60),
+    distance: formatDecimalInput(session.distanceM / distanceUnitM),
   }
 }
 

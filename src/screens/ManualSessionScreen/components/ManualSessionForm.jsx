@@ -25,6 +25,7 @@ import {
   parseAmount,
   parseDurationMs,
 } from '../../../ui/session/manualSessionValues'
+import { useFormatters } from '../../../ui/useFormatters'
 import { AmountFields } from './AmountFields'
 import { SportAndStartFields } from './SportAndStartFields'
 
@@ -38,12 +39,13 @@ export function ManualSessionForm({ session, initialSportId }) {
   const [suggestedSportId] = useSelector(selectSuggestedSportIds)
   const [createSession] = useCreateSessionMutation()
   const [updateSession] = useUpdateSessionMutation()
+  const storedFormatters = useFormatters(session && getSport(session.sportId))
   const getDistanceUnitM = (id) => getUnits(user, getSport(id).surface).distance.size
 
   const { control, handleSubmit, formState } = useForm({
     defaultValues: {
       sportId: session?.sportId ?? initialSportId ?? suggestedSportId,
-      ...(session ? buildStoredValues(session, getDistanceUnitM(session.sportId)) : buildBlankValues(clock.now())),
+      ...(session ? buildStoredValues(session, storedFormatters) : buildBlankValues(clock.now())),
       ...toDetailsValues(session ?? { visibility: user.defaultVisibility }),
     },
   })
