@@ -6,7 +6,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider as ReduxProvider, useSelector } from 'react-redux'
 
-import { findSupportedLanguage } from './domain/languages'
 import { createI18n } from './i18n/i18n'
 import { RootNavigator } from './navigation/RootNavigator'
 import { ServicesContext } from './services/ServicesContext'
@@ -28,7 +27,7 @@ export function App({ services }) {
 
   if (error) {
     return (
-      <I18nextProvider i18n={createI18n(findSupportedLanguage(services.locale.getLanguageTags()))}>
+      <I18nextProvider i18n={createI18n(services.locale.getLanguageTags())}>
         <CrashScreen resetErrorBoundary={() => setStartup({})} />
       </I18nextProvider>
     )

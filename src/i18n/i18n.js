@@ -1,13 +1,15 @@
 import { createInstance } from 'i18next'
 
+import { findSupportedLanguage } from '../domain/languages'
 import de from './de.json'
 import { englishBundles } from './en'
 import es from './es.json'
 import fr from './fr.json'
 
-export function createI18n(language = 'en') {
+/** Starts in the first supported language of the BCP 47 `languageTags`, else in English. */
+export function createI18n(languageTags = []) {
   const i18n = createInstance({
-    lng: language,
+    lng: findSupportedLanguage(languageTags),
     fallbackLng: 'en',
     initAsync: false,
     interpolation: { escapeValue: false },
