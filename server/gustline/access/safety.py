@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select
+from sqlalchemy import ColumnElement, Uuid, and_, exists, or_, select, type_coerce
 
 from gustline.access.riders import is_rider_visible
 from gustline.database import get_db
@@ -20,7 +20,7 @@ def is_contact_reachable(user_id: UUID) -> ColumnElement[bool]:
     """True for each EmergencyContact of `user_id` whose account receives their alerts."""
     return and_(
         EmergencyContact.user_id == user_id,
-        is_rider_visible(user_id, EmergencyContact.rider_id.expression),
+        is_rider_visible(user_id, type_coerce(EmergencyContact.rider_id, Uuid[UUID]())),
         ~is_contact_declined(),
     )
 

@@ -84,7 +84,11 @@ def _raise_alert(check_in: CheckIn) -> None:
 
 
 def _resolve_alert(alert: SafetyAlert, due_at: datetime | None) -> None:
+    """While an SOS of the same ride is open, contacts get no message that could be read as an all-clear."""
     alert.resolved_at = get_now()
+    same_ride = {"user_id": alert.user_id, "session_id": alert.session_id}
+    if get_db().scalar(select(SafetyAlert.id).filter_by(**same_ride, kind="sos", resolved_at=None)):
+        return
     send_follow_up(
         [alert],
         lambda reader: wording.describe_late_check_in(reader, alert.owner, due_at),

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import select
 
 from gustline.access.safety import can_track_alert, get_visible_alert
 from gustline.accounts.models import User
@@ -68,14 +68,15 @@ def _add_first_position(alert: SafetyAlert, position: AlertPosition) -> None:
 
 
 def _resolve_sos(alert: SafetyAlert) -> None:
+    """End `alert` and every earlier SOS. Contacts are not told that the rider is safe while a later one is open."""
     query = select(SafetyAlert).filter_by(user_id=alert.user_id, kind="sos", resolved_at=None)
-    is_covered = or_(SafetyAlert.id == alert.id, SafetyAlert.occurred_at <= alert.occurred_at)
-    open_alerts = get_db().scalars(query.where(is_covered)).all()
-    for open_alert in open_alerts:
-        open_alert.resolved_at = get_now()
-    if open_alerts:
+    open_alerts = get_db().scalars(query).all()
+    ended_alerts = [open_alert for open_alert in open_alerts if open_alert.occurred_at <= alert.occurred_at]
+    for ended_alert in ended_alerts:
+        ended_alert.resolved_at = get_now()
+    if ended_alerts and len(ended_alerts) == len(open_alerts):
         send_follow_up(
-            open_alerts, lambda reader: wording.describe_safe(reader, alert.owner), message_kind="safe", details={}
+            ended_alerts, lambda reader: wording.describe_safe(reader, alert.owner), message_kind="safe", details={}
         )
 
 

@@ -8,7 +8,7 @@ from gustline.clock import get_now
 from gustline.safety.jobs import JOBS
 from gustline.scheduler.service import run_job_if_due
 from tests.support.live import SharedRide, get_now_ms
-from tests.support.safety import list_mail_texts, list_message_kinds, list_notification_titles
+from tests.support.safety import list_mail_texts, list_message_kinds, list_notification_titles, send_sos
 
 # Arguments: the database's URL, the secret key and the time. It runs the job once a line arrives on stdin.
 WORKER_SCRIPT = """
@@ -114,6 +114,14 @@ def test_alerted_contacts_are_told_once_of_the_finish(rider, contact, ride, adva
     set_check_in(ride, revision=2, minutes=None)
 
     assert list_message_kinds(contact, rider) == ["overdue", "checkedIn"]
+
+
+def test_finishing_sends_no_all_clear_during_an_sos(rider, contact, ride, advance_time):
+    advance_time(minutes=75)
+    send_sos(rider, sessionId=str(ride.session_id))
+    set_check_in(ride, revision=2, minutes=None)
+
+    assert list_message_kinds(contact, rider) == ["overdue", "sos"]
 
 
 def test_a_check_in_extended_after_its_alert_can_fire_again(rider, contact, ride, advance_time):

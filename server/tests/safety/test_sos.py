@@ -155,6 +155,17 @@ def test_i_am_safe_ends_every_earlier_sos_with_one_message(rider, contact):
     assert contact.get(f"/api/safety-alerts/{first_id}").json["resolvedAt"]
 
 
+def test_a_delayed_i_am_safe_does_not_contradict_a_later_sos(clock, rider, contact):
+    first_id, second_id = uuid4(), uuid4()
+    send_sos(rider, first_id)
+    clock.shift(timedelta(minutes=5))
+    send_sos(rider, second_id)
+    send_sos(rider, first_id, isSafe=True)
+
+    assert list_message_kinds(contact, rider) == ["sos", "sos"]
+    assert contact.get(f"/api/safety-alerts/{second_id}").json["resolvedAt"] is None
+
+
 def test_an_sos_that_ended_before_it_arrived_alerts_nobody(rider, contact):
     alert_id = uuid4()
     send_sos(rider, alert_id, isSafe=True)

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { renderApp } from '../../../dev/test/renderApp'
 import { APP_CONTACT, listOutputs, PHONE_CONTACT, recordRequests, storeContacts } from '../../../dev/test/testSafety'
+import { navigationRef } from '../../navigation/RootNavigator'
 
 const mockApi = setUpMockApi()
 
@@ -66,6 +67,15 @@ test('if the composer does not open, the rider is told and can text one contact'
   await pressButton('Text Mum')
 
   expect(listOutputs(phone, 'sms')).toMatchObject([{ phoneNumbers: [PHONE_CONTACT.phoneNumber] }])
+})
+
+test('signing out warns of an SOS that the server does not have', async () => {
+  await renderSos()
+  await act(async () => navigationRef.navigate('Settings'))
+
+  await pressButton(/Sign out/)
+
+  expect(await screen.findByText(/cannot be sent while you are signed out/)).toBeOnTheScreen()
 })
 
 test('the call button dials 112', async () => {

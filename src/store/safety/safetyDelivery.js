@@ -65,9 +65,13 @@ export function startSafetyDelivery() {
   }
 }
 
+export function selectHasUndeliveredSafetyChange(state) {
+  return [...selectSosItems(state), ...listCheckIns(state)].some(isUndelivered)
+}
+
 function selectNeedsWakeLock(state) {
   if (selectLatestSos(state)?.phase === 'countdown') return true
-  return !selectIsTokenRevoked(state) && [...selectSosItems(state), ...listCheckIns(state)].some(isUndelivered)
+  return !selectIsTokenRevoked(state) && selectHasUndeliveredSafetyChange(state)
 }
 
 function hasWakeLockNeedChanged(_action, state, previousState) {

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { signOut } from '../../store/auth/signOut'
 import { selectRecordingSession } from '../../store/recording/recordingSlice'
+import { selectHasUndeliveredSafetyChange } from '../../store/safety/safetyDelivery'
 import { useCountUnsyncedSessionsQuery } from '../../store/sessions/sessionsApi'
 import { ConfirmSheet } from '../ConfirmSheet'
 import { useToast } from '../useToast'
@@ -15,6 +16,8 @@ export function SignOutSheet({ isVisible, onClose }) {
   const { data: unsyncedCount = 0 } = useCountUnsyncedSessionsQuery()
   const navigation = useNavigation()
   const isRecording = useSelector(selectRecordingSession) !== null
+  const hasUnsentSafetyChange = useSelector(selectHasUndeliveredSafetyChange)
+  const sessionsMessage = unsyncedCount > 0 ? t('signOut.unsynced', { count: unsyncedCount }) : t('signOut.message')
   if (isRecording) {
     return (
       <ConfirmSheet
@@ -30,9 +33,9 @@ export function SignOutSheet({ isVisible, onClose }) {
   return (
     <ConfirmSheet
       isVisible={isVisible}
-      isDestructive={unsyncedCount > 0}
+      isDestructive={unsyncedCount > 0 || hasUnsentSafetyChange}
       title={t('signOut.title')}
-      message={unsyncedCount > 0 ? t('signOut.unsynced', { count: unsyncedCount }) : t('signOut.message')}
+      message={hasUnsentSafetyChange ? `${t('safety.signOutWarning')}\n\n${sessionsMessage}` : sessionsMessage}
       confirmLabel={t('signOut.action')}
       onConfirm={() => dispatch(signOut()).catch(showError)}
       onClose={onClose}
