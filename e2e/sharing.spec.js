@@ -11,6 +11,7 @@ test('"Make public and share" gives a link that opens without an account', async
   await openScreen(phone, 'SessionDetail', { sessionId })
 
   await pressButton(phone, 'Share')
+  await pressButton(phone, 'Share a link')
   await pressButton(phone, 'Make public and share')
 
   await expect.poll(() => getOutputs(phone, 'sharedLink')).toHaveLength(1)

@@ -122,6 +122,7 @@ test('a session sent from its page opens for the other rider', async ({ phone, o
   const { ana } = await openChat(phone, otherPhone)
   await sendText(phone, 'Look')
   await openScreen(phone, 'SessionDetail', { sessionId: (await uploadSession(ana, {}, { title: 'Big day' })).id })
+  await phone.getByRole('button', { name: 'Share', exact: true }).click()
   await phone.getByRole('button', { name: 'Send in a message' }).click()
   await phone
     .getByRole('dialog')

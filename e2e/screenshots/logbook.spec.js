@@ -4,6 +4,7 @@ import { createApiRider, signIn, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { expect, openScreen, setAirplaneMode, test } from '../support/fixtures'
 import { addManualSession, addSession, chooseSessionAction } from '../support/logbook'
+import { createPhotoFile, pickFiles } from '../support/messages'
 
 const HOUR_MS = 3_600_000
 const START_T = Date.UTC(2026, 7, 8, 11, 5)
@@ -82,6 +83,22 @@ test('session page of other kinds', async ({ phone }) => {
   await captureScreen(phone, 'session-detail-run-offline')
 })
 
+test('a manual session with photos', async ({ phone }) => {
+  await signUpRider(phone)
+  const session = { sportId: 'sup', startT: START_T, durationSec: 5400, distanceM: 7200 }
+  await openSession(phone, await addManualSession(phone, session))
+  await chooseSessionAction(phone, 'Edit distance and times')
+  await phone.getByRole('textbox', { name: 'Distance' }).fill('12,5')
+  await pickFiles(phone, 'Add photos', [createPhotoFile(), createPhotoFile()])
+  await expect(phone.getByRole('button', { name: 'Remove photo 2' })).toBeVisible()
+  await captureScreen(phone, 'session-edit-distance')
+  await phone.getByRole('button', { name: 'Save session' }).click()
+  await expect(phone.getByRole('group', { name: 'Distance 12.5 km' })).toBeVisible()
+  await captureScreen(phone, 'session-detail-photos')
+  await phone.getByRole('button', { name: 'Share', exact: true }).click()
+  await captureScreen(phone, 'session-share')
+})
+
 test('session page without its track', async ({ phone, openPhone }) => {
   const { user } = await signUpRider(phone)
   await addSession(phone, KITE_RIDE)
@@ -90,11 +107,14 @@ test('session page without its track', async ({ phone, openPhone }) => {
   await expect(phone.getByRole('img', { name: 'Only on this phone' })).toHaveCount(0)
   const secondPhone = await openPhone()
   await signIn(secondPhone, user.email)
-  const card = secondPhone.getByRole('button', { name: /Levante/ })
-  await expect(card).toBeVisible()
+  const getSessionButton = () => secondPhone.getByRole('button', { name: /Levante/ }).last()
+  await expect(getSessionButton()).toBeVisible()
   await captureScreen(secondPhone, 'feed-own-session')
+  await openScreen(secondPhone, 'MySessions')
+  await expect(secondPhone.getByText(/^1 session/)).toBeVisible()
   await setAirplaneMode(secondPhone, true)
-  await card.click()
+  await getSessionButton().click()
+  await expect(secondPhone.getByText('Track not downloaded yet')).toBeVisible()
   await captureScreen(secondPhone, 'session-detail-no-track')
 })
 

@@ -72,6 +72,7 @@ test('photos and sharing', async ({ phone }) => {
   const photoIds = [await uploadPhoto(rider, 'sunset'), await uploadPhoto(rider, 'noon')]
   const { id: sessionId } = await uploadSession(rider, {}, { photoIds, visibility: 'followers' })
   await openScreen(phone, 'SessionDetail', { sessionId })
+  await pressButton(phone, 'Share')
   await pressButton(phone, 'Send in a message')
   await captureScreen(phone, 'session-send')
   await pressButton(phone, 'Close')

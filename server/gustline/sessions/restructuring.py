@@ -77,6 +77,9 @@ def apply_merge(user: User, session_id: UUID, request: SessionMergeRequest) -> b
 
 def move_session_content(*, source: SportSession, target: SportSession) -> None:
     """Move over everything that must survive a merge. Rows that still refer to `source` are deleted with it."""
+    target.title = target.title or source.title
+    if target.spot_id is None:
+        target.spot_id, target.spot_name = source.spot_id, source.spot_name
     target.visibility = get_stricter_visibility(target.visibility, source.visibility)
     target.is_hidden = target.is_hidden or source.is_hidden
     target.photo_ids = list(dict.fromkeys(target.photo_ids + source.photo_ids))

@@ -79,6 +79,16 @@ def test_merge_keeps_the_earlier_id_the_stricter_visibility_and_all_photos(rider
     assert result["deletedIds"] == [later["id"]]
 
 
+def test_merge_takes_the_title_and_spot_that_only_the_later_session_has(rider):
+    details = {"title": "Poniente", "spotId": "bolonia", "spotName": "Bolonia"}
+    earlier = create_session(rider, details={"title": ""})
+    later = create_session(rider, details=details, start_at=LATER_AT)
+
+    [merged] = merge_sessions(rider, earlier, later).json["sessions"]
+
+    assert {name: merged[name] for name in details} == details
+
+
 @pytest.mark.parametrize(
     ("fields", "code"),
     [

@@ -1,6 +1,6 @@
 import { GpxError } from './GpxError'
 
-const SLICE_LENGTH = 10_000
+const SLICE_LENGTH = 5000
 const DOCTYPE_PREFIX_LENGTH = 100
 const MAX_DEPTH = 50
 // The longest tag, comment or CDATA section. An unclosed one is scanned again with each chunk.

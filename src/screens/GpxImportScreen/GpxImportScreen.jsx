@@ -3,8 +3,9 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { AppText, Banner, Button, EmptyState, Screen, useStyles, useToast } from '../../ui'
+import { AppText, Banner, Button, EmptyState, Screen, useIsScreenVisible, useStyles, useToast } from '../../ui'
 import { useDiscardPrompt } from '../../ui/useDiscardPrompt'
+import { useKeepAwake } from '../../ui/useKeepAwake'
 import { FileRow } from './components/FileRow'
 import { ImportOptions } from './components/ImportOptions'
 import { MissingTimesSheet } from './components/MissingTimesSheet'
@@ -18,6 +19,9 @@ export function GpxImportScreen({ navigation }) {
   const gpxImport = useGpxImport()
   const { entries, waitingCount, isBusy } = gpxImport
   const [untimedEntry, setUntimedEntry] = useState(null)
+  const isScreenVisible = useIsScreenVisible()
+  // Timers stop when the phone locks, which would suspend the import.
+  useKeepAwake(isBusy && isScreenVisible)
   const { discardSheet } = useDiscardPrompt(isBusy, {
     title: t('gpx.leavePrompt.title'),
     message: t('gpx.leavePrompt.message'),

@@ -17,7 +17,7 @@ async function pressButton(name) {
 }
 const findText = (text) => screen.findByText(text, {}, WAIT_OPTIONS)
 
-/** Picks one file for each of `contents`: its text, or a function that resolves with it. Returns `readSessions`. */
+/** Picks one file for each of `contents`: its text, or a function that resolves with it. Returns the services. */
 async function chooseFiles(...contents) {
   const fileSystem = {
     ...createFakeFileSystem(),
@@ -27,15 +27,17 @@ async function chooseFiles(...contents) {
   }
   const { services } = await renderApp({ route: 'GpxImport', services: { fileSystem } })
   await pressButton('Choose files')
-  return () =>
-    services.database.query('SELECT sport_id, visibility, moving_sec, max_speed_ms FROM sessions ORDER BY start_at')
+  return services
 }
 
+const readSessions = ({ database }) =>
+  database.query('SELECT sport_id, visibility, moving_sec, max_speed_ms FROM sessions ORDER BY start_at')
+
 test('each file imports privately, as the sport that it names', async () => {
-  const readSessions = await chooseFiles(RIDE, RUN)
+  const services = await chooseFiles(RIDE, RUN)
   await pressButton('Import 2 files')
   await findText('2 of 2 files imported')
-  expect(await readSessions()).toMatchObject([
+  expect(await readSessions(services)).toMatchObject([
     { sport_id: 'windsurf', visibility: 'private' },
     { sport_id: 'running', visibility: 'private' },
   ])
@@ -50,42 +52,53 @@ test('a bad file names its cause, and the others still import', async () => {
 })
 
 test('a duplicate is not saved again', async () => {
-  const readSessions = await chooseFiles(RIDE, RIDE)
+  const services = await chooseFiles(RIDE, RIDE)
   await pressButton('Import 2 files')
   await findText('Already in your sessions')
-  expect(await readSessions()).toHaveLength(1)
+  expect(await readSessions(services)).toHaveLength(1)
 })
 
 test('a file without times takes the entered duration and has no top speed', async () => {
-  const readSessions = await chooseFiles(writeSimulatedGpx({ hasTimes: false }))
+  const services = await chooseFiles(writeSimulatedGpx({ hasTimes: false }))
   await pressButton('Import 1 file')
   await findText('0 of 1 file imported')
   await pressButton('Add start and duration')
   fireEvent.changeText(await screen.findByLabelText('Minutes'), '45')
   await pressButton('Import session')
   await findText('1 of 1 file imported')
-  expect(await readSessions()).toMatchObject([{ moving_sec: 2700, max_speed_ms: null }])
+  expect(await readSessions(services)).toMatchObject([{ moving_sec: 2700, max_speed_ms: null }])
 })
 
 test('cancelling keeps the finished files and offers the rest again', async () => {
   let finishReading
-  const readSessions = await chooseFiles(RIDE, () => new Promise((resolve) => (finishReading = resolve)))
+  const services = await chooseFiles(RIDE, () => new Promise((resolve) => (finishReading = resolve)))
   await pressButton('Import 2 files')
   await findText('File 2 of 2')
   await pressButton('Cancel')
   await act(async () => finishReading(RUN))
   await screen.findByRole('button', { name: 'Import 1 file' }, WAIT_OPTIONS)
-  expect(await readSessions()).toHaveLength(1)
+  expect(await readSessions(services)).toHaveLength(1)
+})
+
+test('the display stays on until the import ends', async () => {
+  let finishReading
+  const { keepAwake } = await chooseFiles(RIDE, () => new Promise((resolve) => (finishReading = resolve)))
+  await pressButton('Import 2 files')
+  await findText('File 2 of 2')
+  expect(keepAwake.isActive).toBe(true)
+  await act(async () => finishReading(RUN))
+  await findText('2 of 2 files imported')
+  expect(keepAwake.isActive).toBe(false)
 })
 
 describe('going back during an import', () => {
   async function goBackDuringSecondFile() {
     let finishReading
-    const readSessions = await chooseFiles(RIDE, () => new Promise((resolve) => (finishReading = resolve)))
+    const services = await chooseFiles(RIDE, () => new Promise((resolve) => (finishReading = resolve)))
     await pressButton('Import 2 files')
     await findText('File 2 of 2')
     await pressButton('Back')
-    return { readSessions, finishSecondFile: () => act(async () => finishReading(RUN)) }
+    return { services, finishSecondFile: () => act(async () => finishReading(RUN)) }
   }
 
   test('goes on if the rider stays', async () => {
@@ -96,10 +109,10 @@ describe('going back during an import', () => {
   })
 
   test('keeps only the finished files if the rider leaves', async () => {
-    const { readSessions, finishSecondFile } = await goBackDuringSecondFile()
+    const { services, finishSecondFile } = await goBackDuringSecondFile()
     await pressButton('Stop and leave')
     await finishSecondFile()
     expect(screen.queryByText('Import GPX')).toBeNull()
-    expect(await readSessions()).toHaveLength(1)
+    expect(await readSessions(services)).toHaveLength(1)
   })
 })

@@ -1,17 +1,17 @@
 import { usePreventRemove } from '@react-navigation/native'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { getSport } from '../../domain/sports'
-import { useServices } from '../../services/ServicesContext'
 import { selectRecordingSession } from '../../store/recording/recordingSlice'
 import { finishRecording } from '../../store/recording/recordingThunks'
 import { Button, EmptyState, Screen, useIsScreenVisible, useStyles, useToast } from '../../ui'
 import { useIsAppActive } from '../../ui/recording/useIsAppActive'
 import { ScreenVisibilityContext } from '../../ui/screenVisibility'
+import { useKeepAwake } from '../../ui/useKeepAwake'
 import { CounterBanners } from './components/CounterBanners'
 import { CounterControls } from './components/CounterControls'
 import { CounterHeader } from './components/CounterHeader'
@@ -46,18 +46,13 @@ export function LiveCounterScreen({ navigation }) {
 function Counter({ sport, onFinish }) {
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
-  const { keepAwake } = useServices()
   const isScreenVisible = useIsScreenVisible()
   const isAppActive = useIsAppActive()
   const [isLocked, setIsLocked] = useState(false)
 
   // Water on the screen's edge can trigger the system's back gesture.
   usePreventRemove(isLocked, () => {})
-  useEffect(() => {
-    if (!isScreenVisible) return
-    keepAwake.activate()
-    return () => keepAwake.deactivate()
-  }, [isScreenVisible, keepAwake])
+  useKeepAwake(isScreenVisible)
 
   const safeArea = {
     marginTop: insets.top,

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
+import { buildPointsAtSpeeds, buildTrack } from '../../../dev/test/buildTrack'
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { renderApp } from '../../../dev/test/renderApp'
-import { createManualTestSession } from '../../../dev/test/testSessions'
+import { createManualTestSession, createTestSession } from '../../../dev/test/testSessions'
 
 setUpMockApi()
 
@@ -61,4 +62,13 @@ test('filters that match nothing can be cleared', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Show all sessions' }))
 
   expect(await screen.findByText('Levante')).toBeOnTheScreen()
+})
+
+test("a run's row shows its average speed, not its top speed", async () => {
+  const track = buildTrack(buildPointsAtSpeeds([...Array(50).fill(2), ...Array(50).fill(4)]))
+  const prepare = ({ store }) => createTestSession(store, { sportId: 'running', track })
+
+  await renderApp({ route: 'MySessions', user: { unitsLand: 'kmh' }, prepare })
+
+  expect(await screen.findByLabelText(/10\.8 km\/h/)).toBeOnTheScreen()
 })

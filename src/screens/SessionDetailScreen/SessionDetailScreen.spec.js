@@ -146,6 +146,16 @@ describe("another rider's session", () => {
     expect(screen.queryByRole('button', { name: 'Session options' })).toBeNull()
   })
 
+  test('offers no link unless it is public', async () => {
+    mockApi.respond('get', '/api/sessions/shared', { ...SESSION, visibility: 'followers' })
+    await renderSharedSession()
+
+    await pressButton('Share')
+
+    expect(screen.getByRole('button', { name: 'Send in a message' })).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Share a link' })).toBeNull()
+  })
+
   test('draws its preview while the track cannot be downloaded', async () => {
     respondWithSession()
 

@@ -58,6 +58,8 @@ const APPLY_BY_KIND = {
     sessionsById.set(sessionId, {
       ...session,
       ...body.track,
+      ...(session.spotId === null && { spotId: otherSession.spotId, spotName: otherSession.spotName }),
+      title: session.title || otherSession.title,
       visibility: getStricterVisibility(session.visibility, otherSession.visibility),
       photoIds: applyPhotoChanges(session.photoIds, { addedPhotoIds: otherSession.photoIds }),
       revision: id,

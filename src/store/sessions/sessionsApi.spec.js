@@ -106,6 +106,16 @@ test('a merge sums the distances under the earlier id and the stricter visibilit
   expect((await listSessions(context)).items).toMatchObject([{ id, distanceM: 10_000, visibility: 'private' }])
 })
 
+test('a merge takes the title and spot that only the later session has', async () => {
+  const details = { title: 'Poniente', spotId: 'bolonia', spotName: 'Bolonia' }
+  const id = await createManualSession(TEST_START_T, { title: '' })
+  const otherId = await createManualSession(TEST_START_T + HOUR_MS, details)
+
+  await runSessionMutation(store, 'mergeSessions', { id, otherId })
+
+  expect((await listSessions(context)).items).toMatchObject([details])
+})
+
 test('a merge across six hours is refused', async () => {
   const id = await createManualSession(TEST_START_T)
   const otherId = await createManualSession(TEST_START_T + 6.5 * HOUR_MS)

@@ -7,9 +7,10 @@ export function listCardMetrics(context) {
   return [...new Set(candidates.filter(Boolean))].slice(0, 3)
 }
 
-/** The figures of a row have no labels, so a pace there is always the average. */
+/** The figures of a row have no labels. Runners and cyclists read a speed there as the average, as everyone does a pace. */
 export function listRowMetrics(context) {
-  if (!context.formatters.showsPace) return listCardMetrics(context)
+  const showsAverage = context.formatters.showsPace || ['foot', 'wheel'].includes(context.sport.family)
+  if (!showsAverage) return listCardMetrics(context)
   const { distance, movingTime, average } = buildMetrics(context)
   return [distance, movingTime, average]
 }

@@ -9,7 +9,6 @@ import { BackButton, Card, Skeleton, useStyles } from '../../../ui'
 import { CommentsCard } from '../../../ui/community/CommentsCard'
 import { ReportButton } from '../../../ui/community/ReportButton'
 import { PhotoStrip } from '../../../ui/media/PhotoStrip'
-import { SendSessionButton } from '../../../ui/messages/SendSessionButton'
 import { HeldRecordsCard } from '../../../ui/records/HeldRecordsCard'
 import { SessionMetricGrid } from '../../../ui/session/SessionMetricGrid'
 import { listDetailMetrics } from '../../../ui/session/sessionMetrics'
@@ -46,8 +45,6 @@ export function SessionPage({ session, trackQuery, isEditable }) {
         <BackButton variant="floating" />
         <View style={styles.actions}>
           <ShareButton session={session} isEditable={isEditable} />
-
-          <SendSessionButton session={session} />
           {isEditable ? (
             <SessionMenu session={session} />
           ) : (

@@ -6,19 +6,20 @@ import { getSport } from '../../../domain/sports'
 import { useServices } from '../../../services/ServicesContext'
 import { useUpdateSessionMutation } from '../../../store/sessions/sessionsApi'
 import { syncNow } from '../../../store/sync/syncThunks'
-import { ConfirmSheet, IconButton, useToast } from '../../../ui'
+import { ActionSheet, ConfirmSheet, IconButton, useToast } from '../../../ui'
+import { SendSessionSheet } from '../../../ui/messages/SendSessionSheet'
 import { getSessionTitle } from '../../../ui/session/sessionMetrics'
 
-/** Shares the link to a session's public page. Its owner can make it public on the way. */
+/** Shares a session in a message, or as a link to its public page. Its owner can make it public on the way. */
 export function ShareButton({ session, isEditable }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { config, shareSheet } = useServices()
   const { showMessage, showError } = useToast()
   const [updateSession] = useUpdateSessionMutation()
-  const [isConfirming, setIsConfirming] = useState(false)
+  const [openSheet, setOpenSheet] = useState(null)
+  const closeSheet = () => setOpenSheet(null)
   const isPublic = session.visibility === 'public'
-  if (!isPublic && !isEditable) return null
 
   const shareLink = async () => {
     if (!isPublic) await updateSession({ id: session.id, visibility: 'public' }).unwrap()
@@ -35,10 +36,24 @@ export function ShareButton({ session, isEditable }) {
         variant="floating"
         icon="share-variant-outline"
         label={t('sharing.share')}
-        onPress={isPublic ? share : () => setIsConfirming(true)}
+        onPress={() => setOpenSheet('menu')}
       />
+      <ActionSheet
+        title={t('sharing.share')}
+        isVisible={openSheet === 'menu'}
+        onClose={closeSheet}
+        actions={[
+          (isPublic || isEditable) && {
+            icon: 'link-variant',
+            title: t('sharing.shareLink'),
+            onPress: isPublic ? share : () => setOpenSheet('makePublic'),
+          },
+          { icon: 'send-outline', title: t('messages.sendSession'), onPress: () => setOpenSheet('message') },
+        ]}
+      />
+      <SendSessionSheet session={session} isVisible={openSheet === 'message'} onClose={closeSheet} />
       <ConfirmSheet
-        isVisible={isConfirming}
+        isVisible={openSheet === 'makePublic'}
         title={t('sharing.notPublicTitle')}
         message={
           getSport(session.sportId).surface === 'water'
@@ -47,7 +62,7 @@ export function ShareButton({ session, isEditable }) {
         }
         confirmLabel={t('sharing.makePublicAndShare')}
         onConfirm={share}
-        onClose={() => setIsConfirming(false)}
+        onClose={closeSheet}
       />
     </>
   )

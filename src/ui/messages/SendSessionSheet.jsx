@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectListedConversations } from '../../store/messages/conversationsSlice'
 import { queueMessage } from '../../store/messages/messageOutbox'
-import { ActionSheet, Banner, Icon, IconButton } from '..'
+import { ActionSheet, Banner, Icon } from '..'
 import { ConversationAvatar } from './ConversationAvatar'
 import { getConversationTitle } from './messageText'
 
@@ -14,12 +13,11 @@ const AVATAR_SIZE = 40
 const MAX_CONVERSATION_COUNT = 20
 
 /** Sends `session` to a recent conversation, or to any rider, and opens that conversation. */
-export function SendSessionButton({ session }) {
+export function SendSessionSheet({ session, isVisible, onClose }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigation = useNavigation()
   const conversations = useSelector(selectListedConversations)
-  const [isSheetOpen, setIsSheetOpen] = useState(false)
   const sendSession = async (conversationId) => {
     if (await dispatch(queueMessage({ conversationId, sessionId: session.id })))
       navigation.navigate('Conversation', { conversationId })
@@ -45,23 +43,7 @@ export function SendSessionButton({ session }) {
       onPress: () => navigation.navigate('NewMessage', { sessionId: session.id }),
     },
   ]
-  return (
-    <>
-      <IconButton
-        variant="floating"
-        icon="send-outline"
-        label={t('messages.sendSession')}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <ActionSheet
-        title={t('messages.sendSession')}
-        header={notice}
-        actions={actions}
-        isVisible={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-      />
-    </>
-  )
+  return <ActionSheet title={t('messages.sendSession')} header={notice} {...{ actions, isVisible, onClose }} />
 }
 
 const styles = StyleSheet.create({
