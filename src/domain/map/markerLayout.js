@@ -9,6 +9,8 @@ export const MAX_STATION_MARKER_COUNT = 30
 const CLUSTER_RADIUS_DP = 46
 const MAX_CLUSTERING_ZOOM = 16
 const STATION_CLEARANCE_DP = { x: 52, y: 44 }
+// Below this zoom, the clearance is more than 15 km, which would misstate a station's position.
+const MIN_DISPLACEMENT_ZOOM = 8
 const STATION_SPACING_DP = 64
 const SPACING_GROWTH_FACTOR = 1.3
 
@@ -28,7 +30,7 @@ export function clusterSpots(items, zoom) {
 
 /**
  * Returns `{ station, lat, lon }` for each of `stations` that has room, giving priority to the first ones. A station
- * that would cover one of `obstacles` moves beside it.
+ * that would cover one of `obstacles` moves beside it, or is left out at a low zoom.
  */
 export function layOutStations(stations, obstacles, zoom) {
   const obstaclePoints = obstacles.map((obstacle) => projectToDp(obstacle, zoom))
@@ -41,6 +43,7 @@ export function layOutStations(stations, obstacles, zoom) {
     const point = projectToDp(station, zoom)
     const obstacle = findObstacle(point)
     if (!obstacle) return { station, lat: station.lat, lon: station.lon }
+    if (zoom < MIN_DISPLACEMENT_ZOOM) return []
     const freePoint = listAdjacentPoints(obstacle, point, zoom).find((candidate) => !findObstacle(candidate))
     return freePoint ? { station, ...unprojectFromDp(freePoint, zoom) } : []
   })

@@ -42,3 +42,8 @@ it('moves a station that would cover a spot to the side on which it lies', () =>
     { station, lat: expect.closeTo(36), lon: expect.closeTo(-5.67) },
   ])
 })
+
+it('leaves out a station that would cover a spot at a low zoom', () => {
+  const [spot, station] = NEIGHBOURS
+  expect(layOutStations([station], [spot], 5)).toEqual([])
+})

@@ -15,7 +15,9 @@ export function StationMarker({ wind, stationStyle, isStale, isSelected }) {
   const styles = useStyles(createStyles)
   const { formatWind } = useFormatters()
   const backgroundColor = isStale ? colors.surfaceVariant : getWindColor(windScale, wind.windKn)
-  const borderColor = isSelected ? colors.text : colors.surface
+  // The scale's colour for calm is grey too, so a stale marker also has a grey outline.
+  const outlineColor = isStale ? colors.textSecondary : colors.surface
+  const borderColor = isSelected ? colors.text : outlineColor
   const color = isStale ? 'textSecondary' : 'onAccent'
   const hasDirection = wind?.dirDeg != null
   const renderSpeed = (speedKn, style) => (
