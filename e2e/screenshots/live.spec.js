@@ -33,6 +33,7 @@ test('Tracking page', async ({ phone, browser }) => {
   await page.mouse.down()
   await page.mouse.move(160, 90)
   await page.mouse.up()
+  await expect(page.getByRole('img', { name: /^Map/ })).toHaveAttribute('aria-busy', 'false')
   await captureScreen(page, 'tracking-zoomed-out')
 })
 

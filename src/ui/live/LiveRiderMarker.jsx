@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { projectPosition } from '../../domain/map/mercator'
+import { getWorldSizeDp } from '../../domain/map/viewport'
 import { Touchable, useStyles } from '..'
 import { RiderAvatar } from '../media/RiderAvatar'
 import { useLiveRideStatus } from './useLiveRides'
 
-const WORLD_SIZE_AT_ZOOM_0 = 512
 const ROW_SPACING = 30
 const MAX_ROW_LENGTH = 5
 
@@ -28,7 +28,7 @@ export function buildLiveRiderMarkers(rides, { zoom, onPress }) {
 }
 
 function groupOverlappingRides(rides, zoom) {
-  const maxDistance = ROW_SPACING / (WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom)
+  const maxDistance = ROW_SPACING / getWorldSizeDp(zoom)
   const groups = []
   for (const ride of rides.filter(({ position }) => position)) {
     const [x, y] = projectPosition([ride.position.lon, ride.position.lat])

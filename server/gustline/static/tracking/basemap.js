@@ -4,7 +4,7 @@ const BLOCK_EXTENT = 4096
 const MAX_BLOCK_ZOOM = 14
 const RETRY_DELAY_MS = 5000
 
-/** `onLoad` is called when a block has arrived. The result draws a view, and returns whether its centre has a map. */
+/** `onLoad` is called when a block has arrived. The result draws a view, and returns `{ isCenterCovered, isLoading }`. */
 export function createBasemapPainter(onLoad) {
   const blocksByQuery = new Map()
 
@@ -24,11 +24,13 @@ export function createBasemapPainter(onLoad) {
     const blockCount = 2 ** (zoom - 1)
     const sizePx = scale / blockCount
     let isCenterCovered = true
+    let isLoading = false
     for (let row = Math.max(0, Math.floor(top / sizePx)); row < blockCount && row * sizePx < top + height; row++) {
       for (let column = Math.floor(left / sizePx); column * sizePx < left + width; column++) {
         const query = `zoom=${zoom}&x=${2 * (((column % blockCount) + blockCount) % blockCount)}&y=${2 * row}`
         if (!blocksByQuery.has(query)) loadBlock(query)
         const block = blocksByQuery.get(query)
+        isLoading ||= block === null
         const area = { x: column * sizePx - left, y: row * sizePx - top, sizePx }
         if (block?.isCovered) drawBlock(context, block, area, colors)
         else if (block && column === Math.floor((left + width / 2) / sizePx)) {
@@ -36,7 +38,7 @@ export function createBasemapPainter(onLoad) {
         }
       }
     }
-    return isCenterCovered
+    return { isCenterCovered, isLoading }
   }
 }
 

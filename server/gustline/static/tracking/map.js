@@ -49,7 +49,9 @@ export function createMap(container) {
     context.scale(devicePixelRatio, devicePixelRatio)
     Object.assign(context, { lineJoin: 'round', lineCap: 'round', fillStyle: colors.blank })
     context.fillRect(0, 0, width, height)
-    container.querySelector('#uncovered').hidden = drawBasemap(context, view, colors)
+    const { isCenterCovered, isLoading } = drawBasemap(context, view, colors)
+    container.querySelector('#uncovered').hidden = isCenterCovered
+    canvas.setAttribute('aria-busy', isLoading)
     for (const line of ride.lines) drawLine(context, line.map(toPixels), colors.trace)
     const markerColor = ride.isLive ? colors.live : colors.inactive
     drawMarker(context, toPixels(ride.point), Math.max(22, ride.accuracyM / metersPerPixel), markerColor)

@@ -37,10 +37,16 @@
 .update .secondary { font-size: 14px; text-align: right; }
 .label { color: var(--text-secondary); font-size: 13px; }
 .figure { font: 700 28px/1.15 Barlow, system-ui, sans-serif; font-variant-numeric: tabular-nums; }
+.metrics dd { align-self: end; }
+.metrics div { display: grid; }
 .is-low { color: var(--warning); }
 .coordinates { font: 700 22px/1.25 Barlow, system-ui, sans-serif; font-variant-numeric: tabular-nums; user-select: all; -webkit-user-select: all; }
 .location .button { flex: none; width: auto; min-width: 84px; padding: 11px 16px; border-radius: 14px; }
 .street-map { margin: -12px 0 -10px; padding: 12px 0; font-size: 14px; font-weight: 600; text-decoration: none; }
+
+@media (max-width: 359px) {
+  .location { flex-direction: column; align-items: stretch; }
+}
 
 @media (min-width: 768px) {
   .tracking:has(.map:not([hidden])) { flex-direction: row; height: 100dvh; }
