@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { isAccurateFix } from '../../../domain/track/isAccurateFix'
-import { IconButton, Pill, useStyles } from '../../../ui'
+import { Icon, IconButton, Pill, useStyles } from '../../../ui'
 import { LiveSharingButton } from '../../../ui/live/LiveSharingButton'
 import { useLiveSelector } from '../../../ui/recording/useLiveSelector'
 import { SosButton } from '../../../ui/safety/SosButton'
 import { useFormatters } from '../../../ui/useFormatters'
+
+// Below this window width, three pills and the SOS button do not fit on one line.
+const MIN_THREE_PILL_WIDTH = 460
 
 export function CounterHeader({ sport, isLocked }) {
   const { t } = useTranslation()
@@ -23,11 +26,23 @@ export function CounterHeader({ sport, isLocked }) {
         onPress={() => navigation.popTo('Tabs')}
       />
       <View style={styles.pills}>
-        <Pill icon={sport.icon} label={t(`sports.${sport.id}`)} />
+        <SportBadge sport={sport} />
         <GpsPill sport={sport} />
         <LiveSharingButton disabled={isLocked} />
       </View>
       <SosButton isLocked={isLocked} />
+    </View>
+  )
+}
+
+function SportBadge({ sport }) {
+  const { t } = useTranslation()
+  const { width } = useWindowDimensions()
+  const name = t(`sports.${sport.id}`)
+  if (width >= MIN_THREE_PILL_WIDTH) return <Pill icon={sport.icon} label={name} />
+  return (
+    <View accessible role="img" aria-label={name}>
+      <Icon name={sport.icon} size={26} />
     </View>
   )
 }
