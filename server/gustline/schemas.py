@@ -1,6 +1,8 @@
 """The base class and shared field types of request and response schemas."""
 
 from typing import Annotated, Literal
+from uuid import UUID
+from zoneinfo import available_timezones
 
 from pydantic import BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
@@ -14,10 +16,20 @@ class ApiModel(BaseModel):
 
 # Text that PostgreSQL can store: it rejects NUL. Use it for every request string that reaches a query.
 StorableText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
+TIME_ZONE_NAMES = frozenset(available_timezones())
+
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 Visibility = Literal["public", "followers", "private"]
 Language = Literal["en", "fr", "es", "de"]
+
+
+class RiderSummary(ApiModel):
+    """All that a record reveals of its author."""
+
+    id: UUID
+    display_name: str
+    avatar_media_id: UUID | None
 
 
 class ErrorResponse(ApiModel):

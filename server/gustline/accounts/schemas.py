@@ -1,14 +1,12 @@
 from datetime import datetime
-from functools import cache
 from typing import Annotated, Literal, Self
 from uuid import UUID
-from zoneinfo import available_timezones
 
 from email_validator import validate_email
 from pydantic import AfterValidator, Field, StringConstraints, field_validator, model_validator
 
 from gustline.notifications.preferences import NotificationToggle
-from gustline.schemas import ApiModel, Language, Latitude, Longitude, StorableText, Visibility
+from gustline.schemas import TIME_ZONE_NAMES, ApiModel, Language, Latitude, Longitude, StorableText, Visibility
 from gustline.sports.schemas import SportId
 
 
@@ -17,13 +15,8 @@ def normalize_email(email: str) -> str:
     return str(validate_email(email, check_deliverability=False, allow_smtputf8=False).ascii_email).lower()
 
 
-@cache
-def _list_time_zones() -> set[str]:
-    return available_timezones()
-
-
 def _check_time_zone(time_zone: str) -> str:
-    if time_zone not in _list_time_zones():
+    if time_zone not in TIME_ZONE_NAMES:
         raise ValueError("timeZone is not an IANA time zone name")
     return time_zone
 

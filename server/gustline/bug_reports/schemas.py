@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from gustline.schemas import ApiModel, StorableText
+from gustline.schemas import ApiModel, RiderSummary, StorableText
 
 MAX_SCREENSHOT_COUNT = 4
 
@@ -20,16 +20,10 @@ class BugReportQuery(ApiModel):
     cursor: Annotated[int, Field(ge=1, lt=2**31)] | None = None
 
 
-class BugReporter(ApiModel):
-    id: UUID
-    display_name: str
-    avatar_media_id: UUID | None
-
-
 class BugReportResponse(ApiModel):
     id: UUID
     number: int
-    reporter: BugReporter
+    reporter: RiderSummary
     text: str
     screenshot_ids: list[UUID]
     app_version: str

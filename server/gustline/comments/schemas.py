@@ -3,8 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from gustline.schemas import ApiModel, StorableText
-from gustline.sessions.schemas import SessionOwner
+from gustline.schemas import ApiModel, RiderSummary, StorableText
 
 
 class CommentRequest(ApiModel):
@@ -16,7 +15,7 @@ class CommentRequest(ApiModel):
 
 class CommentResponse(ApiModel):
     id: UUID
-    author: SessionOwner
+    author: RiderSummary
     text: str
     created_at: datetime
     can_delete: bool

@@ -18,8 +18,8 @@ from gustline.errors import NotFoundError
 from gustline.notifications.models import Notification
 from gustline.notifications.service import notify_user
 from gustline.pagination import build_next_cursor, is_after_cursor
+from gustline.schemas import RiderSummary
 from gustline.sessions.models import SportSession
-from gustline.sessions.schemas import SessionOwner
 from gustline.translation import load_translations
 
 PAGE_SIZE = 30
@@ -81,7 +81,7 @@ def list_comments(*, viewer: User, session_id: UUID, cursor: str | None) -> Comm
     items = [
         CommentResponse(
             id=comment.id,
-            author=SessionOwner.model_validate(comment.author),
+            author=RiderSummary.model_validate(comment.author),
             text=comment.text,
             created_at=comment.created_at,
             can_delete=_can_delete(viewer, comment, session),

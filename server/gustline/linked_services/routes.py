@@ -59,11 +59,11 @@ def disconnect_service(provider: str) -> None:
 
 
 @blueprint.put("/api/linked-services/<provider>/sessions/<uuid:session_id>")
-@blueprint.input(ExportUpload, location="files", arg_name="upload")
+@blueprint.input(ExportUpload, location="files")
 @blueprint.output(ExportResult)
-def send_session_to_service(provider: str, session_id: UUID, upload: ExportUpload) -> ExportResult:
+def send_session_to_service(provider: str, session_id: UUID, files_data: ExportUpload) -> ExportResult:
     return exports.send_session(
-        user=get_current_user(), provider=provider, session_id=session_id, file=upload.file.stream
+        user=get_current_user(), provider=provider, session_id=session_id, file=files_data.file.stream
     )
 
 

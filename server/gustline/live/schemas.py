@@ -5,8 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from gustline.geography import Position
-from gustline.schemas import ApiModel, Latitude, Longitude, StorableText, Visibility
-from gustline.sessions.schemas import SessionOwner
+from gustline.schemas import ApiModel, Latitude, Longitude, RiderSummary, StorableText, Visibility
 from gustline.sessions.track_schemas import EpochMs, Magnitude
 from gustline.sports.schemas import SportId
 
@@ -76,7 +75,7 @@ class LiveRideView(LiveTotals):
     """What one signed-in viewer may see of a ride. `position` is null inside a land ride's mask."""
 
     session_id: UUID
-    owner: SessionOwner
+    owner: RiderSummary
     sport_id: str
     spot_id: str | None
     spot_name: str | None

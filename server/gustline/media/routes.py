@@ -23,15 +23,15 @@ blueprint = APIBlueprint("media", __name__, url_prefix="/api")
 
 
 @blueprint.put("/media/<uuid:media_id>")
-@blueprint.input(MediaUploadQuery, location="query", arg_name="query")
+@blueprint.input(MediaUploadQuery, location="query")
 @blueprint.output(MediaResponse)
 @limit_by_user("300 per hour")
-def upload_media(media_id: UUID, query: MediaUploadQuery) -> MediaResponse:
+def upload_media(media_id: UUID, query_data: MediaUploadQuery) -> MediaResponse:
     """Store the multipart field `file` under an id that the client has chosen."""
     # A slow upload must not hold the pooled connection that authenticated it.
     get_db().close()
-    upload = _read_upload(query.kind)
-    media = service.store_media(owner=get_current_user(), media_id=media_id, kind=query.kind, upload=upload)
+    upload = _read_upload(query_data.kind)
+    media = service.store_media(owner=get_current_user(), media_id=media_id, kind=query_data.kind, upload=upload)
     return _describe_media(media)
 
 

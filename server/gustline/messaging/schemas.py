@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from gustline.schemas import ApiModel, StorableText
+from gustline.schemas import ApiModel, RiderSummary, StorableText
 
 MAX_GROUP_SIZE = 50
 MAX_SEQUENCE = 2**31 - 1
@@ -52,17 +52,11 @@ class MessageListQuery(ApiModel):
     cursor: int = Field(default=MAX_SEQUENCE, ge=0, le=MAX_SEQUENCE)
 
 
-class MessageSender(ApiModel):
-    id: UUID
-    display_name: str
-    avatar_media_id: UUID | None
-
-
 class MessageView(ApiModel):
     id: UUID
     conversation_id: UUID
     sequence: int
-    sender: MessageSender
+    sender: RiderSummary
     kind: str = Field(description="text, photo, video, session, event, or the kind of a message made by the server")
     text: str | None
     media_id: UUID | None
@@ -83,7 +77,7 @@ class ConversationView(ApiModel):
     id: UUID
     kind: Literal["direct", "group"]
     title: str | None
-    other_members: list[MessageSender]
+    other_members: list[RiderSummary]
     is_online: bool = Field(description="Whether the other rider of a direct conversation is connected")
     is_muted: bool
     last_sequence: int

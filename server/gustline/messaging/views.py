@@ -10,8 +10,9 @@ from gustline.access.riders import is_rider_visible
 from gustline.accounts.models import User
 from gustline.database import get_db
 from gustline.messaging.models import Conversation, Membership, Message
-from gustline.messaging.schemas import ConversationPage, ConversationView, MessagePage, MessageSender, MessageView
+from gustline.messaging.schemas import ConversationPage, ConversationView, MessagePage, MessageView
 from gustline.realtime.leases import find_online_user_ids
+from gustline.schemas import RiderSummary
 
 CONVERSATION_PAGE_SIZE = 100
 MESSAGE_PAGE_SIZE = 40
@@ -80,7 +81,7 @@ def _build_conversation_views(viewer_id: UUID, *conditions: ColumnElement[bool])
 
 def _load_other_members(
     viewer_id: UUID, conversation_ids: list[UUID]
-) -> tuple[dict[UUID, list[MessageSender]], set[UUID]]:
+) -> tuple[dict[UUID, list[RiderSummary]], set[UUID]]:
     """Return the other members by conversation id, and the conversations where one who has written is online."""
     query = (
         select(Membership.conversation_id, Membership.has_written, User.id, User.display_name, User.avatar_media_id)
@@ -92,7 +93,7 @@ def _load_other_members(
     rows = get_db().execute(query).all()
     members_by_conversation_id = defaultdict(list)
     for row in rows:
-        members_by_conversation_id[row.conversation_id].append(MessageSender.model_validate(row))
+        members_by_conversation_id[row.conversation_id].append(RiderSummary.model_validate(row))
     online_user_ids = find_online_user_ids(user_ids={row.id for row in rows})
     online_conversation_ids = {row.conversation_id for row in rows if row.has_written and row.id in online_user_ids}
     return members_by_conversation_id, online_conversation_ids

@@ -3,8 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from gustline.pagination import PageQuery
-from gustline.schemas import ApiModel
-from gustline.sessions.schemas import SessionOwner
+from gustline.schemas import ApiModel, RiderSummary
 
 ItemType = Literal["comment", "review", "message", "session"]
 ReportReason = Literal["spam", "abuse", "unsafe", "other"]
@@ -29,7 +28,7 @@ class CaseResponse(ApiModel):
     item_type: ItemType
     status: Literal["open", "hidden"]
     created_at: datetime
-    author: SessionOwner
+    author: RiderSummary
     text: str
     media_ids: list[UUID]
     is_hidden: bool

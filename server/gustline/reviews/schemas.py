@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from gustline.schemas import ApiModel, StorableText
+from gustline.schemas import ApiModel, RiderSummary, StorableText
 
 
 class ReviewRequest(ApiModel):
@@ -12,15 +12,9 @@ class ReviewRequest(ApiModel):
     photo_ids: list[UUID] = Field(default=[], max_length=6)
 
 
-class ReviewAuthor(ApiModel):
-    id: UUID
-    display_name: str
-    avatar_media_id: UUID | None
-
-
 class ReviewResponse(ApiModel):
     id: UUID
-    author: ReviewAuthor
+    author: RiderSummary
     rating: int
     text: str
     photo_ids: list[UUID]

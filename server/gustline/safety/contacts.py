@@ -19,7 +19,7 @@ from gustline.safety.schemas import (
     EmergencyContactRequest,
     EmergencyContactView,
 )
-from gustline.sessions.schemas import SessionOwner
+from gustline.schemas import RiderSummary
 
 MAX_CONTACT_COUNT = 10
 MAX_LISTED_ROLE_COUNT = 200
@@ -42,7 +42,7 @@ def list_contacts(*, user: User) -> EmergencyContactList:
     return EmergencyContactList(
         contacts=[_build_contact_view(*row) for row in get_db().execute(contact_query)],
         roles=[
-            ContactRole(rider=SessionOwner.model_validate(rider), is_declined=is_declined)
+            ContactRole(rider=RiderSummary.model_validate(rider), is_declined=is_declined)
             for rider, is_declined in get_db().execute(role_query)
         ],
     )

@@ -5,8 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from gustline.live.schemas import TrackingToken
-from gustline.schemas import ApiModel, Latitude, Longitude, StorableText
-from gustline.sessions.schemas import SessionOwner
+from gustline.schemas import ApiModel, Latitude, Longitude, RiderSummary, StorableText
 from gustline.sessions.track_schemas import Magnitude
 
 # Epoch milliseconds from 1970 to 2248: a phone whose clock is wrong can still send an SOS.
@@ -35,7 +34,7 @@ class EmergencyContactView(ApiModel):
 class ContactRole(ApiModel):
     """`rider` has the viewer as an emergency contact."""
 
-    rider: SessionOwner
+    rider: RiderSummary
     is_declined: bool
 
 

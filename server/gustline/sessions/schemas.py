@@ -1,10 +1,9 @@
 from typing import Annotated, Literal
 from uuid import UUID
-from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field
 
-from gustline.schemas import ApiModel, StorableText, Visibility
+from gustline.schemas import TIME_ZONE_NAMES, ApiModel, RiderSummary, StorableText, Visibility
 from gustline.sessions.track_schemas import (
     MAX_SEGMENT_COUNT,
     EpochMs,
@@ -16,11 +15,10 @@ from gustline.sessions.track_schemas import (
 
 MAX_PHOTO_COUNT = 100
 
-_TIME_ZONES = available_timezones()
 
 # A zone that this server does not know must not block an upload.
 SessionTimeZone = Annotated[
-    str, Field(max_length=100), AfterValidator(lambda name: name if name in _TIME_ZONES else "UTC")
+    str, Field(max_length=100), AfterValidator(lambda name: name if name in TIME_ZONE_NAMES else "UTC")
 ]
 Title = Annotated[StorableText, Field(max_length=120)]
 PhotoIds = Annotated[list[UUID], Field(max_length=MAX_PHOTO_COUNT)]
@@ -99,16 +97,10 @@ class SessionResponse(TrackDescription, SessionSpot):
     wind: SessionWind | None
 
 
-class SessionOwner(ApiModel):
-    id: UUID
-    display_name: str
-    avatar_media_id: UUID | None
-
-
 class SessionView(SessionResponse):
     """A session as one viewer may see it."""
 
-    owner: SessionOwner
+    owner: RiderSummary
 
 
 class TrackResponse(ApiModel):

@@ -39,8 +39,8 @@ def get_tile_metadata() -> TileMetadata:
 
 
 @blueprint.get("/tiles/coastline")
-@blueprint.input(CoastlineQuery, location="query", arg_name="block")
+@blueprint.input(CoastlineQuery, location="query")
 @blueprint.output(Coastline)
 @allow_anonymous
-def get_coastline(block: CoastlineQuery) -> Coastline:
-    return build_coastline(get_tile_archive(), zoom=block.zoom, x=block.x, y=block.y)
+def get_coastline(query_data: CoastlineQuery) -> Coastline:
+    return build_coastline(get_tile_archive(), zoom=query_data.zoom, x=query_data.x, y=query_data.y)

@@ -119,7 +119,7 @@ def test_water_session_is_not_masked(app, rider):
     assert len(create_rider(app).get(f"/api/sessions/{session['id']}/track").json["points"]["lat"]) == 200
 
 
-def test_merge_keeps_the_place_between_two_runs_masked(app, rider):
+def test_merge_keeps_the_endpoint_between_two_runs_masked(app, rider):
     earlier = create_session(rider, sportId="running")
     later_start = {"start_at": START_AT + timedelta(hours=1), "start_lat": START_LAT + 2000 * LAT_DEG_PER_METRE}
     merge_sessions(rider, earlier, create_session(rider, sportId="running", **later_start))
