@@ -23,11 +23,15 @@ function buildRunAndDrive() {
   return [...points, ...Array.from({ length: 120 }, (_, index) => buildDrivePoint(index + 1))]
 }
 
+/** Makes the recorder's writes fail, or succeed again. */
 function setStorageFull(phone, isFull) {
-  return phone.evaluate((rejectsWrites) => {
+  return phone.evaluate((rejectsPoints) => {
     const { database } = window.gustline.services
     database.originalExecuteBatch ??= database.executeBatch
-    database.executeBatch = rejectsWrites ? () => Promise.reject(new Error('disk full')) : database.originalExecuteBatch
+    database.executeBatch = async (statements) => {
+      if (rejectsPoints && statements.some(([sql]) => sql.includes('INTO points'))) throw new Error('disk full')
+      return database.originalExecuteBatch(statements)
+    }
   }, isFull)
 }
 
@@ -103,14 +107,14 @@ test('a full phone, and the drive home', async ({ phone }) => {
   await stopClock(phone)
   await setRideControls(phone, { replayPoints: buildRunAndDrive() })
   await startRide(phone, 'Running')
-  await advanceTime(phone, 900)
+  await advanceTime(phone, 890)
   await setStorageFull(phone, true)
   await advanceTime(phone, 5)
   await expect(phone.getByRole('alert')).toBeVisible()
   await captureScreen(phone, 'counter-storage-full')
 
   await setStorageFull(phone, false)
-  await advanceTime(phone, 90)
+  await advanceTime(phone, 95)
   await finishRide(phone)
   await expect(phone.getByRole('switch')).toBeVisible()
   await captureScreen(phone, 'session-save-trim')
