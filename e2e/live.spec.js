@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../src/domain/durations'
 import { createApiRider, signIn, signUpRider } from './support/accounts'
 import { expect, getApiUrl, setAirplaneMode, test } from './support/fixtures'
 import { copyTrackingLink, followEachOther, openBrowser, shareSimulatedRide } from './support/live'
@@ -51,7 +52,7 @@ test('a page that is offline stops claiming that the rider is live', async ({ ph
   const page = await openSimulatedRidePage(phone, browser)
 
   await page.context().setOffline(true)
-  await page.clock.setFixedTime(Date.now() + 60_000)
+  await page.clock.setFixedTime(Date.now() + MINUTE_MS)
 
   await expect(page.getByText('Not updating')).toBeVisible()
   await expect(page.getByText(/cannot reach Gustline/)).toBeVisible(POLL_TIMEOUT)

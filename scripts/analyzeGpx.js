@@ -20,7 +20,15 @@ function analyzeBytes(bytes) {
   return {
     status: hasTimes ? 'imported' : 'missing_times',
     startAt: hasTimes ? new Date(track.segments[0].startT).toISOString() : null,
-    ...{ title, sportId, pointCount, skippedPointCount, distanceM, movingSec, maxSpeedMs, elevGainM, speedRecordsMs },
+    title,
+    sportId,
+    pointCount,
+    skippedPointCount,
+    distanceM,
+    movingSec,
+    maxSpeedMs,
+    elevGainM,
+    speedRecordsMs,
   }
 }
 

@@ -1,12 +1,11 @@
 import { readFileSync } from 'node:fs'
 
+import { DAY_MS, MINUTE_MS } from '../../src/domain/durations'
 import { getSport } from '../../src/domain/sports'
 import { signInDemoRider } from './apiClient'
 import { DEMO_SESSIONS_BY_EMAIL } from './demoSessions'
 import { uploadSession } from './uploadSession'
 
-const MINUTE_MS = 60_000
-const DAY_MS = 24 * 60 * MINUTE_MS
 const SPOTS = JSON.parse(readFileSync('server/data/spots.json', 'utf8'))
 
 /** Gives each demo rider who has no sessions a season that ends today. */

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto'
 
+import { HOUR_MS } from '../../src/domain/durations'
 import { describeTrack } from '../../src/store/sessions/describeTrack'
 import { convertPointsToColumns, POINTS_PER_BATCH } from '../../src/store/sessions/pointColumns'
 import { simulateRide } from '../fakes/simulateRide'
-
-const HOUR_MS = 3_600_000
 
 /**
  * Uploads a session as another phone of `client`'s rider would, and resolves to the server's version of it.
@@ -26,7 +25,10 @@ export async function uploadSession(client, ride = {}, details = {}) {
     )
   }
   const { sessions } = await client.request('POST', `${sessionPath}/create`, {
-    ...{ title: 'Levante session', visibility: 'public', timeZone: 'Europe/Madrid', ...details },
+    title: 'Levante session',
+    visibility: 'public',
+    timeZone: 'Europe/Madrid',
+    ...details,
     operationId: randomUUID(),
     track: description,
   })

@@ -8,8 +8,15 @@ export const FRIEND = { id: 'friend', displayName: 'Tomás Kessler', avatarMedia
 
 export function buildMessage(sequence, changes) {
   return {
-    ...{ id: `message-${sequence}`, conversationId: 'direct', sequence, sender: FRIEND },
-    ...{ kind: 'text', text: `Message ${sequence}`, mediaId: null, sessionId: null, details: {} },
+    id: `message-${sequence}`,
+    conversationId: 'direct',
+    sequence,
+    sender: FRIEND,
+    kind: 'text',
+    text: `Message ${sequence}`,
+    mediaId: null,
+    sessionId: null,
+    details: {},
     sentAt: new Date(TEST_START_T).toISOString(),
     ...changes,
   }
@@ -17,8 +24,16 @@ export function buildMessage(sequence, changes) {
 
 export function buildConversation(changes) {
   return {
-    ...{ id: 'direct', kind: 'direct', title: null, otherMembers: [FRIEND], isOnline: false, isMuted: false },
-    ...{ lastSequence: 1, lastReadSequence: 1, unreadCount: 0, lastMessage: buildMessage(1) },
+    id: 'direct',
+    kind: 'direct',
+    title: null,
+    otherMembers: [FRIEND],
+    isOnline: false,
+    isMuted: false,
+    lastSequence: 1,
+    lastReadSequence: 1,
+    unreadCount: 0,
+    lastMessage: buildMessage(1),
     ...changes,
   }
 }
@@ -32,7 +47,10 @@ export function serveConversation(mockApi, { messages = [buildMessage(1)], ...fi
   const membership = { lastReadSequence: 0, isMuted: false }
   const describeConversation = () =>
     buildConversation({
-      ...{ ...fields, ...membership, lastSequence: messages.length, lastMessage: messages.at(-1) ?? null },
+      ...fields,
+      ...membership,
+      lastSequence: messages.length,
+      lastMessage: messages.at(-1) ?? null,
       unreadCount: messages.length - membership.lastReadSequence,
     })
   const respond = (method, path, buildBody) =>

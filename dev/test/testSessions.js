@@ -20,7 +20,11 @@ export function createTestSession(
   { sportId = 'kitesurf', startT = TEST_START_T, durationSec = 120, ...fields } = {},
 ) {
   return runSessionMutation(store, 'createSession', {
-    ...{ sportId, source: 'gps', title: 'Levante', visibility: 'followers', timeZone: 'Europe/Madrid' },
+    sportId,
+    source: 'gps',
+    title: 'Levante',
+    visibility: 'followers',
+    timeZone: 'Europe/Madrid',
     track: fields.track ?? simulateRide({ sportId, startT, durationSec, spotSlug: 'valdevaqueros', seed: 1 }),
     ...fields,
   })

@@ -1,6 +1,5 @@
+import { HOUR_MS, MINUTE_MS } from '../../src/domain/durations'
 import { TEST_START_T } from './testServices'
-
-const HOUR_MS = 3_600_000
 
 export const TEST_SPOT = {
   id: 'bay',
@@ -28,13 +27,19 @@ export const TEST_FORECAST = {
   sources: [{ name: 'NOAA/NCEP', runAt: new Date(TEST_START_T - 6 * HOUR_MS).toISOString(), isStale: false }],
   hours: [24, 22, 20, 8].map((windKn, index) => ({
     at: new Date(TEST_START_T + index * HOUR_MS).toISOString(),
-    ...{ windKn, gustKn: windKn + 7, dirDeg: 95, tempC: 24, isDaylight: true, isGood: windKn >= 15 },
-    ...{ localDate: '2026-07-15', localHour: 14 + index },
+    windKn,
+    gustKn: windKn + 7,
+    dirDeg: 95,
+    tempC: 24,
+    isDaylight: true,
+    isGood: windKn >= 15,
+    localDate: '2026-07-15',
+    localHour: 14 + index,
   })),
 }
 
 export function buildTestReading(ageMinutes, windKn = 26) {
-  const measuredAt = new Date(TEST_START_T - ageMinutes * 60_000).toISOString()
+  const measuredAt = new Date(TEST_START_T - ageMinutes * MINUTE_MS).toISOString()
   return { measuredAt, windKn, averageKn: windKn, gustKn: 33, dirDeg: 98, tempC: 17 }
 }
 

@@ -10,7 +10,11 @@ const METERS_PER_DEGREE = 111_195.08
 /** Returns a track that heads south from Tarifa at a constant speed. */
 function buildStraightTrack(startT, distanceM) {
   const points = Array.from({ length: DURATION_SEC + 1 }, (_, second) => ({
-    ...{ segmentIndex: 0, altM: null, baroHpa: null, accuracyM: 4, isLowQuality: false },
+    segmentIndex: 0,
+    altM: null,
+    baroHpa: null,
+    accuracyM: 4,
+    isLowQuality: false,
     t: startT + second * 1000,
     lat: 36.06 - (distanceM * second) / DURATION_SEC / METERS_PER_DEGREE,
     lon: -5.7,

@@ -1,4 +1,5 @@
 import { uploadPhoto } from '../../dev/seed/messagingRequests'
+import { HOUR_MS } from '../../src/domain/durations'
 import { signIn, signUpRider } from '../support/accounts'
 import { expect, openScreen, restartApp, setAirplaneMode, test } from '../support/fixtures'
 import { addSession } from '../support/logbook'
@@ -7,7 +8,7 @@ import { createPhotoFile, getImageWidth, pickFiles } from '../support/messages'
 test('a photo added to a session offline reaches a second device', async ({ phone, openPhone }) => {
   const rider = await signUpRider(phone)
   await setAirplaneMode(phone, true)
-  const sessionId = await addSession(phone, { startT: Date.now() - 3_600_000, durationSec: 300, visibility: 'private' })
+  const sessionId = await addSession(phone, { startT: Date.now() - HOUR_MS, durationSec: 300, visibility: 'private' })
   await openScreen(phone, 'SessionDetail', { sessionId })
   await openScreen(phone, 'EditSession', { sessionId })
   await pickFiles(phone, 'Add photos', [createPhotoFile()])

@@ -1,12 +1,12 @@
 import { simulateRide } from '../../dev/fakes/simulateRide'
 import { uploadSession } from '../../dev/seed/uploadSession'
+import { HOUR_MS } from '../../src/domain/durations'
 import { createApiRider, signIn, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { expect, openScreen, setAirplaneMode, test } from '../support/fixtures'
 import { addManualSession, addSession, chooseSessionAction } from '../support/logbook'
 import { createPhotoFile, pickFiles } from '../support/messages'
 
-const HOUR_MS = 3_600_000
 const START_T = Date.UTC(2026, 7, 8, 11, 5)
 const KITE_RIDE = {
   title: 'Levante at last',

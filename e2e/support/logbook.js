@@ -5,7 +5,11 @@ export function addSession(phone, { sportId = 'kitesurf', startT, durationSec, s
   return phone.evaluate(
     (session) => window.gustline.createSession(JSON.parse(session)),
     JSON.stringify({
-      ...{ sportId, source: 'gps', visibility: 'followers', timeZone: 'Europe/Madrid', ...details },
+      sportId,
+      source: 'gps',
+      visibility: 'followers',
+      timeZone: 'Europe/Madrid',
+      ...details,
       track: track ?? simulateRide({ sportId, startT, durationSec, spotSlug, seed }),
     }),
   )

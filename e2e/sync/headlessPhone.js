@@ -77,7 +77,9 @@ async function launchApp(app, phone, { apiUrl, secureStorage, startT }) {
   const networkStatus = createFakeNetworkStatus()
   const { sendRequest, openSocket } = createFakeTransport(networkStatus)
   app.services = await createTestServices({
-    ...{ apiUrl, startT, networkStatus },
+    apiUrl,
+    startT,
+    networkStatus,
     secureStorage: guardService(secureStorage),
     transport: { openSocket, sendRequest: guardCall(async (request) => phone.interceptRequest(request, sendRequest)) },
     database: guardService({

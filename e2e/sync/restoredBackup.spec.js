@@ -2,10 +2,9 @@ import { expect } from '@playwright/test'
 
 import { TEST_START_T } from '../../dev/test/testServices'
 import { createTestSession } from '../../dev/test/testSessions'
+import { HOUR_MS } from '../../src/domain/durations'
 import { startPhone } from './headlessPhone'
 import { createRider, readServerSessions, test } from './syncServer'
-
-const HOUR_MS = 3_600_000
 
 /** `restoreBackup` makes the server lose the second session. */
 async function syncTwoSessions(server, rider) {

@@ -3,12 +3,12 @@ import { expect } from '@playwright/test'
 import { createRandom } from '../../dev/fakes/simulateRide'
 import { TEST_START_T } from '../../dev/test/testServices'
 import { createTestSession } from '../../dev/test/testSessions'
+import { HOUR_MS } from '../../src/domain/durations'
 import { getDefaultSplitT, splitTrack } from '../../src/domain/track/editTrack'
 import { selectToastMessage } from '../../src/store/toast/toastSlice'
 import { startPhone } from './headlessPhone'
 import { createRider, readServerSessions, test } from './syncServer'
 
-const HOUR_MS = 3_600_000
 const VISIBILITIES_FROM_STRICTEST = ['private', 'followers', 'public']
 const RANDOM_SCENARIO_COUNT = 25
 
@@ -37,7 +37,12 @@ async function reconnectPhones(rider, phones) {
   }
   const serverSessions = await readServerSessions(rider)
   const expectedSessions = serverSessions.map(({ id, revision, trackId, title, visibility, distanceM }) => ({
-    ...{ id, revision, trackId, title, visibility, distanceM },
+    id,
+    revision,
+    trackId,
+    title,
+    visibility,
+    distanceM,
     syncState: 'synced',
   }))
   for (const phone of phones) expect(await phone.listSessions()).toMatchObject(expectedSessions)

@@ -1,10 +1,10 @@
+import { MINUTE_MS } from '../domain/durations'
 import { getDateTimeFormat } from './intlFormats'
 
 export const MISSING_VALUE = '–'
 
 const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' }
 const TIME_OPTIONS = { hour: '2-digit', minute: '2-digit' }
-const MINUTE_MS = 60_000
 
 /** Each function takes epoch milliseconds or ISO text and returns a string. `timeZone` defaults to the user's. */
 export function createDateFormatters({ user, t, language, getNow }) {

@@ -2,6 +2,7 @@ import { flushPromises, setPlatform } from '../../dev/test/nativeLibraries'
 
 import BackgroundGeolocation from 'react-native-background-geolocation'
 
+import { HOUR_MS } from '../domain/durations'
 import { createLocation } from './location'
 
 const NOW_T = Date.UTC(2026, 6, 15, 12)
@@ -56,8 +57,6 @@ describe('onFix', () => {
 })
 
 describe('fix times', () => {
-  const HOUR_MS = 3_600_000
-
   /** Each pair is a fix's timestamp and its arrival on the phone's clock. All times are relative to NOW_T. */
   function convertTimes(...pairs) {
     const locations = pairs.map(([fixMs, arrivalMs]) =>

@@ -1,6 +1,8 @@
+import { MINUTE_MS } from '../domain/durations'
+
 const MAX_BRIDGED_GAP_MS = 5000
 // After a longer outage the ride is probably over, so recording waits for movement or for the rider.
-const MAX_UNPAUSED_OUTAGE_MS = 30 * 60_000
+const MAX_UNPAUSED_OUTAGE_MS = 30 * MINUTE_MS
 
 /**
  * Brings a `ride` that was loaded after a crash up to `nowT`, with the fixes that the location library kept meanwhile.

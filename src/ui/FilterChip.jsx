@@ -13,7 +13,8 @@ export function FilterChip(props) {
       <Chip
         hasMenu
         tone="surface"
-        {...{ label, isSelected }}
+        label={label}
+        isSelected={isSelected}
         icon={isSelected && icon}
         onPress={() => setIsOpen(true)}
       />

@@ -1,8 +1,7 @@
 import { useSyncExternalStore } from 'react'
 
+import { MINUTE_MS } from '../domain/durations'
 import { useServices } from '../services/ServicesContext'
-
-const MINUTE_MS = 60_000
 
 /** Returns the start of the current minute in epoch milliseconds, and re-renders when it changes. */
 export function useNow() {

@@ -1,5 +1,6 @@
 import { useState } from 'react'
 
+import { MINUTE_MS } from '../../../src/domain/durations'
 import { readGpx } from '../../../src/domain/gpx/readGpx'
 import { runTask } from '../../../src/domain/tasks'
 import { Checkbox } from './Checkbox'
@@ -55,7 +56,7 @@ function ReplayFileInput({ ride }) {
       const { track, hasTimes } = runTask(readGpx(new Uint8Array(await file.arrayBuffer())))
       if (!hasTimes) return setMessage('This file has no times, so it cannot be replayed.')
       ride.replayPoints = track.points.filter((point) => point.t !== null)
-      const minuteCount = Math.ceil((ride.replayPoints.at(-1).t - ride.replayPoints[0].t) / 60_000)
+      const minuteCount = Math.ceil((ride.replayPoints.at(-1).t - ride.replayPoints[0].t) / MINUTE_MS)
       setMessage(`Start replays these ${minuteCount} min.`)
     } catch (error) {
       setMessage(error.message)

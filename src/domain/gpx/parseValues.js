@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '../durations'
+
 // The usual form, which `Date.parse` reads alike on every engine.
 const STANDARD_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{3})?Z$/
 const TIME_VARIANT_PATTERN =
@@ -18,7 +20,7 @@ function parseTimeVariant(text) {
   if (!match) return NaN
   const minuteT = Date.UTC(+match[1], match[2] - 1, +match[3], +match[4], +match[5])
   const offsetMinutes = (match[7] === '-' ? -1 : 1) * (Number(match[8] ?? 0) * 60 + Number(match[9] ?? 0))
-  return minuteT - offsetMinutes * 60_000 + Math.round(parseNumber(match[6], 0, 61) * 1000)
+  return minuteT - offsetMinutes * MINUTE_MS + Math.round(parseNumber(match[6], 0, 61) * 1000)
 }
 
 /** Returns the epoch milliseconds of ISO 8601 `text`, or null. Text without an offset is UTC. */

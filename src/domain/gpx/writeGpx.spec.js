@@ -22,7 +22,9 @@ test('export then import keeps the totals', () => {
     fc.pre(track.points.length > 0)
     const { pointCount, movingSec, jumpCount, distanceM, elevGainM, maxSpeedMs } = summarizeRide(track)
     expect(summarizeRide(importText(exportTrack(track)).track)).toMatchObject({
-      ...{ pointCount, movingSec, jumpCount },
+      pointCount,
+      movingSec,
+      jumpCount,
       distanceM: expect.closeTo(distanceM, 1),
       elevGainM: expect.closeTo(elevGainM),
       maxSpeedMs: maxSpeedMs && expect.closeTo(maxSpeedMs),

@@ -1,7 +1,8 @@
+import { HOUR_MS } from '../durations'
 import { findFirstIndex } from './findFirstIndex'
 import { computePointTimes } from './pointTimes'
 
-const MAX_MERGE_GAP_MS = 6 * 3_600_000
+const MAX_MERGE_GAP_MS = 6 * HOUR_MS
 
 const hasDuration = (track) => track.segments.some(({ startT, endT }) => endT > startT)
 

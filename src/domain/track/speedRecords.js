@@ -1,9 +1,9 @@
+import { HOUR_MS } from '../durations'
 import { forEachIndex, runTask } from '../tasks'
 import { METERS_PER_NAUTICAL_MILE } from '../units/units'
 import { findBestAlpha } from './alphaRecord'
 import { computeSpeedSamples, computeWindowSpeedMs, TIME_TOLERANCE_MS } from './speedFilter'
 
-const HOUR_MS = 3_600_000
 const AVERAGED_WINDOW_COUNT = 5
 
 /**

@@ -1,6 +1,7 @@
+import { HOUR_MS } from '../durations'
+
 /** @typedef {import('../../store/api/generated/schema').components['schemas']['SpotForecastHour']} SpotForecastHour */
 
-const HOUR_MS = 3_600_000
 const NOON_HOUR = 12
 
 const getEndT = (hour) => Date.parse(hour.at) + HOUR_MS

@@ -1,6 +1,8 @@
+import { MINUTE_MS } from '../durations'
+
 // Each reading has `t`, in epoch milliseconds, and lists are oldest first.
 
-const MAX_CONNECTED_GAP_MS = 75 * 60_000
+const MAX_CONNECTED_GAP_MS = 75 * MINUTE_MS
 const TICK_STEPS = [1, 2, 5, 10, 20, 50, 100]
 const MAX_TICK_INTERVAL_COUNT = 5
 

@@ -1,7 +1,8 @@
+import { HOUR_MS } from '../durations'
 import { listAxisTicks, splitAtOutages } from './history'
 
 test('an outage splits the readings, and an hourly station does not', () => {
-  const readings = [0, 1, 2, 5, 6].map((hour) => ({ t: hour * 3_600_000 }))
+  const readings = [0, 1, 2, 5, 6].map((hour) => ({ t: hour * HOUR_MS }))
 
   expect(splitAtOutages(readings).map((group) => group.length)).toEqual([3, 2])
 })

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '../durations'
+
 // Directions are where the wind comes from, in degrees clockwise from north.
 
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw']
@@ -12,7 +14,7 @@ export function getWindColor(windScale, windKn) {
   return windScale.findLast((band) => Math.round(windKn) >= band.minKn).color
 }
 
-const MAX_FRESH_READING_AGE_MS = 30 * 60_000
+const MAX_FRESH_READING_AGE_MS = 30 * MINUTE_MS
 
 export function isReadingStale(reading, nowT) {
   return nowT - Date.parse(reading.measuredAt) > MAX_FRESH_READING_AGE_MS

@@ -1,7 +1,7 @@
+import { HOUR_MS } from '../durations'
 import { findOutlook, groupRemainingDays } from './forecast'
 import { findReportingStation, getCompassPoint } from './wind'
 
-const HOUR_MS = 3_600_000
 const toT = (hour) => Date.UTC(2026, 6, 15) + hour * HOUR_MS
 
 function buildHours(goodHourIndexes) {

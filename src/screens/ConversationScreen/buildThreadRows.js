@@ -1,4 +1,6 @@
-const MAX_RUN_GAP_MS = 5 * 60_000
+import { MINUTE_MS } from '../../domain/durations'
+
+const MAX_RUN_GAP_MS = 5 * MINUTE_MS
 
 /**
  * Returns a row for each message. `startsDay` asks for a date above it. A run is one rider's consecutive messages

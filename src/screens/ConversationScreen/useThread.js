@@ -25,7 +25,9 @@ export function useThread(conversationId) {
 
   useReadPosition(conversationId, messages.findLast(({ sequence }) => sequence)?.sequence ?? 0)
   return {
-    ...{ messages, error, refetch },
+    messages,
+    error,
+    refetch,
     isEmpty: messages.length === 0 && pages?.[0].isEmpty,
     hasOlder: hasNextPage && !error,
     loadOlder: () => hasNextPage && !isFetching && !error && fetchNextPage(),

@@ -10,7 +10,11 @@ setUpMockApi()
 async function openEditScreen(fields) {
   const track = buildTrack(buildPointsAtSpeeds(Array(60).fill(8)))
   track.jumps = [9, 2].map((heightM) => ({
-    ...{ heightM, airtimeSec: 1, distanceM: 8, lat: 0, lon: 0 },
+    heightM,
+    airtimeSec: 1,
+    distanceM: 8,
+    lat: 0,
+    lon: 0,
     id: `00000000-0000-4000-8000-00000000000${heightM}`,
     takeoffT: track.points[heightM].t,
   }))

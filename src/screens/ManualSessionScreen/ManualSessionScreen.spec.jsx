@@ -6,6 +6,7 @@ import { flushPromises } from '../../../dev/test/testRider'
 import { TEST_USER } from '../../../dev/test/testRuntime'
 import { TEST_START_T } from '../../../dev/test/testServices'
 import { createTestSession, runSessionMutation } from '../../../dev/test/testSessions'
+import { DAY_MS } from '../../domain/durations'
 import { navigationRef } from '../../navigation/RootNavigator'
 import { listSessions } from '../../store/sessions/sessionQueries'
 import { buildManualTrack } from '../../ui/session/manualSessionValues'
@@ -75,7 +76,7 @@ test('a picked photo is saved with the session', async () => {
 test('a start in the future is refused', async () => {
   await renderForm()
   fireEvent.press(screen.getByRole('button', { name: /Date/ }))
-  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(TEST_START_T + 86_400_000))
+  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(TEST_START_T + DAY_MS))
 
   await fillAndSave({ Hours: '1' })
 
@@ -92,7 +93,7 @@ test('leaving with typed text asks first', async () => {
 
 test('editing the duration keeps the exact stored distance', async () => {
   const { store, services } = await renderApp()
-  const track = buildManualTrack({ startT: TEST_START_T - 86_400_000, durationMs: 600_000, distanceM: 1234.5 })
+  const track = buildManualTrack({ startT: TEST_START_T - DAY_MS, durationMs: 600_000, distanceM: 1234.5 })
   const sessionId = await act(() => createTestSession(store, { source: 'manual', track }))
   await act(async () => navigationRef.navigate('ManualSession', { sessionId }))
 
@@ -103,7 +104,7 @@ test('editing the duration keeps the exact stored distance', async () => {
 
 test('saving keeps a visibility that was restricted while the form was open', async () => {
   const { store, services } = await renderApp()
-  const track = buildManualTrack({ startT: TEST_START_T - 86_400_000, durationMs: 600_000, distanceM: 1000 })
+  const track = buildManualTrack({ startT: TEST_START_T - DAY_MS, durationMs: 600_000, distanceM: 1000 })
   const sessionId = await act(() => createTestSession(store, { source: 'manual', track, visibility: 'public' }))
   await act(async () => navigationRef.navigate('ManualSession', { sessionId }))
   await screen.findByLabelText('Minutes')
@@ -116,7 +117,7 @@ test('saving keeps a visibility that was restricted while the form was open', as
 
 test('entering the distance of a ride without GPS keeps its jumps', async () => {
   const { store, services } = await renderApp()
-  const startT = TEST_START_T - 86_400_000
+  const startT = TEST_START_T - DAY_MS
   const jump = { id: 'a', takeoffT: startT + 5000, heightM: 1.2, airtimeSec: 1, distanceM: 0, lat: null, lon: null }
   const track = buildManualTrack({ startT, durationMs: 600_000, distanceM: null, jumps: [jump] })
   const sessionId = await act(() => createTestSession(store, { track }))

@@ -45,7 +45,9 @@ export function MapScreen() {
       {isScreenVisible && hasLightBackground && <StatusBar barStyle="dark-content" />}
       <ThemeProvider scheme={isDark ? 'dark' : 'light'}>
         <LayeredMap
-          {...{ position, mapCamera, isLocating }}
+          position={position}
+          mapCamera={mapCamera}
+          isLocating={isLocating}
           onLocate={locatePhone}
           onStylePress={() => setIsStyleSheetOpen(true)}
         />
@@ -79,7 +81,9 @@ function LayeredMap({ position, mapCamera, isLocating, onLocate, onStylePress })
 
   return (
     <AppMap
-      {...{ camera, markers, onViewportChange }}
+      camera={camera}
+      markers={markers}
+      onViewportChange={onViewportChange}
       sources={windMap.sources}
       layers={windMap.layers}
       onPress={() => setSelection(null)}

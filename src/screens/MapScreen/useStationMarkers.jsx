@@ -45,7 +45,14 @@ export function useStationMarkers({ area, zoom, obstacles, selection, onSelect }
     return buildPressableMarker(position, {
       id: `station-${station.id}`,
       label: wind && isStale ? t('explore.staleStation', values) : t('explore.station', values),
-      element: <StationMarker {...{ wind, isStale, stationStyle }} isSelected={station.id === selectedId} />,
+      element: (
+        <StationMarker
+          wind={wind}
+          isStale={isStale}
+          stationStyle={stationStyle}
+          isSelected={station.id === selectedId}
+        />
+      ),
       onPress: () => onSelect({ station }),
     })
   })

@@ -4,10 +4,9 @@ import { setUpMockApi } from '../../../dev/test/mockApi'
 import { chooseSessionAction, pressButton, renderSession } from '../../../dev/test/renderSession'
 import { TEST_START_T } from '../../../dev/test/testServices'
 import { createManualTestSession } from '../../../dev/test/testSessions'
+import { HOUR_MS } from '../../domain/durations'
 
 setUpMockApi()
-
-const HOUR_MS = 3_600_000
 
 /** Both sessions last an hour. The open one starts at TEST_START_T. */
 async function openMergeScreen(otherFields) {

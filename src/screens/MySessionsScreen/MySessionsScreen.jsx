@@ -62,7 +62,9 @@ export function MySessionsScreen({ navigation }) {
       {hasSessions && <SessionFilters monthTotals={monthTotals} filters={filters} onChange={setFilters} />}
       <PagedList
         key={`${filters.year} ${filters.sportId}`}
-        {...{ query, items, renderItem }}
+        query={query}
+        items={items}
+        renderItem={renderItem}
         getItemType={(item) => item.type}
         itemHeight={ROW_HEIGHT}
         emptyState={hasSessions ? noMatchState : firstSessionState}

@@ -119,15 +119,13 @@ test('a session is deleted after a confirmation', async () => {
 describe("another rider's session", () => {
   const SESSION = {
     ...summarizeTrack(TRACK, getSport('kitesurf')),
-    ...{
-      id: 'shared',
-      source: 'gps',
-      sportId: 'kitesurf',
-      title: 'Poniente',
-      timeZone: 'UTC',
-      photoIds: [],
-      jumps: [],
-    },
+    id: 'shared',
+    source: 'gps',
+    sportId: 'kitesurf',
+    title: 'Poniente',
+    timeZone: 'UTC',
+    photoIds: [],
+    jumps: [],
     startAt: new Date(TRACK.segments[0].startT).toISOString(),
     endAt: new Date(TRACK.segments[0].endT).toISOString(),
     owner: { id: 'tomas', displayName: 'Tomás', avatarMediaId: null },

@@ -47,10 +47,18 @@ function SplitEditor({ session, track, onDone }) {
       subtitle={t('editing.splitHint')}
       footer={<Button icon="content-cut" label={t('editing.splitHere')} isLoading={isLoading} onPress={submitSplit} />}
     >
-      <RangeMap {...{ profile, sport, startT }} endT={splitT} markerTimes={[splitT]} onPressTime={setSplitT} />
+      <RangeMap
+        profile={profile}
+        sport={sport}
+        startT={startT}
+        endT={splitT}
+        markerTimes={[splitT]}
+        onPressTime={setSplitT}
+      />
       <Card>
         <TrackChart
-          {...{ profile, sport }}
+          profile={profile}
+          sport={sport}
           hasHandles
           timeZone={session.timeZone}
           cursorTimes={[splitT]}
@@ -65,8 +73,8 @@ function SplitEditor({ session, track, onDone }) {
         />
       </Card>
       <View style={styles.halves}>
-        <RangeSummary {...{ profile, sport, startT }} endT={splitT} label={t('editing.firstSession')} />
-        <RangeSummary {...{ profile, sport, endT }} startT={splitT} label={t('editing.secondSession')} />
+        <RangeSummary profile={profile} sport={sport} startT={startT} endT={splitT} label={t('editing.firstSession')} />
+        <RangeSummary profile={profile} sport={sport} endT={endT} startT={splitT} label={t('editing.secondSession')} />
       </View>
     </Screen>
   )

@@ -65,14 +65,16 @@ function TrimEditor({ session, track, onDone }) {
     <Screen title={t('editing.trimTitle')} subtitle={t('editing.trimHint')} footer={footer}>
       {proposedEndT !== null && <Banner icon="car-outline" message={t('editing.trimProposal')} />}
       <RangeMap
-        {...{ profile, sport }}
+        profile={profile}
+        sport={sport}
         {...range}
         markerTimes={[range.startT, range.endT]}
         onPressTime={(pressT) => (isNearerToStart(pressT) ? moveStart(pressT) : moveEnd(pressT))}
       />
       <Card>
         <TrackChart
-          {...{ profile, sport }}
+          profile={profile}
+          sport={sport}
           hasHandles
           timeZone={timeZone}
           cursorTimes={[range.startT, range.endT]}
@@ -80,17 +82,30 @@ function TrimEditor({ session, track, onDone }) {
           onScrubStart={grabNearestHandle}
           onScrub={(touchT) => (isDraggingStartRef.current ? moveStart(touchT) : moveEnd(touchT))}
         />
-        <TimeStepper label={t('editing.start')} value={range.startT} {...{ timeline, timeZone }} onChange={moveStart} />
-        <TimeStepper label={t('editing.end')} value={range.endT} {...{ timeline, timeZone }} onChange={moveEnd} />
+        <TimeStepper
+          label={t('editing.start')}
+          value={range.startT}
+          timeline={timeline}
+          timeZone={timeZone}
+          onChange={moveStart}
+        />
+        <TimeStepper
+          label={t('editing.end')}
+          value={range.endT}
+          timeline={timeline}
+          timeZone={timeZone}
+          onChange={moveEnd}
+        />
       </Card>
       <View style={styles.summaries}>
         <RangeSummary
-          {...{ profile, sport }}
+          profile={profile}
+          sport={sport}
           startT={timeline.getTime(0)}
           endT={timeline.getTime(1)}
           label={t('editing.beforeTrim')}
         />
-        <RangeSummary {...{ profile, sport }} {...range} label={t('editing.afterTrim')} />
+        <RangeSummary profile={profile} sport={sport} {...range} label={t('editing.afterTrim')} />
       </View>
       <ConfirmSheet
         isDestructive

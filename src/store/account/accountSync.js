@@ -1,6 +1,7 @@
 import { addListener, isAnyOf } from '@reduxjs/toolkit'
 import { shallowEqual } from 'react-redux'
 
+import { MINUTE_MS } from '../../domain/durations'
 import { describeError } from '../../i18n/describeError'
 import { requestApi } from '../api/requestApi'
 import { isRetryableError } from '../api/sendApiRequest'
@@ -15,7 +16,7 @@ import {
   selectAccountChanges,
 } from './accountChangesSlice'
 
-const REFRESH_INTERVAL_MS = 15 * 60_000
+const REFRESH_INTERVAL_MS = 15 * MINUTE_MS
 
 const isSyncTrigger = isAnyOf(accountChangesQueued, realtimeConnected, matchRealtimeEvent('account.update'))
 

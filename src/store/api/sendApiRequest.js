@@ -24,7 +24,11 @@ export async function sendApiRequest({ config, transport }, request, accessToken
     response = await transport.sendRequest({
       url: config.apiUrl + url + buildQueryString(params),
       body: body && JSON.stringify(body),
-      ...{ method, headers, form, responseType, timeoutMs },
+      method,
+      headers,
+      form,
+      responseType,
+      timeoutMs,
     })
   } catch {
     return { error: { status: 0, code: 'offline', fields: {} } }

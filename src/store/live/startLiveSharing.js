@@ -1,5 +1,6 @@
 import { addListener, isAnyOf } from '@reduxjs/toolkit'
 
+import { HOUR_MS } from '../../domain/durations'
 import { selectUserId, signedIn } from '../auth/authSlice'
 import { recordingEnded, recordingUpdated, selectRecording } from '../recording/recordingSlice'
 import { getLiveTrack } from '../recording/recordingThunks'
@@ -12,7 +13,7 @@ import { deliverySettled } from './liveDeliverySlice'
 import { hasUndeliveredChange, liveSharingActions, selectLiveSharing } from './liveSharingSlice'
 
 const REPORT_INTERVAL_MS = 10_000
-const LINK_LIFETIME_AFTER_END_MS = 12 * 3_600_000
+const LINK_LIFETIME_AFTER_END_MS = 12 * HOUR_MS
 
 const { sharingSwitched, feedSwitched, linkEnabled, linkReplaced, rideStarted, rideFinished } = liveSharingActions
 const isReportTrigger = isAnyOf(sharingSwitched, feedSwitched, linkEnabled, linkReplaced, rideStarted, rideFinished)

@@ -83,7 +83,9 @@ function mergeConversation(state, received) {
   const lastReadSequence = Math.max(known.lastReadSequence, received.lastReadSequence)
   state.conversationsById[received.id] = {
     ...received,
-    ...{ lastSequence, lastMessage, lastReadSequence },
+    lastSequence,
+    lastMessage,
+    lastReadSequence,
     unreadCount: lastReadSequence >= lastSequence ? 0 : unreadCount,
     hasUnsentRead: lastReadSequence > received.lastReadSequence,
   }

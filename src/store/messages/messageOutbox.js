@@ -23,7 +23,11 @@ export function queueMessage({ conversationId, text = null, mediaId = null, sess
     try {
       const media = mediaId && (await readMedia({ services, userId }, mediaId))
       const message = {
-        ...{ id: createUuid(), conversationId, text, mediaId, sessionId },
+        id: createUuid(),
+        conversationId,
+        text,
+        mediaId,
+        sessionId,
         kind: media?.kind ?? (sessionId ? 'session' : 'text'),
         details: media ? { width: media.width, height: media.height } : {},
         sender: { id: userId, displayName, avatarMediaId },

@@ -1,6 +1,7 @@
 import { startTestRide } from '../../../dev/test/testRide'
 import { flushPromises } from '../../../dev/test/testRider'
 import { startTestRuntime } from '../../../dev/test/testRuntime'
+import { HOUR_MS } from '../../domain/durations'
 import {
   continueRecording,
   finishRecording,
@@ -34,7 +35,7 @@ describe('fixes', () => {
     const { rider, services, getRecording } = await startTestRide()
     await rider.move(10, 3)
 
-    services.clock.setTime(services.clock.now() - 3_600_000)
+    services.clock.setTime(services.clock.now() - HOUR_MS)
     await rider.move(10, 3)
 
     expect(getRecording().totals.distanceM).toBeCloseTo(60, 1)

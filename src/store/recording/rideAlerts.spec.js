@@ -2,6 +2,7 @@
 import { startTestRide } from '../../../dev/test/testRide'
 import { createTestRider } from '../../../dev/test/testRider'
 import { startTestRuntime } from '../../../dev/test/testRuntime'
+import { HOUR_MS } from '../../domain/durations'
 import { tokenRevoked } from '../auth/authSlice'
 import { selectIsGpsLost } from './recordingSlice'
 import { finishRecording, pauseRecording, startRecording } from './recordingThunks'
@@ -33,7 +34,7 @@ describe('GPS lost', () => {
     const rider = createTestRider(services)
     await store.dispatch(startRecording('kitesurf'))
 
-    await rider.wait(15, () => rider.emitFix({ t: services.clock.now() - 3_600_000 }))
+    await rider.wait(15, () => rider.emitFix({ t: services.clock.now() - HOUR_MS }))
 
     expect(selectIsGpsLost(store.getState())).toBe(true)
   })

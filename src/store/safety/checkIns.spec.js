@@ -6,13 +6,14 @@ import { flushPromises } from '../../../dev/test/testRider'
 import { startTestRuntime, TEST_USER } from '../../../dev/test/testRuntime'
 import { listOutputs, recordRequests } from '../../../dev/test/testSafety'
 import { TEST_START_T } from '../../../dev/test/testServices'
+import { HOUR_MS } from '../../domain/durations'
 import { selectIsLinkOn } from '../live/liveSharing'
 import { finishRecording } from '../recording/recordingThunks'
 import { checkInActions, listCheckIns, selectCurrentCheckIn } from './checkInsSlice'
 import { setCheckIn } from './checkInThunks'
 
 const mockApi = setUpMockApi()
-const DUE_T = TEST_START_T + 3_600_000
+const DUE_T = TEST_START_T + HOUR_MS
 
 async function startRideWithCheckIn() {
   const requests = recordRequests(mockApi, '/api/check-ins')

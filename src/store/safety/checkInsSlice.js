@@ -1,9 +1,10 @@
 import { createSlice } from '@reduxjs/toolkit'
 
+import { MINUTE_MS } from '../../domain/durations'
 import { selectRecordingSession } from '../recording/recordingSlice'
 import { createUserReducer, removeDeletedUser, selectUserEntry } from './userEntries'
 
-export const GRACE_PERIOD_MS = 15 * 60_000
+export const GRACE_PERIOD_MS = 15 * MINUTE_MS
 
 /**
  * @typedef {object} CheckIn

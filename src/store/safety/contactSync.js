@@ -1,5 +1,6 @@
 import { addListener, isAnyOf } from '@reduxjs/toolkit'
 
+import { MINUTE_MS } from '../../domain/durations'
 import { describeError } from '../../i18n/describeError'
 import { requestApi } from '../api/requestApi'
 import { isRetryableError } from '../api/sendApiRequest'
@@ -10,7 +11,7 @@ import { contactActions, selectContactsEntry } from './contactsSlice'
 import { sosActions } from './sosSlice'
 import { dispatchForUser } from './userEntries'
 
-const REFRESH_INTERVAL_MS = 15 * 60_000
+const REFRESH_INTERVAL_MS = 15 * MINUTE_MS
 
 const isSyncTrigger = isAnyOf(contactActions.contactChanged, realtimeConnected, matchRealtimeEvent('contacts.update'))
 

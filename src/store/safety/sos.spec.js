@@ -6,6 +6,7 @@ import { flushPromises } from '../../../dev/test/testRider'
 import { startTestRuntime, TEST_USER } from '../../../dev/test/testRuntime'
 import { APP_CONTACT, listOutputs, PHONE_CONTACT, recordRequests, storeContacts } from '../../../dev/test/testSafety'
 import { TEST_START_T } from '../../../dev/test/testServices'
+import { HOUR_MS } from '../../domain/durations'
 import { signedIn, tokenRevoked } from '../auth/authSlice'
 import { getTrackingUrl, selectIsLinkOn } from '../live/liveSharing'
 import { selectIsShownInFeed } from '../live/liveSharingSlice'
@@ -134,7 +135,7 @@ test('an unsent SOS keeps its id and time across a restart', async () => {
 
   await startTestRuntime({
     user: null,
-    services: { database: phone.services.database, startT: TEST_START_T + 3_600_000 },
+    services: { database: phone.services.database, startT: TEST_START_T + HOUR_MS },
   })
 
   await waitFor(() => expect(requests).toMatchObject([{ id: getSos(phone).id, occurredT: TEST_START_T }]))

@@ -1,6 +1,7 @@
 // The countdown runs on the clock's ticks and outside React, so it ends with the screen locked too.
 import { v4 as createUuid } from 'uuid'
 
+import { MINUTE_MS } from '../../domain/durations'
 import { selectIsTokenRevoked, selectUserId } from '../auth/authSlice'
 import { enableTrackingLink, selectTrackingToken } from '../live/liveSharing'
 import { selectRecording } from '../recording/recordingSlice'
@@ -11,7 +12,7 @@ import { dispatchForUser } from './userEntries'
 
 const COUNTDOWN_VIBRATION_MS = 300
 const ACTIVATION_VIBRATION_MS = 1000
-const POSITION_SEARCH_TIMEOUT_MS = 30 * 60_000
+const POSITION_SEARCH_TIMEOUT_MS = 30 * MINUTE_MS
 const SMS_ALERT_ID = 'sosSms'
 
 /** Starts a new SOS even if an earlier one is still open: the rider may have forgotten to end that one. */

@@ -27,7 +27,12 @@ export async function openSession(
   const startAt = new Date(startT).toISOString()
   const session = {
     ...EMPTY_DRAFT,
-    ...{ id, userId, sportId, visibility, timeZone, startAt },
+    id,
+    userId,
+    sportId,
+    visibility,
+    timeZone,
+    startAt,
     endAt: startAt,
     trackId: generateUuid(),
     segments: [{ startT, endT: startT, manualDistanceM: null }],

@@ -3,12 +3,11 @@ import { setUpMockApi } from '../../../dev/test/mockApi'
 import { startTestRuntime, TEST_USER } from '../../../dev/test/testRuntime'
 import { TEST_START_T } from '../../../dev/test/testServices'
 import { createTestSession, runSessionMutation, runSessionQuery } from '../../../dev/test/testSessions'
+import { HOUR_MS } from '../../domain/durations'
 import { getDefaultSplitT, splitTrack } from '../../domain/track/editTrack'
 import { signedIn } from '../auth/authSlice'
 import { appendToSession, openSession } from './draftSessions'
 import { listSessions } from './sessionQueries'
-
-const HOUR_MS = 3_600_000
 
 setUpMockApi()
 

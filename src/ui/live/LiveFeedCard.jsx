@@ -29,7 +29,7 @@ export function LiveFeedCard({ ride }) {
         aria-label={t('live.ride.open', { name: ride.owner.displayName })}
         onPress={() => navigation.navigate('LiveRide', { sessionId })}
       >
-        <TraceThumbnail {...{ preview, sport }} isLive={position !== null} style={styles.trace}>
+        <TraceThumbnail preview={preview} sport={sport} isLive={position !== null} style={styles.trace}>
           {!(position && isExact) && (
             <Pill
               tone="surface"

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
+import { MINUTE_MS } from '../../domain/durations'
 import { RiderAvatar } from '../media/RiderAvatar'
 import { SessionCardHeader } from '../session/SessionCardHeader'
 import { useFormatters } from '../useFormatters'
@@ -12,7 +13,7 @@ export function LiveRideHeader({ ride }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { formatAge } = useFormatters()
-  const isRecent = useNow() < ride.fixT + 60_000
+  const isRecent = useNow() < ride.fixT + MINUTE_MS
   const { owner } = ride
   return (
     <SessionCardHeader

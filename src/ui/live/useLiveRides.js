@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query'
 import { useMemo, useSyncExternalStore } from 'react'
 
+import { MINUTE_MS } from '../../domain/durations'
 import { getSport } from '../../domain/sports'
 import { useServices } from '../../services/ServicesContext'
 import { useLiveRideDetailQuery, useLiveRidesQuery } from '../../store/live/liveRidesApi'
@@ -9,8 +10,8 @@ import { useIsScreenVisible } from '../screenVisibility'
 import { useNow } from '../useNow'
 
 const POLLING_INTERVAL_MS = 10_000
-const SIGNAL_LOST_AFTER_MS = 5 * 60_000
-const LIVE_DURATION_MS = 30 * 60_000
+const SIGNAL_LOST_AFTER_MS = 5 * MINUTE_MS
+const LIVE_DURATION_MS = 30 * MINUTE_MS
 
 export function useLiveFeedRides(scope) {
   return useUnexpiredRides(useLiveRidesQuery({ path: 'feed', scope }, usePollingOptions()).currentData)

@@ -49,7 +49,11 @@ export const AppMap = freezeWhileHidden(function AppMap({
     <View style={[styles.map, { backgroundColor: colors.mapWater }, style]}>
       {mapStyle && (
         <MapView
-          {...{ mapStyle, markers, camera, isInteractive, onPress }}
+          mapStyle={mapStyle}
+          markers={markers}
+          camera={camera}
+          isInteractive={isInteractive}
+          onPress={onPress}
           sources={allSources}
           layers={allLayers}
           onViewportChange={handleViewportChange}

@@ -65,7 +65,13 @@ export const TraceMap = freezeWhileHidden(function TraceMap({
   )
 
   return (
-    <AppMap {...props} {...{ sources, layers }} camera={camera ?? fittedCamera} markers={[...jumpMarkers, ...markers]}>
+    <AppMap
+      {...props}
+      sources={sources}
+      layers={layers}
+      camera={camera ?? fittedCamera}
+      markers={[...jumpMarkers, ...markers]}
+    >
       {series.maxSpeedMs !== null && (
         <SpeedLegend
           minSpeedMs={series.minSpeedMs}

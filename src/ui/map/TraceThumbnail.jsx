@@ -24,7 +24,7 @@ export function TraceThumbnail({ preview, sport, isLive, style, children }) {
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout)}
       style={[styles.thumbnail, { backgroundColor: hasTrace ? groundColor : colors.primaryContainer }, style]}
     >
-      {hasTrace && size && <TracePicture {...{ preview, isLive }} width={size.width} height={size.height} />}
+      {hasTrace && size && <TracePicture preview={preview} isLive={isLive} width={size.width} height={size.height} />}
       {!hasTrace && <Icon name={sport.icon} color="primary" size={size?.height > SMALL_SIZE ? 56 : 28} />}
       {children}
     </View>
@@ -42,7 +42,15 @@ const TracePicture = memo(function TracePicture({ preview, isLive, width, height
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width={width} height={height}>
-        {coastline?.isCovered && <Coastline {...{ coastline, layout, width, height }} shoreWidth={isSmall ? 5 : 14} />}
+        {coastline?.isCovered && (
+          <Coastline
+            coastline={coastline}
+            layout={layout}
+            width={width}
+            height={height}
+            shoreWidth={isSmall ? 5 : 14}
+          />
+        )}
         <G fill="none" strokeLinecap="round" strokeWidth={strokeWidth}>
           <Path
             d={layout.shadePaths.join('')}
@@ -54,8 +62,8 @@ const TracePicture = memo(function TracePicture({ preview, isLive, width, height
             <Path key={shadeIndex} d={path} stroke={speedShades[shadeIndex]} />
           ))}
         </G>
-        {isLive && <Circle {...{ cx, cy }} r={18} fill={colors.live} opacity={0.25} />}
-        {isLive && <Circle {...{ cx, cy }} r={7} fill={colors.live} stroke={colors.onLive} strokeWidth={3} />}
+        {isLive && <Circle cx={cx} cy={cy} r={18} fill={colors.live} opacity={0.25} />}
+        {isLive && <Circle cx={cx} cy={cy} r={7} fill={colors.live} stroke={colors.onLive} strokeWidth={3} />}
       </Svg>
       {coastline?.isCovered && !isSmall && (
         <AppText variant="footnote" color="textSecondary" allowFontScaling={false} style={styles.attribution}>

@@ -26,7 +26,7 @@ export function RiderPicker({ selectedRiders, onChange, onPick, excludedIds = []
   const getRowProps = (rider) => {
     if (!selectedRiders) return { onPress: () => onPick(rider) }
     const [name, color] = isSelected(rider) ? ['check-circle', 'primary'] : ['circle-outline', 'textSecondary']
-    const trailing = <Icon {...{ name, color }} size={26} />
+    const trailing = <Icon name={name} color={color} size={26} />
     return { role: 'checkbox', 'aria-checked': isSelected(rider), trailing, onPress: () => toggleRider(rider) }
   }
 

@@ -43,7 +43,15 @@ export function SendSessionSheet({ session, isVisible, onClose }) {
       onPress: () => navigation.navigate('NewMessage', { sessionId: session.id }),
     },
   ]
-  return <ActionSheet title={t('messages.sendSession')} header={notice} {...{ actions, isVisible, onClose }} />
+  return (
+    <ActionSheet
+      title={t('messages.sendSession')}
+      header={notice}
+      actions={actions}
+      isVisible={isVisible}
+      onClose={onClose}
+    />
+  )
 }
 
 const styles = StyleSheet.create({

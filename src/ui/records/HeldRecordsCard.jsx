@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Animated, View } from 'react-native'
 
+import { DAY_MS } from '../../domain/durations'
 import { AppText, Card, Icon, MetricGrid, useStyles } from '..'
 import { filterRecordsHeldBy } from '../../domain/records/records'
 import { getSport } from '../../domain/sports'
@@ -10,7 +11,7 @@ import { useListSportRecordsQuery } from '../../store/stats/statsApi'
 import { useFormatters } from '../useFormatters'
 import { formatRecord } from './formatRecord'
 
-const NEW_RECORD_AGE_MS = 7 * 24 * 3_600_000
+const NEW_RECORD_AGE_MS = 7 * DAY_MS
 
 /** Celebrates the personal records that the rider's own `session` holds. Renders nothing if it holds none. */
 export function HeldRecordsCard({ session }) {

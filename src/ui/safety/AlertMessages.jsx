@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { Platform, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { MINUTE_MS } from '../../domain/durations'
 import { AppText, Banner, Button, Card, Icon, useStyles } from '..'
 import { useGetSafetyAlertQuery } from '../../store/api/generated/api'
 import { selectUserId } from '../../store/auth/authSlice'
@@ -9,7 +10,7 @@ import { useOpenUrl } from '../accounts/useOpenUrl'
 import { useFormatters } from '../useFormatters'
 import { PositionText } from './PositionText'
 
-const LATE_AFTER_MS = 2 * 60_000
+const LATE_AFTER_MS = 2 * MINUTE_MS
 
 /** A message of the kind `sos` or `overdue`. Its details stand in until the server says how the alert stands now. */
 export function AlertCard({ message: { kind, details, sender } }) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { HOUR_MS, MINUTE_MS } from '../../domain/durations'
 import { AppText, Banner, ListRow, Sheet } from '..'
 import { useServices } from '../../services/ServicesContext'
 import { selectAppContacts } from '../../store/safety/contactsSlice'
@@ -10,8 +11,7 @@ import { useFormatters } from '../useFormatters'
 import { useNow } from '../useNow'
 import { joinContactNames } from './joinContactNames'
 
-const HOUR_MS = 3_600_000
-const ROUNDING_MS = 5 * 60_000
+const ROUNDING_MS = 5 * MINUTE_MS
 const FIRST_HOUR_COUNTS = [1, 2, 3]
 const EXTENSION_HOUR_COUNTS = [0.5, 1, 2]
 

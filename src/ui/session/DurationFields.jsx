@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { HOUR_MS } from '../../domain/durations'
 import { FormTextField } from '..'
 import { MAX_DURATION_HOURS, parseAmount, parseDurationMs } from './manualSessionValues'
 
@@ -14,7 +15,7 @@ export function DurationFields({ control }) {
     const durationMs = parseDurationMs(values)
     if (durationMs < 1000) return t('manualSession.errors.duration')
     return (
-      durationMs <= MAX_DURATION_HOURS * 3_600_000 ||
+      durationMs <= MAX_DURATION_HOURS * HOUR_MS ||
       t('manualSession.errors.durationTooLong', { limit: MAX_DURATION_HOURS })
     )
   }

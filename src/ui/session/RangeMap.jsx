@@ -28,7 +28,11 @@ export function RangeMap({ profile, sport, startT, endT, markerTimes, onPressTim
   const { points, series } = profile
   return (
     <TraceMap
-      {...{ points, series, sport, highlightRanges, markers }}
+      points={points}
+      series={series}
+      sport={sport}
+      highlightRanges={highlightRanges}
+      markers={markers}
       onPress={({ position }) => onPressTime(profile.findNearestTime(position))}
       style={styles.map}
     />

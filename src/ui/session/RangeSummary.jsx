@@ -10,7 +10,7 @@ export function RangeSummary({ label, profile, sport, startT, endT }) {
   const { value, unit } = formatDistance(profile.getDistanceM(endT) - profile.getDistanceM(startT))
   return (
     <Card style={styles.card}>
-      <Metric {...{ label, value, unit }} />
+      <Metric label={label} value={value} unit={unit} />
       <AppText variant="caption" color="textSecondary">
         {formatDuration(((getRatio(endT) - getRatio(startT)) * durationMs) / 1000).text}
       </AppText>

@@ -20,7 +20,7 @@ export function SessionCard({ session, header, windPill, footer, onPress, style 
     <Card isFlush style={style}>
       {header}
       <Touchable onPress={onPress}>
-        <TraceThumbnail {...{ preview, sport }} style={preview.length > 0 ? styles.trace : styles.sportIcon}>
+        <TraceThumbnail preview={preview} sport={sport} style={preview.length > 0 ? styles.trace : styles.sportIcon}>
           <View style={styles.windPill}>{windPill}</View>
         </TraceThumbnail>
         <View style={styles.body}>

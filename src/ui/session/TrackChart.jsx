@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg'
 
+import { DAY_MS } from '../../domain/durations'
 import { AppText, useStyles, useTheme } from '..'
 import { useFormatters } from '../useFormatters'
 import { ScrubArea } from './ScrubArea'
@@ -10,7 +11,6 @@ import { ScrubArea } from './ScrubArea'
 const SPEED_HEIGHT = 84
 const ELEVATION_HEIGHT = 56
 const BAR_HEIGHT = 44
-const DAY_MS = 86_400_000
 // A smaller range is GPS noise, and is not stretched to the height of the chart.
 const MIN_ELEVATION_RANGE_M = 30
 
@@ -51,7 +51,7 @@ export function TrackChart({
       >
         {(width) => (
           <>
-            <Plot {...{ profile, sport, width }} />
+            <Plot profile={profile} sport={sport} width={width} />
             {keptRange && <View style={[styles.veil, { left: 0, width: toPercent(getRatio(keptRange.startT)) }]} />}
             {keptRange && <View style={[styles.veil, { right: 0, left: toPercent(getRatio(keptRange.endT)) }]} />}
             {cursorTimes.map((t, index) => (

@@ -24,7 +24,14 @@ export function VisibilityRow({ title: customTitle, value, onChange }) {
         value={t(`sessionDetails.visibilities.${value}.label`)}
         onPress={() => setIsOpen(true)}
       />
-      <ChoiceSheet {...{ title, options, value, onChange }} isVisible={isOpen} onClose={() => setIsOpen(false)} />
+      <ChoiceSheet
+        title={title}
+        options={options}
+        value={value}
+        onChange={onChange}
+        isVisible={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   )
 }

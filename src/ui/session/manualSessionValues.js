@@ -1,9 +1,8 @@
+import { HOUR_MS, MINUTE_MS } from '../../domain/durations'
 import { parseDecimal } from '../../domain/units/parseDecimal'
 
 export const MAX_DISTANCE_M = 1_000_000
 export const MAX_DURATION_HOURS = 240
-const HOUR_MS = 3_600_000
-const MINUTE_MS = 60_000
 const START_ROUNDING_MS = 15 * MINUTE_MS
 
 /** An empty field counts as zero. Returns null for text that is not a number, or is negative. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { DAY_MS } from '../../../domain/durations'
 import { useServices } from '../../../services/ServicesContext'
 import { selectUserId } from '../../../store/auth/authSlice'
 import { AppText, Button, Touchable, useStyles } from '../../../ui'
@@ -12,7 +13,6 @@ import { AlertCard, AlertEndNotice } from '../../../ui/safety/AlertMessages'
 import { useFormatters } from '../../../ui/useFormatters'
 import { MessageBubble } from './MessageBubble'
 
-const DAY_MS = 86_400_000
 const AVATAR_SIZE = 28
 
 /** A kind listed here takes the whole width of the thread; any other is a bubble. */
@@ -63,7 +63,7 @@ function BubbleLine({ message, isGroup, startsRun, endsRun, onSelect }) {
             )}
           </View>
         )}
-        <MessageBubble {...{ message, isOwn, onSelect }} hasTail={endsRun} />
+        <MessageBubble message={message} isOwn={isOwn} onSelect={onSelect} hasTail={endsRun} />
       </View>
       {message.status === 'failed' && (
         <Button

@@ -23,7 +23,9 @@ export function LiveRideMap({ ride: { trace, position, isExact }, sport, isSigna
   if (!camera) return <EmptyState icon="map-marker-off-outline" message={t('live.ride.hidden')} />
   return (
     <TraceMap
-      {...{ preview, sport, camera }}
+      preview={preview}
+      sport={sport}
+      camera={camera}
       markers={position ? [buildPositionMarker(position, { color: isSignalLost ? 'textSecondary' : 'live' })] : []}
       onViewportChange={({ isUserGesture }) => isUserGesture && setPinnedCamera(camera)}
       style={styles.map}

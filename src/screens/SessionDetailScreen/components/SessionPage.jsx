@@ -40,7 +40,7 @@ export function SessionPage({ session, trackQuery, isEditable }) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <SessionMap {...{ session, sport, profile, selection }} onSelect={setSelection} />
+      <SessionMap session={session} sport={sport} profile={profile} selection={selection} onSelect={setSelection} />
       <View style={[styles.toolbar, { top: insets.top, left: insets.left, right: insets.right }]}>
         <BackButton variant="floating" />
         <View style={styles.actions}>
@@ -66,10 +66,19 @@ export function SessionPage({ session, trackQuery, isEditable }) {
             {isEditable && <HeldRecordsCard session={session} />}
             {session.photoIds.length > 0 && <PhotoStrip photoIds={session.photoIds} />}
             {hasTrace && !track && !trackQuery.error && <Skeleton heights={[200]} />}
-            {profile && <SpeedCard {...{ session, sport, profile, selection }} onSelect={setSelection} />}
+            {profile && (
+              <SpeedCard
+                session={session}
+                sport={sport}
+                profile={profile}
+                selection={selection}
+                onSelect={setSelection}
+              />
+            )}
             {(session.jumps.length > 0 || (hasTrace && sport.detectsJumps)) && (
               <JumpsCard
-                {...{ sport, timeZone }}
+                sport={sport}
+                timeZone={timeZone}
                 jumps={session.jumps}
                 selectedJump={selection.jump}
                 onSelect={(jump) => setSelection({ jump, cursorT: jump.takeoffT })}

@@ -46,7 +46,8 @@ export function SpeedCard({ session, sport, profile, selection, onSelect }) {
       }
     >
       <TrackChart
-        {...{ profile, sport }}
+        profile={profile}
+        sport={sport}
         timeZone={session.timeZone}
         cursorTimes={hasCursor ? [cursorT] : []}
         onScrub={(scrubT) => onSelect({ cursorT: scrubT })}
@@ -62,7 +63,9 @@ export function SpeedCard({ session, sport, profile, selection, onSelect }) {
       />
       {session.speedRecordsMs && (
         <SpeedRecords
-          {...{ sport, profile, onSelect }}
+          sport={sport}
+          profile={profile}
+          onSelect={onSelect}
           speedRecordsMs={session.speedRecordsMs}
           selectedKey={selection.recordKey}
         />

@@ -40,7 +40,7 @@ export function SpeedRecords({ speedRecordsMs, sport, profile, selectedKey, onSe
             onPress={() => toggleRecord(key)}
             style={[styles.record, key === selectedKey && styles.selected]}
           >
-            <Metric size="small" {...{ label, value, unit }} />
+            <Metric size="small" label={label} value={value} unit={unit} />
           </Touchable>
         )
       })}

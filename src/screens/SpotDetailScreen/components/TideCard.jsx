@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Circle, Path } from 'react-native-svg'
 
+import { HOUR_MS } from '../../../domain/durations'
 import { computeDistanceM } from '../../../domain/geo'
 import { predictTide } from '../../../domain/tides/predictTide'
 import { AppText, Card, Touchable, useTheme } from '../../../ui'
 import { useFormatters } from '../../../ui/useFormatters'
 import { useNow } from '../../../ui/useNow'
 
-const HOUR_MS = 3_600_000
 const PAST_HOUR_COUNT = 4
 const FUTURE_HOUR_COUNT = 24
 const MAX_LISTED_EXTREME_COUNT = 4

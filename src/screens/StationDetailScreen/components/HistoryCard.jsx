@@ -3,11 +3,11 @@ import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { HOUR_MS } from '../../../domain/durations'
 import { AppText, Card, Icon, SegmentedControl, Touchable, useStyles } from '../../../ui'
 import { useNow } from '../../../ui/useNow'
 import { HistoryChart } from './HistoryChart'
 
-const HOUR_MS = 3_600_000
 const HOUR_COUNTS = [6, 24, 48]
 
 export function HistoryCard({ station: { history, historyHours } }) {

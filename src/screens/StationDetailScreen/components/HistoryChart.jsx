@@ -59,7 +59,14 @@ export function HistoryChart({ readings, startT, endT, overlay }) {
         >
           {(width) => (
             <>
-              <Plot {...{ readings, startT, endT, maxKn, width }} tickCount={ticks.length} />
+              <Plot
+                readings={readings}
+                startT={startT}
+                endT={endT}
+                maxKn={maxKn}
+                width={width}
+                tickCount={ticks.length}
+              />
               <View style={[styles.cursor, { left: width * Math.min(1, (selected.t - startT) / (endT - startT)) }]}>
                 <View style={[styles.dot, { top: getY(selected.windKn, maxKn) - DOT_SIZE / 2 }]} />
               </View>
@@ -68,7 +75,7 @@ export function HistoryChart({ readings, startT, endT, overlay }) {
         </ScrubArea>
         <View style={styles.overlay}>{overlay}</View>
       </View>
-      <DirectionRow {...{ readings, startT, endT }} />
+      <DirectionRow readings={readings} startT={startT} endT={endT} />
       <View style={styles.timeAxis}>
         {[formatMoment(startT), formatMoment((startT + endT) / 2), t('stations.now')].map((label) => (
           <AppText key={label} variant="footnote" color="textSecondary">
