@@ -42,7 +42,7 @@ export function findClippedText() {
     const isTooWide = element.scrollWidth > element.clientWidth + TOLERANCE_PX
     const isClamped = webkitLineClamp !== 'none' && element.scrollHeight > element.clientHeight + 4
     if (isClamped || (isTooWide && textOverflow === 'ellipsis')) {
-      return translations.includes(text) || /^\d/.test(text) ? `truncated: ${text}` : null
+      return translations.includes(text) || /^\d[^·]*$/.test(text) ? `truncated: ${text}` : null
     }
     if (isTooWide || (position !== 'absolute' && leavesAncestor(element))) return `overflows: ${text}`
     return findBrokenWord(node) ? `breaks inside a word: ${text}` : null

@@ -44,7 +44,7 @@ export function Screen({
                 {title}
               </AppText>
               {subtitle ? (
-                <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+                <AppText variant="caption" color="textSecondary" numberOfLines={2}>
                   {subtitle}
                 </AppText>
               ) : null}

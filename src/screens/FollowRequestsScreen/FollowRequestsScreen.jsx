@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useApproveFollowerMutation, useRemoveFollowerMutation } from '../../store/api/generated/api'
 import { useFollowRequestPagesInfiniteQuery } from '../../store/community/communityApi'
-import { Button, EmptyState, IconButton, Screen, useToast } from '../../ui'
+import { Button, EmptyState, IconButton, Screen, useIsNarrowWindow, useToast } from '../../ui'
 import { RiderRow } from '../../ui/community/RiderRow'
 import { PagedList } from '../../ui/PagedList'
 
@@ -19,12 +19,7 @@ export function FollowRequestsScreen() {
         query={query}
         renderItem={(rider) => (
           <RiderRow rider={rider}>
-            <Button
-              variant="filled"
-              size="small"
-              label={t('riders.approve')}
-              onPress={() => answerRequest(approveFollower, rider)}
-            />
+            <ApproveButton onPress={() => answerRequest(approveFollower, rider)} />
             <IconButton
               variant="plain"
               icon="close"
@@ -38,4 +33,11 @@ export function FollowRequestsScreen() {
       />
     </Screen>
   )
+}
+
+/** On a narrow phone it is an icon, which leaves room for the rider's name. */
+function ApproveButton({ onPress }) {
+  const { t } = useTranslation()
+  const props = { variant: 'filled', label: t('riders.approve'), onPress }
+  return useIsNarrowWindow() ? <IconButton icon="check" {...props} /> : <Button size="small" {...props} />
 }

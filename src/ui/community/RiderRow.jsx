@@ -15,7 +15,7 @@ export function RiderRow({ rider, children }) {
       <Touchable onPress={() => navigation.navigate('RiderProfile', { riderId: rider.id })} style={styles.rider}>
         <RiderAvatar rider={rider} size={44} />
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
             {rider.displayName}
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>

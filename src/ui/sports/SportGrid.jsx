@@ -5,11 +5,13 @@ import { useStyles } from '../../styles/ThemeProvider'
 import { AppText } from '../AppText'
 import { Icon } from '../Icon'
 import { Touchable } from '../Touchable'
+import { useIsNarrowWindow } from '../useIsNarrowWindow'
 
 /** Tiles of `sports` in three columns: radio buttons or, with `isMultiSelect`, checkboxes. `onPress` gets a sport id. */
 export function SportGrid({ sports, selectedIds, isMultiSelect, onPress }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
+  const isNarrow = useIsNarrowWindow()
   return (
     <View role={isMultiSelect ? 'group' : 'radiogroup'} aria-label={t('sportPicker.title')} style={styles.grid}>
       {sports.map((sport) => {
@@ -25,7 +27,12 @@ export function SportGrid({ sports, selectedIds, isMultiSelect, onPress }) {
               style={[styles.tile, isSelected && styles.selectedTile]}
             >
               <Icon name={sport.icon} size={32} color={color} />
-              <AppText variant="label" color={color} numberOfLines={2} style={styles.name}>
+              <AppText
+                variant="label"
+                color={color}
+                numberOfLines={2}
+                style={[styles.name, isNarrow && styles.narrowName]}
+              >
                 {t(`sports.${sport.id}`)}
               </AppText>
             </Touchable>
@@ -47,7 +54,7 @@ const createStyles = ({ colors, spacing, radius }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
     borderRadius: radius.card - 2,
     borderWidth: 2,
     borderColor: colors.surface,
@@ -55,4 +62,5 @@ const createStyles = ({ colors, spacing, radius }) => ({
   },
   selectedTile: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   name: { fontSize: 14, textAlign: 'center' },
+  narrowName: { fontSize: 12 },
 })

@@ -13,7 +13,7 @@ export function SummaryButton({ title, subtitle, accessory, onPress, children })
             <AppText variant="heading" numberOfLines={1}>
               {title}
             </AppText>
-            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
               {subtitle}
             </AppText>
           </View>

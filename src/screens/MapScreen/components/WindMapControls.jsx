@@ -70,8 +70,8 @@ function Status({ query }) {
   const { currentData: windMap, error, isError } = query
   if (isError && !windMap) {
     return (
-      <View role="alert" style={styles.row}>
-        <AppText variant="caption" color="warning" style={styles.text}>
+      <View role="alert" style={styles.note}>
+        <AppText variant="caption" color="warning">
           {describeError(t, error)}
         </AppText>
         <Button variant="text" size="small" label={t('common.retry')} onPress={retryQuery} />

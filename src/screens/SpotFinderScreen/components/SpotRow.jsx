@@ -29,7 +29,7 @@ export function SpotRow({ spot }) {
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {spot.region}
         </AppText>
-        <AppText variant="caption" color="primary" numberOfLines={1}>
+        <AppText variant="caption" color="primary">
           {`${t(`spots.waterTypes.${spot.waterType}`)} · ${t(`spots.levels.${spot.level}`)}`}
         </AppText>
       </View>

@@ -61,7 +61,7 @@ const createStyles = ({ colors, spacing, minTouchSize }) => ({
     paddingVertical: spacing.xs,
   },
   text: { flex: 1 },
-  track: { width: '34%' },
+  track: { width: '24%' },
   bar: { height: 8, minWidth: 8, borderRadius: 4, backgroundColor: colors.primary },
   count: { minWidth: 32, textAlign: 'right' },
 })
