@@ -25,6 +25,8 @@ from gustline.translation import load_translations
 MIN_FIRING_INTERVAL = timedelta(hours=12)
 # Outside these hours of the rider's time zone, an alert arrives without sound.
 AUDIBLE_HOURS = range(7, 22)
+# Bounds the number of users and notifications that are in memory at once.
+FIRING_BATCH_SIZE = 2000
 
 
 class _DueAlert(NamedTuple):
@@ -51,12 +53,17 @@ def check_spot_alerts(hour_at: datetime) -> int:
         )
         if wind_kn >= alert.min_kn and is_direction_ideal(dir_deg, alert.ideal_dirs_deg)
     ]
-    fired_alerts = [alert for alert, _, _ in firings]
-    user_ids = literal(list({alert.user_id for alert in fired_alerts}), ARRAY(Uuid))
+    for start in range(0, len(firings), FIRING_BATCH_SIZE):
+        _notify_riders(firings[start : start + FIRING_BATCH_SIZE])
+    _record_firing([alert for alert, _, _ in firings], hour_at)
+    return len(firings)
+
+
+def _notify_riders(firings: Sequence[tuple[_DueAlert, float, float]]) -> None:
+    """Each firing is an alert with the wind's speed in knots and its direction."""
+    user_ids = literal(list({alert.user_id for alert, _, _ in firings}), ARRAY(Uuid))
     users_by_id = {user.id: user for user in get_db().scalars(select(User).where(User.id == any_(user_ids)))}
     notify_users([_draft_notification(users_by_id[alert.user_id], alert, *wind) for alert, *wind in firings])
-    _record_firing(fired_alerts, hour_at)
-    return len(firings)
 
 
 def _list_due_alerts(hour_at: datetime) -> list[_DueAlert]:
@@ -74,6 +81,7 @@ def _list_due_alerts(hour_at: datetime) -> list[_DueAlert]:
             or_(alerts.c.last_fired_at.is_(None), alerts.c.last_fired_at <= hour_at - MIN_FIRING_INTERVAL),
             select_is_open(hour_at),
         )
+        .order_by(alerts.c.user_id)
     )
     return [_DueAlert._make(row) for row in get_db().execute(query)]
 

@@ -1,15 +1,16 @@
 """Delivers a notification by every channel: inbox, socket, push and mail."""
 
-import json
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import delete, exists, insert, select, tuple_
+from pydantic_core import to_json
+from sqlalchemy import delete, exists, select, tuple_
 from sqlalchemy.dialects.postgresql import insert as upsert
 
 from gustline.accounts.models import Login, User
+from gustline.bulk_insert import insert_rows
 from gustline.database import get_db
 from gustline.mail.service import MailAction, queue_mail
 from gustline.notifications.models import Notification, PushDevice
@@ -73,7 +74,7 @@ def notify_users(drafts: Sequence[NotificationDraft]) -> None:
     if not drafts:
         return
     _delete_replaced_rows(drafts)
-    get_db().execute(insert(Notification), [_build_row(draft) for draft in drafts])
+    insert_rows(Notification, [_build_row(draft) for draft in drafts])
     _publish_events(drafts)
     if get_services().push is not None:
         _queue_push_messages(drafts)
@@ -126,7 +127,7 @@ def _queue_push_messages(drafts: Sequence[NotificationDraft]) -> None:
 
 def _build_push_draft(draft: NotificationDraft, device_token: str) -> OutboxDraft:
     message = PushMessage(device_token, draft.title, draft.body, draft.link, draft.is_silent)
-    return OutboxDraft("push", draft.user.id, json.dumps(vars(message)), is_urgent=draft.kind in ("safety", "message"))
+    return OutboxDraft("push", draft.user.id, to_json(message).decode(), is_urgent=draft.kind in ("safety", "message"))
 
 
 def _queue_notification_mail(draft: NotificationDraft) -> None:

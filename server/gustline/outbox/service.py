@@ -11,8 +11,9 @@ from typing import Literal
 from uuid import UUID
 
 from flask import Flask
-from sqlalchemy import insert, select
+from sqlalchemy import select
 
+from gustline.bulk_insert import insert_rows
 from gustline.clock import get_now
 from gustline.database import get_db, open_transaction
 from gustline.encryption import decrypt_text, encrypt_text
@@ -39,10 +40,7 @@ class OutboxDraft:
 
 
 def queue_drafts(drafts: Sequence[OutboxDraft]) -> None:
-    if drafts:
-        get_db().execute(
-            insert(OutboxEntry), [{**vars(draft), "payload": encrypt_text(draft.payload)} for draft in drafts]
-        )
+    insert_rows(OutboxEntry, [{**vars(draft), "payload": encrypt_text(draft.payload)} for draft in drafts])
 
 
 def deliver_outbox(app: Flask) -> None:
