@@ -16,6 +16,7 @@ import { createSplitStackNavigator } from './createSplitStackNavigator'
 import { MainTabs } from './MainTabs'
 import { STACK_ROUTES, TAB_ROUTES } from './routes'
 import { useAppLinks } from './useAppLinks'
+import { useToastDismissal } from './useToastDismissal'
 
 const Stack = createSplitStackNavigator()
 
@@ -26,12 +27,14 @@ export function RootNavigator() {
   const userId = useSelector(selectUserId)
   const isOnboarded = useSelector((state) => selectUser(state)?.isOnboarded)
   const isTokenRevoked = useSelector(selectIsTokenRevoked)
+  const dismissCoveredToast = useToastDismissal()
   useAppLinks(navigationRef)
   const baseTheme = isDark ? DarkTheme : DefaultTheme
   // A group's open screens close when its `navigationKey` changes.
   return (
     <NavigationContainer
       ref={navigationRef}
+      onStateChange={dismissCoveredToast}
       documentTitle={{ enabled: false }}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >

@@ -3,6 +3,7 @@ import { AddMembersScreen } from '../screens/AddMembersScreen/AddMembersScreen'
 import { BlockedRidersScreen } from '../screens/BlockedRidersScreen/BlockedRidersScreen'
 import { BugReportScreen } from '../screens/BugReportScreen/BugReportScreen'
 import { BugReportsScreen } from '../screens/BugReportsScreen/BugReportsScreen'
+import { CoastlineLicenseScreen } from '../screens/CoastlineLicenseScreen/CoastlineLicenseScreen'
 import { CommentsScreen } from '../screens/CommentsScreen/CommentsScreen'
 import { ContactRiderScreen } from '../screens/ContactRiderScreen/ContactRiderScreen'
 import { ConversationInfoScreen } from '../screens/ConversationInfoScreen/ConversationInfoScreen'
@@ -108,6 +109,7 @@ export const STACK_ROUTES = [
   { name: 'Password', component: PasswordScreen },
   { name: 'VerifyEmail', component: VerifyEmailScreen, pane: 'main' },
   { name: 'About', component: AboutScreen },
+  { name: 'CoastlineLicense', component: CoastlineLicenseScreen },
   { name: 'BugReport', component: BugReportScreen },
   { name: 'BugReports', component: BugReportsScreen },
   { name: 'DeleteAccount', component: DeleteAccountScreen },

@@ -1,9 +1,11 @@
 import { startAccountSync } from './account/accountSync'
 import { startAccountWipes } from './account/accountWipe'
 import { startLanguageSync } from './account/languageSync'
+import { startRefetchOnReconnect } from './api/baseApi'
 import { startCacheReset } from './auth/authThunks'
 import { startRevocationRetry } from './auth/signOut'
 import { startBugReportUploads } from './bugReports/bugReportQueue'
+import { startReactionUpdates } from './community/reactions'
 import { startLiveRideUpdates } from './live/liveRidesApi'
 import { startLiveSharing } from './live/startLiveSharing'
 import { startMediaUploads } from './media/mediaUploads'
@@ -27,6 +29,7 @@ export const STARTUP_TASKS = [
   startLanguageSync,
   startAccountWipes,
   startCacheReset,
+  startRefetchOnReconnect,
   startSpotDownloads,
   startSync,
   startMediaUploads,
@@ -42,6 +45,7 @@ export const STARTUP_TASKS = [
   startRevocationRetry,
   startBugReportUploads,
   startNotifications,
+  startReactionUpdates,
   startConversationSync,
   startMessageOutbox,
 ]

@@ -8,6 +8,7 @@ import { Button } from './Button'
 import { ErrorState } from './ErrorState'
 import { Skeleton } from './Skeleton'
 import { StoredDataBanner } from './StoredDataBanner'
+import { useToast } from './useToast'
 
 /**
  * A recycling list over `query`, the result of an infinite query hook, with every state: loading, error, stored data,
@@ -15,6 +16,7 @@ import { StoredDataBanner } from './StoredDataBanner'
  */
 export function PagedList({ query, items, renderItem, header, emptyState, itemHeight = 64, onRefresh, getItemType }) {
   const { t } = useTranslation()
+  const { showError } = useToast()
   const styles = useStyles(createStyles)
   const { currentData: data, error, isFetching, hasNextPage, fetchNextPage, refetch } = query
   const [isRefreshing, setIsRefreshing] = useState(false)
@@ -22,9 +24,9 @@ export function PagedList({ query, items, renderItem, header, emptyState, itemHe
 
   const refreshList = async () => {
     setIsRefreshing(true)
-    await onRefresh?.()
-    await refetch({ refetchCachedPages: false })
+    const [result] = await Promise.all([refetch({ refetchCachedPages: false }), onRefresh?.()])
     setIsRefreshing(false)
+    if (result.error && listItems.length > 0) showError(result.error)
   }
 
   const renderEmptyState = () => {

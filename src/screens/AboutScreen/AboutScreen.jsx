@@ -10,7 +10,7 @@ import { useOpenUrl } from '../../ui/accounts/useOpenUrl'
 const CREDITS = [
   { use: 'map', text: '© OpenStreetMap contributors (ODbL)', url: 'https://www.openstreetmap.org/copyright' },
   { use: 'placeNames', text: 'GeoNames (CC BY 4.0)', url: 'https://www.geonames.org' },
-  { use: 'coastlines', text: 'GSHHG, Wessel and Smith (LGPL-3.0)', url: 'https://www.gnu.org/licenses/lgpl-3.0.html' },
+  { use: 'coastlines', text: 'GSHHG, Wessel and Smith (LGPL-3.0)', routeName: 'CoastlineLicense' },
   { use: 'worldMap', text: 'Natural Earth', url: 'https://www.naturalearthdata.com' },
   {
     use: 'tides',
@@ -21,7 +21,7 @@ const CREDITS = [
   { use: 'icons', text: 'Material Design Icons (Apache-2.0)', url: 'https://pictogrammers.com/library/mdi/' },
 ]
 
-export function AboutScreen() {
+export function AboutScreen({ navigation }) {
   const { t } = useTranslation()
   const { config } = useServices()
   const openUrl = useOpenUrl()
@@ -37,14 +37,14 @@ export function AboutScreen() {
         </View>
       </Card>
       <Card isFlush title={t('about.credits')}>
-        {CREDITS.map(({ use, text, url }) => (
+        {CREDITS.map(({ use, text, url, routeName }) => (
           <ListRow
             key={use}
-            role="link"
+            role={url ? 'link' : 'button'}
             title={t(`about.uses.${use}`)}
             subtitle={text}
-            trailing={<Icon name="open-in-new" size={18} color="textSecondary" />}
-            onPress={() => openUrl(url)}
+            trailing={<Icon name={url ? 'open-in-new' : 'chevron-right'} size={18} color="textSecondary" />}
+            onPress={() => (url ? openUrl(url) : navigation.navigate(routeName))}
           />
         ))}
         <ListRow title={t('about.uses.weather')} subtitle={t('about.weatherCredit')} />

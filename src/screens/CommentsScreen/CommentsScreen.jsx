@@ -1,16 +1,15 @@
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDispatch } from 'react-redux'
 import { v4 as generateUuid } from 'uuid'
 
 import { useAddCommentMutation } from '../../store/api/generated/api'
 import fieldLimits from '../../store/api/generated/fieldLimits.json'
 import { useCommentPagesInfiniteQuery } from '../../store/community/communityApi'
-import { showReactions } from '../../store/community/reactions'
 import { EmptyState, Screen, useToast } from '../../ui'
 import { CommentRow } from '../../ui/community/CommentRow'
 import { Composer } from '../../ui/Composer'
 import { PagedList } from '../../ui/PagedList'
+import { useDiscardPrompt } from '../../ui/useDiscardPrompt'
 
 export function CommentsScreen({ route }) {
   const { sessionId } = route.params
@@ -35,10 +34,11 @@ export function CommentsScreen({ route }) {
 
 function CommentComposer({ sessionId }) {
   const { t } = useTranslation()
-  const dispatch = useDispatch()
   const { showError } = useToast()
   const [addComment, { isLoading }] = useAddCommentMutation()
   const [text, setText] = useState('')
+  const hasText = text.trim() !== ''
+  const { discardSheet } = useDiscardPrompt(hasText && !isLoading)
   // Sending the same text again after a lost response reuses the id, so that the comment is not posted twice.
   const commentIdRef = useRef(null)
 
@@ -49,23 +49,27 @@ function CommentComposer({ sessionId }) {
 
   const sendComment = async () => {
     commentIdRef.current ??= generateUuid()
-    const { data: reactions, error } = await addComment({
+    const { error } = await addComment({
       sessionId,
       commentRequest: { id: commentIdRef.current, text },
     })
     if (error) return showError(error)
-    changeText('')
-    dispatch(showReactions(sessionId, reactions))
+    commentIdRef.current = null
+    // Text that was typed during the request stays.
+    setText((currentText) => currentText.replace(text, '').trimStart())
   }
 
   return (
-    <Composer
-      placeholder={t('comments.add')}
-      value={text}
-      onChangeText={changeText}
-      maxLength={fieldLimits.CommentRequest.text.maxLength}
-      canSend={text.trim() !== '' && !isLoading}
-      onSend={sendComment}
-    />
+    <>
+      <Composer
+        placeholder={t('comments.add')}
+        value={text}
+        onChangeText={changeText}
+        maxLength={fieldLimits.CommentRequest.text.maxLength}
+        canSend={hasText && !isLoading}
+        onSend={sendComment}
+      />
+      {discardSheet}
+    </>
   )
 }

@@ -1,10 +1,9 @@
-import { useEffect, useMemo, useRef } from 'react'
+import { useMemo } from 'react'
 import { useSelector } from 'react-redux'
 
 import { selectUser } from '../../store/auth/authSlice'
 import { useFeedPagesInfiniteQuery } from '../../store/community/communityApi'
-import { useCountUnsyncedSessionsQuery, useListLocalSessionsInfiniteQuery } from '../../store/sessions/sessionsApi'
-import { useIsScreenVisible } from '../../ui'
+import { useListLocalSessionsInfiniteQuery } from '../../store/sessions/sessionsApi'
 
 /** Returns the feed's `query`, and its `items` led by the rider's own sessions that are still waiting to upload. */
 export function useFeed(scope) {
@@ -12,7 +11,6 @@ export function useFeed(scope) {
   const query = useFeedPagesInfiniteQuery(scope, { refetchOnMountOrArgChange: true })
   const { currentData: feed } = query
   const { data: ownSessions } = useListLocalSessionsInfiniteQuery({})
-  useRefetchWhenOutdated(query.refetch)
 
   const items = useMemo(() => {
     const serverItems = feed?.pages.flatMap((page) => page.items) ?? []
@@ -25,17 +23,4 @@ export function useFeed(scope) {
     return [...waitingItems, ...serverItems]
   }, [feed, ownSessions, user])
   return { query, items }
-}
-
-/** Reloads after the rider's own changes have uploaded, once the feed is on display again. */
-function useRefetchWhenOutdated(refetch) {
-  const isVisible = useIsScreenVisible()
-  const { data: unsyncedCount } = useCountUnsyncedSessionsQuery()
-  const isOutdatedRef = useRef(false)
-  useEffect(() => {
-    if (unsyncedCount > 0) isOutdatedRef.current = true
-    if (unsyncedCount > 0 || !isVisible || !isOutdatedRef.current) return
-    isOutdatedRef.current = false
-    refetch()
-  }, [unsyncedCount, isVisible, refetch])
 }

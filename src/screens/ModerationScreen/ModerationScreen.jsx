@@ -22,7 +22,7 @@ export function ModerationScreen() {
         header={
           <SegmentedControl label={t('moderation.title')} options={options} value={status} onChange={setStatus} />
         }
-        renderItem={(moderationCase) => <CaseCard moderationCase={moderationCase} />}
+        renderItem={(moderationCase) => <CaseCard key={moderationCase.id} moderationCase={moderationCase} />}
         emptyState={
           <EmptyState
             icon="shield-check-outline"

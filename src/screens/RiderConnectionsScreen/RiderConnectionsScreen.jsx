@@ -15,7 +15,7 @@ export function RiderConnectionsScreen({ route, navigation }) {
   const { riderId, relation } = route.params
   const { t } = useTranslation()
   const { showError } = useToast()
-  const query = useConnectionPagesInfiniteQuery({ riderId, relation })
+  const query = useConnectionPagesInfiniteQuery({ riderId, relation }, { refetchOnMountOrArgChange: true })
   const [removeFollower] = useRemoveFollowerMutation()
   const [followerToRemove, setFollowerToRemove] = useState(null)
   const canRemove = useSelector(selectUserId) === riderId && relation === 'followers'
@@ -26,7 +26,7 @@ export function RiderConnectionsScreen({ route, navigation }) {
         query={query}
         renderItem={(rider) => (
           <RiderRow rider={rider}>
-            <FollowButton rider={rider} />
+            <FollowButton key={rider.id} rider={rider} />
             {canRemove && (
               <IconButton
                 variant="plain"

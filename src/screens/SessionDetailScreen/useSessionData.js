@@ -1,6 +1,3 @@
-import { useEffect } from 'react'
-
-import { useServices } from '../../services/ServicesContext'
 import { useGetSessionQuery } from '../../store/api/generated/api'
 import {
   useGetLocalSessionQuery,
@@ -13,21 +10,11 @@ export function useSessionData(sessionId) {
   const localSessionQuery = useGetLocalSessionQuery(sessionId)
   const isLocal = Boolean(localSessionQuery.currentData)
   const isShared = localSessionQuery.currentData === null
-  const sharedOptions = { skip: !isShared, refetchOnMountOrArgChange: true }
+  const sharedOptions = { skip: !isShared, refetchOnMountOrArgChange: true, refetchOnReconnect: true }
   const sharedSessionQuery = useGetSessionQuery({ sessionId }, sharedOptions)
   const localTrackQuery = useGetLocalTrackQuery(sessionId, { skip: !isLocal })
   const sharedTrackQuery = useGetSharedTrackQuery(sessionId, sharedOptions)
   const sessionQuery = isShared ? sharedSessionQuery : localSessionQuery
   const trackQuery = isShared ? sharedTrackQuery : localTrackQuery
-  useRetryOnReconnect(sessionQuery)
-  useRetryOnReconnect(trackQuery)
   return { isLocal, sessionQuery, trackQuery }
-}
-
-function useRetryOnReconnect({ isError, refetch }) {
-  const { networkStatus } = useServices()
-  useEffect(
-    () => (isError ? networkStatus.onChange((isOnline) => isOnline && refetch()) : undefined),
-    [isError, refetch, networkStatus],
-  )
 }

@@ -41,6 +41,14 @@ it('sets the forecast beside the measured wind', async () => {
   expect(screen.getByText('Good until 17:00')).toBeOnTheScreen()
 })
 
+it('gives the distance of a station on the beach with a decimal', async () => {
+  api.respond('get', '/api/stations/nearby', { items: [{ ...TEST_STATION, distanceM: 400 }] })
+
+  await openSpot()
+
+  expect(await screen.findByText(/^Measured at .*\(0\.4\skm\)/)).toBeOnTheScreen()
+})
+
 it('shows no data, not zero, without a forecast', async () => {
   api.respond('get', '/api/spots/bay/forecast', { sources: [], hours: [] })
   await openSpot()

@@ -3,7 +3,6 @@ import { skipToken } from '@reduxjs/toolkit/query'
 import { useSearchSpotsQuery } from '../../store/api/generated/api'
 import { spotCacheApi } from '../../store/spots/spotCacheApi'
 import { useNow } from '../../ui/useNow'
-import { useRetryOnReconnect } from '../../ui/useRetryOnReconnect'
 import { matchesFilters } from './matchesFilters'
 
 export const MAX_RESULT_COUNT = 50
@@ -25,7 +24,6 @@ export function useSpotSearch({ origin, text, filters }) {
   const cache = spotCacheApi.useListCachedSpotsQuery(
     query.isError ? { position: origin, text, limit: CACHED_SPOT_COUNT } : skipToken,
   )
-  const retrySearch = useRetryOnReconnect([query])
   if (!query.isError) {
     // Earlier results stay during a request, but "nothing found" must describe the current search.
     const isPending = !query.currentData && !query.data?.items.length
@@ -33,5 +31,5 @@ export function useSpotSearch({ origin, text, filters }) {
   }
   const cachedSpots = cache.isError ? [] : cache.data
   const spots = cachedSpots?.filter((spot) => matchesFilters(spot, filters, nowT)).slice(0, MAX_RESULT_COUNT)
-  return { spots, error: query.error, retrySearch }
+  return { spots, error: query.error, retrySearch: query.refetch }
 }

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next'
 
+import { isReadingStale } from '../../domain/wind/wind'
 import { useGetStationQuery } from '../../store/spots/spotsApi'
 import { AppText, Card, ErrorState, MetricGrid, Screen, Skeleton } from '../../ui'
 import { StoredDataBanner } from '../../ui/StoredDataBanner'
 import { useFormatters } from '../../ui/useFormatters'
+import { useNow } from '../../ui/useNow'
 import { useRefreshControl } from '../../ui/wind/useRefreshControl'
 import { useWeatherQueryOptions } from '../../ui/wind/useWeatherQueryOptions'
 import { CurrentWindCard } from './components/CurrentWindCard'
@@ -27,9 +29,11 @@ export function StationDetailScreen({ route }) {
 function StationCards({ station }) {
   const { t } = useTranslation()
   const { formatElevation, formatTemperature, formatWind } = useFormatters()
+  const nowT = useNow()
+  const color = station.latest && isReadingStale(station.latest, nowT) ? 'textSecondary' : 'text'
   const metrics = [
-    { label: t('stations.gusts'), ...formatWind(station.latest?.gustKn) },
-    { label: t('stations.temperature'), ...formatTemperature(station.latest?.tempC) },
+    { label: t('stations.gusts'), color, ...formatWind(station.latest?.gustKn) },
+    { label: t('stations.temperature'), color, ...formatTemperature(station.latest?.tempC) },
     { label: t('stations.altitude'), ...formatElevation(station.altitudeM) },
   ]
   return (

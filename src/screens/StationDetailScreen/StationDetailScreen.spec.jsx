@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { StyleSheet } from 'react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { renderApp } from '../../../dev/test/renderApp'
@@ -25,6 +26,13 @@ it('does not call a reading of over 30 minutes the wind now', async () => {
   await openStation({ latest: buildTestReading(31) })
 
   expect(screen.getByText(/^Last reading 31/)).toBeOnTheScreen()
+})
+
+it('greys out the gusts of a stale reading like its wind', async () => {
+  await openStation({ latest: buildTestReading(31) })
+
+  const { color } = StyleSheet.flatten(screen.getByText('26 kn').props.style)
+  expect(screen.getByText('33 kn')).toHaveStyle({ color })
 })
 
 it('shows no data for a silent station', async () => {

@@ -3,7 +3,7 @@ import { api } from '../api/generated/api'
 
 // A follow or block changes what the rider may see.
 const FOLLOW = { invalidatesTags: ['Social', 'Feed'] }
-const BLOCK = { invalidatesTags: ['Social', 'Feed', 'Comments', 'Sessions', 'Messaging'] }
+const BLOCK = { invalidatesTags: ['Social', 'Feed', 'Comments', 'Sessions', 'Messaging', 'Notifications', 'Reviews'] }
 
 export const communityApi = api
   .enhanceEndpoints({
@@ -14,7 +14,8 @@ export const communityApi = api
       unblockRider: BLOCK,
       likeSession: { invalidatesTags: [] },
       unlikeSession: { invalidatesTags: [] },
-      reportItem: { invalidatesTags: ['Comments'] },
+      reportItem: { invalidatesTags: ['Comments', 'Moderation'] },
+      decideCase: { invalidatesTags: ['Moderation', 'Feed', 'Comments', 'Reviews'] },
     },
   })
   .injectEndpoints({

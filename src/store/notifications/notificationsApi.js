@@ -1,10 +1,14 @@
 import { addListener } from '@reduxjs/toolkit'
+import { AppState } from 'react-native'
 
+import { resolveAppLink } from '../../domain/appLinks'
 import { buildPagedQuery } from '../api/buildPagedQuery'
 import { api } from '../api/generated/api'
 import { requestApi } from '../api/requestApi'
+import { openAppLink } from '../appLinks/appLinksSlice'
 import { selectUser } from '../auth/authSlice'
-import { realtimeConnected, realtimeEventReceived } from '../realtime/realtimeActions'
+import { reloadReactions } from '../community/reactions'
+import { matchRealtimeEvent, realtimeConnected } from '../realtime/realtimeActions'
 
 const notificationsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -20,10 +24,13 @@ const notificationsApi = api.injectEndpoints({
 
 export const { useNotificationPagesInfiniteQuery } = notificationsApi
 
-/** Keeps the inbox current, and registers the phone for push once a rider has finished onboarding. */
+// What a notification of each kind makes outdated. An approved follow request adds sessions to the feed.
+const OUTDATED_TAGS_BY_KIND = { follow: ['Social', 'Feed'], comment: ['Comments'] }
+
+/** Keeps the inbox and its subjects current, and handles push once a rider has finished onboarding. */
 export function startNotifications() {
   return (dispatch, getState, { services: { push, liveStatus } }) => {
-    const reloadInbox = () => dispatch(api.util.invalidateTags(['Notifications', 'Social', 'Comments']))
+    const invalidateTags = (tags) => dispatch(api.util.invalidateTags(tags))
 
     async function registerForPush() {
       if (!push || !selectUser(getState())?.isOnboarded) return
@@ -31,20 +38,34 @@ export function startNotifications() {
       if (token) await dispatch(requestApi({ url: '/api/push-device', method: 'PUT', body: { token } }))
     }
 
+    function reloadSubject({ kind, link }) {
+      invalidateTags(OUTDATED_TAGS_BY_KIND[kind] ?? [])
+      const sessionId = resolveAppLink(link)?.params.sessionId
+      if (sessionId) dispatch(reloadReactions(sessionId))
+    }
+
     // Without a push vendor, the socket is the only way to reach a rider whose phone is locked during a ride.
-    async function showNewestNotification() {
+    function showAlert({ id, kind, title, body }) {
+      const isRedundant = kind === 'message' && AppState.currentState === 'active'
+      if (!push && !isRedundant) liveStatus.showAlert({ id: `notification-${id}`, title, body })
+    }
+
+    async function handleNewNotification({ payload: event }) {
+      invalidateTags(['Notifications'])
       const newest = (await dispatch(requestApi({ url: '/api/notifications' }))).data?.items[0]
-      if (newest) liveStatus.showAlert({ id: `notification-${newest.id}`, title: newest.title, body: newest.body })
+      if (!newest) return
+      reloadSubject(newest)
+      if (!event.payload.isSilent) showAlert(newest)
     }
 
-    const handleEvent = ({ payload: { type, payload } }) => {
-      if (type !== 'notification.new') return
-      reloadInbox()
-      if (!push && !payload.isSilent) showNewestNotification()
-    }
+    const reloadAllSubjects = () => invalidateTags(['Notifications', ...Object.values(OUTDATED_TAGS_BY_KIND).flat()])
 
-    dispatch(addListener({ actionCreator: realtimeEventReceived, effect: handleEvent }))
-    dispatch(addListener({ actionCreator: realtimeConnected, effect: reloadInbox }))
+    push?.onMessage(({ link, isOpened }) => {
+      invalidateTags(['Notifications'])
+      if (isOpened) dispatch(openAppLink(link))
+    })
+    dispatch(addListener({ predicate: matchRealtimeEvent('notification.new'), effect: handleNewNotification }))
+    dispatch(addListener({ actionCreator: realtimeConnected, effect: reloadAllSubjects }))
     dispatch(addListener({ actionCreator: realtimeConnected, effect: registerForPush }))
   }
 }

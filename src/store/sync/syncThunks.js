@@ -1,5 +1,6 @@
 import { addListener, isAnyOf } from '@reduxjs/toolkit'
 
+import { api } from '../api/generated/api'
 import { matchRealtimeEvent, realtimeConnected } from '../realtime/realtimeActions'
 import { buildChangeTags, sessionsApi } from '../sessions/sessionsApi'
 import { deleteIncompleteTracks } from '../sessions/trackRows'
@@ -32,6 +33,7 @@ export function startSync() {
       userId,
       dispatch,
       onChange: (sessionIds) => dispatch(sessionsApi.util.invalidateTags(buildChangeTags(sessionIds))),
+      onUpload: () => dispatch(api.util.invalidateTags(['Feed'])),
       onUndo: ({ kind }) => dispatch(toastShown(i18n.t(`sync.undone.${kind}`))),
     })
 

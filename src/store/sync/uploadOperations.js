@@ -36,6 +36,7 @@ async function uploadOperation(context, operationId) {
   }
   const changes = { removedOperations: [operation], serverSessions: result.sessions, deletedIds: result.deletedIds }
   context.onChange(await commitChanges(context, () => changes))
+  context.onUpload()
   if (result.isUndone) context.onUndo(operation)
   return 'confirmed'
 }

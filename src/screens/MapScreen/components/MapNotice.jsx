@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next'
 
 import { Pill, Touchable, useStyles } from '../../../ui'
-import { useRetryOnReconnect } from '../../../ui/useRetryOnReconnect'
 
 /** Says when one of the layers' `queries` has failed, and retries it on a press. */
 export function MapNotice({ queries }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const retryQueries = useRetryOnReconnect(queries)
+  const retryQueries = () => queries.filter((query) => query.isError).forEach((query) => query.refetch())
   const failedQuery = queries.find((query) => query.isError)
   if (!failedQuery) return null
   const isOffline = failedQuery.error.code === 'offline'

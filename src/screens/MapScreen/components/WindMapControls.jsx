@@ -7,7 +7,6 @@ import { getDateTimeFormat } from '../../../i18n/intlFormats'
 import { selectUser } from '../../../store/auth/authSlice'
 import { AppText, Button, useStyles } from '../../../ui'
 import { useFormatters } from '../../../ui/useFormatters'
-import { useRetryOnReconnect } from '../../../ui/useRetryOnReconnect'
 import { SourceNote } from '../../../ui/wind/SourceNote'
 import { HOUR_MS } from '../useWindMap'
 import { Slider } from './Slider'
@@ -66,7 +65,6 @@ export function WindMapControls({ windMap, hasDivider, onTomorrow }) {
 function Status({ query }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const retryQuery = useRetryOnReconnect([query])
   const { currentData: windMap, error, isError } = query
   if (isError && !windMap) {
     return (
@@ -74,7 +72,7 @@ function Status({ query }) {
         <AppText variant="caption" color="warning">
           {describeError(t, error)}
         </AppText>
-        <Button variant="text" size="small" label={t('common.retry')} onPress={retryQuery} />
+        <Button variant="text" size="small" label={t('common.retry')} onPress={query.refetch} />
       </View>
     )
   }

@@ -56,7 +56,7 @@ export function WindNowCard({ spot, forecast, stations }) {
           <AppText variant="footnote" color="textSecondary">
             {t('wind.measuredAt', {
               station: station.name,
-              distance: formatDistance(station.distanceM, 0).text,
+              distance: formatDistance(station.distanceM, station.distanceM < 1000 ? 1 : 0).text,
               age: formatAge(station.latest.measuredAt),
             })}
           </AppText>

@@ -6,7 +6,6 @@ import { useListBestWindQuery } from '../../../store/api/generated/api'
 import { AppText, Button, EmptyState, ErrorState, Skeleton, useStyles } from '../../../ui'
 import { FilterChip } from '../../../ui/FilterChip'
 import { useFormatters } from '../../../ui/useFormatters'
-import { useRetryOnReconnect } from '../../../ui/useRetryOnReconnect'
 import { SourceNote } from '../../../ui/wind/SourceNote'
 import { useRefreshControl } from '../../../ui/wind/useRefreshControl'
 import { useWeatherQueryOptions } from '../../../ui/wind/useWeatherQueryOptions'
@@ -28,12 +27,11 @@ export function BestWind({ origin, onLocate }) {
     { ...origin, maxDistanceKm: radius.maxDistanceKm ?? HALF_EQUATOR_KM },
     useWeatherQueryOptions(),
   )
-  const retryQuery = useRetryOnReconnect([query])
   const refreshControl = useRefreshControl([query])
   const ranking = query.currentData
 
   const renderRanking = () => {
-    if (!ranking && query.isError) return <ErrorState error={query.error} onRetry={retryQuery} />
+    if (!ranking && query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />
     if (!ranking) return <Skeleton heights={[170, 170, 170]} />
     if (ranking.items.length > 0) {
       return (

@@ -1,0 +1,73 @@
+import { act, screen } from '@testing-library/react-native'
+import { HttpResponse } from 'msw'
+
+import { realtimeEventReceived } from '../../src/store/realtime/realtimeActions'
+
+export const TOMAS = {
+  id: 'tomas',
+  displayName: 'Tomás Kessler',
+  avatarMediaId: null,
+  sportIds: ['kitesurf'],
+  followStatus: 'none',
+}
+
+export function buildPage(items, fields) {
+  return { items, nextCursor: null, ...fields }
+}
+
+export function buildFeedItem(fields) {
+  return {
+    id: 'levante',
+    owner: TOMAS,
+    title: 'Levante at last',
+    sportId: 'kitesurf',
+    source: 'manual',
+    visibility: 'public',
+    timeZone: 'UTC',
+    startAt: '2026-07-14T10:00:00Z',
+    endAt: '2026-07-14T11:00:00Z',
+    movingSec: 3600,
+    distanceM: 38_200,
+    avgSpeedMs: 10.6,
+    pointCount: 0,
+    preview: [],
+    photoIds: [],
+    jumps: [],
+    reactions: { likeCount: 2, commentCount: 1, isLiked: false },
+    ...fields,
+  }
+}
+
+export function buildNotification(fields) {
+  return {
+    id: 7,
+    kind: 'like',
+    title: 'Tomás Kessler likes your session',
+    body: '',
+    link: 'sessions/levante',
+    isRead: false,
+    createdAt: '2026-07-14T12:00:00Z',
+    ...fields,
+  }
+}
+
+/** Makes the mock `api` accept a request with 204. Returns a list that receives each request's JSON body, or null. */
+export function acceptRequests(api, method, path) {
+  const bodies = []
+  api.respond(method, path, async ({ request }) => {
+    bodies.push(JSON.parse((await request.text()) || 'null'))
+    return new HttpResponse(null, { status: 204 })
+  })
+  return bodies
+}
+
+/** Makes `notification` the newest in the inbox of the mock `api`, and announces it as the socket would. */
+export function receiveNotification(api, store, notification, { isSilent = false } = {}) {
+  api.respond('get', '/api/notifications', buildPage([notification], { unreadCount: 1 }))
+  return act(async () => store.dispatch(realtimeEventReceived({ type: 'notification.new', payload: { isSilent } })))
+}
+
+export function pullToRefresh() {
+  const list = screen.UNSAFE_getAllByProps({ refreshing: false }).at(-1)
+  return act(async () => void list.props.onRefresh())
+}

@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native'
+
+import { setUpMockApi } from '../../../dev/test/mockApi'
+import { renderApp } from '../../../dev/test/renderApp'
+import { pressButton } from '../../../dev/test/renderSession'
+import { acceptRequests, buildPage, TOMAS } from '../../../dev/test/testCommunity'
+
+const api = setUpMockApi()
+const CASE = {
+  id: 'spam',
+  itemType: 'comment',
+  status: 'open',
+  createdAt: '2026-07-14T12:00:00Z',
+  author: TOMAS,
+  text: 'Kites at half price',
+  mediaIds: [],
+  isHidden: true,
+  reportCount: 3,
+  reasons: ['spam'],
+}
+
+it.each([
+  ['Hide', 'hidden'],
+  ['Restore', 'restored'],
+])('%s decides the case and removes it from the queue', async (label, status) => {
+  const decisions = acceptRequests(api, 'put', '/api/moderation/cases/spam')
+  api.respond('get', '/api/moderation/cases', buildPage([CASE]))
+  await renderApp({ route: 'Moderation', user: { role: 'moderator' } })
+  await screen.findByText(CASE.text)
+  api.respond('get', '/api/moderation/cases', buildPage([]))
+
+  await pressButton(label)
+
+  expect(await screen.findByText('Nothing is waiting for review.')).toBeOnTheScreen()
+  expect(decisions).toEqual([{ status }])
+})
