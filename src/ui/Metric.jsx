@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
 import { AppText } from './AppText'
-import { useIsNarrowWindow } from './useIsNarrowWindow'
 
 const SIZES = {
   small: { variant: 'figureSmall', unitFontSize: 13 },
@@ -38,17 +37,10 @@ export function Metric({ label, value, unit, size = 'medium', color, style }) {
 
 /** Lays out `metrics`, a list of Metric props, in rows of `columnCount`. */
 export function MetricGrid({ metrics, columnCount = 3, size }) {
-  // A third of a narrow phone cannot hold a medium figure with a unit such as km/h or min/km.
-  const isTight = useIsNarrowWindow() && columnCount > 2 && metrics.some(({ unit }) => unit?.includes('/'))
   return (
     <View style={styles.grid}>
       {metrics.map((metric) => (
-        <Metric
-          key={metric.label}
-          size={isTight ? 'small' : size}
-          {...metric}
-          style={[styles.cell, { width: `${100 / columnCount}%` }]}
-        />
+        <Metric key={metric.label} size={size} {...metric} style={[styles.cell, { width: `${100 / columnCount}%` }]} />
       ))}
     </View>
   )

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { summarizeTrack } from '../../../domain/track/summarizeTrack'
-import { Card, MetricGrid } from '../../../ui'
+import { Card } from '../../../ui'
+import { SessionMetricGrid } from '../../../ui/session/SessionMetricGrid'
 import { TraceMap } from '../../../ui/map/TraceMap'
 import { listDetailMetrics } from '../../../ui/session/sessionMetrics'
 import { useFormatters } from '../../../ui/useFormatters'
@@ -23,7 +24,7 @@ export function RideSummary({ session, track, isTrimmed, sport }) {
         <TraceMap points={track.points} sport={sport} padding={MAP_PADDING} isInteractive={false} style={styles.map} />
       )}
       <View style={styles.metrics}>
-        <MetricGrid metrics={metrics.slice(0, MAX_METRIC_COUNT)} />
+        <SessionMetricGrid metrics={metrics.slice(0, MAX_METRIC_COUNT)} />
       </View>
     </Card>
   )
