@@ -45,6 +45,24 @@ def test_summary_has_todays_sessions_and_tomorrows_wind_at_their_spot(app, run_j
     ]
 
 
+@pytest.mark.parametrize(
+    ("language", "expected_subject", "expected_text"),
+    [
+        ("fr", "Ta journée sur Gustline", "1 session, 36,0 km en 1 h"),
+        ("es", "Tu día en Gustline", "Hoy: 1 sesión, 36,0 km en 1 h"),
+        ("de", "Dein Tag auf Gustline", "Heute: 1 Session, 36,0 km in 1 h"),
+    ],
+)
+def test_summary_is_mailed_in_the_riders_language(app, services, run_job_at, language, expected_subject, expected_text):
+    create_session(create_recipient(app, language=language), point_count=0)
+
+    run_job_at(MADRID_EVENING)
+
+    (mail,) = services.mailer.messages
+    assert mail["Subject"] == expected_subject
+    assert expected_text in mail.get_body(("plain",)).get_content()
+
+
 def test_summary_of_an_alert_spot_is_mailed_with_an_unsubscribe_link(app, services, run_job_at):
     rider = create_recipient(app)
     store_uniform_wind(app, 20)
