@@ -6,6 +6,7 @@ import {
   exitUnlessPortIsFree,
   exitUnlessVirtualEnvironmentExists,
   seedDemoData,
+  ServerExitError,
   startDevServer,
   startProcess,
   stopProcess,
@@ -58,6 +59,6 @@ try {
   console.log(`API      ${api.url}`)
   console.log(`Preview  ${await startPreview(api.url)}`)
 } catch (error) {
-  console.error(error.message)
+  if (!(error instanceof ServerExitError)) console.error(error.message)
   await stopAndExit(1)
 }

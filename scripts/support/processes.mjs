@@ -55,6 +55,9 @@ export async function stopProcess(child) {
   await once(child, 'exit')
 }
 
+/** The server has already printed the reason. */
+export class ServerExitError extends Error {}
+
 /** Starts `server/dev` and resolves once it answers. `flags` are its command-line options. */
 export async function startDevServer({ port, flags, env }) {
   const url = `http://127.0.0.1:${port}`
@@ -64,7 +67,7 @@ export async function startDevServer({ port, flags, env }) {
   })
   while (!(await isHealthy(url))) {
     const exitStatus = child.exitCode ?? child.signalCode
-    if (exitStatus !== null) throw new Error(`the server exited with status ${exitStatus}`)
+    if (exitStatus !== null) throw new ServerExitError(`the server exited with status ${exitStatus}`)
     await sleep(POLL_INTERVAL_MS)
   }
   return { url, child }
