@@ -2,7 +2,8 @@ import { MINUTE_MS } from '../src/domain/durations'
 import { createApiRider, signIn, signUpRider } from './support/accounts'
 import { expect, getApiUrl, setAirplaneMode, test } from './support/fixtures'
 import { copyTrackingLink, followEachOther, openBrowser, shareSimulatedRide } from './support/live'
-import { finishRide, getMetric, openRecordTab, pressButton, startRide } from './support/rides'
+import { pressButton } from './support/pressButton'
+import { finishRide, getMetric, openRecordTab, startRide } from './support/rides'
 
 const POLL_TIMEOUT = { timeout: 15_000 }
 

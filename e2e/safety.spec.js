@@ -1,6 +1,7 @@
 import { signIn } from './support/accounts'
 import { expect, getApiUrl, getOutputs, openScreen, restartApp, setAirplaneMode, test } from './support/fixtures'
-import { advanceTime, pressButton, startRide, stopClock } from './support/rides'
+import { pressButton } from './support/pressButton'
+import { advanceTime, startRide, stopClock } from './support/rides'
 import { MUM_PHONE_NUMBER, sendSos, signUpRiderWithContacts } from './support/safety'
 
 async function countSosDeliveries(phone, contact) {

@@ -1,7 +1,7 @@
 import { signUpRider } from './support/accounts'
 import { expect, getApiUrl, getOutputs, openScreen, test } from './support/fixtures'
 import { addSession, chooseSessionAction } from './support/logbook'
-import { pressButton } from './support/rides'
+import { pressButton } from './support/pressButton'
 
 const RIDE = { startT: Date.UTC(2026, 6, 15, 12), durationSec: 600 }
 

@@ -1,3 +1,5 @@
+import { clamp } from '../../src/domain/clamp'
+
 /**
  * Both simulations return one sample a second, in metres from the launch.
  *
@@ -90,6 +92,3 @@ function createWave(random, periods) {
     periods.length
 }
 
-function clamp(value, min, max) {
-  return Math.min(max, Math.max(min, value))
-}

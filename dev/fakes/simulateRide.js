@@ -1,11 +1,11 @@
 import { v4 as createUuid } from 'uuid'
 
+import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '../../src/domain/geo'
 import { computeJumpHeightM } from '../../src/domain/jumps/createJumpDetector'
 import { getSport } from '../../src/domain/sports'
 import { RIDE_LOCATIONS } from './rideLocations'
 import { simulateLoop, simulateReaches } from './rideMotion'
 
-const METRES_PER_DEGREE = 111_195
 // A typical cruising speed, as a share of the sport's highest plausible speed.
 const CRUISE_SHARE = { water: 0.35, foot: 0.36, land: 0.27 }
 const MEAN_JUMP_INTERVAL_SEC = 150
@@ -75,12 +75,12 @@ function createJumpId(takeoffT, random) {
 }
 
 function convertToPosition({ lat, lon, seawardDeg }, { alongshoreM, seawardM }) {
-  const bearingRad = (seawardDeg * Math.PI) / 180
+  const bearingRad = seawardDeg * RADIANS_PER_DEGREE
   const northM = seawardM * Math.cos(bearingRad) - alongshoreM * Math.sin(bearingRad)
   const eastM = seawardM * Math.sin(bearingRad) + alongshoreM * Math.cos(bearingRad)
   return {
-    lat: roundTo(lat + northM / METRES_PER_DEGREE, 7),
-    lon: roundTo(lon + eastM / (METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180)), 7),
+    lat: roundTo(lat + northM / METERS_PER_DEGREE, 7),
+    lon: roundTo(lon + eastM / (METERS_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE)), 7),
   }
 }
 

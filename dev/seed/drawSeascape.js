@@ -1,4 +1,5 @@
 import { crc32, deflateSync } from 'node:zlib'
+import { clamp } from '../../src/domain/clamp'
 
 const WIDTH = 720
 const HEIGHT = 480
@@ -9,8 +10,7 @@ const PALETTES = {
   sunset: { sky: [58, 62, 130], haze: [255, 170, 90], sea: [20, 50, 85], kite: [201, 244, 85] },
 }
 
-const clampUnit = (value) => Math.min(Math.max(value, 0), 1)
-const mixColors = (from, to, amount) => from.map((value, index) => value + (to[index] - value) * clampUnit(amount))
+const mixColors = (from, to, amount) => from.map((value, index) => value + (to[index] - value) * clamp(amount, 0, 1))
 
 /** Returns a PNG of a kite over the sea. `paletteName` is noon or sunset. */
 export function drawSeascape(paletteName = 'noon') {
@@ -29,7 +29,7 @@ function computeColor(x, y, { sky, haze, sea, kite }) {
     const depth = (y - HORIZON_Y) / (HEIGHT - HORIZON_Y)
     const ripple = Math.sin(90 * Math.sqrt(depth) + 2 * Math.sin(x / (12 + 50 * depth) + 25 * depth))
     const glitter = Math.exp(-(((x - 190) / (40 + 110 * depth)) ** 2))
-    return mixColors(sea, haze, 0.3 * (1 - depth) ** 2 + (0.08 + 0.5 * glitter) * clampUnit(ripple))
+    return mixColors(sea, haze, 0.3 * (1 - depth) ** 2 + (0.08 + 0.5 * glitter) * clamp(ripple, 0, 1))
   }
   const sunDistance = Math.hypot(x - 190, y - 235)
   const sunlight = Math.max(30 - sunDistance, 0.7 * Math.exp(-sunDistance / 70))

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
+import { METERS_PER_DEGREE } from '../../src/domain/geo'
 
 export const TRACK_START_T = Date.UTC(2026, 5, 1, 10)
-const METERS_PER_DEGREE = 111_195.08
 
 /** Returns a point `northM` and `eastM` from 0° N 0° E, `sec` after TRACK_START_T. `sec` may be null. */
 export function buildPoint({ sec, northM = 0, eastM = 0, ...fields }) {

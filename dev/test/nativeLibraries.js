@@ -78,6 +78,3 @@ export function setPlatform(os, version = 36) {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version)
 }
 
-export function flushPromises() {
-  return new Promise(setImmediate)
-}

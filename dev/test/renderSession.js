@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act } from '@testing-library/react-native'
 
 import { navigationRef } from '../../src/navigation/RootNavigator'
+import { pressButton } from './pressControls'
 import { renderApp } from './renderApp'
 
 /** Renders the page of the session whose id `createSession(store)` resolves to. */
@@ -12,10 +13,6 @@ export async function renderSession(createSession, options) {
   return { ...runtime, sessionId }
 }
 
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name, disabled: false })
-  await act(async () => fireEvent.press(button))
-}
 
 export async function chooseSessionAction(name) {
   await pressButton('Session options')

@@ -1,7 +1,8 @@
 import { selectRecording } from '../../src/store/recording/recordingSlice'
 import { startRecording } from '../../src/store/recording/recordingThunks'
 import { listUnsavedSessions } from '../../src/store/sessions/sessionQueries'
-import { createTestRider, flushPromises } from './testRider'
+import { flushPromises } from './flushPromises'
+import { createTestRider } from './testRider'
 import { startTestRuntime, TEST_USER } from './testRuntime'
 
 /** Adds a test rider and two readers to a runtime from `startTestRuntime` or `renderApp`. */

@@ -1,12 +1,9 @@
+import { METERS_PER_DEGREE } from '../../src/domain/geo'
 import { emitJump } from '../fakes/emitJump'
+import { flushPromises } from './flushPromises'
 
-const METRES_PER_DEGREE = 111_195
 const LAUNCH = { lat: 36.0665, lon: -5.686 }
 
-/** Lets pending promises, such as database writes, finish. No JS timer runs. */
-export function flushPromises() {
-  return new Promise(setImmediate)
-}
 
 /** A rider who moves south from Valdevaqueros on fake `services`. Each method advances the clock itself. */
 export function createTestRider({ clock, location, sensors }) {
@@ -14,7 +11,7 @@ export function createTestRider({ clock, location, sensors }) {
 
   /** `overrides` are properties of the Fix. */
   function emitFix(overrides) {
-    const position = { lat: LAUNCH.lat - distanceM / METRES_PER_DEGREE, lon: LAUNCH.lon }
+    const position = { lat: LAUNCH.lat - distanceM / METERS_PER_DEGREE, lon: LAUNCH.lon }
     location.emitFix({ t: clock.now(), ...position, accuracyM: 5, altM: 0, speedMs: 0, batteryLevel: 1, ...overrides })
   }
 

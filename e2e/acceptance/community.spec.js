@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto'
 import { uploadSession } from '../../dev/seed/uploadSession'
 import { createApiRider, signUpRider } from '../support/accounts'
 import { expect, openScreen, test } from '../support/fixtures'
-import { pressButton, recordRide, stopClock } from '../support/rides'
+import { pressButton } from '../support/pressButton'
+import { recordRide, stopClock } from '../support/rides'
 
 test('acceptance 9: a session saved with the public default appears in a follower’s feed', async ({
   phone,

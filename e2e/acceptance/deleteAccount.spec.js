@@ -1,13 +1,7 @@
-import {
-  completeOnboarding,
-  followMailedLink,
-  getField,
-  pressButton,
-  submitSignInForm,
-  waitForMail,
-} from '../support/accountForms'
+import { completeOnboarding, followMailedLink, getField, submitSignInForm, waitForMail } from '../support/accountForms'
 import { createApiRider, createEmailAddress } from '../support/accounts'
 import { expect, test } from '../support/fixtures'
+import { pressButton } from '../support/pressButton'
 
 async function deleteAccount(phone) {
   await phone.getByRole('tab', { name: 'You' }).click()

@@ -1,3 +1,4 @@
+import { METERS_PER_DEGREE } from '../../src/domain/geo'
 import { signIn, signUpRider } from '../support/accounts'
 import { expect, openScreen, restartApp, setAirplaneMode, test } from '../support/fixtures'
 import { addManualSession, addSession, chooseSessionAction } from '../support/logbook'
@@ -5,7 +6,6 @@ import { addManualSession, addSession, chooseSessionAction } from '../support/lo
 const START_T = Date.UTC(2026, 5, 1, 8)
 const DURATION_SEC = 600
 const SECOND_START_T = START_T + (DURATION_SEC + 3600) * 1000
-const METERS_PER_DEGREE = 111_195.08
 
 /** Returns a track that heads south from Tarifa at a constant speed. */
 function buildStraightTrack(startT, distanceM) {

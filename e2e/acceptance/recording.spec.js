@@ -1,19 +1,7 @@
 import { signIn, signUpRider } from '../support/accounts'
 import { expect, getOutputs, setAirplaneMode, test } from '../support/fixtures'
-import {
-  advanceTime,
-  finishRide,
-  getMetric,
-  jump,
-  openRecordTab,
-  pressButton,
-  recordRide,
-  saveRide,
-  setLocationPermission,
-  setRideControls,
-  startRide,
-  stopClock,
-} from '../support/rides'
+import { pressButton } from '../support/pressButton'
+import { advanceTime, finishRide, getMetric, jump, openRecordTab, recordRide, saveRide, setLocationPermission, setRideControls, startRide, stopClock } from '../support/rides'
 
 async function openMySessions(phone) {
   await phone.getByRole('tab', { name: 'You' }).click()

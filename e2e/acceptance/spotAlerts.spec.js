@@ -1,6 +1,6 @@
 import { signUpRider } from '../support/accounts'
 import { expect, openScreen, test } from '../support/fixtures'
-import { pressButton } from '../support/rides'
+import { pressButton } from '../support/pressButton'
 
 async function pressBell(phone, spotId, spotName) {
   await openScreen(phone, 'SpotDetail', { spotId })

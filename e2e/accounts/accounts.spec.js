@@ -1,14 +1,8 @@
 import { DEMO_PASSWORD } from '../../dev/seed/apiClient'
-import {
-  completeOnboarding,
-  followMailedLink,
-  getField,
-  pressButton,
-  submitSignInForm,
-  waitForMail,
-} from '../support/accountForms'
+import { completeOnboarding, followMailedLink, getField, submitSignInForm, waitForMail } from '../support/accountForms'
 import { createApiRider, createEmailAddress, revokeTokens, signIn, signUpRider } from '../support/accounts'
 import { expect, openScreen, restartApp, setAirplaneMode, test } from '../support/fixtures'
+import { pressButton } from '../support/pressButton'
 
 const getFeedTab = (phone) => phone.getByRole('tab', { name: 'Feed', selected: true })
 

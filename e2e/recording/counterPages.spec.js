@@ -1,6 +1,7 @@
 import { signUpRider } from '../support/accounts'
 import { expect, test } from '../support/fixtures'
-import { advanceTime, pressButton, startRide, stopClock } from '../support/rides'
+import { pressButton } from '../support/pressButton'
+import { advanceTime, startRide, stopClock } from '../support/rides'
 
 const getPageTab = (phone, name) => phone.getByRole('tab', { name, exact: true }).last()
 

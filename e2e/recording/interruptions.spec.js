@@ -1,15 +1,7 @@
 import { revokeTokens, signIn, signUpRider } from '../support/accounts'
 import { expect, restartApp, test } from '../support/fixtures'
-import {
-  advanceTime,
-  finishRide,
-  getMetric,
-  pressButton,
-  saveRide,
-  setRideControls,
-  startRide,
-  stopClock,
-} from '../support/rides'
+import { pressButton } from '../support/pressButton'
+import { advanceTime, finishRide, getMetric, saveRide, setRideControls, startRide, stopClock } from '../support/rides'
 
 function readPointCount(phone) {
   return phone.evaluate(() => window.gustline.store.getState().recording.totals.pointCount)

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto'
 
-import { getField, pressButton, submitSignInForm } from '../support/accountForms'
+import { getField, submitSignInForm } from '../support/accountForms'
 import { createEmailAddress, revokeTokens, signInDemoRider, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { expect, openScreen, test } from '../support/fixtures'
+import { pressButton } from '../support/pressButton'
 
 const NAMES_BY_SCREEN = {
   EditProfile: 'profile',

@@ -2,7 +2,8 @@ import { createApiRider, signIn, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { expect, getApiUrl, openScreen, setAirplaneMode, test } from '../support/fixtures'
 import { addSilence, followEachOther, openBrowser, shareSimulatedRide } from '../support/live'
-import { advanceTime, openRecordTab, pressButton, startRide } from '../support/rides'
+import { pressButton } from '../support/pressButton'
+import { advanceTime, openRecordTab, startRide } from '../support/rides'
 
 test('Tracking page', async ({ phone, browser }) => {
   const rider = await createApiRider(phone, { displayName: 'Tomás Kessler' })

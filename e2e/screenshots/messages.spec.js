@@ -5,7 +5,7 @@ import { captureScreen } from '../support/captureScreen'
 import { expect, openScreen, setAirplaneMode, test } from '../support/fixtures'
 import { createVideoFile, getBubble, getImageWidth, pickFiles, sendText } from '../support/messages'
 
-const pressButton = (phone, name) => phone.getByRole('button', { name }).last().click()
+const pressLastButton = (phone, name) => phone.getByRole('button', { name }).last().click()
 
 test('conversations', async ({ phone }) => {
   await signInDemoRider(phone)
@@ -13,26 +13,26 @@ test('conversations', async ({ phone }) => {
   await expect(phone.getByRole('button', { name: /Tarifa crew/ })).toBeVisible()
   await captureScreen(phone, 'messages')
 
-  await pressButton(phone, /Tarifa crew/)
+  await pressLastButton(phone, /Tarifa crew/)
   await expect(phone.getByRole('button', { name: /Tomás Kessler/ }).last()).toBeVisible()
   await expect(phone.getByText('Shared session')).toHaveCount(0)
   await captureScreen(phone, 'conversation-group')
-  await pressButton(phone, 'Conversation details')
+  await pressLastButton(phone, 'Conversation details')
   await captureScreen(phone, 'conversation-details')
-  await pressButton(phone, 'Rename group')
+  await pressLastButton(phone, 'Rename group')
   await captureScreen(phone, 'conversation-rename')
-  await pressButton(phone, 'Close')
-  await pressButton(phone, 'Back')
-  await pressButton(phone, 'Back')
+  await pressLastButton(phone, 'Close')
+  await pressLastButton(phone, 'Back')
+  await pressLastButton(phone, 'Back')
 
-  await pressButton(phone, /Mia Jensen.*First jump/)
+  await pressLastButton(phone, /Mia Jensen.*First jump/)
   await expect.poll(() => getImageWidth(getBubble(phone, 'Photo'))).toBeGreaterThan(0)
   await captureScreen(phone, 'conversation-direct')
-  await pressButton(phone, 'Back')
-  await pressButton(phone, 'New message')
+  await pressLastButton(phone, 'Back')
+  await pressLastButton(phone, 'New message')
   await expect(phone.getByRole('button', { name: 'Jonas Weber' })).toBeVisible()
   await captureScreen(phone, 'message-new')
-  await pressButton(phone, 'New group')
+  await pressLastButton(phone, 'New group')
   await phone.getByRole('checkbox', { name: 'Noah de Vries' }).click()
   await captureScreen(phone, 'group-new')
 })
@@ -51,15 +51,15 @@ test('empty, failed and offline states on a small phone', async ({ phone }) => {
     [friend, { sessionId }],
     [friend, 'Meet at https://example.com/a-long-address-without-any-spaces-in-it-at-all'],
   ])
-  await pressButton(phone, /Saturday downwinder/)
+  await pressLastButton(phone, /Saturday downwinder/)
   await expect(phone.getByText('Not visible to you')).toBeVisible()
   await captureScreen(phone, 'conversation-long-text')
 
   const damagedFile = { name: 'damaged.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a photo') }
   await pickFiles(phone, 'Send a photo or video', [createVideoFile(), damagedFile])
-  await pressButton(phone, 'Not sent')
+  await pressLastButton(phone, 'Not sent')
   await captureScreen(phone, 'message-failed')
-  await pressButton(phone, 'Delete message')
+  await pressLastButton(phone, 'Delete message')
   await expect(phone.getByText(/That file is damaged/)).toHaveCount(0)
   await setAirplaneMode(phone, true)
   await sendText(phone, 'Leaving now, keep a place for me')
@@ -72,11 +72,11 @@ test('photos and sharing', async ({ phone }) => {
   const photoIds = [await uploadPhoto(rider, 'sunset'), await uploadPhoto(rider, 'noon')]
   const { id: sessionId } = await uploadSession(rider, {}, { photoIds, visibility: 'followers' })
   await openScreen(phone, 'SessionDetail', { sessionId })
-  await pressButton(phone, 'Share')
-  await pressButton(phone, 'Send in a message')
+  await pressLastButton(phone, 'Share')
+  await pressLastButton(phone, 'Send in a message')
   await captureScreen(phone, 'session-send')
-  await pressButton(phone, 'Close')
-  await pressButton(phone, 'Open photo 1 of 2')
+  await pressLastButton(phone, 'Close')
+  await pressLastButton(phone, 'Open photo 1 of 2')
   await expect.poll(() => getImageWidth(phone.getByRole('img', { name: 'Photo' }))).toBeGreaterThan(0)
   await captureScreen(phone, 'media-viewer')
 })

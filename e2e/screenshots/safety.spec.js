@@ -2,15 +2,8 @@ import { addContact } from '../../dev/seed/seedContacts'
 import { createApiRider, revokeTokens, signIn, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { expect, openScreen, setAirplaneMode, test } from '../support/fixtures'
-import {
-  advanceTime,
-  finishRide,
-  openRecordTab,
-  pressButton,
-  setLocationPermission,
-  startRide,
-  stopClock,
-} from '../support/rides'
+import { pressButton } from '../support/pressButton'
+import { advanceTime, finishRide, openRecordTab, setLocationPermission, startRide, stopClock } from '../support/rides'
 import { sendSos, signUpRiderWithContacts } from '../support/safety'
 
 const waitForText = (phone, text) => expect(phone.getByText(text).filter({ visible: true }).first()).toBeVisible()

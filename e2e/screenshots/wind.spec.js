@@ -2,7 +2,7 @@ import { signInDemoRider, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { expect, openScreen, restartApp, setAirplaneMode, test } from '../support/fixtures'
 import { addSession } from '../support/logbook'
-import { pressButton } from '../support/rides'
+import { pressButton } from '../support/pressButton'
 
 const getHeading = (phone, name) => phone.getByRole('heading', { name, exact: true })
 const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView())

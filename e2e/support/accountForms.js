@@ -1,14 +1,12 @@
 import { DEMO_PASSWORD } from '../../dev/seed/apiClient'
 import { expect, getApiUrl } from './fixtures'
+import { pressButton } from './pressButton'
 
 /** Screens beneath the top one stay in the page, so each lookup takes the visible match. */
 export function getField(phone, label) {
   return phone.getByLabel(label, { exact: true }).filter({ visible: true })
 }
 
-export function pressButton(phone, name) {
-  return phone.getByRole('button', { name, exact: typeof name === 'string' }).click()
-}
 
 export async function submitSignInForm(phone, email, password = DEMO_PASSWORD) {
   await getField(phone, 'Email').fill(email)

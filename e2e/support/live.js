@@ -4,7 +4,7 @@ import { simulateRide } from '../../dev/fakes/simulateRide'
 import { summarizeTrack } from '../../src/domain/track/summarizeTrack'
 import { getSport } from '../../src/domain/sports'
 import { getOutputs } from './fixtures'
-import { pressButton } from './rides'
+import { pressButton } from './pressButton'
 
 const REPORT_INTERVAL_SEC = 10
 

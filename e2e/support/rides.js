@@ -1,4 +1,5 @@
 import { expect } from './fixtures'
+import { pressButton } from './pressButton'
 
 /** Changes the simulated rider; see the controls in dev/preview/startRidePlayer.js. */
 export function setRideControls(phone, changes) {
@@ -31,9 +32,6 @@ export function getMetric(phone, label) {
     .first()
 }
 
-export function pressButton(phone, name) {
-  return phone.getByRole('button', { name, exact: true }).click()
-}
 
 export async function openRecordTab(phone) {
   await phone.evaluate(() => window.gustline.navigationRef.navigate('Tabs', { screen: 'Record' }, { pop: true }))

@@ -1,7 +1,8 @@
 import { addContact } from '../../dev/seed/seedContacts'
 import { createApiRider, signIn } from './accounts'
 import { expect } from './fixtures'
-import { advanceTime, pressButton } from './rides'
+import { pressButton } from './pressButton'
+import { advanceTime } from './rides'
 
 export const MUM_PHONE_NUMBER = '+447700900123'
 

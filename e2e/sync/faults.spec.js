@@ -2,6 +2,7 @@ import { expect } from '@playwright/test'
 
 import { createRandom } from '../../dev/fakes/simulateRide'
 import { signInDemoRider } from '../../dev/seed/apiClient'
+import { flushPromises } from '../../dev/test/flushPromises'
 import { selectUserId } from '../../src/store/auth/authSlice'
 import { selectHasStorageError, selectRecordingSession } from '../../src/store/recording/recordingSlice'
 import { finishRecording, startRecording } from '../../src/store/recording/recordingThunks'
@@ -15,7 +16,6 @@ const REQUEST_FAULT_PROBABILITY = 0.45
 const POINT_COLUMN_COUNT = 11
 const T_COLUMN_INDEX = 3
 
-const flushPromises = () => new Promise(setImmediate)
 
 /** What can go wrong with one request. Each takes `{ phone, request, send }` and stands in for the transport. */
 const REQUEST_FAULTS = {

@@ -9,6 +9,7 @@ from gustline.accounts.models import User
 from gustline.accounts.service import find_user_by_email
 from gustline.clock import get_now
 from gustline.database import get_db
+from gustline.geography import METERS_PER_DEGREE
 from gustline.live.models import LiveRide
 from gustline.live.reports import add_backlog, apply_report
 from gustline.live.schemas import LiveFix, LiveReportRequest, LiveTotals, LiveTracePoint
@@ -16,14 +17,13 @@ from gustline.scheduler.service import Job
 
 REPORT_INTERVAL_SEC = 10
 RIDE_DURATION_SEC = 2 * 3600
-# A new ride appears with this much behind it.
-HEAD_START_SEC = 1200
+# The moving time with which a new ride starts.
+INITIAL_ELAPSED_SEC = 1200
 REACH_PERIOD_SEC = 230
 DRIFT_PERIOD_SEC = 2900
 SHORE_DISTANCE_M = 600
 REACH_AMPLITUDE_M = 420
 DRIFT_AMPLITUDE_M = 380
-METERS_PER_DEGREE = 111_195
 TOP_SPEED_MS = math.tau * REACH_AMPLITUDE_M / REACH_PERIOD_SEC
 
 
@@ -57,7 +57,7 @@ DEMO_LIVE_JOB = Job(
 
 def _report_ride(user: User, ride: DemoRide, now_sec: int) -> None:
     ride_number, elapsed_sec = divmod(now_sec + ride.phase_sec, RIDE_DURATION_SEC)
-    moving_sec = elapsed_sec + HEAD_START_SEC
+    moving_sec = elapsed_sec + INITIAL_ELAPSED_SEC
     session_id, previous_session_id = (uuid5(user.id, str(number)) for number in (ride_number, ride_number - 1))
     if previous_ride := get_db().get(LiveRide, previous_session_id):
         get_db().delete(previous_ride)
@@ -72,14 +72,14 @@ def _report_ride(user: User, ride: DemoRide, now_sec: int) -> None:
         sequence=now_sec, token=session_id.hex[:22], sport_id=ride.sport_id, visibility="public", fix=fix, totals=totals
     )
     stored_ride = get_db().get(LiveRide, session_id)
-    reported_sec = int(stored_ride.reported_at.timestamp()) if stored_ride else now_sec - HEAD_START_SEC
+    reported_sec = int(stored_ride.reported_at.timestamp()) if stored_ride else now_sec - INITIAL_ELAPSED_SEC
     apply_report(user=user, session_id=session_id, report=report)
     missed_seconds = range(reported_sec + REPORT_INTERVAL_SEC, now_sec, REPORT_INTERVAL_SEC)
     add_backlog(user=user, session_id=session_id, points=[_compute_point(ride, second) for second in missed_seconds])
 
 
 def _compute_point(ride: DemoRide, time_sec: int) -> LiveTracePoint:
-    """The rider reaches out to sea and back, and drifts along the shore."""
+    """The rider sails offshore and back, and drifts along the shore."""
     reach_angle = math.tau * (time_sec + ride.phase_sec) / REACH_PERIOD_SEC
     seaward_m = SHORE_DISTANCE_M + REACH_AMPLITUDE_M * math.sin(reach_angle)
     alongshore_m = DRIFT_AMPLITUDE_M * math.sin(math.tau * (time_sec + ride.phase_sec) / DRIFT_PERIOD_SEC)

@@ -9,12 +9,12 @@ from sqlalchemy import func, select
 from dev.demo_weather import DEMO_SOURCE, TARIFA_LAT, TARIFA_LON, compute_weather
 from gustline.clock import get_now
 from gustline.database import get_db
-from gustline.forecasts.sampling import KNOTS_PER_MS
 from gustline.geography import Position, compute_distance_m
 from gustline.spots.models import Spot
 from gustline.stations.ingest import READING_RETENTION, add_station, store_readings
 from gustline.stations.models import Station, StationReading
 from gustline.stations.schemas import Reading, StationFields
+from gustline.units import KNOTS_PER_MS
 
 STRAIT_STATIONS = (
     ("Tarifa harbour", 36.0085, -5.6035, 12),

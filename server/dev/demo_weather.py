@@ -12,9 +12,9 @@ from sqlalchemy import select
 from gustline.clock import get_now
 from gustline.database import get_db
 from gustline.forecasts.models import ForecastRun
-from gustline.forecasts.sampling import KNOTS_PER_MS
 from gustline.forecasts.storage import RunDraft, store_run
 from gustline.forecasts.tiles import FloatArray, GridGeometry
+from gustline.units import KNOTS_PER_MS
 
 DEMO_SOURCE = "Demo"
 RUN_INTERVAL_HOURS = 6

@@ -13,6 +13,7 @@ from pydantic import SecretStr
 from gustline.accounts.authentication import allow_anonymous
 from gustline.pages import render_page
 from gustline.settings import FitnessPlatform
+from gustline.units import BYTES_PER_MEGABYTE
 
 URL_PREFIX = "/dev/fitness"
 CLIENT_SECRET = "fake-client-secret"
@@ -74,7 +75,7 @@ class FakeFitnessPlatform:
         return {}
 
     def receive_upload(self) -> ResponseReturnValue:
-        request.max_content_length = 60 * 1024 * 1024
+        request.max_content_length = 60 * BYTES_PER_MEGABYTE
         if request.headers["Authorization"].removeprefix("Bearer ") not in self.access_tokens_by_refresh_token.values():
             return {}, 401
         if self.upload_status == 201:

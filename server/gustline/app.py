@@ -17,9 +17,10 @@ from gustline.rate_limits.service import init_rate_limits
 from gustline.request_log import describe_request, init_request_log
 from gustline.services import Services
 from gustline.settings import Settings
+from gustline.units import BYTES_PER_MEGABYTE
 
 # An upload route raises this for its own request through `request.max_content_length`.
-MAX_REQUEST_BYTES = 2 * 1024 * 1024
+MAX_REQUEST_BYTES = 2 * BYTES_PER_MEGABYTE
 
 
 class FastJsonProvider(DefaultJSONProvider):

@@ -1,4 +1,4 @@
-"""Distance and viewport conditions for tables with `lat` and `lon` columns."""
+"""Geodesic calculations, and distance and viewport conditions for tables with `lat` and `lon` columns."""
 
 import math
 from typing import Self
@@ -9,6 +9,9 @@ from sqlalchemy import ColumnElement, Double, Index, SQLColumnExpression, and_, 
 from gustline.schemas import ApiModel, Latitude, Longitude
 
 EARTH_RADIUS_M = 6_371_008.8
+# Along a meridian.
+METERS_PER_DEGREE = 111_195
+MAX_MERCATOR_LAT = 85.05
 
 Coordinate = SQLColumnExpression[float] | SQLColumnExpression[float | None]
 
@@ -37,6 +40,11 @@ class Viewport(ApiModel):
         return min(self.east - self.west, 360) if self.east >= self.west else (self.east - self.west) % 360
 
 
+def wrap_angle_deg(angle_deg: float) -> float:
+    """Return the equivalent of a longitude or an angular difference from -180 up to 180."""
+    return (angle_deg + 180) % 360 - 180
+
+
 def create_position_index(table_name: str) -> Index:
     """Return the index that serves `select_chord` ordering and `is_within_distance`."""
     return Index(f"ix_{table_name}_position", text("unit_vector(lat, lon)"), postgresql_using="gist")
@@ -54,7 +62,7 @@ def is_within_distance(lat: Coordinate, lon: Coordinate, origin: Position, dista
 
 
 def is_in_viewport(lat: Coordinate, lon: Coordinate, viewport: Viewport) -> ColumnElement[bool]:
-    west = (viewport.west + 180) % 360 - 180
+    west = wrap_angle_deg(viewport.west)
     east = west + viewport.width_deg
     is_in_columns = lon.between(west, east) if east < 180 else or_(lon >= west, lon <= east - 360)
     return and_(lat.between(viewport.south, viewport.north), is_in_columns)

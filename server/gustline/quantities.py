@@ -8,10 +8,8 @@ from babel.numbers import format_decimal
 
 from gustline.accounts.models import User
 from gustline.translation import load_translations
+from gustline.units import METERS_PER_FOOT, METERS_PER_MILE, MS_PER_KNOT
 
-METERS_PER_FOOT = 0.3048
-METERS_PER_MILE = 1609.344
-MS_PER_KNOT = 1852 / 3600
 # Slower than this is a standstill, which has no pace.
 MIN_PACE_SPEED_MS = 0.3
 
@@ -32,7 +30,7 @@ class Units:
     language: str
 
     @classmethod
-    def select(cls, user: User, *, surface: str, language: str) -> Self:
+    def from_user(cls, user: User, *, surface: str, language: str) -> Self:
         return cls(user.units_water if surface == "water" else user.units_land, language)
 
     @property
@@ -83,7 +81,7 @@ def format_compass_point(dir_deg: float, user: User) -> str:
 
 
 def format_distance(distance_m: float, user: User, *, surface: str) -> str:
-    return str(Units.select(user, surface=surface, language=user.language).format_distance(distance_m))
+    return str(Units.from_user(user, surface=surface, language=user.language).format_distance(distance_m))
 
 
 def _get_speed_unit(setting: str, language: str) -> tuple[str, float]:

@@ -1,5 +1,7 @@
 export const EARTH_RADIUS_M = 6371008.8
 export const RADIANS_PER_DEGREE = Math.PI / 180
+/** Along a meridian. */
+export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE
 
 /** Returns the haversine distance between two `{ lat, lon }` positions. */
 export function computeDistanceM(from, to) {

@@ -1,4 +1,5 @@
-import { flushPromises, setPlatform } from '../../dev/test/nativeLibraries'
+import { flushPromises } from '../../dev/test/flushPromises'
+import { setPlatform } from '../../dev/test/nativeLibraries'
 
 import BackgroundGeolocation from 'react-native-background-geolocation'
 

@@ -1,4 +1,4 @@
-import { flushPromises } from '../../dev/test/testRider'
+import { flushPromises } from '../../dev/test/flushPromises'
 import { startTestRuntime } from '../../dev/test/testRuntime'
 import { selectIsTokenRevoked, tokenRevoked } from './auth/authSlice'
 

@@ -10,7 +10,7 @@ from gustline.access.masking import Mask, is_masked_sport
 from gustline.access.riders import RiderId, is_following, is_in_audience, is_rider_visible
 from gustline.accounts.models import User
 from gustline.clock import get_now
-from gustline.geography import Position
+from gustline.geography import Position, wrap_angle_deg
 from gustline.live.lifetimes import LIVE_DURATION
 from gustline.live.models import LiveRide
 
@@ -64,7 +64,7 @@ def _create_mask_test(ride: LiveRide) -> Callable[[Position], bool]:
         # The track has no point yet, so the rider is presumably still at its start.
         return lambda _position: True
     mask = Mask(owner_id=ride.user_id, endpoints=[(ride.origin_lon, ride.origin_lat)])
-    return lambda position: mask.covers(lat=position.lat, lon=position.lon)
+    return lambda position: mask.contains_position(lat=position.lat, lon=position.lon)
 
 
 def _round_position(position: Position) -> Position:
@@ -72,4 +72,4 @@ def _round_position(position: Position) -> Position:
     lat = round(position.lat / GRID_STEP_DEG) * GRID_STEP_DEG
     column_count = max(1, round(360 / GRID_STEP_DEG * math.cos(math.radians(round(lat)))))
     lon = round(position.lon / 360 * column_count) * 360 / column_count
-    return Position(lat=round(lat, 5), lon=round((lon + 180) % 360 - 180, 5))
+    return Position(lat=round(lat, 5), lon=round(wrap_angle_deg(lon), 5))

@@ -6,13 +6,12 @@ import math
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
+from gustline.geography import METERS_PER_DEGREE, wrap_angle_deg
 from gustline.settings import get_settings
 from gustline.sports.catalogue import SPORTS_BY_ID
 
 MASK_RADIUS_M = 450
-MAX_CENTRE_OFFSET_M = 150
-
-_METRES_PER_DEGREE = 111_195
+MAX_CENTER_OFFSET_M = 150
 
 
 class Mask:
@@ -22,12 +21,12 @@ class Mask:
         self._endpoints = [(lon, lat, math.cos(math.radians(lat))) for lon, lat in endpoints]
         self._offset_east_m, self._offset_north_m = _derive_offset_m(owner_id)
 
-    def covers(self, *, lat: float, lon: float) -> bool:
+    def contains_position(self, *, lat: float, lon: float) -> bool:
         for endpoint_lon, endpoint_lat, lon_scale in self._endpoints:
-            north_m = (lat - endpoint_lat) * _METRES_PER_DEGREE - self._offset_north_m
+            north_m = (lat - endpoint_lat) * METERS_PER_DEGREE - self._offset_north_m
             if abs(north_m) > MASK_RADIUS_M:
                 continue
-            east_m = ((lon - endpoint_lon + 180) % 360 - 180) * lon_scale * _METRES_PER_DEGREE - self._offset_east_m
+            east_m = wrap_angle_deg(lon - endpoint_lon) * lon_scale * METERS_PER_DEGREE - self._offset_east_m
             if math.hypot(east_m, north_m) <= MASK_RADIUS_M:
                 return True
         return False
@@ -42,5 +41,5 @@ def _derive_offset_m(user_id: UUID) -> tuple[float, float]:
     secret_key = get_settings().secret_key.get_secret_value().encode()
     digest = hmac.digest(secret_key, b"mask-offset" + user_id.bytes, hashlib.sha256)
     angle_fraction, area_fraction = (int.from_bytes(part) / 2**64 for part in (digest[:8], digest[8:16]))
-    angle, distance_m = angle_fraction * math.tau, MAX_CENTRE_OFFSET_M * math.sqrt(area_fraction)
+    angle, distance_m = angle_fraction * math.tau, MAX_CENTER_OFFSET_M * math.sqrt(area_fraction)
     return distance_m * math.cos(angle), distance_m * math.sin(angle)

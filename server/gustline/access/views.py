@@ -23,7 +23,9 @@ def build_track_view(session: SportSession, *, viewer_id: UUID | None) -> TrackR
     points = read_points(session)
     jumps = [Jump.model_validate(jump) for jump in session.jumps]
     if mask := _create_mask(session, viewer_id):
-        is_kept = [not mask.covers(lat=lat, lon=lon) for lat, lon in zip(points["lat"], points["lon"], strict=True)]
+        is_kept = [
+            not mask.contains_position(lat=lat, lon=lon) for lat, lon in zip(points["lat"], points["lon"], strict=True)
+        ]
         points = {name: list(compress(values, is_kept)) for name, values in points.items()}
         jumps = _mask_jumps(jumps, mask)
     return TrackResponse.model_validate(
@@ -39,7 +41,9 @@ def _create_mask(session: SportSession, viewer_id: UUID | None) -> Mask | None:
 
 def _mask_jumps(jumps: list[Jump], mask: Mask) -> list[Jump]:
     return [
-        jump for jump in jumps if jump.lat is None or jump.lon is None or not mask.covers(lat=jump.lat, lon=jump.lon)
+        jump
+        for jump in jumps
+        if jump.lat is None or jump.lon is None or not mask.contains_position(lat=jump.lat, lon=jump.lon)
     ]
 
 
@@ -48,7 +52,7 @@ def _mask_preview(lines: list[list[PreviewVertex]], mask: Mask) -> list[list[Pre
     parts = [
         list(vertices)
         for line in lines
-        for is_masked, vertices in groupby(line, lambda vertex: mask.covers(lon=vertex[0], lat=vertex[1]))
+        for is_masked, vertices in groupby(line, lambda vertex: mask.contains_position(lon=vertex[0], lat=vertex[1]))
         if not is_masked
     ]
     return [part for part in parts if len(part) > 1]

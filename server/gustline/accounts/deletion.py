@@ -34,6 +34,6 @@ def purge_deleted_accounts(scheduled_at: datetime) -> None:
     """Every foreign key to `users` cascades, so deleting the user deletes their rows."""
     query = select(User.id).where(User.deleted_at <= scheduled_at - PURGE_DELAY).limit(PURGE_BATCH_SIZE)
     for user_id in get_db().scalars(query).all():
-        # Files go first: if that fails, the row remains and the next run tries again.
+        # Files are deleted first: if that fails, the row remains and the next run tries again.
         delete_user_files(user_id=user_id)
         get_db().execute(delete(User).where(User.id == user_id))

@@ -5,7 +5,7 @@ from gustline.translation import get_request_language, load_translations
 
 
 def render_landing_page(*, app_path: str) -> Response:
-    """Hand a mailed link on to the app. Mail clients open only https links, and a visit consumes nothing."""
+    """Forward a mailed link to the app. Mail clients open only https links, and a visit consumes nothing."""
     _ = load_translations(get_request_language()).gettext
     return render_page(
         "message.html",

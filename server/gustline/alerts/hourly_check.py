@@ -63,7 +63,7 @@ def _notify_riders(firings: Sequence[tuple[_DueAlert, float, float]]) -> None:
     """Each firing is an alert with the wind's speed in knots and its direction."""
     user_ids = literal(list({alert.user_id for alert, _, _ in firings}), ARRAY(Uuid))
     users_by_id = {user.id: user for user in get_db().scalars(select(User).where(User.id == any_(user_ids)))}
-    notify_users([_draft_notification(users_by_id[alert.user_id], alert, *wind) for alert, *wind in firings])
+    notify_users([_build_notification_draft(users_by_id[alert.user_id], alert, *wind) for alert, *wind in firings])
 
 
 def _list_due_alerts(hour_at: datetime) -> list[_DueAlert]:
@@ -86,7 +86,7 @@ def _list_due_alerts(hour_at: datetime) -> list[_DueAlert]:
     return [_DueAlert._make(row) for row in get_db().execute(query)]
 
 
-def _draft_notification(user: User, alert: _DueAlert, wind_kn: float, dir_deg: float) -> NotificationDraft:
+def _build_notification_draft(user: User, alert: _DueAlert, wind_kn: float, dir_deg: float) -> NotificationDraft:
     _ = load_translations(user.language).gettext
     values = {
         "spot": alert.spot_name,

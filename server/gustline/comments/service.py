@@ -120,7 +120,7 @@ def delete_comment(*, user: User, comment_id: UUID) -> Reactions:
 
 
 def delete_comment_notification(comment: Comment) -> None:
-    """The notification quotes the comment, so it goes when the comment is deleted or hidden."""
+    """The notification quotes the comment, so it is deleted when the comment is deleted or hidden."""
     get_db().execute(
         delete(Notification).where(
             Notification.actor_id == comment.user_id, Notification.kind == "comment", Notification.body == comment.text

@@ -91,8 +91,8 @@ def _identify_field(message: Any) -> str | None:
     level_type = get_key("typeOfLevel")
     if name == "temperature":
         # ECMWF's minimum and maximum temperatures have the same parameter number and level.
-        is_at_two_metres = level_type == "heightAboveGround" and get_key("level") == 2
-        return name if is_at_two_metres and get_key("stepType") == "instant" else None
+        is_at_two_meters = level_type == "heightAboveGround" and get_key("level") == 2
+        return name if is_at_two_meters and get_key("stepType") == "instant" else None
     return name if level_type == "surface" or (level_type == "heightAboveGround" and get_key("level") == 10) else None
 
 

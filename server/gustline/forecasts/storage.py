@@ -50,7 +50,7 @@ def store_run(draft: RunDraft) -> None:
     )
     db.add(run)
     db.flush()
-    geometries = {stride: draft.geometry.subsample(stride) for stride in _list_strides(draft.geometry)}
+    geometries = {stride: draft.geometry.subsample_grid(stride) for stride in _list_strides(draft.geometry)}
     grids = {stride: ForecastGrid(run_id=run.id, **asdict(geometry)) for stride, geometry in geometries.items()}
     db.add_all(grids.values())
     db.flush()

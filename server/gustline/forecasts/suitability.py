@@ -4,6 +4,8 @@ import math
 from collections.abc import Sequence
 from datetime import datetime
 
+from gustline.geography import wrap_angle_deg
+
 SECTOR_HALF_WIDTH_DEG = 22.5
 # The sun's centre at sunrise and sunset, with refraction.
 MIN_DAYLIGHT_ELEVATION_DEG = -0.83
@@ -14,7 +16,7 @@ _J2000_TIMESTAMP = 946_728_000
 def is_direction_ideal(dir_deg: float, ideal_dirs_deg: Sequence[int]) -> bool:
     """Compare on the circle. An empty `ideal_dirs_deg` accepts any direction."""
     return not ideal_dirs_deg or any(
-        abs((dir_deg - centre_deg + 180) % 360 - 180) <= SECTOR_HALF_WIDTH_DEG for centre_deg in ideal_dirs_deg
+        abs(wrap_angle_deg(dir_deg - center_deg)) <= SECTOR_HALF_WIDTH_DEG for center_deg in ideal_dirs_deg
     )
 
 

@@ -61,7 +61,7 @@ class GridGeometry:
     def tile_counts(self) -> tuple[int, int]:
         return math.ceil((self.row_count - 1) / TILE_CELL_COUNT), math.ceil(self.cell_column_count / TILE_CELL_COUNT)
 
-    def subsample(self, stride: int) -> "GridGeometry":
+    def subsample_grid(self, stride: int) -> "GridGeometry":
         return replace(
             self,
             lat_step=self.lat_step * stride,

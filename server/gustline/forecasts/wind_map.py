@@ -18,7 +18,7 @@ from gustline.forecasts.sampling import WindSamples, sample_wind
 from gustline.forecasts.schemas import WindMap, WindMapArrow, WindMapQuery
 from gustline.forecasts.service import describe_sources
 from gustline.forecasts.tiles import FloatArray
-from gustline.geography import Viewport
+from gustline.geography import MAX_MERCATOR_LAT, Viewport
 
 # The app's legend, `windScale` in src/styles/tokens.json. Each colour applies from its speed in knots.
 WIND_SCALE = {
@@ -33,7 +33,6 @@ WIND_SCALE = {
 }
 IMAGE_LINK_LIFETIME = timedelta(hours=1)
 IMAGE_SIDE_PX = 192
-MAX_MERCATOR_LAT = 85.05
 MIN_SIDE_DEG = 0.001
 MAX_ARROW_ROWS_PER_COLUMN = 3
 
@@ -55,10 +54,11 @@ def build_wind_map(query: WindMapQuery) -> WindMap:
     ys = np.arange(math.ceil(box.bottom / spacing), box.top / spacing) * spacing
     lats, lons, samples = _sample_lattice(box, xs, ys, query.at)
     current_valid_times = get_db().scalars(select(ForecastRun.valid_times).where(ForecastRun.replaced_at.is_(None)))
+    south, north = _unproject_latitudes(np.array([box.bottom, box.top]))
     return WindMap(
         sources=describe_sources(samples.runs),
         last_at=max((valid_times[-1] for valid_times in current_valid_times), default=None),
-        bounds=[box.west, *_unproject(np.array([box.bottom])), box.east, *_unproject(np.array([box.top]))],
+        bounds=[box.west, south, box.east, north],
         image_path=url_for("forecasts.get_wind_map_image", token=_create_signer().dumps([box, query.at.isoformat()])),
         arrows=[
             WindMapArrow(lat=round(lat, 5), lon=round(lon, 5), wind_kn=round(wind_kn, 1), dir_deg=round(dir_deg) % 360)
@@ -75,11 +75,12 @@ def render_wind_map_image(token: str) -> bytes:
     except BadData as error:
         raise NotFoundError("not_found", "This wind map has expired.") from error
     box = _MercatorBox(*box_values)
-    pixel_centres = (np.arange(IMAGE_SIDE_PX) + 0.5) / IMAGE_SIDE_PX
-    xs, ys = box.west + pixel_centres * (box.east - box.west), box.top - pixel_centres * (box.top - box.bottom)
+    pixel_centers = (np.arange(IMAGE_SIDE_PX) + 0.5) / IMAGE_SIDE_PX
+    xs, ys = box.west + pixel_centers * (box.east - box.west), box.top - pixel_centers * (box.top - box.bottom)
     _, _, samples = _sample_lattice(box, xs, ys, datetime.fromisoformat(at_text))
+    colors = _convert_speeds_to_colors(samples.wind_kn.reshape(len(ys), len(xs)))
     png = BytesIO()
-    Image.fromarray(_colorize(samples.wind_kn.reshape(len(ys), len(xs))).astype(np.uint8)).save(png, "PNG")
+    Image.fromarray(colors.astype(np.uint8)).save(png, "PNG")
     return png.getvalue()
 
 
@@ -94,20 +95,20 @@ def _project_viewport(viewport: Viewport) -> _MercatorBox:
     return _MercatorBox(viewport.west, bottom, east, max(top, bottom + MIN_SIDE_DEG))
 
 
-def _unproject(ys: FloatArray) -> FloatArray:
+def _unproject_latitudes(ys: FloatArray) -> FloatArray:
     return np.degrees(np.arctan(np.sinh(np.radians(ys))))
 
 
 def _sample_lattice(
     box: _MercatorBox, xs: FloatArray, ys: FloatArray, at: datetime
 ) -> tuple[FloatArray, FloatArray, WindSamples]:
-    lons, lats = (array.ravel() for array in np.meshgrid(xs, _unproject(ys)))
+    lons, lats = (array.ravel() for array in np.meshgrid(xs, _unproject_latitudes(ys)))
     # Two pixels to a grid cell keep the field smooth, and the arrows read the same grid as the image.
     spacing_deg = 2 * (box.east - box.west) / IMAGE_SIDE_PX
     return lats, lons, sample_wind(lats=lats, lons=lons, times=[at], spacing_deg=spacing_deg)
 
 
-def _colorize(wind_kn: FloatArray) -> FloatArray:
+def _convert_speeds_to_colors(wind_kn: FloatArray) -> FloatArray:
     """Return RGBA values that have each band's colour at its middle speed, and blend in between."""
     lower_speeds = np.array(list(WIND_SCALE))
     middle_speeds = lower_speeds + np.diff(lower_speeds, append=lower_speeds[-1] + 4) / 2

@@ -16,8 +16,9 @@ from gustline.linked_services.schemas import (
 )
 from gustline.pages import render_page
 from gustline.translation import get_request_language, load_translations
+from gustline.units import BYTES_PER_MEGABYTE
 
-MAX_GPX_BYTES = 50 * 1024 * 1024
+MAX_GPX_BYTES = 50 * BYTES_PER_MEGABYTE
 STATE_PATTERN = re.compile(r"[\w-]+", re.ASCII)
 
 blueprint = APIBlueprint("linkedServices", __name__)

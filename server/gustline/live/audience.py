@@ -94,7 +94,7 @@ def _list_rides(viewer: User, *conditions: ColumnElement[bool], limit: int) -> L
 
 
 def _load_rides(viewer: User, *conditions: ColumnElement[bool], limit: int) -> list[tuple[LiveRide, bool]]:
-    """Followed riders come first. The order does not change with each report, so that a list holds still."""
+    """Followed riders come first. The order does not change with each report, so that a list keeps its order."""
     query = (
         select(LiveRide, is_position_exact(viewer.id))
         .join(LiveRide.owner)

@@ -8,7 +8,7 @@ from gustline.translation import load_translations
 
 # The radius and colour of each circle of a position marker, outermost first.
 MARKER_CIRCLES = [(220, "#1C1320"), (160, "#3D1524"), (104, "#741827"), (54, COLORS["text"]), (42, "#E11D2E")]
-MARKER_CENTRE = (CARD_WIDTH - 290, CARD_HEIGHT // 2)
+MARKER_CENTER = (CARD_WIDTH - 290, CARD_HEIGHT // 2)
 # Pillow does not antialias shapes, so the marker is drawn larger and reduced.
 SUPERSAMPLING_FACTOR = 3
 
@@ -21,5 +21,5 @@ def draw_tracking_card(*, heading: str, language: str) -> Image.Image:
     marker = Image.new("RGB", (2 * centre, 2 * centre), COLORS["background"])
     for radius, color in MARKER_CIRCLES:
         ImageDraw.Draw(marker).circle((centre, centre), radius * SUPERSAMPLING_FACTOR, fill=color)
-    card.paste(marker.reduce(SUPERSAMPLING_FACTOR), (MARKER_CENTRE[0] - outer_radius, MARKER_CENTRE[1] - outer_radius))
+    card.paste(marker.reduce(SUPERSAMPLING_FACTOR), (MARKER_CENTER[0] - outer_radius, MARKER_CENTER[1] - outer_radius))
     return card

@@ -1,4 +1,4 @@
-"""Re-encodes a photo from its pixels, which leaves its metadata behind."""
+"""Re-encodes a photo from its pixels, which drops its metadata."""
 
 import struct
 from pathlib import Path

@@ -15,6 +15,7 @@ from gustline.media.models import Media
 from gustline.media.schemas import MediaKind, MediaResponse, MediaUploadQuery
 from gustline.media.signatures import find_signed_viewer, sign_download
 from gustline.rate_limits.service import limit_by_user
+from gustline.units import BYTES_PER_MEGABYTE
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 CACHE_LIFETIME = timedelta(days=30)
@@ -55,7 +56,7 @@ def download_media(media_id: UUID, variant: str) -> Response:
 
 
 def _read_upload(kind: MediaKind) -> FileStorage:
-    max_file_bytes = service.MAX_MEGABYTES_BY_KIND[kind] * service.BYTES_PER_MEGABYTE
+    max_file_bytes = service.MAX_MEGABYTES_BY_KIND[kind] * BYTES_PER_MEGABYTE
     request.max_content_length = max_file_bytes + MULTIPART_OVERHEAD_BYTES
     try:
         upload = request.files.get("file")

@@ -23,9 +23,9 @@ from gustline.media.photos import convert_photo
 from gustline.media.schemas import MediaKind
 from gustline.media.videos import convert_video
 from gustline.realtime.service import publish_event
+from gustline.units import BYTES_PER_MEGABYTE
 
 MAX_MEGABYTES_BY_KIND = {"photo": 10, "video": 50}
-BYTES_PER_MEGABYTE = 1024 * 1024
 # Long enough for a parent record that waits on a phone without a connection.
 ORPHAN_LIFETIME = timedelta(days=28)
 

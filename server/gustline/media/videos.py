@@ -1,4 +1,4 @@
-"""Copies a video's picture and sound into a new MP4, which leaves its metadata and data tracks behind."""
+"""Copies a video's picture and sound into a new MP4, which drops its metadata and data tracks."""
 
 import subprocess
 from io import BytesIO

@@ -25,7 +25,7 @@ def append_message(conversation: Conversation, message: Message, *, is_notifying
     recipients = publish_message(message)
     if is_notifying:
         users = [user for user, membership in recipients if user.id != message.user_id and not membership.is_muted]
-        notify_users([_draft_notification(user, conversation, message) for user in users])
+        notify_users([_build_notification_draft(user, conversation, message) for user in users])
     return message
 
 
@@ -64,7 +64,7 @@ def build_conversation_link(conversation_id: UUID) -> str:
     return f"conversations/{conversation_id}"
 
 
-def _draft_notification(user: User, conversation: Conversation, message: Message) -> NotificationDraft:
+def _build_notification_draft(user: User, conversation: Conversation, message: Message) -> NotificationDraft:
     _ = load_translations(user.language).gettext
     name = message.sender.display_name
     descriptions_by_kind = {"photo": _("Sent a photo"), "video": _("Sent a video"), "session": _("Shared a session")}

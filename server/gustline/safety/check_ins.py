@@ -1,4 +1,4 @@
-"""The return time of a ride. The server keeps the timer, so it fires whatever happens to the phone."""
+"""The return time of a ride. The server keeps the timer, so it fires even if the phone is off."""
 
 from datetime import UTC, datetime, timedelta
 from uuid import UUID

@@ -103,7 +103,7 @@ def _build_alert_notice(reader: User, title: str, lines: list[str], alert: Safet
 
 def _describe_position(reader: User, position: AlertPosition) -> str:
     _ = load_translations(reader.language).gettext
-    units = Units.select(reader, surface="land_snow", language=reader.language)
+    units = Units.from_user(reader, surface="land_snow", language=reader.language)
     if position.accuracy_m > MAX_PRECISE_ACCURACY_M:
         line = _("Approximate position: %(coordinates)s, within %(accuracy)s, on %(time)s.")
     else:

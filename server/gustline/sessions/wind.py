@@ -3,7 +3,7 @@
 from gustline.clock import get_now
 from gustline.database import get_db
 from gustline.forecasts.service import compute_point_forecast
-from gustline.geography import Position
+from gustline.geography import Position, wrap_angle_deg
 from gustline.sessions.models import SportSession
 from gustline.sessions.schemas import SessionWind
 from gustline.sports.catalogue import SPORTS_BY_ID
@@ -31,7 +31,7 @@ def _find_position(session: SportSession) -> Position | None:
     """Return the middle vertex of the trace, else the position of the spot."""
     if vertices := [vertex for line in session.preview for vertex in line]:
         lon, lat = vertices[len(vertices) // 2][:2]
-        return Position(lat=lat, lon=(lon + 180) % 360 - 180)
+        return Position(lat=lat, lon=wrap_angle_deg(lon))
     spot = get_db().get(Spot, session.spot_id) if session.spot_id else None
     return Position.model_validate(spot) if spot else None
 

@@ -22,7 +22,7 @@ CARD_METRIC_COUNT = 3
 
 @dataclass(frozen=True)
 class PublicSession:
-    """`metrics` are in the owner's units and the viewer's language, the most telling first."""
+    """`metrics` are in the owner's units and the viewer's language, in order of importance."""
 
     view: SessionView
     sport_name: str
@@ -61,7 +61,7 @@ def draw_session_card(session: PublicSession) -> Image.Image:
 def _list_metrics(session: SportSession, language: str) -> list[Metric]:
     _ = load_translations(language).gettext
     surface = SPORTS_BY_ID[session.sport_id].surface
-    units = Units.select(session.owner, surface=surface, language=language)
+    units = Units.from_user(session.owner, surface=surface, language=language)
     metrics = [Metric(_("Distance"), *units.format_distance(session.distance_m))]
     if session.max_speed_ms is not None and not units.shows_pace:
         metrics.append(Metric(_("Top speed"), *units.format_speed_or_pace(session.max_speed_ms)))

@@ -7,6 +7,7 @@ from itertools import pairwise
 
 from PIL import Image, ImageDraw
 
+from gustline.geography import MAX_MERCATOR_LAT, wrap_angle_deg
 from gustline.sharing.palette import COLORS, SPEED_SHADES
 from gustline.tiles.archive import get_tile_archive
 from gustline.tiles.service import BLOCK_EXTENT, BLOCK_TILE_COUNT, build_coastline
@@ -16,7 +17,6 @@ SUPERSAMPLING = 2
 FILL_RATIO = 0.8
 # In widths of the world: about 600 m at the equator.
 MIN_SPAN = 2**-16
-MAX_MERCATOR_LAT = 85
 
 Preview = Sequence[Sequence[Sequence[float]]]
 
@@ -39,7 +39,7 @@ def draw_trace_picture(preview: Preview, *, width: int, height: int, is_on_water
         "RGB", (width * SUPERSAMPLING, height * SUPERSAMPLING), COLORS["mapWater" if is_on_water else "mapLand"]
     )
     first_lon = next(vertex[0] for line in preview for vertex in line)
-    lines = [[(*_project(lon, lat, first_lon), int(shade)) for lon, lat, shade in line] for line in preview]
+    lines = [[(*_project_position(lon, lat, first_lon), int(shade)) for lon, lat, shade in line] for line in preview]
     viewport = _fit_viewport([(x, y) for line in lines for x, y, _ in line], picture)
     _draw_coastline(picture, viewport)
 
@@ -52,9 +52,9 @@ def draw_trace_picture(preview: Preview, *, width: int, height: int, is_on_water
     return picture.reduce(SUPERSAMPLING)
 
 
-def _project(lon: float, lat: float, reference_lon: float) -> tuple[float, float]:
+def _project_position(lon: float, lat: float, reference_lon: float) -> tuple[float, float]:
     """Take the longitude nearest to `reference_lon`, so that a trace across the antimeridian stays whole."""
-    unwrapped_lon = reference_lon + (lon - reference_lon + 180) % 360 - 180
+    unwrapped_lon = reference_lon + wrap_angle_deg(lon - reference_lon)
     lat_rad = math.radians(max(-MAX_MERCATOR_LAT, min(MAX_MERCATOR_LAT, lat)))
     return unwrapped_lon / 360 + 0.5, 0.5 - math.asinh(math.tan(lat_rad)) / math.tau
 

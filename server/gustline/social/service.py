@@ -62,7 +62,7 @@ def unblock_rider(*, user: User, rider_id: UUID) -> None:
 
 
 def _lock_pair(user: User, rider_id: UUID) -> None:
-    """Lock both users in a fixed order, so that a follow cannot slip in beside a simultaneous block."""
+    """Lock both users in a fixed order, so that a follow and a simultaneous block are serialized."""
     if rider_id == user.id:
         raise ApiError("own_account", "That is your own account.")
     query = select(User.id).where(User.id.in_([user.id, rider_id])).order_by(User.id).with_for_update(key_share=True)

@@ -8,8 +8,8 @@ from gustline.clock import get_now
 from gustline.errors import ApiError
 from gustline.stations.ingest import READING_RETENTION
 from gustline.stations.schemas import Reading
+from gustline.units import KNOTS_PER_MPH
 
-KNOTS_PER_MPH = 1609.344 / 1852
 MAX_CLOCK_SKEW = timedelta(minutes=10)
 WIND_RANGE_MPH = (0, 250)
 DIRECTION_RANGE_DEG = (0, 360)

@@ -19,7 +19,7 @@ from gustline.notifications.service import notify_users
 from gustline.sessions.models import SportSession
 from gustline.spots.models import Spot
 from gustline.summaries.models import SummaryClaim
-from gustline.summaries.wording import draft_summary
+from gustline.summaries.wording import build_summary_draft
 
 # A summary is due at 19:00, and is still sent after an outage until 21:00.
 DUE_HOURS = range(19, 21)
@@ -49,7 +49,7 @@ def _send_summaries(user_ids: Sequence[UUID], local_now: datetime) -> None:
     sessions = _group_todays_sessions(user_ids, local_now)
     good_days = _group_tomorrows_good_days(user_ids, local_now)
     users = get_db().scalars(select(User).where(User.id.in_({*sessions, *good_days})))
-    notify_users([draft_summary(user, sessions[user.id], good_days[user.id][:MAX_SPOT_COUNT]) for user in users])
+    notify_users([build_summary_draft(user, sessions[user.id], good_days[user.id][:MAX_SPOT_COUNT]) for user in users])
 
 
 def _group_todays_sessions(user_ids: Sequence[UUID], local_now: datetime) -> dict[UUID, list[SportSession]]:

@@ -15,7 +15,7 @@ from gustline.spots.models import Spot
 from gustline.translation import load_translations
 
 
-def draft_summary(
+def build_summary_draft(
     user: User, sessions: Sequence[SportSession], good_days: Sequence[tuple[Spot, SpotDay]]
 ) -> NotificationDraft:
     _ = load_translations(user.language).gettext

@@ -11,7 +11,7 @@ from gustline.database import get_db, open_transaction
 from gustline.sessions.models import SportSession
 from tests.support.riders import create_rider
 from tests.support.sessions import (
-    LAT_DEG_PER_METRE,
+    LAT_DEG_PER_METER,
     START_AT,
     START_LAT,
     START_LON,
@@ -44,11 +44,11 @@ def list_viewing_roles(app, session, viewer_ids_by_role):
 
 
 def measure_distances_m(lats):
-    return [(lat - START_LAT) / LAT_DEG_PER_METRE for lat in lats]
+    return [(lat - START_LAT) / LAT_DEG_PER_METER for lat in lats]
 
 
 def build_jump(distance_m):
-    position = {"lat": START_LAT + distance_m * LAT_DEG_PER_METRE, "lon": START_LON}
+    position = {"lat": START_LAT + distance_m * LAT_DEG_PER_METER, "lon": START_LON}
     return {"id": f"at-{distance_m}", "takeoffT": 0, "heightM": 1, "airtimeSec": 1, "distanceM": 5, **position}
 
 
@@ -121,7 +121,7 @@ def test_water_session_is_not_masked(app, rider):
 
 def test_merge_keeps_the_endpoint_between_two_runs_masked(app, rider):
     earlier = create_session(rider, sportId="running")
-    later_start = {"start_at": START_AT + timedelta(hours=1), "start_lat": START_LAT + 2000 * LAT_DEG_PER_METRE}
+    later_start = {"start_at": START_AT + timedelta(hours=1), "start_lat": START_LAT + 2000 * LAT_DEG_PER_METER}
     merge_sessions(rider, earlier, create_session(rider, sportId="running", **later_start))
 
     lats = create_rider(app).get(f"/api/sessions/{earlier['id']}/track").json["points"]["lat"]

@@ -5,10 +5,10 @@ import numpy as np
 
 from gustline.clock import get_now
 from gustline.database import open_transaction
-from gustline.forecasts.sampling import KNOTS_PER_MS
 from gustline.forecasts.service import truncate_to_hour
 from gustline.forecasts.storage import RunDraft, store_run
 from gustline.forecasts.tiles import GridGeometry
+from gustline.units import KNOTS_PER_MS
 
 GLOBAL_GRID = GridGeometry(south=-90, west=0, lat_step=30, lon_step=30, row_count=7, column_count=12)
 

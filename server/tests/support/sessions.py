@@ -8,7 +8,7 @@ from gustline.social.models import Block, Follow
 
 START_AT = datetime(2026, 7, 15, 12, tzinfo=UTC)
 START_LAT, START_LON = 36.03, -5.62
-LAT_DEG_PER_METRE = 1 / 111_195
+LAT_DEG_PER_METER = 1 / 111_195
 STEP_M = 10
 
 
@@ -18,7 +18,7 @@ def build_points(point_count, *, start_at=START_AT, start_lat=START_LAT):
     return {
         "segmentIndex": [0] * point_count,
         "t": [int(start_at.timestamp() + index) * 1000 for index in indexes],
-        "lat": [round(start_lat + index * STEP_M * LAT_DEG_PER_METRE, 7) for index in indexes],
+        "lat": [round(start_lat + index * STEP_M * LAT_DEG_PER_METER, 7) for index in indexes],
         "lon": [START_LON] * point_count,
         "altM": [2.5] * point_count,
         "baroHpa": [None] * point_count,

@@ -1,7 +1,7 @@
 import { buildPointsAtSpeeds, buildTrack } from '../../../dev/test/buildTrack'
+import { METERS_PER_DEGREE } from '../geo'
 import { buildTrackProfile } from './trackProfile'
 
-const METERS_PER_DEGREE = 111_195
 const MANUAL_SEGMENT = { startT: 900_000, endT: 1_000_000, manualDistanceM: 3000 }
 
 /** 100 s northwards at 10 m/s, then `extraSegments`. */

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp'
 import { RADIANS_PER_DEGREE, unwrapLongitude } from '../geo'
 import { forEachIndex } from '../tasks'
 import { getShadeIndex } from './speedSeries'
@@ -34,7 +35,7 @@ function measureSpan(points, start, end) {
   for (let index = start + stride; index < end; index += stride) {
     const x = getX(points[index])
     const y = points[index].lat - origin.lat
-    const fraction = Math.max(0, Math.min(1, (x * chordX + y * chordY) / (chordX ** 2 + chordY ** 2) || 0))
+    const fraction = clamp((x * chordX + y * chordY) / (chordX ** 2 + chordY ** 2) || 0, 0, 1)
     const deviationDeg = Math.hypot(x - fraction * chordX, y - fraction * chordY)
     if (deviationDeg > span.deviationDeg) Object.assign(span, { farthest: index, deviationDeg })
   }

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp'
 import { computeStepDistanceM } from './distance'
 import { forEachIndex, runTask } from '../tasks'
 import { computeSpeedSamples, isSpeedGap } from './speedFilter'
@@ -45,7 +46,7 @@ export function* buildSpeedSeries(pointCount, { samples, pointIndexes }) {
   yield* forEachIndex(samples.length, (index) => {
     const speedMs = getSpeedMs(index)
     if (speedMs === null) return
-    speedsMs[pointIndexes[index]] = Math.min(range.maxSpeedMs, Math.max(range.minSpeedMs, speedMs))
+    speedsMs[pointIndexes[index]] = clamp(speedMs, range.minSpeedMs, range.maxSpeedMs)
     firstSpeedMs ??= speedsMs[pointIndexes[index]]
   })
   yield* forEachIndex(pointCount, (index) => {
@@ -64,5 +65,5 @@ export function getShadeIndex(speedMs, { minSpeedMs, maxSpeedMs }) {
   // Rounding noise in a constant speed is not a range.
   if (speedMs == null || !(maxSpeedMs - minSpeedMs > 1e-6)) return 0
   const shadeIndex = Math.floor((SHADE_COUNT * (speedMs - minSpeedMs)) / (maxSpeedMs - minSpeedMs))
-  return Math.max(0, Math.min(SHADE_COUNT - 1, shadeIndex))
+  return clamp(shadeIndex, 0, SHADE_COUNT - 1)
 }

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { createFakeFileSystem } from '../../../dev/fakes/fakeStorage'
 import { writeSimulatedGpx } from '../../../dev/fakes/gpxFiles'
 import { setUpMockApi } from '../../../dev/test/mockApi'
+import { pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
 
 setUpMockApi()
@@ -11,10 +12,6 @@ const WAIT_OPTIONS = { timeout: 20_000 }
 const RIDE = writeSimulatedGpx()
 const RUN = writeSimulatedGpx({ sportId: 'running', startT: Date.UTC(2024, 6, 15, 8) })
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name }, WAIT_OPTIONS)
-  await act(async () => void fireEvent.press(button))
-}
 const findText = (text) => screen.findByText(text, {}, WAIT_OPTIONS)
 
 /** Picks one file for each of `contents`: its text, or a function that resolves with it. Returns the services. */

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { View } from 'react-native'
 
+import { pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
 import { startRideOn } from '../../../dev/test/testRide'
 import { tokenRevoked } from '../../store/auth/authSlice'
@@ -12,7 +13,6 @@ async function renderCounter({ sportId, ...options } = {}) {
   return phone
 }
 
-const pressButton = async (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })))
 
 test('a water sport shows the speed in the water unit', async () => {
   const { rider } = await renderCounter()

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
+import { flushPromises } from '../../../dev/test/flushPromises'
 import { renderApp } from '../../../dev/test/renderApp'
 import { buildPickedPhoto } from '../../../dev/test/testMedia'
-import { flushPromises } from '../../../dev/test/testRider'
 import { TEST_USER } from '../../../dev/test/testRuntime'
 import { TEST_START_T } from '../../../dev/test/testServices'
 import { createTestSession, runSessionMutation } from '../../../dev/test/testSessions'

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
+import { pressButton, pressByRole } from '../../../dev/test/pressControls'
 import { recordRequests } from '../../../dev/test/recordRequests'
 import { renderApp } from '../../../dev/test/renderApp'
 import { TEST_USER } from '../../../dev/test/testRuntime'
@@ -30,7 +31,6 @@ function buildStation(ageMinutes) {
 }
 
 const getMapProps = () => screen.getByTestId('map').props
-const pressByRole = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }))
 
 async function renderMap({ user, prepare } = {}) {
   const runtime = await renderApp({
@@ -53,7 +53,7 @@ describe('spots', () => {
     api.respond('get', '/api/spots/valdevaqueros/forecast', { sources: SOURCES, hours })
     api.respond('get', '/api/stations/nearby', { items: [buildStation(2)] })
     await renderMap()
-    await pressByRole('button', 'Valdevaqueros')
+    await pressButton('Valdevaqueros')
     expect(await screen.findByText('22 kn E')).toBeVisible()
     expect(await screen.findByText('26 kn E')).toBeVisible()
   })
@@ -61,7 +61,7 @@ describe('spots', () => {
   it('zooms in on a cluster', async () => {
     api.respond('get', '/api/spot-markers', { spots: [SPOT], clusters: [{ lat: 36.07, lon: -5.7, spotCount: 4 }] })
     await renderMap()
-    await pressByRole('button', '5 spots, zoom in')
+    await pressButton('5 spots, zoom in')
     expect(getMapProps().camera).toEqual({ center: [-5.7, 36.07], zoom: 11 })
   })
 
@@ -94,7 +94,7 @@ it('requests nothing while another screen covers it', async () => {
 describe('stations', () => {
   it('opens a station from its average wind', async () => {
     await renderMap()
-    await pressByRole('button', 'Harbour station: 26 kn, East')
+    await pressButton('Harbour station: 26 kn, East')
     fireEvent.press(screen.getByText('Harbour'))
     expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'StationDetail', params: { stationId: 'harbour' } })
   })
@@ -107,7 +107,7 @@ describe('stations', () => {
 
   it('stores and applies the marker style', async () => {
     const { store } = await renderMap()
-    await pressByRole('button', 'Map style')
+    await pressButton('Map style')
     await pressByRole('radio', 'Gusts')
     expect(selectMapPreferences(store.getState()).stationStyle).toBe('gusts')
     expect(await screen.findByText('33', { includeHiddenElements: true })).toBeOnTheScreen()
@@ -150,8 +150,8 @@ describe('wind map', () => {
 
   it('opens tomorrow afternoon on the home region', async () => {
     const requests = await renderWindMap()
-    await pressByRole('button', 'Show my position')
-    await pressByRole('button', 'Tomorrow')
+    await pressButton('Show my position')
+    await pressButton('Tomorrow')
     await waitFor(() => expect(requests.at(-1).at).toBe('2026-07-16T12:00:00.000Z'))
     expect(getMapProps().camera.center).toEqual([HOME.homeLon, HOME.homeLat])
   })

@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query'
 import { useMemo, useState } from 'react'
 import { useSelector } from 'react-redux'
 
+import { clamp } from '../../domain/clamp'
 import { getWorldSizeDp } from '../../domain/map/viewport'
 import { buildWindArrows } from '../../domain/map/windArrows'
 import { useServices } from '../../services/ServicesContext'
@@ -55,7 +56,7 @@ export function useWindMap({ area, zoom }) {
 
 function countArrowColumns({ west, east }, zoom) {
   const widthDp = ((east - west) / 360) * getWorldSizeDp(zoom)
-  return Math.max(2, Math.min(MAX_ARROW_COLUMN_COUNT, Math.round(widthDp / ARROW_SPACING_DP)))
+  return clamp(Math.round(widthDp / ARROW_SPACING_DP), 2, MAX_ARROW_COLUMN_COUNT)
 }
 
 function buildContent({ bounds: [west, south, east, north], imagePath, arrows }, { apiUrl, zoom, theme }) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StatusBar, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { clamp } from '../../domain/clamp'
 import { ThemeProvider } from '../../styles/ThemeProvider'
 import { AppText, IconButton, useStyles } from '../../ui'
 import { MediaPage } from './components/MediaPage'
@@ -22,7 +23,7 @@ function MediaViewer({ mediaIds, initialIndex = 0, onClose }) {
   const insets = useSafeAreaInsets()
   const [index, setIndex] = useState(initialIndex)
   const lastIndex = mediaIds.length - 1
-  const moveBy = (step) => setIndex(Math.min(Math.max(index + step, 0), lastIndex))
+  const moveBy = (step) => setIndex(clamp(index + step, 0, lastIndex))
   const safeArea = {
     paddingTop: insets.top,
     paddingRight: insets.right,

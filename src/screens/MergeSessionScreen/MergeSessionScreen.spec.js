@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
-import { chooseSessionAction, pressButton, renderSession } from '../../../dev/test/renderSession'
+import { pressButton } from '../../../dev/test/pressControls'
+import { chooseSessionAction, renderSession } from '../../../dev/test/renderSession'
 import { TEST_START_T } from '../../../dev/test/testServices'
 import { createManualTestSession } from '../../../dev/test/testSessions'
 import { HOUR_MS } from '../../domain/durations'

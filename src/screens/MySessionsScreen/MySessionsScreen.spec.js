@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 
 import { buildPointsAtSpeeds, buildTrack } from '../../../dev/test/buildTrack'
 import { setUpMockApi } from '../../../dev/test/mockApi'
+import { chooseFilter } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
 import { createManualTestSession, createTestSession } from '../../../dev/test/testSessions'
 
@@ -20,10 +21,6 @@ function renderList(sessions = SESSIONS) {
   return renderApp({ route: 'MySessions', prepare })
 }
 
-async function chooseFilter(chipName, optionName) {
-  fireEvent.press(await screen.findByRole('button', { name: chipName }))
-  fireEvent.press(await screen.findByRole('radio', { name: optionName }))
-}
 
 test('a rider without sessions is invited to start one', async () => {
   await renderList([])

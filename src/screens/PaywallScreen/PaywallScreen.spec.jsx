@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
+import { pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
 
 const api = setUpMockApi()
@@ -11,7 +12,6 @@ async function openPaywall(outcome = 'purchased') {
   await screen.findByText('€29.99')
 }
 
-const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })))
 
 it('shows premium as active after a purchase', async () => {
   acceptPurchases()

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import { createFakeLocation } from '../../../dev/fakes/fakePositioning'
+import { pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
 import { startRideOn } from '../../../dev/test/testRide'
-import { flushPromises } from '../../../dev/test/testRider'
 import { finishRecording } from '../../store/recording/recordingThunks'
 
 function renderRecordTab(locationOptions, options) {
@@ -11,10 +11,6 @@ function renderRecordTab(locationOptions, options) {
   return renderApp({ route: 'Tabs', params: { screen: 'Record' }, services, ...options })
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }))
-  await act(flushPromises)
-}
 
 test("the disclosure comes before the system's prompt", async () => {
   const { services } = await renderRecordTab({ permission: 'undetermined' })

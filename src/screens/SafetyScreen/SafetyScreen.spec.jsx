@@ -1,16 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
+import { pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
 import { APP_CONTACT, listOutputs, PHONE_CONTACT, recordRequests, storeContacts } from '../../../dev/test/testSafety'
 import { navigationRef } from '../../navigation/RootNavigator'
 
 const mockApi = setUpMockApi()
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name })
-  await act(async () => fireEvent.press(button))
-}
 
 async function renderSos(options) {
   const phone = await renderApp({ route: 'Safety', prepare: storeContacts, ...options })

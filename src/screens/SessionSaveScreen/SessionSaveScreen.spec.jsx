@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
+import { pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
 import { buildPickedPhoto } from '../../../dev/test/testMedia'
 import { startRideOn } from '../../../dev/test/testRide'
-import { flushPromises } from '../../../dev/test/testRider'
 import { TEST_USER } from '../../../dev/test/testRuntime'
 import { navigationRef } from '../../navigation/RootNavigator'
 import { finishRecording } from '../../store/recording/recordingThunks'
@@ -25,10 +25,6 @@ async function renderSaveScreen({ sportId, user, ride = (rider) => rider.move(20
   return { ...phone, readStoredSession: () => readSession(context, sessionId) }
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }))
-  await act(flushPromises)
-}
 
 test("a session is saved with its title and the rider's default visibility", async () => {
   const { readStoredSession } = await renderSaveScreen({ user: { defaultVisibility: 'public' } })

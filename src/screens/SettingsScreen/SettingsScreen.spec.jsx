@@ -1,23 +1,20 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { HttpResponse } from 'msw'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
+import { pressButton, pressByRole } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
 import { createTestSession } from '../../../dev/test/testSessions'
 import { selectUser } from '../../store/auth/authSlice'
 
 const api = setUpMockApi()
 
-async function pressRole(role, name) {
-  const element = await screen.findByRole(role, { name })
-  await act(async () => fireEvent.press(element))
-}
 
 it('changes the default visibility without a connection', async () => {
   const { store } = await renderApp({ route: 'Settings' })
 
-  await pressRole('button', /Default visibility/)
-  await pressRole('radio', /Only me/)
+  await pressButton(/Default visibility/)
+  await pressByRole('radio', /Only me/)
 
   expect(selectUser(store.getState()).defaultVisibility).toBe('private')
 })
@@ -25,7 +22,7 @@ it('changes the default visibility without a connection', async () => {
 it('shows the example in the chosen units', async () => {
   await renderApp({ route: 'UnitSettings' })
 
-  await pressRole('radio', 'min/km')
+  await pressByRole('radio', 'min/km')
 
   expect(screen.getByLabelText(/^Pace 5:00/)).toBeOnTheScreen()
 })
@@ -33,7 +30,7 @@ it('shows the example in the chosen units', async () => {
 it('warns about unsynced sessions before signing out', async () => {
   await renderApp({ route: 'Settings', prepare: ({ store }) => createTestSession(store) })
 
-  await pressRole('button', /Sign out/)
+  await pressButton(/Sign out/)
 
   expect(await screen.findByText(/^1 session is not backed up yet/)).toBeOnTheScreen()
 })
@@ -50,7 +47,7 @@ it('stays signed in when the deletion does not reach the server', async () => {
   const { store } = await renderApp({ route: 'DeleteAccount' })
 
   fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'delete')
-  await pressRole('button', 'Delete my account')
+  await pressButton('Delete my account')
 
   expect(await screen.findByText(/^No connection/)).toBeOnTheScreen()
   expect(selectUser(store.getState())).not.toBeNull()
@@ -67,7 +64,7 @@ it('sends a bug report written offline once the phone is online', async () => {
     prepare: (runtime) => runtime.services.networkStatus.setOnline(false),
   })
   fireEvent.changeText(screen.getByLabelText('What went wrong?'), 'The map is blank')
-  await pressRole('button', 'Send report')
+  await pressButton('Send report')
   await screen.findByText(/when you are back online/)
 
   services.networkStatus.setOnline(true)
@@ -83,8 +80,8 @@ it("stores the phone's position as the home region to two decimals, after the di
   const { store, services } = await renderApp({ route: 'HomeRegion' })
   services.location.emitFix({ t: services.clock.now(), lat: 52.37403, lon: 4.88969, accuracyM: 5 })
 
-  await pressRole('button', 'Use my location')
-  await pressRole('button', 'Continue')
+  await pressButton('Use my location')
+  await pressButton('Continue')
 
   expect(selectUser(store.getState())).toMatchObject({ homeName: null, homeLat: 52.37, homeLon: 4.89 })
 })

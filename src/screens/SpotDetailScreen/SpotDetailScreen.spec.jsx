@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { HttpResponse } from 'msw'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
+import { pressButton, pressByRole } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
 import { TEST_FORECAST, TEST_SPOT, TEST_STATION } from '../../../dev/test/testSpots'
 
@@ -19,10 +20,6 @@ beforeEach(() => {
 
 const openSpot = (options) => renderApp({ route: 'SpotDetail', params: { spotId: 'bay' }, ...options })
 
-async function pressRole(role, name) {
-  const element = await screen.findByRole(role, { name, disabled: false })
-  await act(async () => fireEvent.press(element))
-}
 
 function recordRequests(method, path, response) {
   const bodies = []
@@ -84,9 +81,9 @@ it("saves a threshold in knots after a step in the rider's unit", async () => {
   const bodies = recordRequests('put', '/api/spot-alerts/bay', ALERTS)
   await openSpot({ user: { unitsWater: 'kmh' } })
 
-  await pressRole('button', 'Alert from 28 km/h, change')
-  await pressRole('button', 'More wind')
-  await pressRole('button', 'Save')
+  await pressButton('Alert from 28 km/h, change')
+  await pressButton('More wind')
+  await pressButton('Save')
 
   await waitFor(() => expect(bodies).toEqual([{ minKn: expect.closeTo(29 / 1.852) }]))
 })
@@ -94,23 +91,23 @@ it("saves a threshold in knots after a step in the rider's unit", async () => {
 it('asks for a rating before it posts a review', async () => {
   const bodies = recordRequests('put', '/api/spots/bay/reviews/mine', REVIEWS)
   await openSpot()
-  await pressRole('button', 'Add review')
+  await pressButton('Add review')
 
-  await pressRole('button', 'Post review')
+  await pressButton('Post review')
   expect(await screen.findByText('Choose from 1 to 5 stars.')).toBeOnTheScreen()
-  await pressRole('radio', '4 stars')
-  await pressRole('button', 'Post review')
+  await pressByRole('radio', '4 stars')
+  await pressButton('Post review')
 
   await waitFor(() => expect(bodies).toEqual([{ rating: 4, text: '', photoIds: [] }]))
 })
 
 it('keeps the text of a review that could not be sent', async () => {
   await openSpot()
-  await pressRole('button', 'Add review')
-  await pressRole('radio', '5 stars')
+  await pressButton('Add review')
+  await pressByRole('radio', '5 stars')
   fireEvent.changeText(screen.getByLabelText('What should riders know?'), 'Wide launch')
 
-  await pressRole('button', 'Post review')
+  await pressButton('Post review')
 
   expect(await screen.findByText(/^No connection/)).toBeOnTheScreen()
   expect(screen.getByDisplayValue('Wide launch')).toBeOnTheScreen()

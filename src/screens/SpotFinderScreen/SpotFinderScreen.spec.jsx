@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
+import { chooseFilter, pressButton, pressByRole } from '../../../dev/test/pressControls'
 import { recordRequests } from '../../../dev/test/recordRequests'
 import { renderApp } from '../../../dev/test/renderApp'
 import { TEST_USER } from '../../../dev/test/testRuntime'
@@ -23,17 +24,12 @@ const SPOT = {
 }
 const WINTER_SPOT = { ...SPOT, id: 'lagoon', name: 'Lagoon', openPeriods: [{ fromMonth: 11, toMonth: 3 }] }
 
-const pressByRole = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }))
 
 function renderFinder({ mode = 'search', user, prepare } = {}) {
   const home = { homeLat: 36.05, homeLon: -5.65 }
   return renderApp({ route: 'SpotFinder', params: { mode }, user: { ...TEST_USER, ...home, ...user }, prepare })
 }
 
-async function chooseFilter(chipName, optionName) {
-  await pressByRole('button', chipName)
-  await pressByRole('radio', optionName)
-}
 
 describe('search', () => {
   it('opens a result', async () => {
@@ -58,7 +54,7 @@ describe('search', () => {
     const requests = recordRequests(api, '/api/spots', { items: [] })
     await renderFinder()
     await chooseFilter('Anywhere', 'Within 25 km')
-    await pressByRole('button', 'Widen to 50 km')
+    await pressButton('Widen to 50 km')
     await waitFor(() => expect(requests.at(-1).maxDistanceKm).toBe('50'))
   })
 
@@ -98,7 +94,7 @@ describe('best wind', () => {
     await renderFinder({ mode: 'bestWind' })
     await screen.findByText('That did not load')
     api.respond('get', '/api/best-wind', { sources: [], items: [] })
-    await pressByRole('button', 'Try again')
+    await pressButton('Try again')
     expect(await screen.findByText('No spots nearby')).toBeVisible()
   })
 })

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native'
 
 import { buildPointsAtSpeeds, buildTrack } from '../../../dev/test/buildTrack'
 import { setUpMockApi } from '../../../dev/test/mockApi'
-import { chooseSessionAction, pressButton, renderSession } from '../../../dev/test/renderSession'
+import { pressButton } from '../../../dev/test/pressControls'
+import { chooseSessionAction, renderSession } from '../../../dev/test/renderSession'
 import { createTestSession } from '../../../dev/test/testSessions'
 
 setUpMockApi()

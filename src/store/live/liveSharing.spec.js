@@ -1,5 +1,5 @@
+import { flushPromises } from '../../../dev/test/flushPromises'
 import { addRideHelpers, startRideOn } from '../../../dev/test/testRide'
-import { flushPromises } from '../../../dev/test/testRider'
 import { startTestRuntime, TEST_USER } from '../../../dev/test/testRuntime'
 import { signedIn, signedOut, tokenRevoked } from '../auth/authSlice'
 import { continueRecording, finishRecording, pauseRecording } from '../recording/recordingThunks'

@@ -1,11 +1,11 @@
 import { addListener } from '@reduxjs/toolkit'
 import { waitFor } from '@testing-library/react-native'
 
+import { flushPromises } from '../../../dev/test/flushPromises'
 import { startTestRuntime } from '../../../dev/test/testRuntime'
 import { selectIsTokenRevoked, signedOut } from '../auth/authSlice'
 import { realtimeConnected, realtimeEventReceived } from './realtimeActions'
 
-const flushPromises = () => new Promise(setImmediate)
 
 /** Every HTTP request gets a 401, so a token refresh finds the login revoked. */
 async function startClient() {

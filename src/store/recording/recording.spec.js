@@ -1,5 +1,5 @@
+import { flushPromises } from '../../../dev/test/flushPromises'
 import { startTestRide } from '../../../dev/test/testRide'
-import { flushPromises } from '../../../dev/test/testRider'
 import { startTestRuntime } from '../../../dev/test/testRuntime'
 import { HOUR_MS } from '../../domain/durations'
 import {

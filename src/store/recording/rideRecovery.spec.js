@@ -1,5 +1,5 @@
+import { flushPromises } from '../../../dev/test/flushPromises'
 import { addRideHelpers, startTestRide } from '../../../dev/test/testRide'
-import { flushPromises } from '../../../dev/test/testRider'
 import { startTestRuntime, TEST_USER } from '../../../dev/test/testRuntime'
 import { createFakeLocation } from '../../../dev/fakes/fakePositioning'
 import { signedIn } from '../auth/authSlice'

@@ -1,8 +1,8 @@
 import { waitFor } from '@testing-library/react-native'
 
+import { flushPromises } from '../../../dev/test/flushPromises'
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { startTestRide } from '../../../dev/test/testRide'
-import { flushPromises } from '../../../dev/test/testRider'
 import { startTestRuntime, TEST_USER } from '../../../dev/test/testRuntime'
 import { APP_CONTACT, listOutputs, PHONE_CONTACT, recordRequests, storeContacts } from '../../../dev/test/testSafety'
 import { TEST_START_T } from '../../../dev/test/testServices'

@@ -1,3 +1,4 @@
+import { flushPromises } from '../../../dev/test/flushPromises'
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { startTestRuntime, TEST_USER } from '../../../dev/test/testRuntime'
 import { signedIn, tokenRevoked } from '../auth/authSlice'
@@ -5,7 +6,6 @@ import { createRetryLoop } from './createRetryLoop'
 
 setUpMockApi()
 
-const flushPromises = () => new Promise(setImmediate)
 
 async function startLoop(runAttempt) {
   const { store, services } = await startTestRuntime()

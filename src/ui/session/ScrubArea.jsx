@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { View } from 'react-native'
 import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler'
+import { clamp } from '../../domain/clamp'
 
 const DRAG_THRESHOLD = 4
 const SCROLL_THRESHOLD = 10
@@ -11,7 +12,7 @@ const SCROLL_THRESHOLD = 10
  */
 export function ScrubArea({ onScrubStart, onScrub, children, ...props }) {
   const [width, setWidth] = useState(0)
-  const getRatio = ({ x }) => Math.max(0, Math.min(1, x / width))
+  const getRatio = ({ x }) => clamp(x / width, 0, 1)
   const pan = usePanGesture({
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     failOffsetY: [-SCROLL_THRESHOLD, SCROLL_THRESHOLD],

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { clamp } from '../../../domain/clamp'
 import { AppText, Touchable, useStyles } from '../../../ui'
 import { MediaImage } from '../../../ui/media/MediaImage'
 import { useFormatters } from '../../../ui/useFormatters'
@@ -65,7 +66,7 @@ function DeliveryLabel({ message, color }) {
 }
 
 function getAspectRatio({ width, height }) {
-  return Math.min(Math.max(width / height || 1, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO)
+  return clamp(width / height || 1, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO)
 }
 
 const createStyles = ({ colors, spacing, radius, minTouchSize }) => ({

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { clamp } from '../../../domain/clamp'
 import { MISSING_VALUE } from '../../../i18n/createDateFormatters'
 import { AppText, useStyles, useTheme } from '../../../ui'
 import { useLiveSelector } from '../../../ui/recording/useLiveSelector'
@@ -40,7 +41,7 @@ function SpeedFigure({ sport, width, height }) {
     width / (Math.max(4, value.length) * DIGIT_WIDTH_RATIO),
     (height - RESERVED_HEIGHT) / 1.1,
   )
-  const fontSize = Math.max(MIN_FONT_SIZE, Math.min(MAX_FONT_SIZE, Math.floor(fittingSize)))
+  const fontSize = clamp(Math.floor(fittingSize), MIN_FONT_SIZE, MAX_FONT_SIZE)
   return (
     <View
       accessible

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react'
 import { View } from 'react-native'
 
+import { clamp } from '../../../domain/clamp'
 import { useStyles } from '../../../ui'
 
 const THUMB_SIZE = 24
@@ -14,7 +15,7 @@ export function Slider({ label, value, valueText, maxValue, onChange, style }) {
   const travel = Math.max(1, width - THUMB_SIZE)
   const thumbLeft = (value / maxValue) * travel
 
-  const changeValue = (newValue) => onChange(Math.max(0, Math.min(maxValue, Math.round(newValue))))
+  const changeValue = (newValue) => onChange(clamp(Math.round(newValue), 0, maxValue))
   // Android reports `locationX` relative to whichever view is under the finger, so a drag is followed by `pageX`.
   const handleMove = ({ nativeEvent: { pageX } }) =>
     changeValue(((pageX - leftPageX.current - THUMB_SIZE / 2) / travel) * maxValue)

@@ -8,13 +8,13 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler'
+import { clamp } from '../../../domain/clamp'
 
 const MAX_SCALE = 5
 const DOUBLE_TAP_SCALE = 2.5
 const MIN_SWIPE_DISTANCE = 60
 const FITTED_VIEW = { scale: 1, x: 0, y: 0 }
 
-const clampValue = (value, min, max) => Math.min(Math.max(value, min), max)
 
 /** Pinch or double-tap to zoom, drag to pan. A horizontal drag of the fitted photo calls `onSwipe` with 1 or -1. */
 export function ZoomablePhoto({ media, onSwipe, onError }) {
@@ -59,11 +59,11 @@ export function ZoomablePhoto({ media, onSwipe, onError }) {
 
 /** Keeps the scale in range, and the photo's edges from moving inside `frame`. */
 function limitView(view, media, frame) {
-  const scale = clampValue(view.scale, 1, MAX_SCALE)
+  const scale = clamp(view.scale, 1, MAX_SCALE)
   const displayScale = scale * Math.min(frame.width / media.width, frame.height / media.height)
   const maxX = Math.max(0, media.width * displayScale - frame.width) / 2
   const maxY = Math.max(0, media.height * displayScale - frame.height) / 2
-  return { scale, x: clampValue(view.x, -maxX, maxX), y: clampValue(view.y, -maxY, maxY) }
+  return { scale, x: clamp(view.x, -maxX, maxX), y: clamp(view.y, -maxY, maxY) }
 }
 
 const styles = StyleSheet.create({ frame: { flex: 1, overflow: 'hidden' } })
