@@ -91,4 +91,3 @@ function createWave(random, periods) {
     periods.reduce((sum, period, index) => sum + Math.sin((x / period) * FULL_TURN_RAD + phases[index]), 0) /
     periods.length
 }
-

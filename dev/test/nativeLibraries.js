@@ -77,4 +77,3 @@ export function setPlatform(os, version = 36) {
   Platform.OS = os
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version)
 }
-

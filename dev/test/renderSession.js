@@ -13,7 +13,6 @@ export async function renderSession(createSession, options) {
   return { ...runtime, sessionId }
 }
 
-
 export async function chooseSessionAction(name) {
   await pressButton('Session options')
   await pressButton(name)

@@ -4,7 +4,6 @@ import { flushPromises } from './flushPromises'
 
 const LAUNCH = { lat: 36.0665, lon: -5.686 }
 
-
 /** A rider who moves south from Valdevaqueros on fake `services`. Each method advances the clock itself. */
 export function createTestRider({ clock, location, sensors }) {
   let distanceM = 0

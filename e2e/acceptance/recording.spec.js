@@ -1,7 +1,19 @@
 import { signIn, signUpRider } from '../support/accounts'
 import { expect, getOutputs, setAirplaneMode, test } from '../support/fixtures'
 import { pressButton } from '../support/pressButton'
-import { advanceTime, finishRide, getMetric, jump, openRecordTab, recordRide, saveRide, setLocationPermission, setRideControls, startRide, stopClock } from '../support/rides'
+import {
+  advanceTime,
+  finishRide,
+  getMetric,
+  jump,
+  openRecordTab,
+  recordRide,
+  saveRide,
+  setLocationPermission,
+  setRideControls,
+  startRide,
+  stopClock,
+} from '../support/rides'
 
 async function openMySessions(phone) {
   await phone.getByRole('tab', { name: 'You' }).click()

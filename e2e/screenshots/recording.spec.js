@@ -3,7 +3,15 @@ import { revokeTokens, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { expect, restartApp, test } from '../support/fixtures'
 import { pressButton } from '../support/pressButton'
-import { advanceTime, finishRide, openRecordTab, setLocationPermission, setRideControls, startRide, stopClock } from '../support/rides'
+import {
+  advanceTime,
+  finishRide,
+  openRecordTab,
+  setLocationPermission,
+  setRideControls,
+  startRide,
+  stopClock,
+} from '../support/rides'
 
 const openPage = (phone, name) => phone.getByRole('tab', { name, exact: true }).last().click()
 

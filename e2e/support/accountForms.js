@@ -7,7 +7,6 @@ export function getField(phone, label) {
   return phone.getByLabel(label, { exact: true }).filter({ visible: true })
 }
 
-
 export async function submitSignInForm(phone, email, password = DEMO_PASSWORD) {
   await getField(phone, 'Email').fill(email)
   await getField(phone, 'Password').fill(password)

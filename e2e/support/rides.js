@@ -32,7 +32,6 @@ export function getMetric(phone, label) {
     .first()
 }
 
-
 export async function openRecordTab(phone) {
   await phone.evaluate(() => window.gustline.navigationRef.navigate('Tabs', { screen: 'Record' }, { pop: true }))
   await expect(phone.getByRole('heading', { name: 'Record', exact: true })).toBeVisible()

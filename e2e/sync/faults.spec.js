@@ -16,7 +16,6 @@ const REQUEST_FAULT_PROBABILITY = 0.45
 const POINT_COLUMN_COUNT = 11
 const T_COLUMN_INDEX = 3
 
-
 /** What can go wrong with one request. Each takes `{ phone, request, send }` and stands in for the transport. */
 const REQUEST_FAULTS = {
   requestDropped: () => Promise.reject(new Error('request dropped')),

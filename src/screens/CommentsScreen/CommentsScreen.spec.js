@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { HttpResponse } from 'msw'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
+import { pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
-import { pressButton } from '../../../dev/test/renderSession'
 import { acceptRequests, buildPage, pullToRefresh, TOMAS } from '../../../dev/test/testCommunity'
 
 const api = setUpMockApi()

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
+import { pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
-import { pressButton } from '../../../dev/test/renderSession'
 import { acceptRequests } from '../../../dev/test/testCommunity'
 
 const api = setUpMockApi()

@@ -13,7 +13,6 @@ async function renderCounter({ sportId, ...options } = {}) {
   return phone
 }
 
-
 test('a water sport shows the speed in the water unit', async () => {
   const { rider } = await renderCounter()
 

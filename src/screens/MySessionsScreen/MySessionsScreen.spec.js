@@ -21,7 +21,6 @@ function renderList(sessions = SESSIONS) {
   return renderApp({ route: 'MySessions', prepare })
 }
 
-
 test('a rider without sessions is invited to start one', async () => {
   await renderList([])
 

@@ -12,7 +12,6 @@ async function openPaywall(outcome = 'purchased') {
   await screen.findByText('€29.99')
 }
 
-
 it('shows premium as active after a purchase', async () => {
   acceptPurchases()
   await openPaywall()

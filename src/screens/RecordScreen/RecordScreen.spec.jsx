@@ -11,7 +11,6 @@ function renderRecordTab(locationOptions, options) {
   return renderApp({ route: 'Tabs', params: { screen: 'Record' }, services, ...options })
 }
 
-
 test("the disclosure comes before the system's prompt", async () => {
   const { services } = await renderRecordTab({ permission: 'undetermined' })
 

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
+import { pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
-import { pressButton } from '../../../dev/test/renderSession'
 import { acceptRequests, buildFeedItem, buildPage, TOMAS } from '../../../dev/test/testCommunity'
 import { TEST_USER } from '../../../dev/test/testRuntime'
 

@@ -8,7 +8,6 @@ import { navigationRef } from '../../navigation/RootNavigator'
 
 const mockApi = setUpMockApi()
 
-
 async function renderSos(options) {
   const phone = await renderApp({ route: 'Safety', prepare: storeContacts, ...options })
   await pressButton('SOS')

@@ -25,7 +25,6 @@ async function renderSaveScreen({ sportId, user, ride = (rider) => rider.move(20
   return { ...phone, readStoredSession: () => readSession(context, sessionId) }
 }
 
-
 test("a session is saved with its title and the rider's default visibility", async () => {
   const { readStoredSession } = await renderSaveScreen({ user: { defaultVisibility: 'public' } })
 

@@ -9,7 +9,6 @@ import { selectUser } from '../../store/auth/authSlice'
 
 const api = setUpMockApi()
 
-
 it('changes the default visibility without a connection', async () => {
   const { store } = await renderApp({ route: 'Settings' })
 

@@ -20,7 +20,6 @@ beforeEach(() => {
 
 const openSpot = (options) => renderApp({ route: 'SpotDetail', params: { spotId: 'bay' }, ...options })
 
-
 function recordRequests(method, path, response) {
   const bodies = []
   api.respond(method, path, async ({ request }) => {

@@ -24,12 +24,10 @@ const SPOT = {
 }
 const WINTER_SPOT = { ...SPOT, id: 'lagoon', name: 'Lagoon', openPeriods: [{ fromMonth: 11, toMonth: 3 }] }
 
-
 function renderFinder({ mode = 'search', user, prepare } = {}) {
   const home = { homeLat: 36.05, homeLon: -5.65 }
   return renderApp({ route: 'SpotFinder', params: { mode }, user: { ...TEST_USER, ...home, ...user }, prepare })
 }
-
 
 describe('search', () => {
   it('opens a result', async () => {

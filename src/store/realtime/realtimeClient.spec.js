@@ -6,7 +6,6 @@ import { startTestRuntime } from '../../../dev/test/testRuntime'
 import { selectIsTokenRevoked, signedOut } from '../auth/authSlice'
 import { realtimeConnected, realtimeEventReceived } from './realtimeActions'
 
-
 /** Every HTTP request gets a 401, so a token refresh finds the login revoked. */
 async function startClient() {
   const sockets = []

@@ -6,7 +6,6 @@ import { createRetryLoop } from './createRetryLoop'
 
 setUpMockApi()
 
-
 async function startLoop(runAttempt) {
   const { store, services } = await startTestRuntime()
   const { wake } = store.dispatch(createRetryLoop({ runAttempt }))

@@ -15,7 +15,6 @@ const DOUBLE_TAP_SCALE = 2.5
 const MIN_SWIPE_DISTANCE = 60
 const FITTED_VIEW = { scale: 1, x: 0, y: 0 }
 
-
 /** Pinch or double-tap to zoom, drag to pan. A horizontal drag of the fitted photo calls `onSwipe` with 1 or -1. */
 export function ZoomablePhoto({ media, onSwipe, onError }) {
   const { t } = useTranslation()

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
 import { setUpMockApi } from '../../../../dev/test/mockApi'
-import { pressButton, renderSession } from '../../../../dev/test/renderSession'
+import { pressButton } from '../../../../dev/test/pressControls'
+import { renderSession } from '../../../../dev/test/renderSession'
 import { createManualTestSession, runSessionQuery } from '../../../../dev/test/testSessions'
 
 setUpMockApi()
