@@ -3,6 +3,7 @@
 from uuid import uuid4
 
 import pytest
+import time_machine
 from sqlalchemy import text
 
 from dev.databases import build_database_url, create_temporary_database, drop_database
@@ -12,6 +13,7 @@ from gustline.database import Base
 from gustline.migration.service import upgrade_database
 from gustline.services import Services
 from gustline.settings import Settings
+from tests.support.clock import START_AT
 from tests.support.riders import create_rider
 from tests.support.sockets import serve_sockets
 
@@ -74,3 +76,10 @@ def socket_server(app):
     """Serves `app` on a loopback port; `socket_server.connect(rider)` opens an authenticated socket."""
     with serve_sockets(app) as server:
         yield server
+
+
+@pytest.fixture
+def clock():
+    """Stops the time at START_AT. Move it with `clock.shift` or `clock.move_to`."""
+    with time_machine.travel(START_AT, tick=False) as traveller:
+        yield traveller

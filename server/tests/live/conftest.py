@@ -1,9 +1,6 @@
 import pytest
 
-from tests.support.clock import clock
 from tests.support.live import SharedRide
-
-__all__ = ["clock"]
 
 
 @pytest.fixture

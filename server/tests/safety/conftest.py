@@ -1,12 +1,11 @@
 import pytest
 
-from tests.support.clock import clock  # noqa: F401
 from tests.support.riders import create_rider
 from tests.support.safety import add_contact
 
 
 @pytest.fixture
-def rider(app, clock):  # noqa: F811
+def rider(app, clock):
     return create_rider(app, display_name="Léa")
 
 

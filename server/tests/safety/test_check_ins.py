@@ -7,8 +7,9 @@ import pytest
 from gustline.clock import get_now
 from gustline.safety.jobs import JOBS
 from gustline.scheduler.service import run_job_if_due
+from tests.support.comments import list_notification_titles
 from tests.support.live import SharedRide, get_now_ms
-from tests.support.safety import list_mail_texts, list_message_kinds, list_notification_titles, send_sos
+from tests.support.safety import list_mail_texts, list_message_kinds, send_sos
 
 # Arguments: the database's URL, the secret key and the time. It runs the job once a line arrives on stdin.
 WORKER_SCRIPT = """

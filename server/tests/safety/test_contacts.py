@@ -2,8 +2,9 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.comments import list_notification_titles
 from tests.support.riders import create_rider
-from tests.support.safety import add_contact, list_notification_titles, save_contact, set_declined
+from tests.support.safety import add_contact, save_contact, set_declined
 from tests.support.sessions import add_block
 from tests.support.viewers import VIEWER_ROLES, create_viewer
 

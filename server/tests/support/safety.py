@@ -35,10 +35,6 @@ def list_message_kinds(contact, rider):
     return [message["kind"] for message in list_messages(contact, rider)]
 
 
-def list_notification_titles(rider):
-    return [item["title"] for item in rider.get("/api/notifications").json["items"]]
-
-
 def list_mail_texts(app, services):
     deliver_outbox(app)
     return [message.get_body(("plain",)).get_content() for message in services.mailer.messages]

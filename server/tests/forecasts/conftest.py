@@ -1,3 +1,0 @@
-from tests.support.clock import clock
-
-__all__ = ["clock"]
