@@ -18,24 +18,40 @@ MIN_CORRECTABLE_LENGTH = 4
 MIN_TRIGRAM_SIMILARITY = 0.25
 MIN_SPELLING_SIMILARITY = 0.75
 CANDIDATE_WORD_COUNT = 20
+MAX_SORTED_MATCH_COUNT = 2000
 
 
 def find_spots(query: SpotSearchQuery) -> list[Spot]:
     """Return the spots that match every word of `query.text`, nearest first, else those that match its corrections."""
-    statement = _select_filtered_spots(query)
     words = _split_into_words(query.text)
     if query.text and not words:
         return []
-    spots = list(get_db().scalars(statement.where(*map(_contains_word, words))))
+    spots = _list_spots(query, [_contains_word(word) for word in words])
     if spots or not words:
         return spots
     conditions = [or_(*map(_contains_word, [word, *_find_corrections(word)])) for word in words]
-    return list(get_db().scalars(statement.where(*conditions)))
+    return _list_spots(query, conditions)
+
+
+def _list_spots(query: SpotSearchQuery, text_conditions: list[ColumnElement[bool]]) -> list[Spot]:
+    statement = _select_filtered_spots(query).where(*text_conditions)
+    if query.origin is None:
+        return list(get_db().scalars(statement.order_by(Spot.id)))
+    chord = select_chord(Spot.lat, Spot.lon, query.origin)
+    if text_conditions and _has_few_matches(text_conditions):
+        # Adding 0 rules out the position index, which reads most of the table when the matches are far away.
+        chord += 0
+    return list(get_db().scalars(statement.order_by(chord)))
+
+
+def _has_few_matches(text_conditions: list[ColumnElement[bool]]) -> bool:
+    matches = select(Spot.id).where(*text_conditions).limit(MAX_SORTED_MATCH_COUNT).subquery()
+    return get_db().execute(select(func.count()).select_from(matches)).scalar_one() < MAX_SORTED_MATCH_COUNT
 
 
 def _select_filtered_spots(query: SpotSearchQuery) -> Select[Spot]:
     origin = query.origin
-    statement = select(Spot).order_by(select_chord(Spot.lat, Spot.lon, origin) if origin else Spot.id)
+    statement = select(Spot)
     if origin and query.max_distance_km:
         statement = statement.where(is_within_distance(Spot.lat, Spot.lon, origin, query.max_distance_km * 1000))
     if query.water_types:

@@ -105,3 +105,11 @@ def test_unknown_spot_is_not_found(rider, spot_id):
 )
 def test_invalid_query_is_refused(rider, path):
     assert rider.get(f"/api/{path}").status_code == 422
+
+
+@pytest.mark.parametrize("max_sorted_match_count", [1, 100])
+def test_text_matches_are_nearest_first_whether_few_or_many(app, rider, monkeypatch, max_sorted_match_count):
+    monkeypatch.setattr("gustline.spots.search.MAX_SORTED_MATCH_COUNT", max_sorted_match_count)
+    create_spots(app, [build_spot_entry(f"bay-{lat}", name="Windy Bay", lat=lat, lon=0) for lat in (10, 20, 30)])
+
+    assert search_ids(rider, text="windy", lat=24, lon=0) == ["bay-20", "bay-30", "bay-10"]

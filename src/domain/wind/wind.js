@@ -20,6 +20,11 @@ export function isReadingStale(reading, nowT) {
   return nowT - Date.parse(reading.measuredAt) > MAX_FRESH_READING_AGE_MS
 }
 
+/** Returns the station's latest reading with its 10-minute average as `windKn`, or null if it has no reading. */
+export function getAverageWind({ latest }) {
+  return latest && { ...latest, windKn: latest.averageKn }
+}
+
 /** Returns the nearest of `stations`, which are sorted by distance, with a fresh reading, else with any reading. */
 export function findReportingStation(stations, nowT) {
   const reportingStations = stations.filter((station) => station.latest)

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux'
 
 import { layOutStations } from '../../domain/map/markerLayout'
 import { isInArea } from '../../domain/map/viewport'
-import { isReadingStale } from '../../domain/wind/wind'
+import { getAverageWind, isReadingStale } from '../../domain/wind/wind'
 import { useListStationsQuery } from '../../store/api/generated/api'
 import { selectMapPreferences } from '../../store/map/mapPreferencesSlice'
 import { useIsScreenVisible } from '../../ui'
@@ -14,8 +14,6 @@ import { useWeatherQueryOptions } from '../../ui/wind/useWeatherQueryOptions'
 import { useWindText } from '../../ui/wind/useWindText'
 import { buildPressableMarker } from './buildPressableMarker'
 import { StationMarker } from './components/StationMarker'
-
-const getAverageWind = ({ latest }) => latest && { ...latest, windKn: latest.averageKn }
 
 /** Returns the markers of the stations in `area`, clear of `obstacles`. A fresh reading has priority for room. */
 export function useStationMarkers({ area, zoom, obstacles, selection, onSelect }) {

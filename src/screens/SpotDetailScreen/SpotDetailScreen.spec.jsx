@@ -37,6 +37,15 @@ it('sets the forecast beside the measured wind', async () => {
   expect(screen.getByText('Good until 17:00')).toBeOnTheScreen()
 })
 
+it("shows the station's average as the measured wind, as the map does", async () => {
+  const latest = { ...TEST_STATION.latest, windKn: 30, averageKn: 22 }
+  api.respond('get', '/api/stations/nearby', { items: [{ ...TEST_STATION, latest }] })
+
+  await openSpot()
+
+  expect(await screen.findByLabelText('Measured 22 kn')).toBeOnTheScreen()
+})
+
 it('gives the distance of a station on the beach with a decimal', async () => {
   api.respond('get', '/api/stations/nearby', { items: [{ ...TEST_STATION, distanceM: 400 }] })
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { findCurrentHour } from '../../../domain/wind/forecast'
-import { findReportingStation, isReadingStale } from '../../../domain/wind/wind'
+import { findReportingStation, getAverageWind, isReadingStale } from '../../../domain/wind/wind'
 import { useGetSpotForecastQuery, useGetSpotQuery, useListNearbyStationsQuery } from '../../../store/spots/spotsApi'
 import { AppText, Skeleton, useStyles } from '../../../ui'
 import { useRidesOnWater } from '../../../ui/live/useLiveRides'
@@ -50,7 +50,7 @@ export function SpotSummary({ marker: { id: spotId, name, lat, lon }, isCompact 
           <WindColumn
             title={t('wind.measured')}
             query={stationsQuery}
-            wind={station && { ...station.latest, windKn: station.latest.averageKn }}
+            wind={station && getAverageWind(station)}
             isStale={station && isReadingStale(station.latest, nowT)}
             sourceName={station?.name}
             age={station && formatAge(station.latest.measuredAt)}

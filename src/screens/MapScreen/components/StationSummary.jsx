@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { isReadingStale } from '../../../domain/wind/wind'
+import { getAverageWind, isReadingStale } from '../../../domain/wind/wind'
 import { MetricGrid } from '../../../ui'
 import { useFormatters } from '../../../ui/useFormatters'
 import { useNow } from '../../../ui/useNow'
@@ -19,7 +19,7 @@ export function StationSummary({ station: { id: stationId, name, latest }, isCom
     <SummaryButton
       title={name}
       subtitle={latest ? t('stations.lastReading', { age: formatAge(latest.measuredAt) }) : t('stations.title')}
-      accessory={<WindPill wind={latest && { ...latest, windKn: latest.averageKn }} isStale={isStale} />}
+      accessory={<WindPill wind={getAverageWind({ latest })} isStale={isStale} />}
       onPress={() => navigation.navigate('StationDetail', { stationId })}
     >
       {latest && !isCompact && (

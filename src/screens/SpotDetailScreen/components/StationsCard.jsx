@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { isReadingStale } from '../../../domain/wind/wind'
+import { getAverageWind, isReadingStale } from '../../../domain/wind/wind'
 import { AppText, Card, ListRow } from '../../../ui'
 import { useFormatters } from '../../../ui/useFormatters'
 import { useNow } from '../../../ui/useNow'
@@ -22,7 +22,7 @@ export function StationsCard({ stations }) {
           subtitle={[formatDistance(distanceM, 1).text, latest && formatAge(latest.measuredAt)]
             .filter(Boolean)
             .join(' · ')}
-          trailing={<WindPill wind={latest} isStale={latest && isReadingStale(latest, nowT)} />}
+          trailing={<WindPill wind={getAverageWind({ latest })} isStale={latest && isReadingStale(latest, nowT)} />}
           onPress={() => navigation.navigate('StationDetail', { stationId: id })}
         />
       ))}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { findCurrentHour } from '../../../domain/wind/forecast'
-import { findReportingStation, isReadingStale } from '../../../domain/wind/wind'
+import { findReportingStation, getAverageWind, isReadingStale } from '../../../domain/wind/wind'
 import { AppText, Card, Metric, Touchable, useStyles } from '../../../ui'
 import { useFormatters } from '../../../ui/useFormatters'
 import { useNow } from '../../../ui/useNow'
@@ -42,7 +42,7 @@ export function WindNowCard({ spot, forecast, stations }) {
             >
               <WindFigure
                 label={t('wind.measured')}
-                wind={station.latest}
+                wind={getAverageWind(station)}
                 isStale={isReadingStale(station.latest, nowT)}
               />
             </Touchable>
