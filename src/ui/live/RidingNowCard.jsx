@@ -34,7 +34,7 @@ function RideRow({ ride }) {
       leading={<RiderAvatar rider={ride.owner} />}
       title={ride.owner.displayName}
       subtitle={[t(`sports.${ride.sportId}`), topSpeed].filter(Boolean).join(' · ')}
-      trailing={<LiveBadge ride={ride} />}
+      badge={<LiveBadge ride={ride} />}
       onPress={() => navigation.navigate('LiveRide', { sessionId: ride.sessionId })}
     />
   )

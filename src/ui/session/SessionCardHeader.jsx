@@ -37,8 +37,16 @@ export function SessionCardHeader({ session, timeText, riderName, avatar, access
 }
 
 const createStyles = ({ spacing, minTouchSize }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 14, paddingVertical: 10 },
-  rider: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: minTouchSize },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  // An accessory that would leave the text less than `minWidth` moves to its own line.
+  rider: { flex: 1, minWidth: 160, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: minTouchSize },
   text: { flex: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 })

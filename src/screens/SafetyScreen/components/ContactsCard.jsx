@@ -88,7 +88,7 @@ function ContactRow({ contact }) {
       leading={<RiderAvatar rider={{ id: riderId ?? id, displayName: name, avatarMediaId }} />}
       title={name}
       subtitle={lines.filter(Boolean).join('\n')}
-      trailing={getsNoAlerts ? <Pill tone="warning" label={t('safety.contacts.noAlerts')} /> : undefined}
+      badge={getsNoAlerts && <Pill tone="warning" label={t('safety.contacts.noAlerts')} />}
       onPress={() => navigation.navigate('EmergencyContact', { contactId: id })}
     />
   )
