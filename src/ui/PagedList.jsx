@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
-import { useMemo, useState } from 'react'
+import { useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -20,6 +21,8 @@ export function PagedList({ query, items, renderItem, header, emptyState, itemHe
   const styles = useStyles(createStyles)
   const { currentData: data, error, isFetching, hasNextPage, fetchNextPage, refetch } = query
   const [isRefreshing, setIsRefreshing] = useState(false)
+  const listRef = useRef(null)
+  useScrollToTop(listRef)
   const listItems = useMemo(() => items ?? data?.pages.flatMap((page) => page.items) ?? [], [items, data])
 
   const refreshList = async () => {
@@ -43,6 +46,7 @@ export function PagedList({ query, items, renderItem, header, emptyState, itemHe
 
   return (
     <FlashList
+      ref={listRef}
       data={listItems}
       keyExtractor={(item) => String(item.id)}
       getItemType={getItemType}

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { HttpResponse } from 'msw'
+import { ScrollView } from 'react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { pressButton } from '../../../dev/test/pressControls'
@@ -90,6 +91,15 @@ it('drops an own session once its deletion has uploaded', async () => {
   await act(() => store.dispatch(syncNow()))
 
   await waitFor(() => expect(screen.queryByText(SESSION.title)).not.toBeOnTheScreen())
+})
+
+it('scrolls to the top when its tab is pressed again', async () => {
+  await openFeed()
+  ScrollView.prototype.scrollTo.mockClear()
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Feed' }))
+
+  await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 })))
 })
 
 describe('offline', () => {

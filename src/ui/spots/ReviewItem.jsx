@@ -37,6 +37,7 @@ export function ReviewItem({ review, numberOfLines }) {
         </Touchable>
         {!isOwn && (
           <ReportButton
+            key={review.id}
             itemType="review"
             itemId={review.id}
             variant="plain"
