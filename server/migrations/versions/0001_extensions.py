@@ -6,10 +6,15 @@ revision = "0001_extensions"
 down_revision = None
 
 # Each body is in the SQL-standard form, which binds its names at creation and so survives a dump and restore.
+# Adding a full turn rounds off an angle such as 1e-320, for which PostgreSQL would raise an underflow error.
 CREATE_UNIT_VECTOR = """
 CREATE FUNCTION unit_vector(lat double precision, lon double precision) RETURNS cube
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN cube(ARRAY[cos(radians(lat)) * cos(radians(lon)), cos(radians(lat)) * sin(radians(lon)), sin(radians(lat))])
+RETURN cube(ARRAY[
+    cosd(lat + 360) * cosd(lon + 360),
+    cosd(lat + 360) * sind(lon + 360),
+    sind(lat + 360)
+])
 """
 
 # Lower case without accents or punctuation, with a space before each word.

@@ -113,3 +113,10 @@ def test_text_matches_are_nearest_first_whether_few_or_many(app, rider, monkeypa
     create_spots(app, [build_spot_entry(f"bay-{lat}", name="Windy Bay", lat=lat, lon=0) for lat in (10, 20, 30)])
 
     assert search_ids(rider, text="windy", lat=24, lon=0) == ["bay-20", "bay-30", "bay-10"]
+
+
+@pytest.mark.parametrize(("lat", "lon"), [(5e-324, 0), (0, 5e-324), (90, 1e-310)])
+def test_search_from_a_subnormal_coordinate_finds_a_spot(app, rider, lat, lon):
+    spot_id = create_spot(app, lat=round(lat), lon=0)
+
+    assert search_ids(rider, lat=lat, lon=lon) == [spot_id]
