@@ -60,7 +60,7 @@ export function simulateLoop({ durationSec, cruiseSpeedMs, random }) {
   )
   const getRelief = createWave(random, [FULL_TURN_RAD / 2, FULL_TURN_RAD / 5])
   const getEffort = createWave(random, [29, 113, 420])
-  const locate = (angleRad) => {
+  const computePosition = (angleRad) => {
     const distanceM = radiusM * (1 + getOutline(angleRad) * 0.45)
     return {
       alongshoreM: distanceM * Math.sin(angleRad),
@@ -74,7 +74,7 @@ export function simulateLoop({ durationSec, cruiseSpeedMs, random }) {
   let angleRad = 0
   let speedMs = 0
   for (let second = 0; second <= durationSec; second += 1) {
-    const [here, ahead] = [locate(angleRad), locate(angleRad + angleStepRad)]
+    const [here, ahead] = [computePosition(angleRad), computePosition(angleRad + angleStepRad)]
     samples.push({ ...here, speedMs })
     const stepM = Math.hypot(ahead.alongshoreM - here.alongshoreM, ahead.seawardM - here.seawardM)
     const slope = (ahead.altM - here.altM) / stepM

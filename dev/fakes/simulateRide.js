@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid'
+import { v4 as generateUuid } from 'uuid'
 
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '../../src/domain/geo'
 import { computeJumpHeightM } from '../../src/domain/jumps/createJumpDetector'
@@ -71,7 +71,7 @@ function simulateJumps({ points, cruiseSpeedMs, maxAirtimeSec, random }) {
 /** Depends on `takeoffT` too, so that rides with one seed on different days share no id. */
 function createJumpId(takeoffT, random) {
   const randomForId = createRandom(takeoffT / 1000 + random() * 2 ** 31)
-  return createUuid({ random: Uint8Array.from({ length: 16 }, () => randomForId() * 256) })
+  return generateUuid({ random: Uint8Array.from({ length: 16 }, () => randomForId() * 256) })
 }
 
 function convertToPosition({ lat, lon, seawardDeg }, { alongshoreM, seawardM }) {

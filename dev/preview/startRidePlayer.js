@@ -7,7 +7,7 @@ const SIMULATED_DURATION_SEC = 3 * 3600
 const WALKING_SPEED_MS = 2
 const DEFAULT_ACCURACY_M = 5
 const SEA_LEVEL_HPA = 1013.25
-const HPA_PER_METRE = 0.12
+const HPA_PER_METER = 0.12
 
 /**
  * Plays the receiver and the sensors of the preview: a simulated ride of the sport being recorded, or `replayPoints`.
@@ -48,7 +48,7 @@ export function startRidePlayer({ services: { clock, location, sensors }, store 
 
   function emitFix({ lat, lon, altM, speedMs, accuracyM }, t = clock.now()) {
     if (!controls.hasSignal) return
-    if (altM !== null) sensors.emitPressure({ t, pressureHpa: SEA_LEVEL_HPA - altM * HPA_PER_METRE })
+    if (altM !== null) sensors.emitPressure({ t, pressureHpa: SEA_LEVEL_HPA - altM * HPA_PER_METER })
     location.emitFix({ t, lat, lon, altM, speedMs, accuracyM: accuracyM ?? DEFAULT_ACCURACY_M, batteryLevel: 0.8 })
   }
 

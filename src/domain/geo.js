@@ -35,3 +35,13 @@ export function computeBounds(positions) {
   }
   return bounds.west < -180 ? { ...bounds, west: bounds.west + 360, east: bounds.east + 360 } : bounds
 }
+
+/** Returns the bounds of a session's preview, or null if it has no vertex. */
+export function computePreviewBounds(preview) {
+  return computeBounds(preview.flat().map(([lon, lat]) => ({ lon, lat })))
+}
+
+/** Rounds a `{ lat, lon }` position. One digit is about 10 km, two 1 km, and four 10 m. */
+export function roundPosition({ lat, lon }, fractionDigitCount) {
+  return { lat: Number(lat.toFixed(fractionDigitCount)), lon: Number(lon.toFixed(fractionDigitCount)) }
+}

@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid'
+import { v4 as generateUuid } from 'uuid'
 
 import { computeDistanceM } from '../domain/geo'
 import { createJumpDetector } from '../domain/jumps/createJumpDetector'
@@ -82,7 +82,7 @@ export function createRide({ track, isPaused, lapDistanceM }) {
     if (!flight) return false
     const fix = lastAcceptedFix && flight.takeoffT - lastAcceptedFix.t < GPS_LOST_AFTER_MS ? lastAcceptedFix : null
     const distanceM = fix ? (speedMs ?? 0) * flight.airtimeSec : 0
-    const jump = { id: createUuid(), ...flight, distanceM, lat: fix?.lat ?? null, lon: fix?.lon ?? null }
+    const jump = { id: generateUuid(), ...flight, distanceM, lat: fix?.lat ?? null, lon: fix?.lon ?? null }
     // A new array, because the store freezes the one that it is given.
     track.jumps = [...track.jumps, jump]
     return true

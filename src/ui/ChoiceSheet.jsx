@@ -1,5 +1,4 @@
-import { Icon } from './Icon'
-import { ListRow } from './ListRow'
+import { RadioRow } from './RadioRow'
 import { Sheet } from './Sheet'
 
 /** Picks one of `options`, each `{ value, label, description?, icon? }`, and closes. */
@@ -11,14 +10,12 @@ export function ChoiceSheet({ options, value, onChange, onClose, ...props }) {
   return (
     <Sheet isFlush onClose={onClose} {...props}>
       {options.map((option) => (
-        <ListRow
+        <RadioRow
           key={String(option.value)}
-          role="radio"
-          aria-checked={option.value === value}
+          isSelected={option.value === value}
           icon={option.icon}
           title={option.label}
           subtitle={option.description}
-          trailing={option.value === value && <Icon name="check" color="primary" />}
           onPress={() => selectOption(option)}
         />
       ))}

@@ -6,9 +6,9 @@ import { TextField } from './TextField'
 
 /**
  * A TextField bound to a react-hook-form `control`. `schema` names the server's request schema, whose length limits
- * for the field `name` then apply here too; `rules` adds to them.
+ * for the field `name` then apply here too; `rules` adds to them. `isRequired` also rejects blank text.
  */
-export function FormTextField({ control, name, schema, rules, ...props }) {
+export function FormTextField({ control, name, schema, rules, isRequired, ...props }) {
   const { t } = useTranslation()
   const { minLength, maxLength } = fieldLimits[schema]?.[name] ?? {}
   const { field, fieldState } = useController({
@@ -20,6 +20,7 @@ export function FormTextField({ control, name, schema, rules, ...props }) {
         minLength: { value: minLength, message: t('validation.minLength', { limit: minLength }) },
       }),
       ...(maxLength && { maxLength: { value: maxLength, message: t('validation.maxLength', { limit: maxLength }) } }),
+      ...(isRequired && { validate: (text) => text.trim() !== '' || t('validation.required') }),
       ...rules,
     },
   })

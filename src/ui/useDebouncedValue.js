@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react'
 
 const TYPING_DELAY_MS = 250
 
-/** Returns `value` once it has stopped changing, so that a search is not sent for every keystroke. */
-export function useDebouncedValue(value) {
+/** Returns `value` once it has not changed for `delayMs`, so that a search is not sent for every keystroke. */
+export function useDebouncedValue(value, delayMs = TYPING_DELAY_MS) {
   const [settledValue, setSettledValue] = useState(value)
   useEffect(() => {
-    const timer = setTimeout(() => setSettledValue(value), TYPING_DELAY_MS)
+    const timer = setTimeout(() => setSettledValue(value), delayMs)
     return () => clearTimeout(timer)
-  }, [value])
+  }, [value, delayMs])
   return settledValue
 }

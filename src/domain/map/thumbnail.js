@@ -25,16 +25,16 @@ export function layOutThumbnail(preview, { width, height }) {
   const padding = 2 * PADDING_RATIO * Math.min(width, height)
   const scale = Math.min((width - padding) / xRange.span, (height - padding) / yRange.span)
   const [left, top] = [xRange.center - width / scale / 2, yRange.center - height / scale / 2]
-  const toPicture = ([x, y]) => [(x - left) * scale, (y - top) * scale]
+  const projectToPicture = ([x, y]) => [(x - left) * scale, (y - top) * scale]
 
   const zoom = Math.max(0, Math.floor(Math.log2(scale / Math.max(width, height))))
   const tileCount = 2 ** zoom
   const [tileX, tileY] = [Math.floor(left * tileCount), Math.max(0, Math.floor(top * tileCount))]
   return {
-    shadePaths: buildShadePaths(lines, toPicture),
-    endPosition: toPicture(vertices.at(-1)),
+    shadePaths: buildShadePaths(lines, projectToPicture),
+    endPosition: projectToPicture(vertices.at(-1)),
     block: { zoom, x: (tileX + tileCount) % tileCount, y: tileY },
-    blockOrigin: toPicture([tileX / tileCount, tileY / tileCount]),
+    blockOrigin: projectToPicture([tileX / tileCount, tileY / tileCount]),
     blockScale: (BLOCK_TILE_COUNT * scale) / tileCount / BLOCK_EXTENT,
   }
 }
@@ -44,10 +44,10 @@ function measureRange(values) {
   return { center: (min + max) / 2, span: Math.max(max - min, MIN_SPAN) }
 }
 
-function buildShadePaths(lines, toPicture) {
+function buildShadePaths(lines, projectToPicture) {
   const paths = []
   for (const line of lines) {
-    const coordinates = line.map((vertex) => toPicture(vertex).map((value) => value.toFixed(1)))
+    const coordinates = line.map((vertex) => projectToPicture(vertex).map((value) => value.toFixed(1)))
     for (let index = 1; index < line.length; index++) {
       const shadeIndex = line[index][2]
       paths[shadeIndex] = `${paths[shadeIndex] ?? ''}M${coordinates[index - 1]}L${coordinates[index]}`

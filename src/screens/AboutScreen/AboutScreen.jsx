@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useServices } from '../../services/ServicesContext'
 import { AppText, Card, Icon, ListRow, Screen, WindLines } from '../../ui'
 import { LegalLinks } from '../../ui/accounts/LegalLinks'
-import { useOpenUrl } from '../../ui/accounts/useOpenUrl'
+import { useOpenUrl } from '../../ui/useOpenUrl'
 
 // A credit keeps the wording that its licence asks for, so it is not translated.
 const CREDITS = [

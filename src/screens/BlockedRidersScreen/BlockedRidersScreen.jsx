@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useUnblockRiderMutation } from '../../store/api/generated/api'
 import { useBlockedRiderPagesInfiniteQuery } from '../../store/community/communityApi'
-import { Avatar, Button, Card, EmptyState, ListRow, Screen, useToast } from '../../ui'
-import { PagedList } from '../../ui/PagedList'
+import { Avatar, Button, Card, EmptyState, ListRow, PagedList, Screen, useToast } from '../../ui'
 
 export function BlockedRidersScreen() {
   const { t } = useTranslation()

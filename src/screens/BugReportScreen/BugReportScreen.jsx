@@ -46,7 +46,7 @@ export function BugReportScreen({ navigation }) {
         control={control}
         name="text"
         schema="BugReportRequest"
-        rules={{ validate: (text) => text.trim() !== '' || t('validation.required') }}
+        isRequired
         label={t('bugReport.text')}
       />
       <Card title={t('bugReport.screenshots')}>

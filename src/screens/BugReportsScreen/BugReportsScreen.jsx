@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { useListBugReportPagesInfiniteQuery } from '../../store/bugReports/bugReportsApi'
-import { AppText, Card, EmptyState, ListRow, Screen } from '../../ui'
+import { AppText, Card, EmptyState, ListRow, PagedList, Screen } from '../../ui'
 import { PhotoStrip } from '../../ui/media/PhotoStrip'
 import { RiderAvatar } from '../../ui/media/RiderAvatar'
-import { PagedList } from '../../ui/PagedList'
 import { useFormatters } from '../../ui/useFormatters'
 
 /** For moderators. */

@@ -5,10 +5,8 @@ import { v4 as generateUuid } from 'uuid'
 import { useAddCommentMutation } from '../../store/api/generated/api'
 import fieldLimits from '../../store/api/generated/fieldLimits.json'
 import { useCommentPagesInfiniteQuery } from '../../store/community/communityApi'
-import { EmptyState, Screen, useToast } from '../../ui'
+import { Composer, EmptyState, PagedList, Screen, useToast } from '../../ui'
 import { CommentRow } from '../../ui/community/CommentRow'
-import { Composer } from '../../ui/Composer'
-import { PagedList } from '../../ui/PagedList'
 import { useDiscardPrompt } from '../../ui/useDiscardPrompt'
 
 export function CommentsScreen({ route }) {

@@ -48,8 +48,8 @@ function Conversation({ id, navigation }) {
   }, [dispatch, id])
 
   if (!conversation) {
-    const reload = () => Promise.all([dispatch(refreshConversations(id)), thread.refetch()])
-    return <PendingConversation error={thread.error} onRetry={reload} />
+    const reloadConversation = () => Promise.all([dispatch(refreshConversations(id)), thread.refetch()])
+    return <PendingConversation error={thread.error} onRetry={reloadConversation} />
   }
   const isGroup = conversation.kind === 'group'
   const presence = conversation.isOnline && isPhoneOnline ? t('messages.online') : null

@@ -3,8 +3,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { conversationRead, selectConversation } from '../../store/messages/conversationsSlice'
 import { useHistoryPagesInfiniteQuery, useReadThreadQuery } from '../../store/messages/threadApi'
-import { useIsScreenVisible } from '../../ui'
-import { useIsAppActive } from '../../ui/recording/useIsAppActive'
+import { useIsOnDisplay } from '../../ui/useIsOnDisplay'
 
 // The size of the server's page, so that the list keeps its length when the first page arrives.
 const INITIAL_MESSAGE_COUNT = 40
@@ -36,10 +35,9 @@ export function useThread(conversationId) {
 
 function useReadPosition(id, sequence) {
   const dispatch = useDispatch()
-  const isScreenVisible = useIsScreenVisible()
-  const isInForeground = useIsAppActive()
+  const isOnDisplay = useIsOnDisplay()
   const isUnread = useSelector((state) => selectConversation(state, id)?.lastReadSequence < sequence)
   useEffect(() => {
-    if (isScreenVisible && isInForeground && isUnread) dispatch(conversationRead({ id, sequence }))
-  }, [dispatch, id, sequence, isScreenVisible, isInForeground, isUnread])
+    if (isOnDisplay && isUnread) dispatch(conversationRead({ id, sequence }))
+  }, [dispatch, id, sequence, isOnDisplay, isUnread])
 }

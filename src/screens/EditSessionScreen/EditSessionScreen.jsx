@@ -1,13 +1,12 @@
-import { useState } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { getSport } from '../../domain/sports'
 import { useGetLocalTrackQuery, useUpdateSessionMutation } from '../../store/sessions/sessionsApi'
-import { Button, Card, ListRow, Screen, useToast } from '../../ui'
-import { listChangedFields, SessionDetailsFields, toDetailsValues } from '../../ui/session/SessionDetailsFields'
+import { Button, Card, Screen, useToast } from '../../ui'
+import { convertToFormValues, listChangedFields, SessionDetailsFields } from '../../ui/session/SessionDetailsFields'
 import { SessionLoader } from '../../ui/session/SessionLoader'
-import { SportPickerSheet } from '../../ui/sports/SportPickerSheet'
+import { SportPickerRow } from '../../ui/sports/SportPickerRow'
 import { useDiscardPrompt } from '../../ui/useDiscardPrompt'
 import { JumpsField } from './components/JumpsField'
 
@@ -27,12 +26,11 @@ function SessionEditor({ session, onDone }) {
   const hasJumps = session.jumps.length > 0
   const { currentData: track } = useGetLocalTrackQuery(session.id, { skip: !hasJumps })
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: { ...toDetailsValues(session), sportId: session.sportId, deletedJumpIds: [] },
+    defaultValues: { ...convertToFormValues(session), sportId: session.sportId, deletedJumpIds: [] },
   })
   const { discardSheet, allowLeaving } = useDiscardPrompt(formState.isDirty)
   const sportField = useController({ control, name: 'sportId' }).field
   const sport = getSport(sportField.value)
-  const [isPickingSport, setIsPickingSport] = useState(false)
   const firstVertex = session.preview[0]?.[0]
 
   const saveChanges = async (values) => {
@@ -58,12 +56,7 @@ function SessionEditor({ session, onDone }) {
   return (
     <Screen title={t('editing.editTitle')} footer={footer}>
       <Card isFlush>
-        <ListRow
-          icon={sport.icon}
-          title={t('logbook.sport')}
-          value={t(`sports.${sport.id}`)}
-          onPress={() => setIsPickingSport(true)}
-        />
+        <SportPickerRow title={t('logbook.sport')} value={sport.id} onChange={sportField.onChange} />
       </Card>
       <SessionDetailsFields
         control={control}
@@ -71,12 +64,6 @@ function SessionEditor({ session, onDone }) {
         titlePlaceholder={t(`sports.${sport.id}`)}
       />
       {hasJumps && <JumpsField control={control} session={session} sport={sport} isDisabled={!track} />}
-      <SportPickerSheet
-        isVisible={isPickingSport}
-        value={sport.id}
-        onChange={sportField.onChange}
-        onClose={() => setIsPickingSport(false)}
-      />
       {discardSheet}
     </Screen>
   )

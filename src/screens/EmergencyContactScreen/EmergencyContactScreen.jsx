@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
-import { v4 as createUuid } from 'uuid'
+import { v4 as generateUuid } from 'uuid'
 
 import { parsePhoneNumber } from '../../domain/safety/phoneNumber'
 import { selectContacts } from '../../store/safety/contactsSlice'
@@ -44,7 +44,7 @@ export function EmergencyContactScreen({ route, navigation }) {
         control={control}
         name="name"
         schema="EmergencyContactRequest"
-        rules={{ validate: (name) => name.trim() !== '' || t('validation.required') }}
+        isRequired
         label={t('safety.form.name')}
         autoCapitalize="words"
       />
@@ -80,7 +80,7 @@ export function EmergencyContactScreen({ route, navigation }) {
 
 function createContact(rider) {
   return {
-    id: createUuid(),
+    id: generateUuid(),
     name: rider?.displayName ?? '',
     phoneNumber: null,
     riderId: rider?.id ?? null,

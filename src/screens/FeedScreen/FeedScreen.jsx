@@ -4,18 +4,17 @@ import { View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
 import { syncNow } from '../../store/sync/syncThunks'
-import { IconButton, Screen, SegmentedControl, useStyles } from '../../ui'
+import { IconButton, PagedList, Screen, SegmentedControl, useStyles } from '../../ui'
 import { FeedCard } from '../../ui/community/FeedCard'
 import { LiveFeedCard } from '../../ui/live/LiveFeedCard'
 import { useLiveFeedRides } from '../../ui/live/useLiveRides'
 import { NotificationsButton } from '../../ui/notifications/NotificationsButton'
-import { PagedList } from '../../ui/PagedList'
 import { FirstSessionPrompt } from '../../ui/session/FirstSessionPrompt'
 import { SuggestedRiders } from './components/SuggestedRiders'
 import { useFeed } from './useFeed'
 
 // Suggestions lead the feed until the rider follows this many others.
-const SETTLED_FOLLOWING_COUNT = 3
+const MIN_FOLLOWEE_COUNT_WITHOUT_SUGGESTIONS = 3
 
 export function FeedScreen({ navigation }) {
   const { t } = useTranslation()
@@ -43,7 +42,7 @@ export function FeedScreen({ navigation }) {
       <NotificationsButton />
     </>
   )
-  const showsSuggestions = scope === 'following' && followingCount < SETTLED_FOLLOWING_COUNT
+  const showsSuggestions = scope === 'following' && followingCount < MIN_FOLLOWEE_COUNT_WITHOUT_SUGGESTIONS
 
   return (
     <Screen isTab title={t('tabs.feed')} actions={actions} isScrollable={false}>

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next'
 
 import { useApproveFollowerMutation, useRemoveFollowerMutation } from '../../store/api/generated/api'
 import { useFollowRequestPagesInfiniteQuery } from '../../store/community/communityApi'
-import { Button, EmptyState, IconButton, Screen, useIsNarrowWindow, useToast } from '../../ui'
+import { Button, EmptyState, IconButton, PagedList, Screen, useIsNarrowWindow, useToast } from '../../ui'
 import { RiderRow } from '../../ui/community/RiderRow'
-import { PagedList } from '../../ui/PagedList'
 
 export function FollowRequestsScreen() {
   const { t } = useTranslation()

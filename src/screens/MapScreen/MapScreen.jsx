@@ -62,12 +62,12 @@ function LayeredMap({ position, mapCamera, isLocating, onLocate, onStylePress })
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
-  const { camera, area, zoom, onViewportChange, showHome, zoomInOn } = mapCamera
+  const { camera, area, zoom, onViewportChange, showHome, zoomToCluster } = mapCamera
   // `{ spot }`, `{ station }` or null.
   const [selection, setSelection] = useState(null)
 
   const layerOptions = { area, zoom, selection, onSelect: setSelection }
-  const spots = useSpotMarkers({ ...layerOptions, onClusterPress: zoomInOn })
+  const spots = useSpotMarkers({ ...layerOptions, onClusterPress: zoomToCluster })
   const stations = useStationMarkers({ ...layerOptions, obstacles: spots.positions })
   const liveRiderMarkers = useLiveRiderMarkers({ area, zoom })
   const windMap = useWindMap({ area, zoom })

@@ -38,6 +38,6 @@ export function useMapCamera(position) {
     },
     showPosition: (target) => setRequestedCamera(buildCamera(target, Math.max(POSITION_ZOOM, viewport.zoom))),
     showHome: () => home && setRequestedCamera(buildCamera(home, REGION_ZOOM)),
-    zoomInOn: (target) => setRequestedCamera(buildCamera(target, viewport.zoom + CLUSTER_ZOOM_STEP)),
+    zoomToCluster: (target) => setRequestedCamera(buildCamera(target, viewport.zoom + CLUSTER_ZOOM_STEP)),
   }
 }

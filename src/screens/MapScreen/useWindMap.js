@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react'
 import { useSelector } from 'react-redux'
 
 import { clamp } from '../../domain/clamp'
+import { HOUR_MS } from '../../domain/durations'
 import { getWorldSizeDp } from '../../domain/map/viewport'
 import { buildWindArrows } from '../../domain/map/windArrows'
 import { useServices } from '../../services/ServicesContext'
@@ -13,8 +14,6 @@ import { useDebouncedValue } from '../../ui/useDebouncedValue'
 import { useIsPremium } from '../../ui/useIsPremium'
 import { useNow } from '../../ui/useNow'
 import { useWeatherQueryOptions } from '../../ui/wind/useWeatherQueryOptions'
-
-export const HOUR_MS = 3_600_000
 
 const MAX_FORECAST_DURATION_MS = 72 * HOUR_MS
 const ARROW_SPACING_DP = 46

@@ -23,7 +23,7 @@ function MediaViewer({ mediaIds, initialIndex = 0, onClose }) {
   const insets = useSafeAreaInsets()
   const [index, setIndex] = useState(initialIndex)
   const lastIndex = mediaIds.length - 1
-  const moveBy = (step) => setIndex(clamp(index + step, 0, lastIndex))
+  const shiftIndex = (step) => setIndex(clamp(index + step, 0, lastIndex))
   const safeArea = {
     paddingTop: insets.top,
     paddingRight: insets.right,
@@ -35,7 +35,7 @@ function MediaViewer({ mediaIds, initialIndex = 0, onClose }) {
       <View style={styles.header}>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>
-      <MediaPage key={mediaIds[index]} mediaId={mediaIds[index]} onSwipe={moveBy} />
+      <MediaPage key={mediaIds[index]} mediaId={mediaIds[index]} onSwipe={shiftIndex} />
       <View style={styles.footer}>
         {lastIndex > 0 && (
           <>
@@ -43,7 +43,7 @@ function MediaViewer({ mediaIds, initialIndex = 0, onClose }) {
               icon="chevron-left"
               label={t('media.previous')}
               disabled={index === 0}
-              onPress={() => moveBy(-1)}
+              onPress={() => shiftIndex(-1)}
             />
             <AppText variant="figureSmall" aria-live="polite">
               {t('media.position', { number: index + 1, total: mediaIds.length })}
@@ -52,7 +52,7 @@ function MediaViewer({ mediaIds, initialIndex = 0, onClose }) {
               icon="chevron-right"
               label={t('media.next')}
               disabled={index === lastIndex}
-              onPress={() => moveBy(1)}
+              onPress={() => shiftIndex(1)}
             />
           </>
         )}

@@ -2,8 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useModerationPagesInfiniteQuery } from '../../store/community/communityApi'
-import { EmptyState, Screen, SegmentedControl } from '../../ui'
-import { PagedList } from '../../ui/PagedList'
+import { EmptyState, PagedList, Screen, SegmentedControl } from '../../ui'
 import { CaseCard } from './components/CaseCard'
 
 export function ModerationScreen() {

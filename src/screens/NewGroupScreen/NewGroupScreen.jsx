@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { v4 as createUuid } from 'uuid'
+import { v4 as generateUuid } from 'uuid'
 
 import { useCreateGroupMutation } from '../../store/api/generated/api'
 import { Button, Screen, useToast } from '../../ui'
@@ -14,7 +14,7 @@ export function NewGroupScreen({ navigation }) {
   const { showError } = useToast()
   const [createGroup, { isLoading }] = useCreateGroupMutation()
   // One id for every attempt, so that a retry after a lost response makes no second group.
-  const [id] = useState(() => createUuid())
+  const [id] = useState(() => generateUuid())
   const [riders, setRiders] = useState([])
   const { control, handleSubmit, formState } = useForm({ defaultValues: { title: '' } })
   const { discardSheet, allowLeaving } = useDiscardPrompt(formState.isDirty || riders.length > 0)

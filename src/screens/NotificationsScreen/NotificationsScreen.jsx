@@ -5,8 +5,7 @@ import { View } from 'react-native'
 import { resolveAppLink } from '../../domain/appLinks'
 import { useMarkNotificationsReadMutation } from '../../store/api/generated/api'
 import { useNotificationPagesInfiniteQuery } from '../../store/notifications/notificationsApi'
-import { AppText, Card, EmptyState, Icon, Screen, useStyles } from '../../ui'
-import { PagedList } from '../../ui/PagedList'
+import { AppText, Card, EmptyState, Icon, PagedList, Screen, useStyles } from '../../ui'
 import { useFormatters } from '../../ui/useFormatters'
 
 const ICONS_BY_KIND = {

@@ -4,8 +4,8 @@ import { useDispatch } from 'react-redux'
 import { useServices } from '../../services/ServicesContext'
 import { useGetLocationPermissionQuery } from '../../store/recording/recordingApi'
 import { startRecording } from '../../store/recording/recordingThunks'
-import { useIsScreenVisible, useToast } from '../../ui'
-import { useIsAppActive } from '../../ui/recording/useIsAppActive'
+import { useToast } from '../../ui'
+import { useIsOnDisplay } from '../../ui/useIsOnDisplay'
 
 /** The steps from Start to a ride: our disclosure, the system's prompt, and an explanation if location is unusable. */
 export function useRideStart({ sportId, onStarted }) {
@@ -18,7 +18,7 @@ export function useRideStart({ sportId, onStarted }) {
   const [prompt, setPrompt] = useState({ sheet: null, permission: 'denied', startsRide: false })
   const closeSheet = () => setPrompt((current) => ({ ...current, sheet: null }))
 
-  async function continueWith(readPermission, startsRide) {
+  async function handlePermission(readPermission, startsRide) {
     setIsStarting(startsRide)
     try {
       const currentPermission = await readPermission()
@@ -42,14 +42,14 @@ export function useRideStart({ sportId, onStarted }) {
   return {
     permission,
     isStarting,
-    startRide: () => continueWith(location.getPermission, true),
-    enableLocation: () => continueWith(location.getPermission, false),
+    startRide: () => handlePermission(location.getPermission, true),
+    enableLocation: () => handlePermission(location.getPermission, false),
     disclosure: {
       isVisible: prompt.sheet === 'disclosure',
       onClose: closeSheet,
       onAccept() {
         closeSheet()
-        continueWith(location.requestPermission, prompt.startsRide)
+        handlePermission(location.requestPermission, prompt.startsRide)
       },
     },
     problem: { isVisible: prompt.sheet === 'problem', permission: prompt.permission, onClose: closeSheet },
@@ -59,10 +59,9 @@ export function useRideStart({ sportId, onStarted }) {
 /** Reads the permission again whenever the rider comes back, perhaps from the system settings. */
 function useLocationPermission() {
   const { data: permission, refetch } = useGetLocationPermissionQuery()
-  const isScreenVisible = useIsScreenVisible()
-  const isAppActive = useIsAppActive()
+  const isOnDisplay = useIsOnDisplay()
   useEffect(() => {
-    if (isScreenVisible && isAppActive) refetch()
-  }, [isScreenVisible, isAppActive, refetch])
+    if (isOnDisplay) refetch()
+  }, [isOnDisplay, refetch])
   return { permission, reloadPermission: refetch }
 }

@@ -5,10 +5,9 @@ import { useSelector } from 'react-redux'
 import { useRemoveFollowerMutation } from '../../store/api/generated/api'
 import { selectUserId } from '../../store/auth/authSlice'
 import { useConnectionPagesInfiniteQuery } from '../../store/community/communityApi'
-import { Button, ConfirmSheet, EmptyState, IconButton, Screen, useToast } from '../../ui'
+import { Button, ConfirmSheet, EmptyState, IconButton, PagedList, Screen, useToast } from '../../ui'
 import { FollowButton } from '../../ui/community/FollowButton'
 import { RiderRow } from '../../ui/community/RiderRow'
-import { PagedList } from '../../ui/PagedList'
 
 /** The followers of a rider, or the riders that they follow, by `relation`. */
 export function RiderConnectionsScreen({ route, navigation }) {

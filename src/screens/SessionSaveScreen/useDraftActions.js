@@ -6,7 +6,7 @@ import { useUpdateDraftMutation } from '../../store/recording/recordingApi'
 import { continueRecording } from '../../store/recording/recordingThunks'
 import { useDeleteSessionMutation, useSaveSessionMutation } from '../../store/sessions/sessionsApi'
 import { useToast } from '../../ui'
-import { fromDetailsValues } from '../../ui/session/SessionDetailsFields'
+import { convertToSessionFields } from '../../ui/session/SessionDetailsFields'
 
 /** The ways out of Session save. A failure shows a toast and keeps the form. `getValues` reads the form. */
 export function useDraftActions(sessionId, getValues) {
@@ -20,7 +20,9 @@ export function useDraftActions(sessionId, getValues) {
   // What the rider typed stays with the draft. The update has no effect once the draft is saved or discarded.
   useEffect(
     () =>
-      navigation.addListener('beforeRemove', () => updateDraft({ id: sessionId, ...fromDetailsValues(getValues()) })),
+      navigation.addListener('beforeRemove', () =>
+        updateDraft({ id: sessionId, ...convertToSessionFields(getValues()) }),
+      ),
     [navigation, sessionId, getValues, updateDraft],
   )
 

@@ -2,13 +2,12 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { LANGUAGE_NAMES } from '../../domain/languages'
-import { Card, ListRow, Screen, SwitchRow } from '../../ui'
+import { Card, ChoiceRow, ListRow, Screen, SwitchRow } from '../../ui'
 import { SignOutSheet } from '../../ui/accounts/SignOutSheet'
 import { RiderAvatar } from '../../ui/media/RiderAvatar'
 import { VisibilityRow } from '../../ui/session/VisibilityRow'
 import { describeHome } from '../../ui/settings/HomeRegionEditor'
 import { useAccountSettings } from '../../ui/settings/useAccountSettings'
-import { ChoiceRow } from './components/ChoiceRow'
 import { SubscriptionRow } from './components/SubscriptionRow'
 import { VerificationBanner } from './components/VerificationBanner'
 
@@ -60,13 +59,15 @@ export function SettingsScreen({ navigation }) {
 
       <Card isFlush title={t('settings.sections.app')}>
         <ChoiceRow
-          field="language"
+          value={user.language}
+          onChange={(language) => changeSettings({ language })}
           icon="translate"
           title={t('settings.language')}
           options={Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }))}
         />
         <ChoiceRow
-          field="appearance"
+          value={user.appearance}
+          onChange={(appearance) => changeSettings({ appearance })}
           icon="theme-light-dark"
           title={t('settings.appearance')}
           options={Object.entries(APPEARANCE_ICONS).map(([value, icon]) => ({

@@ -6,11 +6,21 @@ import { useSelector } from 'react-redux'
 import { selectUser } from '../../store/auth/authSlice'
 import { useIsPremium } from '../../ui/useIsPremium'
 import { useListSpotAlertsQuery } from '../../store/spots/spotsApi'
-import { AppText, Banner, Button, Card, EmptyState, ErrorState, ListRow, Screen, Skeleton } from '../../ui'
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  ErrorState,
+  ListRow,
+  Screen,
+  Skeleton,
+  StoredDataBanner,
+} from '../../ui'
 import { AlertButton } from '../../ui/spots/AlertButton'
 import { SpotAlertSheet } from '../../ui/spots/SpotAlertSheet'
 import { SpotPickerSheet } from '../../ui/spots/SpotPickerSheet'
-import { StoredDataBanner } from '../../ui/StoredDataBanner'
 import { useFormatters } from '../../ui/useFormatters'
 import { useRefreshControl } from '../../ui/wind/useRefreshControl'
 import { useSwitchAlertOn } from '../../ui/spots/useSwitchAlertOn'

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
+import { roundPosition } from '../../domain/geo'
 import { selectHomePosition } from '../../store/spots/spotDownloads'
 import { IconButton, Screen, SegmentedControl, useStyles } from '../../ui'
 import { useLocatePhone } from '../../ui/useLocatePhone'
@@ -12,7 +13,7 @@ import { SpotSearch } from './components/SpotSearch'
 const MODES = ['search', 'bestWind']
 
 // Two decimals are about 1 km, which is enough to sort spots and does not send the rider's address.
-const roundPosition = ({ lat, lon }) => ({ lat: Number(lat.toFixed(2)), lon: Number(lon.toFixed(2)) })
+const POSITION_DIGIT_COUNT = 2
 
 export function SpotFinderScreen({ route }) {
   const { t } = useTranslation()
@@ -25,7 +26,7 @@ export function SpotFinderScreen({ route }) {
     onLocated: setPosition,
     failureMessage: t('explore.locateFailed'),
   })
-  const origin = position ? roundPosition(position) : home
+  const origin = position ? roundPosition(position, POSITION_DIGIT_COUNT) : home
 
   return (
     <Screen

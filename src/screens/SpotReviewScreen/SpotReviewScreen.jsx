@@ -28,15 +28,15 @@ export function SpotReviewScreen({ navigation, route }) {
   const [deleteReview] = useDeleteReviewMutation()
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false)
 
-  const closeAfter = async (request, successMessage) => {
+  const closeOnSuccess = async (request, successMessage) => {
     const { error } = await request
     if (error) return setFormError(t, form, error)
     showMessage(successMessage)
     allowLeaving()
     navigation.goBack()
   }
-  const submit = form.handleSubmit((reviewRequest) =>
-    closeAfter(saveReview({ spotId, reviewRequest }), t('reviews.saved')),
+  const submitForm = form.handleSubmit((reviewRequest) =>
+    closeOnSuccess(saveReview({ spotId, reviewRequest }), t('reviews.saved')),
   )
 
   const footer = (
@@ -45,7 +45,7 @@ export function SpotReviewScreen({ navigation, route }) {
       <Button
         label={review ? t('common.save') : t('reviews.post')}
         isLoading={formState.isSubmitting}
-        onPress={submit}
+        onPress={submitForm}
       />
     </>
   )
@@ -87,7 +87,7 @@ export function SpotReviewScreen({ navigation, route }) {
         isVisible={isConfirmingDeletion}
         title={t('reviews.deleteQuestion')}
         confirmLabel={t('common.delete')}
-        onConfirm={() => closeAfter(deleteReview({ spotId }), t('reviews.deleted'))}
+        onConfirm={() => closeOnSuccess(deleteReview({ spotId }), t('reviews.deleted'))}
         onClose={() => setIsConfirmingDeletion(false)}
       />
       {discardSheet}

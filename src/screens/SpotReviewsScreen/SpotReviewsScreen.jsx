@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { useListReviewPagesInfiniteQuery } from '../../store/spots/spotsApi'
-import { Card, EmptyState, Screen } from '../../ui'
-import { PagedList } from '../../ui/PagedList'
+import { Card, EmptyState, PagedList, Screen } from '../../ui'
 import { ReviewItem } from '../../ui/spots/ReviewItem'
 
 export function SpotReviewsScreen({ route: { params } }) {

@@ -40,7 +40,7 @@ function TrimEditor({ session, track, onDone }) {
   const moveEnd = (endT) => setRange(({ startT }) => ({ startT, endT: Math.max(startT, endT) }))
   const isDraggingStartRef = useRef(true)
   const isNearerToStart = (touchT) => timeline.getRatio(touchT) < timeline.getRatio(range.startT) + keptRatio / 2
-  const grabNearestHandle = (touchT) => {
+  const selectNearestHandle = (touchT) => {
     isDraggingStartRef.current = isNearerToStart(touchT)
   }
 
@@ -79,7 +79,7 @@ function TrimEditor({ session, track, onDone }) {
           timeZone={timeZone}
           cursorTimes={[range.startT, range.endT]}
           keptRange={range}
-          onScrubStart={grabNearestHandle}
+          onScrubStart={selectNearestHandle}
           onScrub={(touchT) => (isDraggingStartRef.current ? moveStart(touchT) : moveEnd(touchT))}
         />
         <TimeStepper

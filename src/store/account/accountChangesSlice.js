@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit'
 
-import { accountDeleted } from '../auth/authSlice'
+import { removeDeletedUser } from '../auth/userEntries'
 
 /** Returns `account` with `changes`, which are merged in the way that PATCH /api/me merges them. */
 export function mergeAccountChanges(account, changes = {}) {
@@ -24,8 +24,7 @@ export const accountChangesSlice = createSlice({
       else delete state[userId]
     },
   },
-  extraReducers: (builder) =>
-    builder.addCase(accountDeleted, (state, { payload: userId }) => void delete state[userId]),
+  extraReducers: removeDeletedUser,
   selectors: { selectAccountChanges: (state, userId) => state[userId] },
 })
 

@@ -1,5 +1,5 @@
 import { addListener, createAction } from '@reduxjs/toolkit'
-import { v4 as createUuid } from 'uuid'
+import { v4 as generateUuid } from 'uuid'
 
 import { describeError } from '../../i18n/describeError'
 import { requestApi } from '../api/requestApi'
@@ -21,7 +21,7 @@ export function queueBugReport({ text, screenshotIds }) {
     const { appVersion, deviceDescription } = config
     const body = JSON.stringify({ text, screenshotIds, appVersion, deviceDescription })
     await database.executeBatch([
-      ['INSERT INTO bug_reports VALUES (?, ?, ?)', [createUuid(), selectUserId(getState()), body]],
+      ['INSERT INTO bug_reports VALUES (?, ?, ?)', [generateUuid(), selectUserId(getState()), body]],
     ])
     dispatch(bugReportQueued())
   }

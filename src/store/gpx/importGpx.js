@@ -1,5 +1,6 @@
 import { v4 as generateUuid } from 'uuid'
 
+import { roundPosition } from '../../domain/geo'
 import { GpxError } from '../../domain/gpx/GpxError'
 import { assignTrackTimes, checkGpxByteCount, readGpx } from '../../domain/gpx/readGpx'
 import { getSport } from '../../domain/sports'
@@ -55,7 +56,7 @@ async function findNearestSpot(context, { lat, lon }) {
   const cachedSpot = await readNearestSpot()
   if (cachedSpot) return cachedSpot
   // The request names an area of about 10 km, never the start, which may be the rider's home.
-  await context.dispatch(downloadSpotsAround({ lat: Number(lat.toFixed(1)), lon: Number(lon.toFixed(1)) }))
+  await context.dispatch(downloadSpotsAround(roundPosition({ lat, lon }, 1)))
   return readNearestSpot()
 }
 

@@ -1,5 +1,6 @@
 // What screens and SOS use of live sharing. Every change applies on the phone at once, offline too.
-import { selectIsTokenRevoked, selectUserId } from '../auth/authSlice'
+import { selectIsTokenRevoked } from '../auth/authSlice'
+import { dispatchForUser } from '../auth/userEntries'
 import { selectRecordingSession } from '../recording/recordingSlice'
 import { createTrackingToken } from './createTrackingToken'
 import { selectDeliveryError } from './liveDeliverySlice'
@@ -61,8 +62,4 @@ function selectIsServerUnreachable(state) {
 
 function selectCurrentRide(state) {
   return selectLiveSharing(state).rides[selectRecordingSession(state)?.id]
-}
-
-function dispatchForUser(createAction, payload) {
-  return (dispatch, getState) => void dispatch(createAction({ userId: selectUserId(getState()), ...payload }))
 }

@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit'
 
-import { accountDeleted, selectUserId } from '../auth/authSlice'
+import { selectUserId } from '../auth/authSlice'
+import { removeDeletedUser } from '../auth/userEntries'
 
 /**
  * @typedef {object} SharedRide
@@ -26,41 +27,42 @@ export const liveSharingSlice = createSlice({
     sharingInitialized(state, { payload: { userId, token } }) {
       state[userId] ??= { ...DEFAULT_SHARING, token }
     },
-    sharingSwitched: forUser((sharing, { isOn }) => {
+    sharingSwitched: reduceUserEntry((sharing, { isOn }) => {
       sharing.isSharing = isOn
       listOpenRides(sharing).forEach((ride) => changeRide(ride, { isLinkOn: isOn }))
       if (!isOn) withdrawFinishedLinks(sharing)
     }),
-    feedSwitched: forUser((sharing, { isOn }) => {
+    feedSwitched: reduceUserEntry((sharing, { isOn }) => {
       sharing.showsInFeed = isOn
       sharing.isSharing ||= isOn && listOpenRides(sharing).some((ride) => ride.isLinkOn)
       listOpenRides(sharing).forEach((ride) => changeRide(ride, {}))
     }),
-    linkEnabled: forUser((sharing) => listOpenRides(sharing).forEach((ride) => changeRide(ride, { isLinkOn: true }))),
-    linkReplaced: forUser((sharing, { token }) => {
+    linkEnabled: reduceUserEntry((sharing) =>
+      listOpenRides(sharing).forEach((ride) => changeRide(ride, { isLinkOn: true })),
+    ),
+    linkReplaced: reduceUserEntry((sharing, { token }) => {
       sharing.token = token
       listOpenRides(sharing).forEach((ride) => changeRide(ride, { token }))
       withdrawFinishedLinks(sharing)
     }),
     /** A ride that is continued or recovered keeps the link that its viewers have. */
-    rideStarted: forUser((sharing, { sessionId, sportId }) => {
+    rideStarted: reduceUserEntry((sharing, { sessionId, sportId }) => {
       sharing.rides[sessionId] ??= { sessionId, sportId, wasShared: false, revision: 0, deliveredRevision: 0 }
       const ride = sharing.rides[sessionId]
       sharing.token = ride.token ?? sharing.token
       changeRide(ride, { token: sharing.token, isLinkOn: ride.isLinkOn || sharing.isSharing, endT: null })
     }),
-    rideFinished: forUser((sharing, { sessionId, endT, finalProgress, nextToken }) => {
+    rideFinished: reduceUserEntry((sharing, { sessionId, endT, finalProgress, nextToken }) => {
       const ride = sharing.rides[sessionId]
       if (ride.token === sharing.token) sharing.token = nextToken
       changeRide(ride, { endT, finalProgress })
     }),
-    revisionDelivered: forUser((sharing, { sessionId, revision }) => {
+    revisionDelivered: reduceUserEntry((sharing, { sessionId, revision }) => {
       sharing.rides[sessionId].deliveredRevision = revision
     }),
-    rideForgotten: forUser((sharing, { sessionId }) => void delete sharing.rides[sessionId]),
+    rideForgotten: reduceUserEntry((sharing, { sessionId }) => void delete sharing.rides[sessionId]),
   },
-  extraReducers: (builder) =>
-    builder.addCase(accountDeleted, (state, { payload: userId }) => void delete state[userId]),
+  extraReducers: removeDeletedUser,
 })
 
 export const liveSharingActions = liveSharingSlice.actions
@@ -80,7 +82,7 @@ export function hasUndeliveredChange(ride) {
 }
 
 /** Returns a reducer that changes the sharing of `payload.userId`, unless that account has been deleted. */
-function forUser(changeSharing) {
+function reduceUserEntry(changeSharing) {
   return (state, { payload }) => void (state[payload.userId] && changeSharing(state[payload.userId], payload))
 }
 

@@ -1,5 +1,5 @@
 import { addListener, createAction, isAnyOf } from '@reduxjs/toolkit'
-import { v4 as createUuid } from 'uuid'
+import { v4 as generateUuid } from 'uuid'
 
 import { describeError } from '../../i18n/describeError'
 import { requestApi } from '../api/requestApi'
@@ -41,7 +41,7 @@ export function queueUpload(picked) {
     if (Math.round(picked.durationSec) > MAX_VIDEO_DURATION_SEC) return showRefusal('video_too_long')
     if (picked.byteCount > RULES_BY_KIND[picked.kind].maxByteCount) return showRefusal(`${picked.kind}_too_large`)
 
-    const id = createUuid()
+    const id = generateUuid()
     const fileName = `${id}.${RULES_BY_KIND[picked.kind].extension}`
     try {
       await services.fileSystem.storeFile(picked.uri, fileName)
@@ -57,10 +57,10 @@ export function queueUpload(picked) {
 export function startMediaUploads() {
   return (dispatch, _getState, extra) => {
     const refetchMedia = (tag) => dispatch(mediaApi.util.invalidateTags([tag]))
-    const listen = (matcher, effect) => dispatch(addListener({ matcher, effect }))
-    listen(signedIn.match, () => deleteSignedPaths(extra.services.database).then(() => refetchMedia('Media')))
-    listen(uploadSettled.match, ({ payload: id }) => refetchMedia({ type: 'Media', id }))
-    listen(isAnyOf(realtimeConnected, matchRealtimeEvent('media.ready')), () => refetchMedia('MissingMedia'))
+    const listenToAction = (matcher, effect) => dispatch(addListener({ matcher, effect }))
+    listenToAction(signedIn.match, () => deleteSignedPaths(extra.services.database).then(() => refetchMedia('Media')))
+    listenToAction(uploadSettled.match, ({ payload: id }) => refetchMedia({ type: 'Media', id }))
+    listenToAction(isAnyOf(realtimeConnected, matchRealtimeEvent('media.ready')), () => refetchMedia('MissingMedia'))
     extra.mediaUploads = dispatch(createRetryLoop({ runAttempt: (userId) => dispatch(uploadPendingFiles(userId)) }))
   }
 }

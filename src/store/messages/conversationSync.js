@@ -65,8 +65,9 @@ export function startConversationSync() {
   return async (dispatch, getState, extra) => {
     const { database } = extra.services
     const getContext = () => ({ database, userId: selectUserId(getState()) })
-    const listen = (matcher, effect) => dispatch(addListener({ matcher, effect }))
-    const listenToEvent = (type, effect) => listen(matchRealtimeEvent(type), ({ payload }) => effect(payload.payload))
+    const listenToAction = (matcher, effect) => dispatch(addListener({ matcher, effect }))
+    const listenToEvent = (type, effect) =>
+      listenToAction(matchRealtimeEvent(type), ({ payload }) => effect(payload.payload))
     const restoreList = async () => dispatch(conversationsRestored(await listStoredConversations(getContext())))
     const refreshAll = (id) => {
       dispatch(refreshConversations(id))
@@ -82,16 +83,16 @@ export function startConversationSync() {
     const { wake } = dispatch(createRetryLoop({ runAttempt }))
     extra.conversationSync = { staleIds, wake }
 
-    listen(isStoredChange, (_action, { getOriginalState }) =>
+    listenToAction(isStoredChange, (_action, { getOriginalState }) =>
       saveConversationChanges(getContext(), selectById(getOriginalState()), selectById(getState())),
     )
-    listen(signedIn.match, () => {
+    listenToAction(signedIn.match, () => {
       restoration = restoreList()
       dispatch(refreshConversations())
     })
-    listen(conversationRead.match, wake)
-    listen(isConversationResponse, ({ payload }) => dispatch(conversationReceived(payload)))
-    listen(realtimeConnected.match, () => refreshAll())
+    listenToAction(conversationRead.match, wake)
+    listenToAction(isConversationResponse, ({ payload }) => dispatch(conversationReceived(payload)))
+    listenToAction(realtimeConnected.match, () => refreshAll())
     listenToEvent('message.new', (message) => dispatch(receiveMessage(message)))
     listenToEvent('conversation.update', ({ conversationId }) => refreshAll(conversationId))
     listenToEvent('membership.update', ({ conversationId, isMuted, lastReadSequence }) => {

@@ -1,5 +1,5 @@
 import { addListener, isAnyOf } from '@reduxjs/toolkit'
-import { v4 as createUuid } from 'uuid'
+import { v4 as generateUuid } from 'uuid'
 
 import { describeError } from '../../i18n/describeError'
 import { requestApi } from '../api/requestApi'
@@ -23,7 +23,7 @@ export function queueMessage({ conversationId, text = null, mediaId = null, sess
     try {
       const media = mediaId && (await readMedia({ services, userId }, mediaId))
       const message = {
-        id: createUuid(),
+        id: generateUuid(),
         conversationId,
         text,
         mediaId,

@@ -71,7 +71,7 @@ export function startRideRecovery() {
     dispatch(
       addListener({
         predicate: (_action, state, previousState) => selectUserId(state) !== selectUserId(previousState),
-        effect: () => dispatch(handOverToCurrentUser()),
+        effect: () => dispatch(switchRideToCurrentUser()),
       }),
     )
     await dispatch(recoverRide())
@@ -79,7 +79,7 @@ export function startRideRecovery() {
 }
 
 /** Leaves the previous account's ride as its draft. If that write fails, its next sign-in recovers the ride. */
-function handOverToCurrentUser() {
+function switchRideToCurrentUser() {
   return async (dispatch, _getState, { recorder }) => {
     if (recorder) {
       const lastWrite = recorder.finish()

@@ -1,8 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit'
 
 import { MINUTE_MS } from '../../domain/durations'
+import { createUserReducer, removeDeletedUser, selectUserEntry } from '../auth/userEntries'
 import { selectRecordingSession } from '../recording/recordingSlice'
-import { createUserReducer, removeDeletedUser, selectUserEntry } from './userEntries'
 
 export const GRACE_PERIOD_MS = 15 * MINUTE_MS
 
@@ -18,22 +18,22 @@ export const GRACE_PERIOD_MS = 15 * MINUTE_MS
 
 /** `lastRevision` outlasts the check-ins, since the server ignores a revision that it has seen for a ride. */
 const DEFAULT_ENTRY = { lastRevision: 0, bySessionId: {} }
-const forUser = createUserReducer(DEFAULT_ENTRY)
+const reduceUserEntry = createUserReducer(DEFAULT_ENTRY)
 
 export const checkInsSlice = createSlice({
   name: 'checkIns',
   initialState: {},
   reducers: {
-    checkInChanged: forUser((entry, { sessionId, dueT }) => {
+    checkInChanged: reduceUserEntry((entry, { sessionId, dueT }) => {
       entry.lastRevision += 1
       entry.bySessionId[sessionId] ??= { sessionId, deliveredDueT: null, deliveredRevision: 0 }
       Object.assign(entry.bySessionId[sessionId], { dueT, revision: entry.lastRevision, hasFailed: false })
     }),
-    checkInDelivered: forCheckIn((checkIn, { revision, dueT }, entry) => {
+    checkInDelivered: reduceCheckIn((checkIn, { revision, dueT }, entry) => {
       Object.assign(checkIn, { deliveredRevision: revision, deliveredDueT: dueT, hasFailed: false })
       if (dueT === null && checkIn.revision === revision) delete entry.bySessionId[checkIn.sessionId]
     }),
-    deliveryFailed: forCheckIn((checkIn) => (checkIn.hasFailed = true)),
+    deliveryFailed: reduceCheckIn((checkIn) => (checkIn.hasFailed = true)),
   },
   extraReducers: removeDeletedUser,
 })
@@ -55,8 +55,8 @@ export function selectUnconfirmedCancellation(state) {
   return listCheckIns(state).find(({ dueT }) => dueT === null) ?? null
 }
 
-function forCheckIn(changeCheckIn) {
-  return forUser((entry, payload) => {
+function reduceCheckIn(changeCheckIn) {
+  return reduceUserEntry((entry, payload) => {
     const checkIn = entry.bySessionId[payload.sessionId]
     if (checkIn) changeCheckIn(checkIn, payload, entry)
   })

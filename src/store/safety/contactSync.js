@@ -4,12 +4,12 @@ import { MINUTE_MS } from '../../domain/durations'
 import { describeError } from '../../i18n/describeError'
 import { requestApi } from '../api/requestApi'
 import { isRetryableError } from '../api/sendApiRequest'
+import { dispatchForUser } from '../auth/userEntries'
 import { matchRealtimeEvent, realtimeConnected } from '../realtime/realtimeActions'
 import { createRetryLoop } from '../sync/createRetryLoop'
 import { toastShown } from '../toast/toastSlice'
 import { contactActions, selectContactsEntry } from './contactsSlice'
 import { sosActions } from './sosSlice'
-import { dispatchForUser } from './userEntries'
 
 const REFRESH_INTERVAL_MS = 15 * MINUTE_MS
 

@@ -1,20 +1,19 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit'
-
-import { createUserReducer, removeDeletedUser, selectUserEntry } from './userEntries'
+import { createUserReducer, removeDeletedUser, selectUserEntry } from '../auth/userEntries'
 
 /** `contacts` and `roles` are the server's. `changesById` holds each unsent contact, or null for a removal. */
 const DEFAULT_ENTRY = { isLoaded: false, contacts: [], roles: [], changesById: {} }
-const forUser = createUserReducer(DEFAULT_ENTRY)
+const reduceUserEntry = createUserReducer(DEFAULT_ENTRY)
 
 export const contactsSlice = createSlice({
   name: 'emergencyContacts',
   initialState: {},
   reducers: {
-    contactsReceived: forUser((entry, { contacts, roles }) =>
+    contactsReceived: reduceUserEntry((entry, { contacts, roles }) =>
       Object.assign(entry, { isLoaded: true, contacts, roles }),
     ),
-    contactChanged: forUser((entry, { id, contact }) => (entry.changesById[id] = contact)),
-    changeSettled: forUser((entry, { id, contact, isAccepted }) => {
+    contactChanged: reduceUserEntry((entry, { id, contact }) => (entry.changesById[id] = contact)),
+    changeSettled: reduceUserEntry((entry, { id, contact, isAccepted }) => {
       if (isAccepted) entry.contacts = applyChanges(entry.contacts, { [id]: contact })
       if (JSON.stringify(entry.changesById[id]) === JSON.stringify(contact)) delete entry.changesById[id]
     }),

@@ -1,6 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit'
-
-import { createUserReducer, removeDeletedUser, selectUserEntry } from './userEntries'
+import { createUserReducer, removeDeletedUser, selectUserEntry } from '../auth/userEntries'
 
 const COUNTDOWN_MS = 5000
 
@@ -30,36 +29,38 @@ const NEW_SOS = {
   hasFailed: false,
   recipients: null,
 }
-const forUser = createUserReducer(DEFAULT_ENTRY)
+const reduceUserEntry = createUserReducer(DEFAULT_ENTRY)
 
 export const sosSlice = createSlice({
   name: 'sos',
   initialState: {},
   reducers: {
-    countdownStarted: forUser((entry, { id, startT }) => {
+    countdownStarted: reduceUserEntry((entry, { id, startT }) => {
       const unsettledItems = entry.items.filter((sos) => sos.phase === 'active' || isUndelivered(sos))
       entry.items = [...unsettledItems, { ...NEW_SOS, id, startT }]
     }),
-    countdownCancelled: forUser((entry) => (entry.items = entry.items.filter((sos) => sos.phase !== 'countdown'))),
-    sosActivated: forSos((sos, { changes }) => Object.assign(sos, changes, { phase: 'active', revision: 1 })),
-    positionFound: forSos((sos, { position }) => {
+    countdownCancelled: reduceUserEntry(
+      (entry) => (entry.items = entry.items.filter((sos) => sos.phase !== 'countdown')),
+    ),
+    sosActivated: reduceSos((sos, { changes }) => Object.assign(sos, changes, { phase: 'active', revision: 1 })),
+    positionFound: reduceSos((sos, { position }) => {
       sos.position = position
       if (sos.phase === 'active') sos.revision += 1
     }),
-    smsStatusChanged: forSos((sos, { smsStatus }) => (sos.smsStatus = smsStatus)),
+    smsStatusChanged: reduceSos((sos, { smsStatus }) => (sos.smsStatus = smsStatus)),
     /** The server then alerts the contacts that do not have the SOS yet. */
-    resendRequested: forUser((entry) => {
+    resendRequested: reduceUserEntry((entry) => {
       const sos = entry.items.at(-1)
       if (sos?.phase === 'active') sos.revision += 1
     }),
-    safeDeclared: forUser((entry) => {
+    safeDeclared: reduceUserEntry((entry) => {
       const activeItems = entry.items.filter((sos) => sos.phase === 'active')
       activeItems.forEach((sos) => Object.assign(sos, { phase: 'safe', revision: sos.revision + 1 }))
     }),
-    sosDelivered: forSos((sos, { revision, recipients }) =>
+    sosDelivered: reduceSos((sos, { revision, recipients }) =>
       Object.assign(sos, { deliveredRevision: revision, recipients, hasFailed: false }),
     ),
-    deliveryFailed: forSos((sos) => (sos.hasFailed = true)),
+    deliveryFailed: reduceSos((sos) => (sos.hasFailed = true)),
   },
   extraReducers: removeDeletedUser,
 })
@@ -85,8 +86,8 @@ export function getRemainingSec(sos, nowT) {
   return Math.max(0, Math.ceil((COUNTDOWN_MS - Math.abs(nowT - sos.startT)) / 1000))
 }
 
-function forSos(changeSos) {
-  return forUser((entry, payload) => {
+function reduceSos(changeSos) {
+  return reduceUserEntry((entry, payload) => {
     const sos = entry.items.find(({ id }) => id === payload.id)
     if (sos) changeSos(sos, payload)
   })

@@ -1,14 +1,14 @@
 // The countdown runs on the clock's ticks and outside React, so it ends with the screen locked too.
-import { v4 as createUuid } from 'uuid'
+import { v4 as generateUuid } from 'uuid'
 
 import { MINUTE_MS } from '../../domain/durations'
 import { selectIsTokenRevoked, selectUserId } from '../auth/authSlice'
+import { dispatchForUser } from '../auth/userEntries'
 import { enableTrackingLink, selectTrackingToken } from '../live/liveSharing'
 import { selectRecording } from '../recording/recordingSlice'
 import { selectAppContacts, selectSmsContacts } from './contactsSlice'
 import { getRemainingSec, selectLatestSos, sosActions } from './sosSlice'
 import { openSosSms } from './sosSms'
-import { dispatchForUser } from './userEntries'
 
 const COUNTDOWN_VIBRATION_MS = 300
 const ACTIVATION_VIBRATION_MS = 1000
@@ -19,7 +19,7 @@ const SMS_ALERT_ID = 'sosSms'
 export function startSosCountdown() {
   return (dispatch, getState, { services: { clock, vibration } }) => {
     if (selectLatestSos(getState())?.phase === 'countdown') return
-    dispatch(dispatchForUser(sosActions.countdownStarted, { id: createUuid(), startT: clock.now() }))
+    dispatch(dispatchForUser(sosActions.countdownStarted, { id: generateUuid(), startT: clock.now() }))
     vibration.vibrate(COUNTDOWN_VIBRATION_MS)
     dispatch(searchPosition())
   }

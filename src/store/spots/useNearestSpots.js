@@ -2,14 +2,13 @@ import { skipToken } from '@reduxjs/toolkit/query'
 import { useEffect } from 'react'
 import { useDispatch } from 'react-redux'
 
+import { roundPosition } from '../../domain/geo'
 import { spotCacheApi } from './spotCacheApi'
 import { downloadSpotsAround } from './spotDownloads'
 
 export const MAX_SUGGESTION_DISTANCE_M = 3000
 const SPOT_COUNT = 20
 const NO_SPOTS = []
-
-const roundTo = (degrees, fractionDigits) => Number(degrees.toFixed(fractionDigits))
 
 /**
  * Returns the spots nearest to `position` (`{ lat, lon }` or null) from the offline cache, each with `distanceM`, and
@@ -18,8 +17,8 @@ const roundTo = (degrees, fractionDigits) => Number(degrees.toFixed(fractionDigi
 export function useNearestSpots(position) {
   const dispatch = useDispatch()
   // Rounding keeps GPS noise from repeating the read (about 10 m) and the download (about 10 km).
-  const search = position && { position: { lat: roundTo(position.lat, 4), lon: roundTo(position.lon, 4) } }
-  const [areaLat, areaLon] = position ? [roundTo(position.lat, 1), roundTo(position.lon, 1)] : []
+  const search = position && { position: roundPosition(position, 4) }
+  const { lat: areaLat, lon: areaLon } = position ? roundPosition(position, 1) : {}
   const { data, isLoading } = spotCacheApi.useListCachedSpotsQuery(
     search ? { ...search, limit: SPOT_COUNT } : skipToken,
   )

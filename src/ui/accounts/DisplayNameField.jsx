@@ -10,7 +10,7 @@ export function DisplayNameField(props) {
       schema="SignUpRequest"
       label={t('auth.name')}
       hint={t('auth.nameHint')}
-      rules={{ validate: (name) => name.trim() !== '' || t('validation.required') }}
+      isRequired
       autoComplete="name"
       autoCapitalize="words"
       {...props}

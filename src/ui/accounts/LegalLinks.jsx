@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useGetLegalLinksQuery } from '../../store/api/generated/api'
 import { AppText } from '../AppText'
 import { Button } from '../Button'
-import { useOpenUrl } from './useOpenUrl'
+import { useOpenUrl } from '../useOpenUrl'
 
 /** Links to the pages that the operator has set, under `introduction`. Without any it shows nothing. */
 export function LegalLinks({ introduction }) {

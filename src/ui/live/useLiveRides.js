@@ -5,8 +5,7 @@ import { MINUTE_MS } from '../../domain/durations'
 import { getSport } from '../../domain/sports'
 import { useServices } from '../../services/ServicesContext'
 import { useLiveRideDetailQuery, useLiveRidesQuery } from '../../store/live/liveRidesApi'
-import { useIsAppActive } from '../recording/useIsAppActive'
-import { useIsScreenVisible } from '../screenVisibility'
+import { useIsOnDisplay } from '../useIsOnDisplay'
 import { useNow } from '../useNow'
 
 const POLLING_INTERVAL_MS = 10_000
@@ -42,9 +41,8 @@ export function useLiveRideStatus({ fixT, isPaused }) {
 }
 
 function usePollingOptions() {
-  const isScreenVisible = useIsScreenVisible()
-  const isAppActive = useIsAppActive()
-  return { pollingInterval: isScreenVisible && isAppActive ? POLLING_INTERVAL_MS : 0, refetchOnMountOrArgChange: true }
+  const isOnDisplay = useIsOnDisplay()
+  return { pollingInterval: isOnDisplay ? POLLING_INTERVAL_MS : 0, refetchOnMountOrArgChange: true }
 }
 
 /** The server leaves out expired rides, but a phone that is offline keeps its last response. */

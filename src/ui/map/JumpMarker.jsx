@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 
 import { computeDistanceM } from '../../domain/geo'
+import { sortJumpsByHeight } from '../../domain/jumps/sortJumpsByHeight'
 import { AppText, useStyles } from '..'
 
 const MAX_LABEL_COUNT = 3
@@ -31,7 +32,7 @@ export function buildJumpLayer({ colors }) {
 
 /** Returns markers with the height of `selectedJump` and of the highest `jumps`. */
 export function buildJumpMarkers({ jumps, selectedJump, bounds, formatHeight }) {
-  const jumpsByHeight = [...jumps].sort((first, second) => second.heightM - first.heightM)
+  const jumpsByHeight = sortJumpsByHeight(jumps)
   const diagonalM = computeDistanceM({ lat: bounds.south, lon: bounds.west }, { lat: bounds.north, lon: bounds.east })
   const labelledJumps = []
   for (const jump of [selectedJump, ...jumpsByHeight].filter(hasPosition)) {

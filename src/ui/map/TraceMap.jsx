@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { computeBounds } from '../../domain/geo'
+import { computeBounds, computePreviewBounds } from '../../domain/geo'
 import { buildPreviewGeoJson, buildTraceGeoJson } from '../../domain/map/traceGeoJson'
 import { computeSpeedSeries, getShadeIndex } from '../../domain/track/speedSeries'
 import { useTheme } from '..'
@@ -44,7 +44,7 @@ export const TraceMap = freezeWhileHidden(function TraceMap({
   const { formatHeight } = useFormatters(sport)
   const series = useMemo(() => givenSeries ?? computeSpeedSeries(points), [givenSeries, points])
   const bounds = useMemo(
-    () => computeBounds(points.length > 0 ? points : preview.flat().map(([lon, lat]) => ({ lon, lat }))),
+    () => (points.length > 0 ? computeBounds(points) : computePreviewBounds(preview)),
     [points, preview],
   )
   const sources = useTraceSources({ points, preview, tailPoints, jumps, highlightRanges, series, bounds })

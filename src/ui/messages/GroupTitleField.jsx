@@ -4,13 +4,5 @@ import { FormTextField } from '..'
 
 export function GroupTitleField(props) {
   const { t } = useTranslation()
-  return (
-    <FormTextField
-      name="title"
-      schema="GroupRename"
-      label={t('messages.groupName')}
-      rules={{ validate: (title) => title.trim() !== '' || t('validation.required') }}
-      {...props}
-    />
-  )
+  return <FormTextField name="title" schema="GroupRename" label={t('messages.groupName')} isRequired {...props} />
 }

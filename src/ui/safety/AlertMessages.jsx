@@ -3,10 +3,10 @@ import { Platform, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { MINUTE_MS } from '../../domain/durations'
+import { useOpenUrl } from '../useOpenUrl'
 import { AppText, Banner, Button, Card, Icon, useStyles } from '..'
 import { useGetSafetyAlertQuery } from '../../store/api/generated/api'
 import { selectUserId } from '../../store/auth/authSlice'
-import { useOpenUrl } from '../accounts/useOpenUrl'
 import { useFormatters } from '../useFormatters'
 import { PositionText } from './PositionText'
 

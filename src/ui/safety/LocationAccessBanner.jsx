@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useIsAppActive } from '../useIsAppActive'
 import { Banner, useToast } from '..'
 import { useServices } from '../../services/ServicesContext'
 import { useGetLocationPermissionQuery } from '../../store/recording/recordingApi'
 import { LocationDisclosureSheet } from '../recording/LocationSheets'
-import { useIsAppActive } from '../recording/useIsAppActive'
 
 /** Warns that an SOS would carry no position, and leads to the permission. */
 export function LocationAccessBanner() {

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
+import { getPressProps } from '../getPressProps'
 import { AppText, Touchable, useStyles } from '..'
 import { startSosCountdown } from '../../store/safety/sosThunks'
-import { getPressProps } from './getPressProps'
 
 /** Starts the countdown. With `isLocked` it must be held, and so must the buttons that would stop the SOS. */
 export function SosButton({ isLocked = false }) {

@@ -1,20 +1,18 @@
-import { useEffect, useMemo, useState } from 'react'
+import { useMemo } from 'react'
 
+import { useDebouncedValue } from '../useDebouncedValue'
 import { useStyles } from '..'
 import { buildPositionMarker } from '../map/PositionMarker'
 import { TraceMap } from '../map/TraceMap'
 
-// The markers follow a drag at once. The highlight costs as much as the trace, so it waits for a rest.
+// The markers follow a drag at once. The highlight costs as much as the trace, so it is debounced.
 const HIGHLIGHT_DELAY_MS = 150
 
 /** The trace of `profile` with the part from `startT` to `endT` highlighted, and a marker at each of `markerTimes`. */
 export function RangeMap({ profile, sport, startT, endT, markerTimes, onPressTime }) {
   const styles = useStyles(createStyles)
-  const [range, setRange] = useState({ startT, endT })
-  useEffect(() => {
-    const timeout = setTimeout(() => setRange({ startT, endT }), HIGHLIGHT_DELAY_MS)
-    return () => clearTimeout(timeout)
-  }, [startT, endT])
+  const currentRange = useMemo(() => ({ startT, endT }), [startT, endT])
+  const range = useDebouncedValue(currentRange, HIGHLIGHT_DELAY_MS)
   const highlightRanges = useMemo(
     () => [{ startIndex: profile.findPointIndex(range.startT), endIndex: profile.findPointIndex(range.endT) }],
     [profile, range],

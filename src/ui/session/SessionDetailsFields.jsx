@@ -8,21 +8,21 @@ import { SpotPickerSheet } from '../spots/SpotPickerSheet'
 import { VisibilityRow } from './VisibilityRow'
 
 /** Returns the form values that SessionDetailsFields edits. */
-export function toDetailsValues({ title = '', spotId, spotName, visibility, photoIds = [] }) {
+export function convertToFormValues({ title = '', spotId, spotName, visibility, photoIds = [] }) {
   return { title, spot: spotId ? { id: spotId, name: spotName } : null, visibility, photoIds }
 }
 
 /** Returns the session's fields for those form values. */
-export function fromDetailsValues({ title, spot, visibility, photoIds }) {
+export function convertToSessionFields({ title, spot, visibility, photoIds }) {
   return { title: title.trim(), spotId: spot?.id ?? null, spotName: spot?.name ?? null, visibility, photoIds }
 }
 
 /** Returns only the fields that the rider has changed, so that saving never undoes an edit from another device. */
 export function listChangedFields(values, defaultValues) {
-  const toFields = (formValues) => ({ ...fromDetailsValues(formValues), sportId: formValues.sportId })
-  const defaultFields = toFields(defaultValues)
+  const getFields = (formValues) => ({ ...convertToSessionFields(formValues), sportId: formValues.sportId })
+  const defaultFields = getFields(defaultValues)
   const changes = Object.fromEntries(
-    Object.entries(toFields(values)).filter(
+    Object.entries(getFields(values)).filter(
       ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaultFields[name]),
     ),
   )

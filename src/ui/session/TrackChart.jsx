@@ -39,7 +39,7 @@ export function TrackChart({
   const { formatTime, formatWeekday } = useFormatters()
   const { getTime, getRatio } = profile.timeline
   const isLongerThanDay = getTime(1) - getTime(0) > DAY_MS
-  const toPercent = (ratio) => `${ratio * 100}%`
+  const formatPercent = (ratio) => `${ratio * 100}%`
   return (
     <View style={styles.chart}>
       <ScrubArea
@@ -52,10 +52,10 @@ export function TrackChart({
         {(width) => (
           <>
             <Plot profile={profile} sport={sport} width={width} />
-            {keptRange && <View style={[styles.veil, { left: 0, width: toPercent(getRatio(keptRange.startT)) }]} />}
-            {keptRange && <View style={[styles.veil, { right: 0, left: toPercent(getRatio(keptRange.endT)) }]} />}
+            {keptRange && <View style={[styles.veil, { left: 0, width: formatPercent(getRatio(keptRange.startT)) }]} />}
+            {keptRange && <View style={[styles.veil, { right: 0, left: formatPercent(getRatio(keptRange.endT)) }]} />}
             {cursorTimes.map((t, index) => (
-              <View key={index} style={[styles.cursor, { left: toPercent(getRatio(t)) }]}>
+              <View key={index} style={[styles.cursor, { left: formatPercent(getRatio(t)) }]}>
                 {hasHandles && <View style={styles.handle} />}
               </View>
             ))}

@@ -1,14 +1,12 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ChoiceSheet, ListRow } from '..'
+import { ChoiceRow } from '..'
 
 const ICONS_BY_VISIBILITY = { public: 'earth', followers: 'account-multiple-outline', private: 'lock-outline' }
 
 /** A row of a flush Card that chooses who can see a session. */
 export function VisibilityRow({ title: customTitle, value, onChange }) {
   const { t } = useTranslation()
-  const [isOpen, setIsOpen] = useState(false)
   const title = customTitle ?? t('sessionDetails.visibility')
   const options = Object.entries(ICONS_BY_VISIBILITY).map(([visibility, icon]) => ({
     value: visibility,
@@ -17,21 +15,6 @@ export function VisibilityRow({ title: customTitle, value, onChange }) {
     description: t(`sessionDetails.visibilities.${visibility}.description`),
   }))
   return (
-    <>
-      <ListRow
-        icon={ICONS_BY_VISIBILITY[value]}
-        title={title}
-        value={t(`sessionDetails.visibilities.${value}.label`)}
-        onPress={() => setIsOpen(true)}
-      />
-      <ChoiceSheet
-        title={title}
-        options={options}
-        value={value}
-        onChange={onChange}
-        isVisible={isOpen}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <ChoiceRow icon={ICONS_BY_VISIBILITY[value]} title={title} options={options} value={value} onChange={onChange} />
   )
 }

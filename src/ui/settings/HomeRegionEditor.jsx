@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
+import { roundPosition } from '../../domain/geo'
 import { describeError } from '../../i18n/describeError'
 import { useSearchSpotsQuery } from '../../store/api/generated/api'
 import { selectHomePosition } from '../../store/spots/spotDownloads'
@@ -21,9 +22,10 @@ export function HomeRegionEditor() {
   const { t } = useTranslation()
   const [user, changeSettings] = useAccountSettings()
   const [text, setText] = useState('')
-  const setHome = ({ name = null, lat, lon }) => {
+  const setHome = (position) => {
     // Two decimals are about 1 km: enough for a region, and not the rider's address.
-    changeSettings({ homeName: name, homeLat: Number(lat.toFixed(2)), homeLon: Number(lon.toFixed(2)) })
+    const { lat, lon } = roundPosition(position, 2)
+    changeSettings({ homeName: position.name ?? null, homeLat: lat, homeLon: lon })
     setText('')
   }
   return (

@@ -5,8 +5,7 @@ import { useWindowDimensions, View } from 'react-native'
 import { useStyles } from '../../styles/ThemeProvider'
 import { AppText } from '../AppText'
 import { EmptyState } from '../EmptyState'
-import { Icon } from '../Icon'
-import { ListRow } from '../ListRow'
+import { RadioRow } from '../RadioRow'
 import { SearchField } from '../SearchField'
 import { Sheet } from '../Sheet'
 import { useSportSearch } from './useSportSearch'
@@ -48,13 +47,11 @@ function SportList({ query, value, onSelect }) {
             {title}
           </AppText>
           {sports.map((sport) => (
-            <ListRow
+            <RadioRow
               key={sport.id}
-              role="radio"
-              aria-checked={sport.id === value}
+              isSelected={sport.id === value}
               icon={sport.icon}
               title={t(`sports.${sport.id}`)}
-              trailing={sport.id === value && <Icon name="check" color="primary" />}
               onPress={() => onSelect(sport.id)}
             />
           ))}

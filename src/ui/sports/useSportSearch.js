@@ -14,10 +14,10 @@ const FAMILIES = ['board', 'wheel', 'snow', 'foot', 'other']
 export function useSportSearch(query, { hasOwnGroup = true } = {}) {
   const { t } = useTranslation()
   const ownSportIds = useSelector((state) => selectUser(state)?.sportIds)
-  const searchKey = toSearchKey(query)
+  const searchKey = buildSearchKey(query)
   const getGroupKey = (sport) => (hasOwnGroup && ownSportIds?.includes(sport.id) ? 'own' : sport.family)
   const matches = SPORTS.filter((sport) =>
-    [t(`sports.${sport.id}`), sport.name].some((name) => toSearchKey(name).includes(searchKey)),
+    [t(`sports.${sport.id}`), sport.name].some((name) => buildSearchKey(name).includes(searchKey)),
   )
   return ['own', ...FAMILIES]
     .map((key) => ({
@@ -28,6 +28,6 @@ export function useSportSearch(query, { hasOwnGroup = true } = {}) {
     .filter((group) => group.sports.length > 0)
 }
 
-function toSearchKey(text) {
+function buildSearchKey(text) {
   return normalizeSearchText(text).replace(/[\s-]/g, '')
 }

@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux'
 import { useSearchSpotsQuery } from '../../store/api/generated/api'
 import { spotCacheApi } from '../../store/spots/spotCacheApi'
 import { selectHomePosition } from '../../store/spots/spotDownloads'
-import { AppText, Icon, ListRow, SearchField, Sheet, useStyles } from '..'
+import { AppText, RadioRow, SearchField, Sheet, useStyles } from '..'
 import { useFormatters } from '../useFormatters'
 
 const SPOT_COUNT = 20
@@ -27,11 +27,10 @@ export function SpotPickerSheet({ isVisible, isRequired, position, value, onChan
     onClose()
     setText('')
   }
-  const getChoiceProps = (spot) => {
-    const isSelected = (spot?.id ?? null) === (value ?? null)
-    const trailing = isSelected ? <Icon name="check" color="primary" /> : null
-    return { role: 'radio', 'aria-checked': isSelected, trailing, onPress: () => selectSpot(spot) }
-  }
+  const getChoiceProps = (spot) => ({
+    isSelected: (spot?.id ?? null) === (value ?? null),
+    onPress: () => selectSpot(spot),
+  })
 
   return (
     <Sheet
@@ -42,10 +41,10 @@ export function SpotPickerSheet({ isVisible, isRequired, position, value, onChan
       header={<SearchField placeholder={t('spots.search')} value={text} onChangeText={setText} style={styles.search} />}
     >
       {!isRequired && (
-        <ListRow icon="map-marker-off-outline" title={t('spots.picker.noSpot')} {...getChoiceProps(null)} />
+        <RadioRow icon="map-marker-off-outline" title={t('spots.picker.noSpot')} {...getChoiceProps(null)} />
       )}
       {spots.map((spot) => (
-        <ListRow
+        <RadioRow
           key={spot.id}
           icon="windsock"
           title={spot.name}

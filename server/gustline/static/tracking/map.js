@@ -41,7 +41,7 @@ export function createMap(container) {
     if (camera.isFollowing) followRide(width, height)
     const { scale } = camera
     const view = { left: camera.x * scale - width / 2, top: camera.y * scale - height / 2, width, height, scale }
-    const toPixels = ([x, y]) => [x * scale - view.left, y * scale - view.top]
+    const convertToPixels = ([x, y]) => [x * scale - view.left, y * scale - view.top]
     const metersPerPixel = EQUATOR_LENGTH_M / Math.cosh(Math.PI * (1 - 2 * camera.y)) / scale
     const colors = readColors()
 
@@ -52,9 +52,9 @@ export function createMap(container) {
     const { isCenterCovered, isLoading } = drawBasemap(context, view, colors)
     container.querySelector('#uncovered').hidden = isCenterCovered
     canvas.setAttribute('aria-busy', isLoading)
-    for (const line of ride.lines) drawLine(context, line.map(toPixels), colors.trace)
+    for (const line of ride.lines) drawLine(context, line.map(convertToPixels), colors.trace)
     const markerColor = ride.isLive ? colors.live : colors.inactive
-    drawMarker(context, toPixels(ride.point), Math.max(22, ride.accuracyM / metersPerPixel), markerColor)
+    drawMarker(context, convertToPixels(ride.point), Math.max(22, ride.accuracyM / metersPerPixel), markerColor)
     showScaleBar(container.querySelector('#scale'), metersPerPixel)
   }
 

@@ -11,6 +11,7 @@ import { discardMessage, retryMessage } from '../../../store/messages/messageOut
 import { ActionSheet, Banner, useToast } from '../../../ui'
 import { ReportSheet } from '../../../ui/community/ReportSheet'
 import { useFormatters } from '../../../ui/useFormatters'
+import { useOpenUrl } from '../../../ui/useOpenUrl'
 
 // Punctuation at the end belongs to the sentence.
 const WEB_ADDRESS_PATTERN = /https?:\/\/\S*[^\s.,;:!?)]/gi
@@ -19,8 +20,9 @@ const WEB_ADDRESS_PATTERN = /https?:\/\/\S*[^\s.,;:!?)]/gi
 export function MessageActions({ message, sheet, onChangeSheet }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { clipboard, linking } = useServices()
-  const { showMessage, showError } = useToast()
+  const { clipboard } = useServices()
+  const { showMessage } = useToast()
+  const openUrl = useOpenUrl()
   const { formatDateTime } = useFormatters()
   const isOwn = useSelector(selectUserId) === message.sender.id
   const { currentData: media } = useResolveMediaQuery(message.mediaId ?? skipToken)
@@ -43,7 +45,7 @@ export function MessageActions({ message, sheet, onChangeSheet }) {
       icon: 'open-in-new',
       title: t('messages.openLink'),
       subtitle: url,
-      onPress: () => linking.openUrl(url).catch(showError),
+      onPress: () => openUrl(url),
     })),
     message.text && { icon: 'content-copy', title: t('messages.copy'), onPress: copyText },
     !isOwn && { icon: 'flag-outline', title: t('messages.report'), onPress: () => onChangeSheet('report') },

@@ -5,8 +5,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import fieldLimits from '../../../store/api/generated/fieldLimits.json'
 import { draftChanged, selectDraft } from '../../../store/messages/conversationsSlice'
 import { queueMessage } from '../../../store/messages/messageOutbox'
-import { AppText, IconButton, useStyles } from '../../../ui'
-import { Composer } from '../../../ui/Composer'
+import { AppText, Composer, IconButton, useStyles } from '../../../ui'
 import { usePickMedia } from '../../../ui/media/usePickMedia'
 
 const MAX_ATTACHMENT_COUNT = 10

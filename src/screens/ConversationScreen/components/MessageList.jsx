@@ -11,7 +11,7 @@ import { MessageActions } from './MessageActions'
 import { MessageRow } from './MessageRow'
 
 const NEAR_END_DISTANCE = 160
-const SCROLL_BEHAVIOUR = { startRenderingFromBottom: true }
+const SCROLL_BEHAVIOR = { startRenderingFromBottom: true }
 
 export function MessageList({ thread, isGroup }) {
   const { t } = useTranslation()
@@ -51,7 +51,7 @@ function ScrollingMessages({ thread: { messages, hasOlder, loadOlder }, isGroup 
   const rows = useMemo(() => buildThreadRows(messages, formatDate), [messages, formatDate])
   const scrollToEnd = () => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false })
   // The keyboard and a growing composer shrink the list, and a new message lengthens it.
-  const stayAtEnd = () => isNearEnd && scrollToEnd()
+  const keepScrolledToEnd = () => isNearEnd && scrollToEnd()
 
   const lastOutgoingId = messages.at(-1).status && messages.at(-1).id
   useEffect(() => {
@@ -62,7 +62,7 @@ function ScrollingMessages({ thread: { messages, hasOlder, loadOlder }, isGroup 
     setIsNearEnd(contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END_DISTANCE)
 
   return (
-    <View style={styles.list} onLayout={stayAtEnd}>
+    <View style={styles.list} onLayout={keepScrolledToEnd}>
       <FlashList
         ref={list}
         data={rows}
@@ -80,11 +80,11 @@ function ScrollingMessages({ thread: { messages, hasOlder, loadOlder }, isGroup 
             {hasOlder && <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />}
           </View>
         }
-        maintainVisibleContentPosition={SCROLL_BEHAVIOUR}
+        maintainVisibleContentPosition={SCROLL_BEHAVIOR}
         onStartReached={loadOlder}
         onStartReachedThreshold={0.5}
         onScroll={trackPosition}
-        onContentSizeChange={stayAtEnd}
+        onContentSizeChange={keepScrolledToEnd}
         keyboardShouldPersistTaps="handled"
       />
       {!isNearEnd && (

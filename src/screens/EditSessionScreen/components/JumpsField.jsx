@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
+import { sortJumpsByHeight } from '../../../domain/jumps/sortJumpsByHeight'
 import { Banner, Button, Card, IconButton, ListRow } from '../../../ui'
 import { ExpandableList } from '../../../ui/session/ExpandableList'
 import { useFormatters } from '../../../ui/useFormatters'
@@ -11,7 +12,7 @@ export function JumpsField({ control, session, sport, isDisabled }) {
   const { t } = useTranslation()
   const { formatHeight, formatAirtime, formatTime } = useFormatters(sport)
   const { value: deletedIds, onChange } = useController({ control, name: 'deletedJumpIds' }).field
-  const jumpsByHeight = [...session.jumps].sort((first, second) => second.heightM - first.heightM)
+  const jumpsByHeight = sortJumpsByHeight(session.jumps)
 
   const renderJump = ({ id, heightM, airtimeSec, takeoffT }) => {
     const height = formatHeight(heightM, 2).text

@@ -1,22 +1,18 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { getSport } from '../../../domain/sports'
-import { Card, ListRow, SwitchRow } from '../../../ui'
+import { Card, SwitchRow } from '../../../ui'
 import { VisibilityRow } from '../../../ui/session/VisibilityRow'
-import { SportPickerSheet } from '../../../ui/sports/SportPickerSheet'
+import { SportPickerRow } from '../../../ui/sports/SportPickerRow'
 
 /** The sport and the visibility, asked once for all files. A sport that the rider picks overrides the files' own. */
 export function ImportOptions({ options: { sportId, prefersFileSport, visibility }, hasManyFiles, onChange }) {
   const { t } = useTranslation()
-  const [isPickingSport, setIsPickingSport] = useState(false)
   return (
     <Card isFlush>
-      <ListRow
-        icon={getSport(sportId).icon}
+      <SportPickerRow
         title={t('logbook.sport')}
-        value={t(`sports.${sportId}`)}
-        onPress={() => setIsPickingSport(true)}
+        value={sportId}
+        onChange={(value) => onChange({ sportId: value, prefersFileSport: false })}
       />
       {hasManyFiles && (
         <SwitchRow
@@ -27,12 +23,6 @@ export function ImportOptions({ options: { sportId, prefersFileSport, visibility
         />
       )}
       <VisibilityRow value={visibility} onChange={(value) => onChange({ visibility: value })} />
-      <SportPickerSheet
-        isVisible={isPickingSport}
-        value={sportId}
-        onChange={(value) => onChange({ sportId: value, prefersFileSport: false })}
-        onClose={() => setIsPickingSport(false)}
-      />
     </Card>
   )
 }

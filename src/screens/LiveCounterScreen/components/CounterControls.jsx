@@ -7,8 +7,8 @@ import { useServices } from '../../../services/ServicesContext'
 import { selectIsPaused } from '../../../store/recording/recordingSlice'
 import { pauseRecording, resumeRecording } from '../../../store/recording/recordingThunks'
 import { AppText, Button, ConfirmSheet, Icon, Touchable, useStyles } from '../../../ui'
+import { getPressProps } from '../../../ui/getPressProps'
 
-const UNLOCK_HOLD_MS = 1000
 const UNLOCK_VIBRATION_MS = 50
 
 export function CounterControls({ isLocked, onLockChange, onFinish }) {
@@ -69,10 +69,7 @@ function UnlockControl({ onUnlock }) {
         size="large"
         icon="lock"
         label={t('counter.unlock')}
-        delayLongPress={UNLOCK_HOLD_MS}
-        onLongPress={unlockScreen}
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={unlockScreen}
+        {...getPressProps(unlockScreen, { isLocked: true })}
         style={styles.mainControl}
       />
     </View>

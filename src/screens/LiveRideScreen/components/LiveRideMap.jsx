@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { computeBounds } from '../../../domain/geo'
+import { computePreviewBounds } from '../../../domain/geo'
 import { EmptyState, IconButton } from '../../../ui'
 import { buildLivePreview } from '../../../ui/live/liveRideDisplay'
 import { buildPositionMarker } from '../../../ui/map/PositionMarker'
@@ -16,7 +16,7 @@ export function LiveRideMap({ ride: { trace, position, isExact }, sport, isSigna
   const [pinnedCamera, setPinnedCamera] = useState(null)
   const preview = useMemo(() => buildLivePreview({ trace, position, isExact }), [trace, position, isExact])
   const followingCamera = useMemo(() => {
-    const bounds = computeBounds(preview.flat().map(([lon, lat]) => ({ lon, lat })))
+    const bounds = computePreviewBounds(preview)
     return bounds && buildFittingCamera(bounds, PADDING)
   }, [preview])
   const camera = pinnedCamera ?? followingCamera

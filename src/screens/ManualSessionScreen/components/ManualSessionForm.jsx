@@ -10,12 +10,7 @@ import { selectUser } from '../../../store/auth/authSlice'
 import { selectSuggestedSportIds } from '../../../store/recording/recentSportsSlice'
 import { useCreateSessionMutation, useUpdateSessionMutation } from '../../../store/sessions/sessionsApi'
 import { Button, Screen, SectionHeader, useToast } from '../../../ui'
-import {
-  fromDetailsValues,
-  listChangedFields,
-  SessionDetailsFields,
-  toDetailsValues,
-} from '../../../ui/session/SessionDetailsFields'
+import { convertToFormValues, convertToSessionFields, listChangedFields, SessionDetailsFields } from '../../../ui/session/SessionDetailsFields'
 import { useDiscardPrompt } from '../../../ui/useDiscardPrompt'
 import {
   buildBlankValues,
@@ -46,7 +41,7 @@ export function ManualSessionForm({ session, initialSportId }) {
     defaultValues: {
       sportId: session?.sportId ?? initialSportId ?? suggestedSportId,
       ...(session ? buildStoredValues(session, storedFormatters) : buildBlankValues(clock.now())),
-      ...toDetailsValues(session ?? { visibility: user.defaultVisibility }),
+      ...convertToFormValues(session ?? { visibility: user.defaultVisibility }),
     },
   })
   const { isDirty, dirtyFields, isSubmitting } = formState
@@ -80,7 +75,7 @@ export function ManualSessionForm({ session, initialSportId }) {
           timeZone: locale.getTimeZone(),
           sportId,
           track,
-          ...fromDetailsValues(values),
+          ...convertToSessionFields(values),
         }))
     if (error) return toast.showError(error)
     allowLeaving()

@@ -3,9 +3,9 @@ import { View } from 'react-native'
 
 import { clamp } from '../../../domain/clamp'
 import { useStyles } from '../../../ui'
+import { getSliderProps } from '../../../ui/getSliderProps'
 
 const THUMB_SIZE = 24
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
 /** Picks an integer from 0 to `maxValue`. `label` and `valueText` are for screen readers. */
 export function Slider({ label, value, valueText, maxValue, onChange, style }) {
@@ -26,17 +26,7 @@ export function Slider({ label, value, valueText, maxValue, onChange, style }) {
 
   return (
     <View
-      accessible
-      role="slider"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={maxValue}
-      aria-valuenow={value}
-      aria-valuetext={valueText}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        changeValue(value + (nativeEvent.actionName === 'increment' ? 1 : -1))
-      }
+      {...getSliderProps({ label, value, maxValue, valueText, onStep: (step) => changeValue(value + step) })}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}

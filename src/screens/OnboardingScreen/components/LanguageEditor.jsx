@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { LANGUAGE_NAMES } from '../../../domain/languages'
-import { Card, Icon, ListRow, WindLines } from '../../../ui'
+import { Card, RadioRow, WindLines } from '../../../ui'
 import { useAccountSettings } from '../../../ui/settings/useAccountSettings'
 
 export function LanguageEditor() {
@@ -14,12 +14,10 @@ export function LanguageEditor() {
       </Card>
       <Card isFlush role="radiogroup" aria-label={t('settings.language')}>
         {Object.entries(LANGUAGE_NAMES).map(([language, name]) => (
-          <ListRow
+          <RadioRow
             key={language}
-            role="radio"
-            aria-checked={language === user.language}
+            isSelected={language === user.language}
             title={name}
-            trailing={language === user.language && <Icon name="check" color="primary" />}
             onPress={() => changeSettings({ language })}
           />
         ))}

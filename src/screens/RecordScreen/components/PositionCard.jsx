@@ -6,10 +6,10 @@ import { shallowEqual, useSelector } from 'react-redux'
 import { isAccurateFix } from '../../../domain/track/isAccurateFix'
 import { useGetCurrentFixQuery } from '../../../store/recording/recordingApi'
 import { selectHomePosition } from '../../../store/spots/spotDownloads'
-import { Card, ListRow, Pill, useIsScreenVisible, useStyles } from '../../../ui'
+import { Card, ListRow, Pill, useStyles } from '../../../ui'
 import { AppMap } from '../../../ui/map/AppMap'
 import { buildPositionMarker } from '../../../ui/map/PositionMarker'
-import { useIsAppActive } from '../../../ui/recording/useIsAppActive'
+import { useIsOnDisplay } from '../../../ui/useIsOnDisplay'
 import { NearestSpotRow } from './NearestSpotRow'
 
 const FIX_INTERVAL_MS = 10_000
@@ -54,10 +54,9 @@ export function PositionCard({ permission, onEnableLocation }) {
 }
 
 function usePolledFix(isAllowed) {
-  const isScreenVisible = useIsScreenVisible()
-  const isAppActive = useIsAppActive()
+  const isOnDisplay = useIsOnDisplay()
   const { data: fix } = useGetCurrentFixQuery(undefined, {
-    skip: !isAllowed || !isScreenVisible || !isAppActive,
+    skip: !isAllowed || !isOnDisplay,
     pollingInterval: FIX_INTERVAL_MS,
     refetchOnMountOrArgChange: true,
   })

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { sortJumpsByHeight } from '../../../domain/jumps/sortJumpsByHeight'
 import { AppText, Card } from '../../../ui'
 import { useFormatters } from '../../../ui/useFormatters'
 import { BarRow } from '../../../ui/session/BarRow'
@@ -9,7 +10,7 @@ import { ExpandableList } from '../../../ui/session/ExpandableList'
 export function JumpsCard({ jumps, sport, timeZone, selectedJump, onSelect }) {
   const { t } = useTranslation()
   const { formatTime, formatHeight, formatAirtime } = useFormatters(sport)
-  const jumpsByHeight = [...jumps].sort((first, second) => second.heightM - first.heightM)
+  const jumpsByHeight = sortJumpsByHeight(jumps)
   const renderJump = (jump, index) => (
     <BarRow
       key={jump.id}

@@ -4,11 +4,11 @@ import { StyleSheet, useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { IconButton } from '../../../ui'
+import { SHEET_OVERLAP } from '../../../ui/map/MapPageLayout'
 import { buildPositionMarker } from '../../../ui/map/PositionMarker'
 import { TraceMap } from '../../../ui/map/TraceMap'
 import { TraceThumbnail } from '../../../ui/map/TraceThumbnail'
 
-export const SHEET_OVERLAP = 20
 const WINDOW_HEIGHT_RATIOS = { normal: 0.4, expanded: 0.75 }
 const HEIGHT_WITHOUT_TRACE = 160
 

@@ -1,13 +1,12 @@
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { buildTrackProfile } from '../../../domain/map/trackProfile'
 import { getSport } from '../../../domain/sports'
-import { BackButton, Card, Skeleton, useStyles } from '../../../ui'
+import { Card, Skeleton } from '../../../ui'
 import { CommentsCard } from '../../../ui/community/CommentsCard'
 import { ReportButton } from '../../../ui/community/ReportButton'
+import { MapPageLayout } from '../../../ui/map/MapPageLayout'
 import { PhotoStrip } from '../../../ui/media/PhotoStrip'
 import { HeldRecordsCard } from '../../../ui/records/HeldRecordsCard'
 import { SessionMetricGrid } from '../../../ui/session/SessionMetricGrid'
@@ -17,7 +16,7 @@ import { JumpsCard } from './JumpsCard'
 import { LapsCard } from './LapsCard'
 import { SessionFacts } from './SessionFacts'
 import { SessionHeading } from './SessionHeading'
-import { SessionMap, SHEET_OVERLAP } from './SessionMap'
+import { SessionMap } from './SessionMap'
 import { SessionMenu } from './SessionMenu'
 import { SessionNotices } from './SessionNotices'
 import { ShareButton } from './ShareButton'
@@ -26,8 +25,6 @@ import { SpeedCard } from './SpeedCard'
 /** The map stays in view while the rest scrolls, since the chart, the records and the jumps all point into it. */
 export function SessionPage({ session, trackQuery, isEditable }) {
   const { t } = useTranslation()
-  const styles = useStyles(createStyles)
-  const insets = useSafeAreaInsets()
   const sport = getSport(session.sportId)
   const formatters = useFormatters(sport)
   const track = trackQuery.currentData
@@ -38,59 +35,46 @@ export function SessionPage({ session, trackQuery, isEditable }) {
   const hasLaps = !sport.detectsJumps && (isEditable || sport.surface === 'water')
   const { timeZone } = session
 
+  const map = (
+    <SessionMap session={session} sport={sport} profile={profile} selection={selection} onSelect={setSelection} />
+  )
+  const actions = (
+    <>
+      <ShareButton session={session} isEditable={isEditable} />
+      {isEditable ? (
+        <SessionMenu session={session} />
+      ) : (
+        <ReportButton variant="floating" itemType="session" itemId={session.id} />
+      )}
+    </>
+  )
+
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <SessionMap session={session} sport={sport} profile={profile} selection={selection} onSelect={setSelection} />
-      <View style={[styles.toolbar, { top: insets.top, left: insets.left, right: insets.right }]}>
-        <BackButton variant="floating" />
-        <View style={styles.actions}>
-          <ShareButton session={session} isEditable={isEditable} />
-          {isEditable ? (
-            <SessionMenu session={session} />
-          ) : (
-            <ReportButton variant="floating" itemType="session" itemId={session.id} />
-          )}
-        </View>
-      </View>
-      <View style={styles.sheet}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
-        >
-          <View style={styles.content}>
-            <SessionHeading session={session} sport={sport} />
-            <SessionNotices session={session} trackQuery={trackQuery} />
-            <Card>
-              <SessionMetricGrid metrics={listDetailMetrics({ session, sport, formatters, t })} />
-            </Card>
-            {isEditable && <HeldRecordsCard session={session} />}
-            {session.photoIds.length > 0 && <PhotoStrip photoIds={session.photoIds} />}
-            {hasTrace && !track && !trackQuery.error && <Skeleton heights={[200]} />}
-            {profile && (
-              <SpeedCard
-                session={session}
-                sport={sport}
-                profile={profile}
-                selection={selection}
-                onSelect={setSelection}
-              />
-            )}
-            {(session.jumps.length > 0 || (hasTrace && sport.detectsJumps)) && (
-              <JumpsCard
-                sport={sport}
-                timeZone={timeZone}
-                jumps={session.jumps}
-                selectedJump={selection.jump}
-                onSelect={(jump) => setSelection({ jump, cursorT: jump.takeoffT })}
-              />
-            )}
-            {profile && hasLaps && <LapsCard points={profile.points} sport={sport} />}
-            <SessionFacts session={session} isOwner={isEditable} />
-            {session.syncState !== 'local' && <CommentsCard sessionId={session.id} />}
-          </View>
-        </ScrollView>
-      </View>
-    </KeyboardAvoidingView>
+    <MapPageLayout map={map} actions={actions}>
+      <SessionHeading session={session} sport={sport} />
+      <SessionNotices session={session} trackQuery={trackQuery} />
+      <Card>
+        <SessionMetricGrid metrics={listDetailMetrics({ session, sport, formatters, t })} />
+      </Card>
+      {isEditable && <HeldRecordsCard session={session} />}
+      {session.photoIds.length > 0 && <PhotoStrip photoIds={session.photoIds} />}
+      {hasTrace && !track && !trackQuery.error && <Skeleton heights={[200]} />}
+      {profile && (
+        <SpeedCard session={session} sport={sport} profile={profile} selection={selection} onSelect={setSelection} />
+      )}
+      {(session.jumps.length > 0 || (hasTrace && sport.detectsJumps)) && (
+        <JumpsCard
+          sport={sport}
+          timeZone={timeZone}
+          jumps={session.jumps}
+          selectedJump={selection.jump}
+          onSelect={(jump) => setSelection({ jump, cursorT: jump.takeoffT })}
+        />
+      )}
+      {profile && hasLaps && <LapsCard points={profile.points} sport={sport} />}
+      <SessionFacts session={session} isOwner={isEditable} />
+      {session.syncState !== 'local' && <CommentsCard sessionId={session.id} />}
+    </MapPageLayout>
   )
 }
 
@@ -99,24 +83,3 @@ function useSelection(track) {
   const [state, setState] = useState({ track, selection: {} })
   return [state.track === track ? state.selection : {}, (selection) => setState({ track, selection })]
 }
-
-const createStyles = ({ colors, spacing, radius }) => ({
-  page: { flex: 1, backgroundColor: colors.background },
-  toolbar: {
-    position: 'absolute',
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    padding: spacing.md,
-    pointerEvents: 'box-none',
-  },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  sheet: {
-    flex: 1,
-    marginTop: -SHEET_OVERLAP,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-    overflow: 'hidden',
-    backgroundColor: colors.background,
-  },
-  content: { gap: spacing.md, padding: spacing.lg },
-})

@@ -28,7 +28,7 @@ export function ShareButton({ session, isEditable }) {
     if (needsUpload && !(await dispatch(syncNow()))) showMessage(t('sharing.worksOnceOnline'))
     await shareSheet.shareLink({ url: `${config.apiUrl}/sessions/${session.id}`, message: getSessionTitle(session, t) })
   }
-  const share = () => shareLink().catch(showError)
+  const handleShare = () => shareLink().catch(showError)
 
   return (
     <>
@@ -46,7 +46,7 @@ export function ShareButton({ session, isEditable }) {
           (isPublic || isEditable) && {
             icon: 'link-variant',
             title: t('sharing.shareLink'),
-            onPress: isPublic ? share : () => setOpenSheet('makePublic'),
+            onPress: isPublic ? handleShare : () => setOpenSheet('makePublic'),
           },
           { icon: 'send-outline', title: t('messages.sendSession'), onPress: () => setOpenSheet('message') },
         ]}
@@ -61,7 +61,7 @@ export function ShareButton({ session, isEditable }) {
             : t('sharing.notPublicLandMessage')
         }
         confirmLabel={t('sharing.makePublicAndShare')}
-        onConfirm={share}
+        onConfirm={handleShare}
         onClose={closeSheet}
       />
     </>

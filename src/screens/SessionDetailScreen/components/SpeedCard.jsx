@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next'
 
 import { AppText, Card } from '../../../ui'
+import { getSliderProps } from '../../../ui/getSliderProps'
 import { hasElevationChart, TrackChart } from '../../../ui/session/TrackChart'
 import { useFormatters } from '../../../ui/useFormatters'
 import { SpeedRecords } from './SpeedRecords'
 
 const SCREEN_READER_STEP_RATIO = 0.02
-const SLIDER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
 export function SpeedCard({ session, sport, profile, selection, onSelect }) {
   const { t } = useTranslation()
@@ -31,10 +31,8 @@ export function SpeedCard({ session, sport, profile, selection, onSelect }) {
     return parts.filter(Boolean).join(' · ')
   }
   const readout = hasCursor ? describeCursor() : t('session.scrubHint')
-  const stepCursor = ({ nativeEvent: { actionName } }) => {
-    const stepRatio = actionName === 'increment' ? SCREEN_READER_STEP_RATIO : -SCREEN_READER_STEP_RATIO
-    onSelect({ cursorT: profile.timeline.getTime(cursorRatio + stepRatio) })
-  }
+  const stepCursor = (step) =>
+    onSelect({ cursorT: profile.timeline.getTime(cursorRatio + step * SCREEN_READER_STEP_RATIO) })
 
   return (
     <Card
@@ -51,15 +49,13 @@ export function SpeedCard({ session, sport, profile, selection, onSelect }) {
         timeZone={session.timeZone}
         cursorTimes={hasCursor ? [cursorT] : []}
         onScrub={(scrubT) => onSelect({ cursorT: scrubT })}
-        accessible
-        role="slider"
-        aria-label={title}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(cursorRatio * 100)}
-        aria-valuetext={readout}
-        accessibilityActions={SLIDER_ACTIONS}
-        onAccessibilityAction={stepCursor}
+        {...getSliderProps({
+          label: title,
+          value: Math.round(cursorRatio * 100),
+          maxValue: 100,
+          valueText: readout,
+          onStep: stepCursor,
+        })}
       />
       {session.speedRecordsMs && (
         <SpeedRecords

@@ -10,7 +10,7 @@ import { findImplausibleEnd } from '../../../domain/track/findImplausibleEnd'
 import { selectRecordingSession } from '../../../store/recording/recordingSlice'
 import { Banner, Button, ConfirmSheet, Screen } from '../../../ui'
 import { SafetyBanners } from '../../../ui/safety/SafetyBanners'
-import { fromDetailsValues, SessionDetailsFields, toDetailsValues } from '../../../ui/session/SessionDetailsFields'
+import { convertToFormValues, convertToSessionFields, SessionDetailsFields } from '../../../ui/session/SessionDetailsFields'
 import { useFormatters } from '../../../ui/useFormatters'
 import { useDraftActions } from '../useDraftActions'
 import { RideSummary } from './RideSummary'
@@ -21,7 +21,9 @@ export function SaveForm({ session, track, suggestedSpot }) {
   const sport = getSport(session.sportId)
   const { formatDateTime } = useFormatters(sport)
   const isRecordingAnotherRide = useSelector((state) => selectRecordingSession(state) !== null)
-  const { control, handleSubmit, getValues, setValue, formState } = useForm({ defaultValues: toDetailsValues(session) })
+  const { control, handleSubmit, getValues, setValue, formState } = useForm({
+    defaultValues: convertToFormValues(session),
+  })
   const { saveDraft, isSaving, continueDraft, discardDraft } = useDraftActions(session.id, getValues)
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
   const [isTrimmed, setIsTrimmed] = useState(false)
@@ -33,7 +35,7 @@ export function SaveForm({ session, track, suggestedSpot }) {
   }, [suggestedSpot, isSpotChosen, setValue])
 
   const submitForm = handleSubmit((values) =>
-    saveDraft({ ...fromDetailsValues(values), ...(isTrimmed && { track: trimmedTrack }) }),
+    saveDraft({ ...convertToSessionFields(values), ...(isTrimmed && { track: trimmedTrack }) }),
   )
 
   return (

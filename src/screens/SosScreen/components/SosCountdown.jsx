@@ -8,7 +8,7 @@ import { selectAlertedContactCount } from '../../../store/safety/contactsSlice'
 import { getRemainingSec } from '../../../store/safety/sosSlice'
 import { cancelSosCountdown } from '../../../store/safety/sosThunks'
 import { AppText, Button, Screen, useStyles } from '../../../ui'
-import { getPressProps } from '../../../ui/safety/getPressProps'
+import { getPressProps } from '../../../ui/getPressProps'
 
 const DISC_SIZE = 200
 

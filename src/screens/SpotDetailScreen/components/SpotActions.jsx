@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
-import { Platform, StyleSheet } from 'react-native'
+import { Platform } from 'react-native'
 
 import { useServices } from '../../../services/ServicesContext'
 import { IconButton, useToast } from '../../../ui'
-import { useOpenUrl } from '../../../ui/accounts/useOpenUrl'
+import { useOpenUrl } from '../../../ui/useOpenUrl'
 
 export function SpotActions({ spot: { name, region, lat, lon } }) {
   const { t } = useTranslation()
@@ -22,11 +22,8 @@ export function SpotActions({ spot: { name, region, lat, lon } }) {
         icon="directions"
         label={t('spots.directions')}
         onPress={() => openUrl(directionsUrl)}
-        style={styles.firstAction}
       />
       <IconButton variant="floating" icon="share-variant-outline" label={t('spots.share')} onPress={shareSpot} />
     </>
   )
 }
-
-const styles = StyleSheet.create({ firstAction: { marginLeft: 'auto' } })

@@ -2,9 +2,9 @@ import { useMemo } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { AppMap } from '../../../ui/map/AppMap'
+import { SHEET_OVERLAP } from '../../../ui/map/MapPageLayout'
 import { SpotMarker } from '../../../ui/spots/SpotMarker'
 
-export const SHEET_OVERLAP = 20
 const MAP_HEIGHT = 150
 const ZOOM = 11.3
 

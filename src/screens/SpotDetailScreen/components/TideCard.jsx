@@ -85,12 +85,12 @@ function TideCurve({ curve, currentPoint }) {
   const [width, setWidth] = useState(0)
   const levelsM = curve.map((point) => point.levelM)
   const [minM, maxM] = [Math.min(...levelsM), Math.max(...levelsM)]
-  const project = ({ t, levelM }) => [
+  const projectPoint = ({ t, levelM }) => [
     (width * (t - curve[0].t)) / (curve.at(-1).t - curve[0].t),
     DOT_RADIUS + ((CURVE_HEIGHT - 3 * DOT_RADIUS) * (maxM - levelM)) / (maxM - minM || 1),
   ]
-  const line = `M${curve.map(project).join('L')}`
-  const [dotX, dotY] = project(currentPoint)
+  const line = `M${curve.map(projectPoint).join('L')}`
+  const [dotX, dotY] = projectPoint(currentPoint)
   return (
     <View aria-hidden onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       <Svg width="100%" height={CURVE_HEIGHT}>

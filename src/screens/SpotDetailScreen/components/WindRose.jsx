@@ -13,8 +13,8 @@ const RING_RADIUS = (SIZE - RING_WIDTH) / 2
 const SECTOR_HALF_WIDTH_DEG = 22.5
 const DIVIDER_ANGLES_DEG = Array.from({ length: 8 }, (_, index) => index * SECTOR_HALF_WIDTH_DEG)
 
-function buildSectorPath(centreDeg) {
-  const [start, end] = [centreDeg - SECTOR_HALF_WIDTH_DEG, centreDeg + SECTOR_HALF_WIDTH_DEG].map((angleDeg) => [
+function buildSectorPath(centerDeg) {
+  const [start, end] = [centerDeg - SECTOR_HALF_WIDTH_DEG, centerDeg + SECTOR_HALF_WIDTH_DEG].map((angleDeg) => [
     RING_RADIUS * Math.sin(angleDeg * RADIANS_PER_DEGREE),
     -RING_RADIUS * Math.cos(angleDeg * RADIANS_PER_DEGREE),
   ])
@@ -25,9 +25,9 @@ function buildSectorPath(centreDeg) {
 export function WindRose({ idealDirsDeg, dirDeg }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { nameDirection } = useWindText()
+  const { getDirectionName } = useWindText()
   const acceptsAny = idealDirsDeg.length === 0
-  const directions = acceptsAny ? t('spots.anyDirection') : idealDirsDeg.map(nameDirection).join(', ')
+  const directions = acceptsAny ? t('spots.anyDirection') : idealDirsDeg.map(getDirectionName).join(', ')
   const ring = { fill: 'none', strokeWidth: RING_WIDTH }
   return (
     <View accessible role="img" aria-label={t('spots.windRose', { directions })} style={styles.rose}>
@@ -36,8 +36,8 @@ export function WindRose({ idealDirsDeg, dirDeg }) {
       </AppText>
       <Svg width={SIZE} height={SIZE} viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}>
         <Circle r={RING_RADIUS} stroke={acceptsAny ? colors.primary : colors.surfaceVariant} {...ring} />
-        {idealDirsDeg.map((centreDeg, index) => (
-          <Path key={index} d={buildSectorPath(centreDeg)} stroke={colors.primary} {...ring} />
+        {idealDirsDeg.map((centerDeg, index) => (
+          <Path key={index} d={buildSectorPath(centerDeg)} stroke={colors.primary} {...ring} />
         ))}
         {DIVIDER_ANGLES_DEG.map((angleDeg) => (
           <Line

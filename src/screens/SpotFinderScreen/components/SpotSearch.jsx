@@ -3,8 +3,18 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 
 import { describeError } from '../../../i18n/describeError'
-import { AppText, Banner, Button, Card, Chip, EmptyState, SearchField, Skeleton, useStyles } from '../../../ui'
-import { FilterChip } from '../../../ui/FilterChip'
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  Chip,
+  EmptyState,
+  FilterChip,
+  SearchField,
+  Skeleton,
+  useStyles,
+} from '../../../ui'
 import { useDebouncedValue } from '../../../ui/useDebouncedValue'
 import { useSearchRadius } from '../useSearchRadius'
 import { MAX_RESULT_COUNT, useSpotSearch } from '../useSpotSearch'

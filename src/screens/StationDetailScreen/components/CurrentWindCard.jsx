@@ -13,7 +13,7 @@ export function CurrentWindCard({ reading }) {
   const { colors, windScale } = useTheme()
   const styles = useStyles(createStyles)
   const { formatAge, formatWind } = useFormatters()
-  const { nameDirection } = useWindText()
+  const { getDirectionName } = useWindText()
   const nowT = useNow()
   if (!reading) {
     return (
@@ -39,7 +39,7 @@ export function CurrentWindCard({ reading }) {
           <AppText variant="heading" color="textSecondary">{` ${unit}`}</AppText>
         </AppText>
         {dirDeg != null && (
-          <AppText variant="bodyStrong" color={color}>{`${nameDirection(dirDeg)} · ${dirDeg}°`}</AppText>
+          <AppText variant="bodyStrong" color={color}>{`${getDirectionName(dirDeg)} · ${dirDeg}°`}</AppText>
         )}
       </View>
       {dirDeg != null && (

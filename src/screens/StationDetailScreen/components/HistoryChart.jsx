@@ -5,6 +5,7 @@ import Svg, { Line, Path } from 'react-native-svg'
 
 import { findNearestReading, listAxisTicks, splitAtOutages } from '../../../domain/wind/history'
 import { AppText, Pill, useStyles, useTheme } from '../../../ui'
+import { getSliderProps } from '../../../ui/getSliderProps'
 import { ScrubArea } from '../../../ui/session/ScrubArea'
 import { useFormatters } from '../../../ui/useFormatters'
 import { useWindText } from '../../../ui/wind/useWindText'
@@ -30,8 +31,7 @@ export function HistoryChart({ readings, startT, endT, overlay }) {
   const formatMoment = (time) => `${formatWeekday(time)} ${formatTime(time)}`
   const gusts = selected.gustKn != null && t('wind.gustSpeed', { speed: formatWind(selected.gustKn).value })
   const description = [formatMoment(selected.t), abbreviateWind(selected), gusts].filter(Boolean).join(' · ')
-  const stepCursor = ({ nativeEvent: { actionName } }) =>
-    setCursorT((readings[selectedIndex + (actionName === 'increment' ? 1 : -1)] ?? selected).t)
+  const stepCursor = (step) => setCursorT((readings[selectedIndex + step] ?? selected).t)
 
   return (
     <View style={styles.chart}>
@@ -45,15 +45,13 @@ export function HistoryChart({ readings, startT, endT, overlay }) {
           ))}
         </View>
         <ScrubArea
-          accessible
-          role="slider"
-          aria-label={t('stations.chart')}
-          aria-valuemin={0}
-          aria-valuemax={readings.length - 1}
-          aria-valuenow={selectedIndex}
-          aria-valuetext={description}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={stepCursor}
+          {...getSliderProps({
+            label: t('stations.chart'),
+            value: selectedIndex,
+            maxValue: readings.length - 1,
+            valueText: description,
+            onStep: stepCursor,
+          })}
           onScrub={(ratio) => setCursorT(startT + ratio * (endT - startT))}
           style={styles.plot}
         >
@@ -92,12 +90,12 @@ const getY = (speedKn, maxKn) => PLOT_HEIGHT * (1 - speedKn / maxKn)
 
 const Plot = memo(function Plot({ readings, startT, endT, maxKn, width, tickCount }) {
   const { colors } = useTheme()
-  const project = (t, speedKn) =>
+  const projectPoint = (t, speedKn) =>
     [(width * (t - startT)) / (endT - startT), getY(speedKn, maxKn)].map((n) => n.toFixed(1))
-  const traceWind = (group) => group.map((reading) => project(reading.t, reading.windKn)).join('L')
-  const traceGustsBackwards = (group) =>
+  const buildWindLine = (group) => group.map((reading) => projectPoint(reading.t, reading.windKn)).join('L')
+  const buildReversedGustLine = (group) =>
     group
-      .map((reading) => project(reading.t, getPeakKn(reading)))
+      .map((reading) => projectPoint(reading.t, getPeakKn(reading)))
       .reverse()
       .join('L')
   const groups = splitAtOutages(readings)
@@ -108,13 +106,13 @@ const Plot = memo(function Plot({ readings, startT, endT, maxKn, width, tickCoun
         <Line key={y} x2={width} y1={y} y2={y} stroke={colors.outline} />
       ))}
       <Path
-        d={groups.map((group) => `M${traceWind(group)}L${traceGustsBackwards(group)}Z`).join('')}
+        d={groups.map((group) => `M${buildWindLine(group)}L${buildReversedGustLine(group)}Z`).join('')}
         fill={colors.primary}
         fillOpacity={0.25}
       />
       {/* The zero-length segment makes a lone reading visible as a dot. */}
       <Path
-        d={groups.map((group) => `M${traceWind(group)}h0`).join('')}
+        d={groups.map((group) => `M${buildWindLine(group)}h0`).join('')}
         fill="none"
         stroke={colors.primary}
         strokeWidth={2}
@@ -131,9 +129,9 @@ const DirectionRow = memo(function DirectionRow({ readings, startT, endT }) {
   return (
     <View style={styles.arrows}>
       {Array.from({ length: ARROW_COUNT }, (_, index) => {
-        const centreT = startT + (index + 0.5) * intervalMs
-        const { t, dirDeg } = findNearestReading(readings, centreT)
-        const hasDirection = dirDeg != null && Math.abs(t - centreT) <= intervalMs / 2
+        const centerT = startT + (index + 0.5) * intervalMs
+        const { t, dirDeg } = findNearestReading(readings, centerT)
+        const hasDirection = dirDeg != null && Math.abs(t - centerT) <= intervalMs / 2
         return (
           <View key={index} style={styles.arrow}>
             {hasDirection && <WindArrow dirDeg={dirDeg} size={15} color="textSecondary" />}

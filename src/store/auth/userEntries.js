@@ -1,5 +1,5 @@
-// The safety slices keep one entry per user id. An entry outlasts a sign-out, so that no unsent change is lost.
-import { accountDeleted, selectUserId } from '../auth/authSlice'
+// For slices that keep one entry per user id. An entry outlasts a sign-out, so that no unsent change is lost.
+import { accountDeleted, selectUserId } from './authSlice'
 
 /** Returns a function that turns `changeEntry(entry, payload)` into a reducer for the entry of `payload.userId`. */
 export function createUserReducer(defaultEntry) {
