@@ -14,7 +14,7 @@ const MAX_AIRTIME_SEC = { kitesurf: 2.5, snowkite: 2, kitefoil: 1.8, windsurf: 1
 const MIN_AIRTIME_SEC = 0.6
 
 /**
- * Returns a believable track at 1 Hz: reaches off the beach for a water sport, and a hilly loop inland for the others.
+ * Returns a realistic track at 1 Hz: reaches off the beach for a water sport, and a hilly loop inland for the others.
  * Equal arguments give an equal track. `effort` scales speeds and air times, from about 0.7 to 1.15.
  *
  * @param {{ sportId: string, startT: number, spotSlug?: string, durationSec?: number, seed?: number, effort?: number }} options

@@ -10,8 +10,8 @@ const SEA_LEVEL_HPA = 1013.25
 const HPA_PER_METER = 0.12
 
 /**
- * Plays the receiver and the sensors of the preview: a simulated ride of the sport being recorded, or `replayPoints`.
- * The ride stands still during a pause, and goes on from the same place after a reload. Returns its controls.
+ * Simulates the receiver and the sensors of the preview: a ride of the sport being recorded, or `replayPoints`.
+ * The ride stands still during a pause, and resumes from the same position after a reload. Returns its controls.
  */
 export function startRidePlayer({ services: { clock, location, sensors }, store }) {
   const controls = {

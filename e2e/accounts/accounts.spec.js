@@ -6,7 +6,7 @@ import { pressButton } from '../support/pressButton'
 
 const getFeedTab = (phone) => phone.getByRole('tab', { name: 'Feed', selected: true })
 
-test('a newcomer signs up, sets the app up and confirms their address', async ({ phone }) => {
+test('a new rider signs up, sets the app up and confirms their address', async ({ phone }) => {
   const email = createEmailAddress()
   await pressButton(phone, 'Create an account')
   await getField(phone, 'Name').fill('Ana Costa')

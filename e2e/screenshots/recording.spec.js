@@ -102,7 +102,7 @@ test('a long run, and a small phone', async ({ phone }) => {
   await captureScreen(phone, 'counter-small-locked-signed-out')
 })
 
-test('a full phone, and the drive home', async ({ phone }) => {
+test('a full disk, and a trim proposal', async ({ phone }) => {
   await signUpRider(phone)
   await stopClock(phone)
   await setRideControls(phone, { replayPoints: buildRunAndDrive() })

@@ -40,7 +40,7 @@ export function signInDemoRider(phone) {
   return signIn(phone, 'lea@example.com')
 }
 
-/** Revokes the rider's tokens on the server, and lets the phone find that out. */
+/** Revokes the rider's tokens on the server, and makes the phone receive the 401. */
 export function revokeTokens(phone) {
   return phone.evaluate(() => window.gustline.accounts.revokeTokens())
 }

@@ -35,7 +35,7 @@ function waitForApp(phone) {
   return phone.waitForFunction(() => window.gustline?.navigationRef.isReady())
 }
 
-/** Ends the app without warning and launches it again. */
+/** Kills the app and launches it again. */
 export async function restartApp(phone) {
   await phone.waitForFunction(() => window.gustline.controls.isSaved())
   await phone.reload()

@@ -16,7 +16,7 @@ const REQUEST_FAULT_PROBABILITY = 0.45
 const POINT_COLUMN_COUNT = 11
 const T_COLUMN_INDEX = 3
 
-/** What can go wrong with one request. Each takes `{ phone, request, send }` and stands in for the transport. */
+/** The faults of one request. Each takes `{ phone, request, send }` and replaces the transport. */
 const REQUEST_FAULTS = {
   requestDropped: () => Promise.reject(new Error('request dropped')),
   responseDropped: ({ request, send }) => send(request).then(() => Promise.reject(new Error('response dropped'))),
@@ -26,7 +26,7 @@ const REQUEST_FAULTS = {
   killedDuringRequest: ({ phone, request, send }) => send(request).finally(phone.kill),
 }
 
-/** What can go wrong between two stretches of a ride, with its probability at each step. */
+/** The faults between two intervals of a ride, each with its probability per step. */
 const STEP_FAULTS = {
   appKilled: [0.2, ({ phone }) => phone.kill()],
   killedDuringCommit: [0.15, (run) => void (run.killsAtNextCommit = true)],
@@ -96,7 +96,7 @@ function observePhone(run) {
   }
 }
 
-/** Launches the app if it is dead, and then runs `action` until it ends or the app is killed. */
+/** Launches the app if it is not running, and then runs `action` until it ends or the app is killed. */
 async function runInApp(run, action) {
   while (!run.phone.isAlive()) await run.phone.launch()
   await run.phone.waitUnlessKilled(action(run))

@@ -10,7 +10,7 @@ import { syncNow } from '../../src/store/sync/syncThunks'
 
 /**
  * The real app without its screens, signed in as `rider`. A test can replace `interceptRequest(request, send)` to
- * disturb the network, and `onCommit(statements)` to observe the disk.
+ * inject network faults, and `onCommit(statements)` to observe the disk.
  */
 export async function startPhone(server, rider) {
   const database = await createTestDatabase()

@@ -35,7 +35,7 @@ function buildTheme(scheme) {
       ...tokens[scheme],
       live: tokens.liveBadge,
       onLive: '#FFFFFF',
-      // Lime is unreadable as text on a light ground.
+      // Lime is unreadable as text on a light background.
       accentText: isDark ? tokens.dark.accent : tokens.light.success,
       backdrop: 'rgba(3, 12, 18, 0.6)',
     },

@@ -107,7 +107,7 @@ def test_purge_leaves_no_row_or_file_of_the_rider(app, rider, settings):
     assert list(settings.media_directory.iterdir()) == []
 
 
-def test_every_reference_to_a_user_gives_way_to_the_purge():
+def test_no_reference_to_a_user_blocks_the_purge():
     blocking_columns = [
         str(foreign_key.parent)
         for table in Base.metadata.sorted_tables

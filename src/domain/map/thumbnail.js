@@ -1,7 +1,7 @@
 import { unwrapLongitude } from '../geo'
 import { projectPosition } from './mercator'
 
-// About 600 m at the equator, so that a rider who stood still is not magnified to a scribble.
+// About 600 m at the equator, so that the GPS noise of a stationary rider is not magnified.
 const MIN_SPAN = 2 ** -16
 const PADDING_RATIO = 0.1
 const BLOCK_TILE_COUNT = 2

@@ -21,7 +21,7 @@ export function* findBestAlpha(samples) {
   let firstEnd = 0
   let endLimit = 0
 
-  // Returns the next end worth trying. Every end that it skips is too slow or too far from the start.
+  // Returns the next candidate end index. Every end that it skips is too slow or too far from the start.
   function tryWindow(start, end) {
     const speedMs = computeWindowSpeedMs(samples[start], samples[end])
     const requiredSpeedMs = best ? best.speedMs + SPEED_RESOLUTION_MS : 0

@@ -15,7 +15,7 @@ import { useWindText } from '../../ui/wind/useWindText'
 import { buildPressableMarker } from './buildPressableMarker'
 import { StationMarker } from './components/StationMarker'
 
-/** Returns the markers of the stations in `area`, clear of `obstacles`. A fresh reading has priority for room. */
+/** Returns the markers of the stations in `area`, clear of `obstacles`. Fresh readings have priority. */
 export function useStationMarkers({ area, zoom, obstacles, selection, onSelect }) {
   const { t } = useTranslation()
   const { describeWind } = useWindText()

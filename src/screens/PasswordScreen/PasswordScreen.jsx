@@ -8,7 +8,7 @@ import { AppText, Button, Screen, useToast } from '../../ui'
 import { FormError, setFormError } from '../../ui/accounts/FormError'
 import { PasswordField } from '../../ui/accounts/PasswordField'
 
-/** `route.params.isReset` is set after a magic link, which takes the place of the current password. */
+/** `route.params.isReset` is set after a magic link, which replaces the current password. */
 export function PasswordScreen({ navigation, route }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()

@@ -8,7 +8,7 @@ import { useDeleteSessionMutation, useSaveSessionMutation } from '../../store/se
 import { useToast } from '../../ui'
 import { convertToSessionFields } from '../../ui/session/SessionDetailsFields'
 
-/** The ways out of Session save. A failure shows a toast and keeps the form. `getValues` reads the form. */
+/** The actions that close Session save. A failure shows a toast and keeps the form. `getValues` reads the form. */
 export function useDraftActions(sessionId, getValues) {
   const dispatch = useDispatch()
   const navigation = useNavigation()

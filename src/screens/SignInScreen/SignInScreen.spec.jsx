@@ -13,7 +13,7 @@ const SIGN_IN_RESPONSE = {
 }
 
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }))
-const waitForStack = (...names) =>
+const expectStack = (...names) =>
   waitFor(() => expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(names))
 
 function submitCredentials() {
@@ -28,7 +28,7 @@ it('opens the tabs after a sign-in', async () => {
 
   submitCredentials()
 
-  await waitForStack('Tabs')
+  await expectStack('Tabs')
 })
 
 it('shows a refusal and keeps the input', async () => {
@@ -56,7 +56,7 @@ it('opens a link that arrived before the sign-in', async () => {
 
   submitCredentials()
 
-  await waitForStack('Tabs', 'VerifyEmail')
+  await expectStack('Tabs', 'VerifyEmail')
 })
 
 it('signs in with the link that launched the app', async () => {
@@ -67,7 +67,7 @@ it('signs in with the link that launched the app', async () => {
     prepare: ({ services }) => void (services.linking.getInitialUrl = async () => 'gustline://sign-in/code'),
   })
 
-  await waitForStack('Tabs')
+  await expectStack('Tabs')
 })
 
 it('asks for a new password after a reset link', async () => {
@@ -76,7 +76,7 @@ it('asks for a new password after a reset link', async () => {
 
   act(() => services.linking.emitUrl('gustline://sign-in/code'))
 
-  await waitForStack('Tabs', 'Password')
+  await expectStack('Tabs', 'Password')
 })
 
 it('says that a link has expired', async () => {
@@ -96,7 +96,7 @@ it('returns to the open screen after signing in again', async () => {
 
   submitCredentials()
 
-  await waitForStack('Tabs', 'About')
+  await expectStack('Tabs', 'About')
 })
 
 it("links to the operator's terms at sign-up", async () => {

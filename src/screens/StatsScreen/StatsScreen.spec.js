@@ -43,13 +43,13 @@ test('a spot has records of its own', async () => {
   expect(await screen.findByLabelText(/Top speed, 19.4 kn/)).toBeOnTheScreen()
 })
 
-test('a deleted session gives its record back', async () => {
+test('deleting a session removes its record', async () => {
   await renderStats((store, fastestId) => runSessionMutation(store, 'deleteSession', fastestId))
   fireEvent.press(await screen.findByText('Kitesurf'))
   expect(await screen.findByLabelText(/Top speed, 19.4 kn/)).toBeOnTheScreen()
 })
 
-test('a record opens its session, which celebrates it', async () => {
+test('a record opens its session, which lists it', async () => {
   await renderStats()
   fireEvent.press(await screen.findByLabelText(/Top speed, 29.2 kn/))
   expect(await screen.findByText('Fast')).toBeOnTheScreen()

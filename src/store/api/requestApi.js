@@ -26,7 +26,7 @@ export function requestApi(request) {
 }
 
 /**
- * Resolves to a current access token for a socket or an image, or to null if there is none to be had now.
+ * Resolves to a current access token for a socket or an image, or to null if none is available.
  * Pass a token that the server has refused as `refusedToken` to get another.
  */
 export function getAccessToken({ refusedToken } = {}) {

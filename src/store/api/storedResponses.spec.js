@@ -31,7 +31,7 @@ test('another account does not get the stored page', async () => {
   expect(await requestPage(store)).toHaveProperty('error')
 })
 
-test('a page that the server now refuses is forgotten', async () => {
+test('a page that the server now refuses is deleted', async () => {
   const { store, services } = await startWithStoredPage()
   mockApi.respond('get', '/api/page', { code: 'not_found' }, 404)
   await requestPage(store)

@@ -4,7 +4,7 @@ import { communityApi } from './communityApi'
 
 const SESSION_LIST_ENDPOINTS = ['feedPages', 'riderSessionPages']
 
-/** Shows the like at once, and takes it back if the server refuses. Rejects with that refusal. */
+/** Shows the like at once, and reverts it if the server refuses. Rejects with that refusal. */
 export function setSessionLiked({ sessionId, reactions: { likeCount }, isLiked }) {
   return async (dispatch) => {
     dispatch(showReactions(sessionId, { isLiked, likeCount: likeCount + (isLiked ? 1 : -1) }))

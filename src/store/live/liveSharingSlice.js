@@ -60,7 +60,7 @@ export const liveSharingSlice = createSlice({
     revisionDelivered: reduceUserEntry((sharing, { sessionId, revision }) => {
       sharing.rides[sessionId].deliveredRevision = revision
     }),
-    rideForgotten: reduceUserEntry((sharing, { sessionId }) => void delete sharing.rides[sessionId]),
+    rideRemoved: reduceUserEntry((sharing, { sessionId }) => void delete sharing.rides[sessionId]),
   },
   extraReducers: removeDeletedUser,
 })

@@ -73,7 +73,7 @@ export function startLiveSharing() {
       return listRides(userId).filter((ride) => ride.endT === null && !isRecording(ride))
     }
 
-    /** Catches up on a finish that a crash kept from being stored. A ride that awaits recovery stays open. */
+    /** Stores a finish that was lost in a crash. A ride that awaits recovery stays open. */
     async function finishInterruptedRides(userId) {
       for (const { sessionId } of listInterruptedRides(userId)) {
         const session = await readSession({ database, userId }, sessionId)
@@ -88,11 +88,11 @@ export function startLiveSharing() {
       if (hasUndeliveredChange(ride) || (isRecording(ride) && ride.isLinkOn)) {
         await sendReport(userId, ride, latest?.sessionId === sessionId ? latest.progress : undefined)
       } else if (ride.endT !== null && clock.now() - ride.endT > LINK_LIFETIME_AFTER_END_MS) {
-        dispatch(liveSharingActions.rideForgotten({ userId, sessionId }))
+        dispatch(liveSharingActions.rideRemoved({ userId, sessionId }))
       }
     }
 
-    /** The newest ride goes first, and a ride that fails holds back no other. */
+    /** The newest ride is sent first, and a failure does not block the other rides. */
     async function runAttempt(userId) {
       await finishInterruptedRides(userId)
       let firstError = null

@@ -42,7 +42,7 @@ function locateFiles({ config, fileSystem }, row) {
   return { state: 'pending', uri, thumbnailUri: row.kind === 'photo' ? uri : null }
 }
 
-/** Smallest first, so that a video on a weak signal does not hold back photos. */
+/** Smallest first, so that a video on a weak signal does not block photos. */
 export function listPendingUploads({ services, userId }) {
   return services.database.query(
     `SELECT id, kind, file_name AS fileName, mime_type AS mimeType FROM media

@@ -28,7 +28,7 @@ const RULES_BY_KIND = {
 export const uploadSettled = createAction('media/uploadSettled')
 
 /**
- * Stores a picked file and queues its upload. Resolves to its id, or to null after telling the rider why it cannot go.
+ * Stores a picked file and queues its upload. Resolves to its id, or to null after showing why it was rejected.
  *
  * @param {import('../../services/interfaces/storage').PickedMedia} picked
  */

@@ -3,7 +3,7 @@ export async function listStoredConversations({ database, userId }) {
   return rows.map((row) => ({ ...JSON.parse(row.json), isOnline: false }))
 }
 
-/** Stores the difference between two states of `conversationsById`. A removed conversation takes its messages along. */
+/** Stores the difference between two states of `conversationsById`. Removing a conversation deletes its messages. */
 export function saveConversationChanges({ database, userId }, previousById, currentById) {
   const changed = Object.values(currentById).filter((conversation) => conversation !== previousById[conversation.id])
   const removedIds = Object.keys(previousById).filter((id) => !currentById[id])

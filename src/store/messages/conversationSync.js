@@ -39,7 +39,7 @@ const isConversationResponse = isAnyOf(
   ),
 )
 
-/** Fetches the conversation `id`, or the whole list, and goes on trying. Resolves to whether the first try worked. */
+/** Fetches the conversation `id`, or the whole list, with retries. Resolves to whether the first attempt succeeded. */
 export function refreshConversations(id = WHOLE_LIST) {
   return (_dispatch, _getState, { conversationSync }) => {
     conversationSync.staleIds.add(id)
@@ -47,7 +47,7 @@ export function refreshConversations(id = WHOLE_LIST) {
   }
 }
 
-/** Takes a message from the socket or from a response. Receiving one twice changes nothing. */
+/** Stores a message from the socket or from a response. It is idempotent. */
 export function receiveMessage(message) {
   return async (dispatch, getState, { services: { database } }) => {
     const userId = selectUserId(getState())

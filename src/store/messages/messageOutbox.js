@@ -69,7 +69,7 @@ export function startMessageOutbox() {
   }
 }
 
-/** A message that must wait holds back the later ones of its conversation, and no others. */
+/** A pending message blocks only the later messages of its conversation. */
 function sendOutgoingMessages(userId) {
   return async (dispatch, _getState, { services: { database } }) => {
     const waitingConversationIds = new Set()
@@ -81,7 +81,7 @@ function sendOutgoingMessages(userId) {
   }
 }
 
-/** Resolves to false if the message must be tried again. Its id makes a repeat harmless. */
+/** Resolves to false if the message must be tried again. Its id makes the request idempotent. */
 function sendMessage(userId, message) {
   return async (dispatch, getState, { services, i18n }) => {
     const { id, conversationId, text, mediaId, sessionId } = message

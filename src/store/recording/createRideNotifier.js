@@ -3,7 +3,7 @@ import { createFormatters } from '../../i18n/createFormatters'
 import { selectIsTokenRevoked, selectUser } from '../auth/authSlice'
 import { getRideStatus, selectHasStorageError, selectIsGpsLost, selectRecording } from './recordingSlice'
 
-// The system counts the time on by itself, and rations updates of a Live Activity.
+// The system advances the timer itself, and throttles updates of a Live Activity.
 const LOCK_SCREEN_INTERVAL_MS = 5000
 const ALERT_VIBRATION_MS = 800
 
@@ -13,7 +13,7 @@ const SELECTORS_BY_ALERT_ID = {
   storageError: selectHasStorageError,
 }
 
-/** Tells a rider who is not looking at the app about one ride: lock-screen progress, vibration and local alerts. */
+/** Reports one ride outside the app's screens: lock-screen progress, vibration and local alerts. */
 export function createRideNotifier({ services: { clock, liveStatus, vibration }, i18n }) {
   const activeAlertIds = new Set()
   let shownStatus = null

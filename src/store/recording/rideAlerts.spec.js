@@ -21,7 +21,7 @@ describe('GPS lost', () => {
     expect(getRecording().isGpsLost).toBe(expected)
   })
 
-  test('inaccurate fixes do not hold it back', async () => {
+  test('inaccurate fixes do not delay it', async () => {
     const { rider, getRecording } = await startTestRide()
 
     await rider.move(15, 3, { accuracyM: 50 })
@@ -29,7 +29,7 @@ describe('GPS lost', () => {
     expect(getRecording()).toMatchObject({ isGpsLost: true, speedMs: null })
   })
 
-  test('fixes from before the start do not hold it back', async () => {
+  test('fixes from before the start do not delay it', async () => {
     const { store, services } = await startTestRuntime()
     const rider = createTestRider(services)
     await store.dispatch(startRecording('kitesurf'))

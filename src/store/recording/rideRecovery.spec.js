@@ -6,7 +6,7 @@ import { signedIn } from '../auth/authSlice'
 import { listUnsavedSessions } from '../sessions/sessionQueries'
 import { finishRecording, pauseRecording } from './recordingThunks'
 
-/** Ends the process of `phone` without warning, and launches the app, without screens, `outageSec` later. */
+/** Kills the process of `phone`, and launches the app, without screens, `outageSec` later. */
 async function relaunch(phone, { outageSec = 0, storedFixes = [] } = {}) {
   await phone.persistor.flush()
   const location = createFakeLocation({ permission: 'granted' })

@@ -19,7 +19,7 @@ export function setCheckIn(dueT) {
   }
 }
 
-/** Cancels a check-in when its ride ends, and tells a rider who is not looking at the app what needs them. */
+/** Cancels a check-in when its ride ends, and alerts the rider when it is due or its cancellation is unconfirmed. */
 export function startCheckInMonitor() {
   return async (dispatch, getState, { services: { clock, database, liveStatus, vibration }, i18n }) => {
     function cancelCheckIns(userId, isEnded) {

@@ -1,6 +1,6 @@
 import { requestApi } from '../api/requestApi'
 
-// Generous, for a page of sessions on a slow connection at the beach.
+// Long enough for a page of sessions on a slow connection.
 const TIMEOUT_MS = 60_000
 
 /** Sends `request` as `userId` only, whoever is signed in by then. Resolves to its data, or rejects with an ApiError. */

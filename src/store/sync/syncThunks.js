@@ -21,7 +21,7 @@ const MUTATION_NAMES = [
   'mergeSessions',
 ]
 
-/** The startup task that keeps the signed-in rider's sessions in step with the server. */
+/** The startup task that synchronizes the signed-in rider's sessions with the server. */
 export function startSync() {
   return async (dispatch, _getState, extra) => {
     const { services, i18n } = extra
@@ -37,7 +37,7 @@ export function startSync() {
       onUndo: ({ kind }) => dispatch(toastShown(i18n.t(`sync.undone.${kind}`))),
     })
 
-    // Once for each launch, since a lost session whose points are on another phone keeps the counts apart.
+    // Once for each launch, since the counts keep differing while a lost session's points are on another phone.
     const reconciledUserIds = new Set()
     async function reconcileSessions(context, serverSessionCount) {
       if (reconciledUserIds.has(context.userId)) return

@@ -7,7 +7,7 @@ import { sendSyncRequest } from './sendSyncRequest'
 import { setUploadedBatchCount, uploadPoints } from './uploadPoints'
 
 /**
- * Uploads the queue in order. An operation that fails holds back only the later operations on its own sessions.
+ * Uploads the queue in order. An operation that fails blocks only the later operations on its own sessions.
  * Returns false if one should be retried, and rejects if the server cannot be reached.
  */
 export async function uploadOperations(context, { retriesRejected }) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { FormTextField } from '../FormTextField'
 
-// This catches a slip of the finger; the server decides what an address is.
+// This catches typing errors only; the server validates the address.
 const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/
 
 export function EmailField(props) {

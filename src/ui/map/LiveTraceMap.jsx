@@ -12,7 +12,7 @@ import { buildFittingCamera, TraceMap } from './TraceMap'
 const REBUILD_GROWTH_RATIO = 0.01
 const MIN_REBUILD_POINT_COUNT = 10
 const FOLLOWED_POINT_COUNT = 600
-// The camera's bounds snap outwards to this step, so that it moves now and then instead of at every fix.
+// The camera's bounds snap outwards to this step, so that it does not move at every fix.
 const BOUNDS_STEP_DEG = 0.001
 const PADDING = 44
 

@@ -75,7 +75,7 @@ test('a hidden map is not updated', async () => {
   expect(getMapProps().markers).toMatchObject([{ position: [0, POINTS[1999].lat] }])
 })
 
-test('a map catches up when it is shown again', async () => {
+test('a map updates when it is shown again', async () => {
   const showPoints = await renderLiveMap()
   showPoints(2500, { isVisible: false })
 

@@ -1,5 +1,5 @@
 const DETAIL_MIN_ZOOM = 7
-// The bundled world is too coarse beyond these zooms, so it gives way to the blank grid.
+// The bundled world is too coarse beyond these zooms, so the blank grid replaces it.
 const WORLD_FADE_ZOOMS = [10, 11]
 
 const IS_POLYGON = ['==', ['geometry-type'], 'Polygon']

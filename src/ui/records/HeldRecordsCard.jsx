@@ -13,7 +13,7 @@ import { formatRecord } from './formatRecord'
 
 const NEW_RECORD_AGE_MS = 7 * DAY_MS
 
-/** Celebrates the personal records that the rider's own `session` holds. Renders nothing if it holds none. */
+/** Shows the personal records that the rider's own `session` holds. Renders nothing if it holds none. */
 export function HeldRecordsCard({ session }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)

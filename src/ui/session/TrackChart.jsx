@@ -21,7 +21,7 @@ export function hasElevationChart(profile, sport) {
 
 /**
  * Speed and elevation along the timeline of `profile`, a result of `buildTrackProfile`, with a line at each of
- * `cursorTimes`. With `hasHandles` the lines have a grip. Time outside `keptRange` is veiled. The scrub callbacks
+ * `cursorTimes`. With `hasHandles` the lines have a grip. Time outside `keptRange` is dimmed. The scrub callbacks
  * receive a time. Other props go to the touch area.
  */
 export function TrackChart({
@@ -52,8 +52,12 @@ export function TrackChart({
         {(width) => (
           <>
             <Plot profile={profile} sport={sport} width={width} />
-            {keptRange && <View style={[styles.veil, { left: 0, width: formatPercent(getRatio(keptRange.startT)) }]} />}
-            {keptRange && <View style={[styles.veil, { right: 0, left: formatPercent(getRatio(keptRange.endT)) }]} />}
+            {keptRange && (
+              <View style={[styles.dimmedRange, { left: 0, width: formatPercent(getRatio(keptRange.startT)) }]} />
+            )}
+            {keptRange && (
+              <View style={[styles.dimmedRange, { right: 0, left: formatPercent(getRatio(keptRange.endT)) }]} />
+            )}
             {cursorTimes.map((t, index) => (
               <View key={index} style={[styles.cursor, { left: formatPercent(getRatio(t)) }]}>
                 {hasHandles && <View style={styles.handle} />}
@@ -145,7 +149,7 @@ const createStyles = ({ colors, spacing }) => ({
   chart: { gap: spacing.xs },
   plot: { minHeight: BAR_HEIGHT },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
-  veil: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.surface, opacity: 0.8 },
+  dimmedRange: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.surface, opacity: 0.8 },
   cursor: {
     position: 'absolute',
     top: 0,

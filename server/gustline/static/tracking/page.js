@@ -1,10 +1,10 @@
-// Polls the state of a tracking link. Ages count on from the server's, so the viewer's clock may be wrong.
+// Polls the state of a tracking link. Ages are relative to the response, so the viewer's clock may be wrong.
 import { formatAccuracy, formatAge, formatBatteryLevel, formatDistance, formatSpeed, formatTime } from './formatting.js'
 import { createMap } from './map.js'
 
 const POLL_INTERVAL_MS = 5000
 const REQUEST_TIMEOUT_MS = 15_000
-// Past this, the page cannot tell whether the rider is still live.
+// After this duration, the page cannot tell whether the rider is still live.
 const MAX_STATE_AGE_SEC = 30
 const LOW_BATTERY_LEVEL = 0.2
 const COPIED_LABEL_DURATION_MS = 2000
@@ -75,7 +75,7 @@ function renderPosition({ lat, lon, ageSec, lastAt, accuracyM, speedMs, batteryL
   getElement('street-map').href = `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lon}&zoom=15`
 }
 
-/** Leaves equal text alone, which keeps the viewer's selection. */
+/** Skips unchanged text, which keeps the viewer's selection. */
 function setText(id, text) {
   if (getElement(id).textContent !== text) getElement(id).textContent = text
 }

@@ -67,18 +67,18 @@ function SpeedFigure({ sport, width, height }) {
   )
 }
 
-/** Lights the speed shades up to the current speed; all of them at the ride's top speed. */
+/** Fills the speed shades up to the current speed; all of them at the ride's top speed. */
 function SpeedGauge({ sport }) {
   const styles = useStyles(createStyles)
   const { speedShades } = useTheme()
-  const litCount = useLiveSelector(({ speedMs, totals }) => {
+  const filledCellCount = useLiveSelector(({ speedMs, totals }) => {
     const fullSpeedMs = Math.max(totals.maxSpeedMs ?? 0, sport.maxPlausibleSpeedMs * INITIAL_GAUGE_SHARE)
     return Math.round(((speedMs ?? 0) / fullSpeedMs) * speedShades.length)
   })
   return (
     <View aria-hidden style={styles.gauge}>
       {speedShades.map((color, index) => (
-        <View key={color} style={[styles.gaugeCell, index < litCount && { backgroundColor: color }]} />
+        <View key={color} style={[styles.gaugeCell, index < filledCellCount && { backgroundColor: color }]} />
       ))}
     </View>
   )

@@ -10,7 +10,12 @@ import { selectUser } from '../../../store/auth/authSlice'
 import { selectSuggestedSportIds } from '../../../store/recording/recentSportsSlice'
 import { useCreateSessionMutation, useUpdateSessionMutation } from '../../../store/sessions/sessionsApi'
 import { Button, Screen, SectionHeader, useToast } from '../../../ui'
-import { convertToFormValues, convertToSessionFields, listChangedFields, SessionDetailsFields } from '../../../ui/session/SessionDetailsFields'
+import {
+  convertToFormValues,
+  convertToSessionFields,
+  listChangedFields,
+  SessionDetailsFields,
+} from '../../../ui/session/SessionDetailsFields'
 import { useDiscardPrompt } from '../../../ui/useDiscardPrompt'
 import {
   buildBlankValues,
@@ -48,7 +53,7 @@ export function ManualSessionForm({ session, initialSportId }) {
   const sportId = useWatch({ control, name: 'sportId' })
   const { discardSheet, allowLeaving } = useDiscardPrompt(isDirty)
 
-  // The fields show rounded figures, so one that the rider left alone keeps its stored value.
+  // The fields show rounded figures, so an unchanged field keeps its stored value.
   function buildChangedTrack(values) {
     const distanceUnitM = getDistanceUnitM(sportId)
     const keepsDuration = session && !dirtyFields.hours && !dirtyFields.minutes

@@ -8,7 +8,7 @@ import { useNow } from '../../../ui/useNow'
 import { useWeatherQueryOptions } from '../../../ui/wind/useWeatherQueryOptions'
 import { WindPill } from '../../../ui/wind/WindPill'
 
-/** The spot's forecast for this hour. It renders nothing without one, since a ride can start all the same. */
+/** The spot's forecast for this hour. It renders nothing without one, since a ride does not need a forecast. */
 export function CurrentWind({ spotId }) {
   const { t } = useTranslation()
   const { currentData: forecast } = useGetSpotForecastQuery({ spotId }, useWeatherQueryOptions())

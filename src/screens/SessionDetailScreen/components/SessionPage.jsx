@@ -78,7 +78,7 @@ export function SessionPage({ session, trackQuery, isEditable }) {
   )
 }
 
-/** Holds what the rider points at, `{ cursorT?, jump?, recordKey?, runs? }`, until an edit changes `track`. */
+/** Holds the selection, `{ cursorT?, jump?, recordKey?, runs? }`, until an edit changes `track`. */
 function useSelection(track) {
   const [state, setState] = useState({ track, selection: {} })
   return [state.track === track ? state.selection : {}, (selection) => setState({ track, selection })]

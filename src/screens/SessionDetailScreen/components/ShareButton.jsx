@@ -10,7 +10,7 @@ import { ActionSheet, ConfirmSheet, IconButton, useToast } from '../../../ui'
 import { SendSessionSheet } from '../../../ui/messages/SendSessionSheet'
 import { getSessionTitle } from '../../../ui/session/sessionMetrics'
 
-/** Shares a session in a message, or as a link to its public page. Its owner can make it public on the way. */
+/** Shares a session in a message, or as a link to its public page. Its owner can make it public first. */
 export function ShareButton({ session, isEditable }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()

@@ -10,7 +10,11 @@ import { findImplausibleEnd } from '../../../domain/track/findImplausibleEnd'
 import { selectRecordingSession } from '../../../store/recording/recordingSlice'
 import { Banner, Button, ConfirmSheet, Screen } from '../../../ui'
 import { SafetyBanners } from '../../../ui/safety/SafetyBanners'
-import { convertToFormValues, convertToSessionFields, SessionDetailsFields } from '../../../ui/session/SessionDetailsFields'
+import {
+  convertToFormValues,
+  convertToSessionFields,
+  SessionDetailsFields,
+} from '../../../ui/session/SessionDetailsFields'
 import { useFormatters } from '../../../ui/useFormatters'
 import { useDraftActions } from '../useDraftActions'
 import { RideSummary } from './RideSummary'
