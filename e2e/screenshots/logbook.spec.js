@@ -114,7 +114,7 @@ test('session page without its track', async ({ phone, openPhone }) => {
   await expect(secondPhone.getByText(/^1 session/)).toBeVisible()
   await setAirplaneMode(secondPhone, true)
   await getSessionButton().click()
-  await expect(secondPhone.getByText('Track not downloaded yet')).toBeVisible()
+  await expect(secondPhone.getByText('Trace not downloaded yet')).toBeVisible()
   await captureScreen(secondPhone, 'session-detail-no-track')
 })
 

@@ -160,14 +160,14 @@ describe("another rider's session", () => {
 
     await renderSharedSession()
 
-    await screen.findByText('Track not downloaded yet')
+    await screen.findByText('Trace not downloaded yet')
     await waitFor(() => expect(getMapProps().sources.trace.data.features).not.toHaveLength(0))
   })
 
   test('loads its track when the connection returns', async () => {
     respondWithSession()
     const { services } = await renderSharedSession()
-    await screen.findByText('Track not downloaded yet')
+    await screen.findByText('Trace not downloaded yet')
 
     respondWithTrack()
     act(() => services.networkStatus.setOnline(true))
