@@ -20,7 +20,7 @@ export function storeContacts({ store }, contacts = [PHONE_CONTACT, APP_CONTACT]
 }
 
 /** Answers each PUT to `path` with `response`, or with 204. Returns the growing list of `{ id, ...body }`. */
-export function recordRequests(mockApi, path, response) {
+export function recordPutRequests(mockApi, path, response) {
   const requests = []
   mockApi.respond('put', `${path}/:id`, async ({ request, params }) => {
     requests.push({ id: params.id, ...(await request.json()) })

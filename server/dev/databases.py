@@ -1,10 +1,14 @@
 """Creates and drops the databases of development, tests and benchmarks."""
 
 import os
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
 
 from sqlalchemy import NullPool, create_engine, make_url, text
 
 from gustline.database import parse_database_url
+from gustline.migration.service import upgrade_database
 
 DEFAULT_DATABASE_URL = "postgresql:///gustline_dev"
 
@@ -32,6 +36,18 @@ def create_temporary_database(database_url: str) -> None:
 
 def drop_database(database_url: str) -> None:
     _execute_on_server(database_url, f'DROP DATABASE IF EXISTS "{make_url(database_url).database}" WITH (FORCE)')
+
+
+@contextmanager
+def open_benchmark_database() -> Iterator[str]:
+    """Yield the address of a new, migrated database with durable commits, and drop it afterwards."""
+    database_url = build_database_url(f"gustline_benchmark_{uuid4().hex}")
+    create_database_if_missing(database_url)
+    try:
+        upgrade_database(database_url)
+        yield database_url
+    finally:
+        drop_database(database_url)
 
 
 def _execute_on_server(database_url: str, statement: str, **parameters: object) -> int:

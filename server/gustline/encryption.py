@@ -1,4 +1,4 @@
-"""Encrypts secrets that the database must hold, with a key derived from SECRET_KEY."""
+"""Encrypts or hashes the secrets that the database holds. The encryption key is derived from SECRET_KEY."""
 
 import hashlib
 from base64 import urlsafe_b64encode
@@ -6,7 +6,12 @@ from functools import cache
 
 from cryptography.fernet import Fernet
 
-from gustline.settings import get_settings
+from gustline.settings import get_secret_key
+
+
+def hash_secret(secret: str) -> str:
+    """Return a fast, unsalted hash, which suits only a `secret` that cannot be guessed."""
+    return hashlib.sha256(secret.encode()).hexdigest()
 
 
 def encrypt_text(text: str) -> bytes:
@@ -19,7 +24,7 @@ def decrypt_text(ciphertext: bytes) -> str:
 
 
 def _get_cipher() -> Fernet:
-    return _create_cipher(get_settings().secret_key.get_secret_value())
+    return _create_cipher(get_secret_key())
 
 
 @cache

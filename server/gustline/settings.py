@@ -51,3 +51,7 @@ class Settings(BaseSettings):
 def get_settings() -> Settings:
     settings: Settings = current_app.extensions["settings"]
     return settings
+
+
+def get_secret_key() -> str:
+    return get_settings().secret_key.get_secret_value()

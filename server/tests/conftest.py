@@ -72,6 +72,11 @@ def rider(app):
 
 
 @pytest.fixture
+def moderator(app):
+    return create_rider(app, role="moderator")
+
+
+@pytest.fixture
 def socket_server(app):
     """Serves `app` on a loopback port; `socket_server.connect(rider)` opens an authenticated socket."""
     with serve_sockets(app) as server:

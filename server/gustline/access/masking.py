@@ -7,7 +7,7 @@ from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from gustline.geography import METERS_PER_DEGREE, wrap_angle_deg
-from gustline.settings import get_settings
+from gustline.settings import get_secret_key
 from gustline.sports.catalogue import SPORTS_BY_ID
 
 MASK_RADIUS_M = 450
@@ -38,7 +38,7 @@ def is_masked_sport(sport_id: str) -> bool:
 
 def _derive_offset_m(user_id: UUID) -> tuple[float, float]:
     """Return a secret (east, north) offset. It is fixed for the user, so many sessions cannot average it out."""
-    secret_key = get_settings().secret_key.get_secret_value().encode()
+    secret_key = get_secret_key().encode()
     digest = hmac.digest(secret_key, b"mask-offset" + user_id.bytes, hashlib.sha256)
     angle_fraction, area_fraction = (int.from_bytes(part) / 2**64 for part in (digest[:8], digest[8:16]))
     angle, distance_m = angle_fraction * math.tau, MAX_CENTER_OFFSET_M * math.sqrt(area_fraction)

@@ -1,6 +1,5 @@
 """Random, single-use codes that are sent by mail and stored as hashes."""
 
-import hashlib
 import secrets
 from collections.abc import Sequence
 from datetime import timedelta
@@ -12,6 +11,7 @@ from sqlalchemy import delete
 from gustline.accounts.models import MailCode
 from gustline.clock import get_now
 from gustline.database import get_db
+from gustline.encryption import hash_secret
 from gustline.errors import ApiError
 
 CodePurpose = Literal["signIn", "signUp", "resetPassword", "verifyEmail"]
@@ -29,7 +29,7 @@ def issue_mail_code(
     code = secrets.token_urlsafe(32)
     get_db().add(
         MailCode(
-            code_hash=_hash_code(code),
+            code_hash=hash_secret(code),
             purpose=purpose,
             email=email,
             language=language,
@@ -45,7 +45,7 @@ def consume_mail_code(*, code: str, purposes: Sequence[CodePurpose], expected_em
     """Delete and return the code's row. A refusal rolls the request back, which leaves the code usable."""
     mail_code = get_db().scalar(
         delete(MailCode)
-        .where(MailCode.code_hash == _hash_code(code), MailCode.purpose.in_(purposes), MailCode.expires_at > get_now())
+        .where(MailCode.code_hash == hash_secret(code), MailCode.purpose.in_(purposes), MailCode.expires_at > get_now())
         .returning(MailCode)
     )
     if mail_code is None:
@@ -57,8 +57,3 @@ def consume_mail_code(*, code: str, purposes: Sequence[CodePurpose], expected_em
 
 def revoke_mail_codes(*, email: str) -> None:
     get_db().execute(delete(MailCode).where(MailCode.email == email))
-
-
-def _hash_code(code: str) -> str:
-    """A fast hash suffices, since a code has 256 random bits."""
-    return hashlib.sha256(code.encode()).hexdigest()

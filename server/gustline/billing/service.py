@@ -1,5 +1,3 @@
-from hashlib import sha256
-
 from sqlalchemy import delete, func, update
 from sqlalchemy.dialects.postgresql import insert
 
@@ -9,6 +7,7 @@ from gustline.billing.models import Purchase
 from gustline.billing.schemas import PremiumStatus, PurchaseRequest
 from gustline.clock import get_now
 from gustline.database import get_db
+from gustline.encryption import hash_secret
 from gustline.errors import ApiError, ConflictError, ForbiddenError
 from gustline.services import get_services
 
@@ -37,7 +36,7 @@ def redeem_purchase(*, user: User, purchase: PurchaseRequest) -> PremiumStatus:
 
 
 def _bind_receipt(user: User, receipt: str) -> None:
-    receipt_hash = sha256(receipt.encode()).hexdigest()
+    receipt_hash = hash_secret(receipt)
     has_deleted_owner = (Purchase.user_id == User.id, User.deleted_at.is_not(None))
     get_db().execute(delete(Purchase).where(Purchase.receipt_hash == receipt_hash, *has_deleted_owner))
     statement = insert(Purchase).values(receipt_hash=receipt_hash, user_id=user.id)

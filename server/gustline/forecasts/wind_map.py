@@ -6,7 +6,7 @@ from io import BytesIO
 from typing import NamedTuple
 
 import numpy as np
-from flask import current_app, url_for
+from flask import url_for
 from itsdangerous import BadData, URLSafeTimedSerializer
 from PIL import Image, ImageColor
 from sqlalchemy import select
@@ -19,6 +19,7 @@ from gustline.forecasts.schemas import WindMap, WindMapArrow, WindMapQuery
 from gustline.forecasts.service import describe_sources
 from gustline.forecasts.tiles import FloatArray
 from gustline.geography import MAX_MERCATOR_LAT, Viewport
+from gustline.settings import get_secret_key
 
 # The app's legend, `windScale` in src/styles/tokens.json. Each colour applies from its speed in knots.
 WIND_SCALE = {
@@ -85,7 +86,7 @@ def render_wind_map_image(token: str) -> bytes:
 
 
 def _create_signer() -> URLSafeTimedSerializer:
-    return URLSafeTimedSerializer(current_app.config["SECRET_KEY"], salt="wind-map-image")
+    return URLSafeTimedSerializer(get_secret_key(), salt="wind-map-image")
 
 
 def _project_viewport(viewport: Viewport) -> _MercatorBox:

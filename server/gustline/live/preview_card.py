@@ -17,9 +17,9 @@ def draw_tracking_card(*, heading: str, language: str) -> Image.Image:
     _ = load_translations(language).gettext
     card = draw_card(heading=heading, metrics=[Metric(_("Follow the ride"), _("Live tracking"))], picture=None)
     outer_radius = MARKER_CIRCLES[0][0]
-    centre = outer_radius * SUPERSAMPLING_FACTOR
-    marker = Image.new("RGB", (2 * centre, 2 * centre), COLORS["background"])
+    center = outer_radius * SUPERSAMPLING_FACTOR
+    marker = Image.new("RGB", (2 * center, 2 * center), COLORS["background"])
     for radius, color in MARKER_CIRCLES:
-        ImageDraw.Draw(marker).circle((centre, centre), radius * SUPERSAMPLING_FACTOR, fill=color)
+        ImageDraw.Draw(marker).circle((center, center), radius * SUPERSAMPLING_FACTOR, fill=color)
     card.paste(marker.reduce(SUPERSAMPLING_FACTOR), (MARKER_CENTER[0] - outer_radius, MARKER_CENTER[1] - outer_radius))
     return card

@@ -10,7 +10,7 @@ from sqlalchemy import select
 
 from gustline.accounts.models import Login, User
 from gustline.database import get_db
-from gustline.settings import get_settings
+from gustline.settings import get_secret_key
 
 
 def sign_download(*, media_id: UUID, login: Login) -> str:
@@ -27,4 +27,4 @@ def find_signed_viewer(*, media_id: UUID, signature: str) -> User | None:
 
 
 def _create_signer(media_id: UUID) -> Signer:
-    return Signer(get_settings().secret_key.get_secret_value(), salt=f"media:{media_id}", key_derivation="hmac")
+    return Signer(get_secret_key(), salt=f"media:{media_id}", key_derivation="hmac")

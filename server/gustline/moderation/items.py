@@ -13,7 +13,7 @@ from gustline.access.reviews import is_review_visible
 from gustline.access.sessions import is_session_visible
 from gustline.comments.models import Comment
 from gustline.comments.service import delete_comment_notification
-from gustline.messaging.delivery import publish_conversation_update
+from gustline.messaging.delivery import build_conversation_link, publish_conversation_update
 from gustline.messaging.models import Message
 from gustline.notifications.inbox import delete_notifications_of_actor
 from gustline.reviews.models import Review
@@ -36,7 +36,7 @@ def _is_comment_reachable(viewer_id: UUID) -> ColumnElement[bool]:
 
 
 def _announce_message_change(message: Message) -> None:
-    delete_notifications_of_actor(actor_id=message.user_id, link=f"conversations/{message.conversation_id}")
+    delete_notifications_of_actor(actor_id=message.user_id, link=build_conversation_link(message.conversation_id))
     publish_conversation_update(conversation_id=message.conversation_id)
 
 

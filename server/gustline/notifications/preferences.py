@@ -15,4 +15,4 @@ def is_kind_enabled(user: User, kind: NotificationKind) -> bool:
 
 def is_mail_enabled(user: User, kind: NotificationKind) -> bool:
     """Optional mail goes only to a verified address, since anyone can sign up with someone else's."""
-    return kind == "safety" or (user.email_verified_at is not None and user.notify_prefs.get("mail", True))
+    return kind == "safety" or (user.is_email_verified and user.notify_prefs.get("mail", True))

@@ -4,7 +4,7 @@ from itsdangerous import BadData, URLSafeSerializer
 
 from gustline.accounts.models import User
 from gustline.database import get_db
-from gustline.settings import get_settings
+from gustline.settings import get_secret_key, get_settings
 
 
 def build_unsubscribe_url(user: User) -> str:
@@ -23,4 +23,4 @@ def unsubscribe_user(*, token: str) -> bool:
 
 
 def _create_serializer() -> URLSafeSerializer:
-    return URLSafeSerializer(get_settings().secret_key.get_secret_value(), salt="unsubscribe")
+    return URLSafeSerializer(get_secret_key(), salt="unsubscribe")

@@ -11,7 +11,7 @@ from sqlalchemy.exc import SQLAlchemyError
 from gustline.clock import get_now
 from gustline.database import get_db
 from gustline.rate_limits.models import RateLimitCounter
-from gustline.settings import get_settings
+from gustline.settings import get_secret_key
 
 STORAGE_SCHEME = "gustline-database"
 
@@ -63,7 +63,7 @@ class DatabaseStorage(Storage):
 
 
 def _hash_key(key: str) -> str:
-    secret_key = get_settings().secret_key.get_secret_value()
+    secret_key = get_secret_key()
     return hmac.new(secret_key.encode(), key.encode(), "sha256").hexdigest()
 
 

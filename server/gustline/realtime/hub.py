@@ -63,7 +63,7 @@ class Hub:
             if time.monotonic() - renewal_time >= LEASE_RENEWAL_INTERVAL.total_seconds():
                 renewal_time = time.monotonic()
                 subscription.listen()
-                self._renew_or_close(self._list_connections())
+                self._renew_leases_or_close(self._list_connections())
 
     def _stop_listener_if_idle(self) -> bool:
         with self._lock:
@@ -77,9 +77,9 @@ class Hub:
             for connection in connections:
                 connection.send(envelope["frame"])
         elif connections:
-            self._renew_or_close(connections)
+            self._renew_leases_or_close(connections)
 
-    def _renew_or_close(self, connections: list[Connection]) -> None:
+    def _renew_leases_or_close(self, connections: list[Connection]) -> None:
         with open_transaction(self._app):
             renewed_ids = renew_leases(lease_ids=[connection.lease.id for connection in connections])
             for user_id in delete_expired_leases():

@@ -28,11 +28,6 @@ def list_jobs() -> list[Job]:
     return [job for module in import_feature_modules("jobs") for job in module.JOBS]
 
 
-def run_due_jobs(app: Flask) -> None:
-    for job in list_jobs():
-        run_job_if_due(app, job)
-
-
 def run_job_if_due(app: Flask, job: Job) -> None:
     """The claim and the job share a transaction, so the next poll repeats a run that failed."""
     now = get_now()

@@ -13,7 +13,7 @@ from gustline.tiles.archive import get_tile_archive
 from gustline.tiles.service import BLOCK_EXTENT, BLOCK_TILE_COUNT, build_coastline
 
 # Pillow does not antialias lines, so the picture is drawn larger and then reduced.
-SUPERSAMPLING = 2
+SUPERSAMPLING_FACTOR = 2
 FILL_RATIO = 0.8
 # In widths of the world: about 600 m at the equator.
 MIN_SPAN = 2**-16
@@ -36,20 +36,22 @@ class Viewport:
 def draw_trace_picture(preview: Preview, *, width: int, height: int, is_on_water: bool) -> Image.Image:
     """`preview` has at least one `[lon, lat, shade_index]` vertex."""
     picture = Image.new(
-        "RGB", (width * SUPERSAMPLING, height * SUPERSAMPLING), COLORS["mapWater" if is_on_water else "mapLand"]
+        "RGB",
+        (width * SUPERSAMPLING_FACTOR, height * SUPERSAMPLING_FACTOR),
+        COLORS["mapWater" if is_on_water else "mapLand"],
     )
     first_lon = next(vertex[0] for line in preview for vertex in line)
     lines = [[(*_project_position(lon, lat, first_lon), int(shade)) for lon, lat, shade in line] for line in preview]
     viewport = _fit_viewport([(x, y) for line in lines for x, y, _ in line], picture)
     _draw_coastline(picture, viewport)
 
-    draw, radius = ImageDraw.Draw(picture), 2 * SUPERSAMPLING
+    draw, radius = ImageDraw.Draw(picture), 2 * SUPERSAMPLING_FACTOR
     for line in lines:
         for (start_x, start_y, _), (end_x, end_y, shade_index) in pairwise(line):
             color, end = SPEED_SHADES[shade_index % len(SPEED_SHADES)], viewport.convert_to_pixel(end_x, end_y)
             draw.line([viewport.convert_to_pixel(start_x, start_y), end], fill=color, width=2 * radius)
             draw.circle(end, radius - 1, fill=color)
-    return picture.reduce(SUPERSAMPLING)
+    return picture.reduce(SUPERSAMPLING_FACTOR)
 
 
 def _project_position(lon: float, lat: float, reference_lon: float) -> tuple[float, float]:
@@ -90,7 +92,7 @@ def _draw_coastline(picture: Image.Image, viewport: Viewport) -> None:
     land = [convert_ring(ring) for ring in coastline.land]
     # The fill comes second and covers the outlines along the tiles' edges.
     for ring in land:
-        draw.line(ring, fill=COLORS["mapCoastline"], width=3 * SUPERSAMPLING, joint="curve")
+        draw.line(ring, fill=COLORS["mapCoastline"], width=3 * SUPERSAMPLING_FACTOR, joint="curve")
     for ring in land:
         draw.polygon(ring, fill=COLORS["mapLand"])
     for lake in coastline.lakes:

@@ -3,13 +3,13 @@
 import secrets
 from collections.abc import Sequence
 from datetime import datetime, timedelta
-from hashlib import sha256
 from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import delete, select, text
 
 from gustline.database import get_db
+from gustline.encryption import hash_secret
 from gustline.errors import UnauthorizedError
 from gustline.stations.models import Station, StationReading
 from gustline.stations.schemas import Reading, StationFields
@@ -35,14 +35,16 @@ _UPSERT_READINGS = text(
 def add_station(fields: StationFields) -> tuple[Station, str]:
     """Return the new station and its upload key, of which only the hash is stored."""
     key = secrets.token_hex(12)
-    station = Station(**fields.model_dump(), provider_ref=f"GL{secrets.token_hex(4).upper()}", key_hash=_hash_key(key))
+    station = Station(
+        **fields.model_dump(), provider_ref=f"GL{secrets.token_hex(4).upper()}", key_hash=hash_secret(key)
+    )
     get_db().add(station)
     return station, key
 
 
 def authenticate_station(*, key: str, provider_ref: str | None = None) -> Station:
     """The Ecowitt protocol has no station ID, so `provider_ref` is checked only if given."""
-    station = get_db().scalar(select(Station).where(Station.key_hash == _hash_key(key)))
+    station = get_db().scalar(select(Station).where(Station.key_hash == hash_secret(key)))
     if station is None or provider_ref not in (None, station.provider_ref):
         raise UnauthorizedError("invalid_station_key", "The station ID or key is wrong.")
     return station
@@ -55,7 +57,3 @@ def store_readings(readings: Sequence[tuple[UUID, Reading]]) -> None:
 
 def delete_expired_readings(now: datetime) -> None:
     get_db().execute(delete(StationReading).where(StationReading.measured_at < now - READING_RETENTION))
-
-
-def _hash_key(key: str) -> str:
-    return sha256(key.encode()).hexdigest()

@@ -2,14 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.riders import create_rider
-
 REPORT = {"text": "The map is blank", "screenshotIds": [], "appVersion": "1.0.0", "deviceDescription": "Pixel 8"}
-
-
-@pytest.fixture
-def moderator(app):
-    return create_rider(app, role="moderator")
 
 
 def submit_report(rider, report_id=None, **fields):

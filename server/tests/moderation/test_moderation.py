@@ -12,11 +12,6 @@ from tests.support.spots import create_spot
 
 
 @pytest.fixture
-def moderator(app):
-    return create_rider(app, role="moderator")
-
-
-@pytest.fixture
 def session(rider):
     return create_session(rider, point_count=2)
 

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
-import { APP_CONTACT, listOutputs, PHONE_CONTACT, recordRequests, storeContacts } from '../../../dev/test/testSafety'
+import { APP_CONTACT, listOutputs, PHONE_CONTACT, recordPutRequests, storeContacts } from '../../../dev/test/testSafety'
 import { navigationRef } from '../../navigation/RootNavigator'
 
 const mockApi = setUpMockApi()
@@ -16,7 +16,7 @@ async function renderSos(options) {
 }
 
 test('a contact that is added offline is sent after the reconnection', async () => {
-  const requests = recordRequests(mockApi, '/api/emergency-contacts')
+  const requests = recordPutRequests(mockApi, '/api/emergency-contacts')
   const { services } = await renderApp({
     route: 'Safety',
     prepare: (phone) => phone.services.networkStatus.setOnline(false),
@@ -35,7 +35,7 @@ test('a contact that is added offline is sent after the reconnection', async () 
 test('a rider can decline to be a contact', async () => {
   const rider = { id: 'rider-2', displayName: 'Tomás', avatarMediaId: null }
   mockApi.respond('get', '/api/emergency-contacts', { contacts: [], roles: [{ rider, isDeclined: false }] })
-  const requests = recordRequests(mockApi, '/api/contact-roles')
+  const requests = recordPutRequests(mockApi, '/api/contact-roles')
   await renderApp({ route: 'Safety' })
 
   await pressButton('Decline')
@@ -44,7 +44,7 @@ test('a rider can decline to be a contact', async () => {
 })
 
 test('an SOS claims no push that the server did not queue', async () => {
-  recordRequests(mockApi, '/api/sos', { recipients: [{ riderId: APP_CONTACT.riderId, hasPush: false }] })
+  recordPutRequests(mockApi, '/api/sos', { recipients: [{ riderId: APP_CONTACT.riderId, hasPush: false }] })
   await renderSos()
 
   expect(await screen.findByText('Gustline message sent')).toBeOnTheScreen()

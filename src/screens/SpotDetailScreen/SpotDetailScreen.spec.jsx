@@ -20,7 +20,7 @@ beforeEach(() => {
 
 const openSpot = (options) => renderApp({ route: 'SpotDetail', params: { spotId: 'bay' }, ...options })
 
-function recordRequests(method, path, response) {
+function recordRequestBodies(method, path, response) {
   const bodies = []
   api.respond(method, path, async ({ request }) => {
     bodies.push(await request.json())
@@ -86,7 +86,7 @@ it('opens offline after a restart, with its age', async () => {
 
 it("saves a threshold in knots after a step in the rider's unit", async () => {
   api.respond('get', '/api/spot-alerts', ALERTS)
-  const bodies = recordRequests('put', '/api/spot-alerts/bay', ALERTS)
+  const bodies = recordRequestBodies('put', '/api/spot-alerts/bay', ALERTS)
   await openSpot({ user: { unitsWater: 'kmh' } })
 
   await pressButton('Alert from 28 km/h, change')
@@ -97,7 +97,7 @@ it("saves a threshold in knots after a step in the rider's unit", async () => {
 })
 
 it('asks for a rating before it posts a review', async () => {
-  const bodies = recordRequests('put', '/api/spots/bay/reviews/mine', REVIEWS)
+  const bodies = recordRequestBodies('put', '/api/spots/bay/reviews/mine', REVIEWS)
   await openSpot()
   await pressButton('Add review')
 

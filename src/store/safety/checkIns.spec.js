@@ -4,7 +4,7 @@ import { flushPromises } from '../../../dev/test/flushPromises'
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { startTestRide } from '../../../dev/test/testRide'
 import { startTestRuntime, TEST_USER } from '../../../dev/test/testRuntime'
-import { listOutputs, recordRequests } from '../../../dev/test/testSafety'
+import { listOutputs, recordPutRequests } from '../../../dev/test/testSafety'
 import { TEST_START_T } from '../../../dev/test/testServices'
 import { HOUR_MS } from '../../domain/durations'
 import { selectIsLinkOn } from '../live/liveSharing'
@@ -16,7 +16,7 @@ const mockApi = setUpMockApi()
 const DUE_T = TEST_START_T + HOUR_MS
 
 async function startRideWithCheckIn() {
-  const requests = recordRequests(mockApi, '/api/check-ins')
+  const requests = recordPutRequests(mockApi, '/api/check-ins')
   const phone = await startTestRide()
   phone.store.dispatch(setCheckIn(DUE_T))
   await waitFor(() => expect(selectCurrentCheckIn(phone.store.getState()).deliveredDueT).toBe(DUE_T))
@@ -79,7 +79,7 @@ test('a launch cancels the check-in of a ride that is over', async () => {
   const phone = await startTestRuntime()
   phone.services.networkStatus.setOnline(false)
   phone.store.dispatch(checkInActions.checkInChanged({ userId: TEST_USER.id, sessionId: 'saved-ride', dueT: DUE_T }))
-  const requests = recordRequests(mockApi, '/api/check-ins')
+  const requests = recordPutRequests(mockApi, '/api/check-ins')
 
   await restartPhone(phone)
 
