@@ -35,6 +35,8 @@ def init_database(app: Flask, settings: Settings) -> None:
     app.extensions["engine"] = create_engine(
         parse_database_url(settings.database_url),
         pool_size=settings.database_pool_size,
+        # Requests wait for a connection, so no code may open a second one while it holds the first.
+        max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
         json_deserializer=from_json,
@@ -68,6 +70,19 @@ def open_transaction(app: Flask) -> Iterator[None]:
     with app.app_context():
         yield
         _commit_transaction()
+
+
+@contextmanager
+def open_savepoint() -> Iterator[None]:
+    """If the block raises, roll back its statements and drop its after-commit callbacks. The transaction goes on."""
+    callbacks = get_db().info.setdefault("after_commit", [])
+    callback_count = len(callbacks)
+    try:
+        with get_db().begin_nested():
+            yield
+    except Exception:
+        del callbacks[callback_count:]
+        raise
 
 
 def _commit_transaction() -> None:

@@ -13,6 +13,7 @@ from gustline.linked_services.service import disconnect_all_services
 from gustline.media.files import delete_user_files
 from gustline.messaging.delivery import publish_member_conversation_updates
 from gustline.outbox.models import OutboxEntry
+from gustline.safety.contacts import publish_reachability_change
 
 # Until the purge, a token refresh tells the rider's other phones to wipe their copy.
 PURGE_DELAY = timedelta(days=7)
@@ -28,6 +29,7 @@ def mark_account_deleted(*, user: User) -> None:
     revoke_user_logins(user=user)
     disconnect_all_services(user=user)
     publish_member_conversation_updates(member_id=user.id)
+    publish_reachability_change(rider_id=user.id)
 
 
 def purge_deleted_accounts(scheduled_at: datetime) -> None:

@@ -51,6 +51,13 @@ def add_backlog(*, user: User, session_id: UUID, points: list[LiveTracePoint]) -
     store_points(_lock_own_ride(user, session_id), points)
 
 
+def withdraw_ride(*, user: User, session_id: UUID) -> None:
+    """Erase the position and end the tracking link of a session that is deleted, if it was shared."""
+    if ride := _lock_ride(user, session_id):
+        audience.publish_removal(ride)
+        _erase_ride(ride)
+
+
 def _lock_ride(user: User, session_id: UUID) -> LiveRide | None:
     query = select(LiveRide).where(LiveRide.session_id == session_id, LiveRide.user_id == user.id)
     return get_db().scalar(query.with_for_update())

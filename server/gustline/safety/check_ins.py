@@ -1,5 +1,6 @@
 """The return time of a ride. The server keeps the timer, so it fires even if the phone is off."""
 
+import logging
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
@@ -8,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from gustline.accounts.models import User
 from gustline.clock import get_now
-from gustline.database import get_db
+from gustline.database import get_db, open_savepoint
 from gustline.errors import ApiError
 from gustline.safety import wording
 from gustline.safety.delivery import (
@@ -23,6 +24,8 @@ from gustline.safety.schemas import CheckInRequest
 
 GRACE_PERIOD = timedelta(minutes=15)
 MAX_DURATION = timedelta(hours=72)
+
+logger = logging.getLogger(__name__)
 
 
 def store_check_in(*, user: User, session_id: UUID, request: CheckInRequest) -> None:
@@ -52,12 +55,22 @@ def process_due_check_ins(_scheduled_at: datetime) -> None:
         .with_for_update(of=CheckIn, skip_locked=True)
     )
     for check_in in get_db().scalars(query).all():
-        assert check_in.due_at, "the query excludes a null due_at"
-        if check_in.due_at <= overdue_before:
-            _raise_alert(check_in)
-        else:
-            _remind_rider(check_in.owner, alert_at=check_in.due_at + GRACE_PERIOD)
-        check_in.is_reminded = True
+        try:
+            with open_savepoint():
+                _process_check_in(check_in)
+        except Exception:
+            # One failure must not hold back the other riders' alerts. The next run tries it again.
+            logger.exception("the check-in of session %s failed", check_in.session_id)
+
+
+def _process_check_in(check_in: CheckIn) -> None:
+    assert check_in.due_at, "the query excludes a null due_at"
+    alert_at = check_in.due_at + GRACE_PERIOD
+    if alert_at <= get_now():
+        _raise_alert(check_in)
+    else:
+        _remind_rider(check_in.owner, alert_at=alert_at)
+    check_in.is_reminded = True
 
 
 def _remind_rider(owner: User, *, alert_at: datetime) -> None:
@@ -84,10 +97,11 @@ def _raise_alert(check_in: CheckIn) -> None:
 
 
 def _resolve_alert(alert: SafetyAlert, due_at: datetime | None) -> None:
-    """While an SOS of the same ride is open, contacts get no message that could be read as an all-clear."""
+    """While an SOS of the same ride or a later one is open, contacts get no message that could be read as an all-clear."""
     alert.resolved_at = get_now()
-    same_ride = {"user_id": alert.user_id, "session_id": alert.session_id}
-    if get_db().scalar(select(SafetyAlert.id).filter_by(**same_ride, kind="sos", resolved_at=None)):
+    is_related = or_(SafetyAlert.session_id == alert.session_id, SafetyAlert.received_at >= alert.occurred_at)
+    open_sos_query = select(SafetyAlert.id).filter_by(user_id=alert.user_id, kind="sos", resolved_at=None)
+    if get_db().scalar(open_sos_query.where(is_related)):
         return
     send_follow_up(
         [alert],

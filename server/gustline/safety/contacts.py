@@ -85,6 +85,11 @@ def update_role(*, rider: User, user_id: UUID, is_declined: bool) -> None:
         _publish_update(user_id, rider.id)
 
 
+def publish_reachability_change(*, rider_id: UUID) -> None:
+    """Make the phones that have `rider_id` as a contact reload their list, after a block or an account deletion."""
+    _publish_update(*get_db().scalars(select(EmergencyContact.user_id).filter_by(rider_id=rider_id)))
+
+
 def _create_contact(user: User, contact_id: UUID, request: EmergencyContactRequest) -> None:
     db = get_db()
     contact_count = db.execute(select(func.count()).where(EmergencyContact.user_id == user.id)).scalar_one()

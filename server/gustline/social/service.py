@@ -11,6 +11,7 @@ from gustline.errors import ApiError, NotFoundError
 from gustline.messaging.delivery import publish_shared_conversation_updates
 from gustline.notifications.models import Notification
 from gustline.notifications.service import notify_user
+from gustline.safety.contacts import publish_reachability_change
 from gustline.social.models import Block, Follow
 from gustline.social.riders import get_visible_rider
 from gustline.translation import load_translations
@@ -53,12 +54,18 @@ def block_rider(*, user: User, rider_id: UUID) -> None:
     pairs = [(user.id, rider_id), (rider_id, user.id)]
     db.execute(delete(Follow).where(tuple_(Follow.follower_id, Follow.followee_id).in_(pairs)))
     db.execute(delete(Notification).where(tuple_(Notification.user_id, Notification.actor_id).in_(pairs)))
-    publish_shared_conversation_updates(user_id=user.id, rider_id=rider_id)
+    _publish_block_change(user.id, rider_id)
 
 
 def unblock_rider(*, user: User, rider_id: UUID) -> None:
     get_db().execute(delete(Block).where(Block.blocker_id == user.id, Block.blocked_id == rider_id))
-    publish_shared_conversation_updates(user_id=user.id, rider_id=rider_id)
+    _publish_block_change(user.id, rider_id)
+
+
+def _publish_block_change(user_id: UUID, rider_id: UUID) -> None:
+    publish_shared_conversation_updates(user_id=user_id, rider_id=rider_id)
+    publish_reachability_change(rider_id=user_id)
+    publish_reachability_change(rider_id=rider_id)
 
 
 def _lock_pair(user: User, rider_id: UUID) -> None:

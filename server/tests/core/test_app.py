@@ -1,4 +1,5 @@
 import logging
+from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 from uuid import uuid4
 
@@ -117,3 +118,19 @@ def test_request_holds_no_database_connection_while_its_body_arrives(app, rider,
     rider.open(path.format(id=uuid4()), method=method, content_type=content_type, input_stream=Body(b"{}"))
 
     assert connection_counts == {0}
+
+
+def test_process_opens_no_more_connections_than_its_pool_size(settings, services):
+    engine = create_app(settings.model_copy(update={"database_pool_size": 1}), services).extensions["engine"]
+
+    with ThreadPoolExecutor(4) as executor:
+        backend_ids = set(executor.map(lambda _: read_backend_id(engine), range(4)))
+
+    engine.dispose()
+    assert len(backend_ids) == 1
+
+
+def read_backend_id(engine):
+    """The pause makes concurrent calls overlap."""
+    with engine.connect() as connection:
+        return connection.scalar(select(func.pg_backend_pid(), func.pg_sleep(0.05)))

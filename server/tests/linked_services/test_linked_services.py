@@ -7,7 +7,7 @@ from threading import Thread
 import pytest
 import requests
 from flask import Flask
-from sqlalchemy import select
+from sqlalchemy import event, select
 from werkzeug.serving import make_server
 
 from dev.fitness_platform import FakeFitnessPlatform, build_platform_settings
@@ -143,6 +143,20 @@ def test_grant_revoked_on_the_platform_disconnects_it(rider, platform):
 
     assert send_session(rider, create_session(rider)).json["code"] == "platform_disconnected"
     assert not is_connected(rider)
+
+
+def test_sending_holds_one_database_connection_at_a_time(app, rider):
+    connect_platform(rider)
+    session, engine, connection_counts = create_session(rider), app.extensions["engine"], set()
+
+    def record_connection_count(*_arguments):
+        connection_counts.add(engine.pool.checkedout())
+
+    event.listen(engine, "checkout", record_connection_count)
+    send_session(rider, session)
+    event.remove(engine, "checkout", record_connection_count)
+
+    assert connection_counts == {1}
 
 
 def test_another_riders_session_cannot_be_sent(app, rider):

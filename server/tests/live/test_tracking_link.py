@@ -12,6 +12,7 @@ from gustline.live.links import find_tracking_link
 from gustline.live.models import LivePoint, LiveRide
 from tests.support.live import RIDE_LAT, RIDE_LON, SharedRide, create_token, get_now_ms
 from tests.support.riders import create_rider
+from tests.support.sessions import delete_session, send_creation, upload_track
 
 NEUTRAL_STATE = {"status": "none", "ride": None}
 
@@ -162,6 +163,15 @@ def test_account_deletion_ends_the_link_at_once(app, ride):
 
     with open_transaction(app):
         mark_account_deleted(user=get_db().get(User, ride.rider.id))
+
+    assert ride.read_link() == NEUTRAL_STATE
+
+
+def test_deleting_the_session_ends_its_link(rider, ride):
+    ride.finish()
+    [session] = send_creation(rider, ride.session_id, upload_track(rider, ride.session_id)).json["sessions"]
+
+    delete_session(rider, session)
 
     assert ride.read_link() == NEUTRAL_STATE
 

@@ -4,12 +4,16 @@ from datetime import timedelta
 
 import pytest
 
+from gustline.accounts.deletion import mark_account_deleted
+from gustline.accounts.models import User
 from gustline.clock import get_now
+from gustline.database import get_db, open_transaction
 from gustline.safety.jobs import JOBS
 from gustline.scheduler.service import run_job_if_due
 from tests.support.comments import list_notification_titles
 from tests.support.live import SharedRide, get_now_ms
-from tests.support.safety import list_mail_texts, list_message_kinds, send_sos
+from tests.support.riders import create_rider
+from tests.support.safety import add_contact, list_mail_texts, list_message_kinds, send_sos
 
 # Arguments: the database's URL, the secret key and the time. It runs the job once a line arrives on stdin.
 WORKER_SCRIPT = """
@@ -123,6 +127,31 @@ def test_finishing_sends_no_all_clear_during_an_sos(rider, contact, ride, advanc
     set_check_in(ride, revision=2, minutes=None)
 
     assert list_message_kinds(contact, rider) == ["overdue", "sos"]
+
+
+def test_finishing_sends_no_all_clear_during_an_sos_sent_after_the_ride(rider, contact, ride, advance_time):
+    advance_time(minutes=75)
+    send_sos(rider)
+    set_check_in(ride, revision=2, minutes=None)
+
+    assert list_message_kinds(contact, rider) == ["overdue", "sos"]
+
+
+def test_a_failing_check_in_holds_back_no_other(app, rider, contact, ride, advance_time):
+    other_rider = create_rider(app)
+    add_contact(other_rider, create_rider(app, time_zone="Removed/Zone"))
+    set_check_in(SharedRide(other_rider), revision=1, minutes=30)
+    advance_time(minutes=75)
+
+    assert list_message_kinds(contact, rider) == ["overdue"]
+
+
+def test_account_deletion_stops_the_check_in(app, services, rider, contact, ride, advance_time):
+    with open_transaction(app):
+        mark_account_deleted(user=get_db().get(User, rider.id))
+    advance_time(minutes=75)
+
+    assert list_mail_texts(app, services) == []
 
 
 def test_a_check_in_extended_after_its_alert_can_fire_again(rider, contact, ride, advance_time):

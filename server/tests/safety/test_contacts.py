@@ -2,10 +2,14 @@ from uuid import uuid4
 
 import pytest
 
+from gustline.accounts.deletion import mark_account_deleted
+from gustline.accounts.models import User
+from gustline.database import get_db, open_transaction
 from tests.support.comments import list_notification_titles
 from tests.support.riders import create_rider
 from tests.support.safety import add_contact, save_contact, set_declined
 from tests.support.sessions import add_block
+from tests.support.sockets import drain_payloads
 from tests.support.viewers import VIEWER_ROLES, create_viewer
 
 
@@ -91,3 +95,20 @@ def test_the_eleventh_contact_is_refused(rider):
 
     assert responses[-1].json["code"] == "contact_limit"
     assert len(list_contacts(rider)) == 10
+
+
+def test_a_block_by_a_contact_updates_the_phone_at_once(rider, contact, socket_server):
+    socket = socket_server.connect(rider)
+
+    contact.put(f"/api/blocks/{rider.id}")
+
+    assert len(drain_payloads(socket, "contacts.update")) == 1
+
+
+def test_a_contact_who_deletes_their_account_updates_the_phone_at_once(app, rider, contact, socket_server):
+    socket = socket_server.connect(rider)
+
+    with open_transaction(app):
+        mark_account_deleted(user=get_db().get(User, contact.id))
+
+    assert len(drain_payloads(socket, "contacts.update")) == 1
