@@ -97,7 +97,7 @@ def _raise_alert(check_in: CheckIn) -> None:
 
 
 def _resolve_alert(alert: SafetyAlert, due_at: datetime | None) -> None:
-    """While an SOS of the same ride or a later one is open, contacts get no message that could be read as an all-clear."""
+    """While an SOS of this ride or a later one is open, contacts get nothing that reads as an all-clear."""
     alert.resolved_at = get_now()
     is_related = or_(SafetyAlert.session_id == alert.session_id, SafetyAlert.received_at >= alert.occurred_at)
     open_sos_query = select(SafetyAlert.id).filter_by(user_id=alert.user_id, kind="sos", resolved_at=None)
