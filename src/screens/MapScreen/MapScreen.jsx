@@ -93,7 +93,7 @@ function LayeredMap({ position, mapCamera, isLocating, onLocate, onStylePress })
         <View style={styles.header}>
           <SearchButton />
           <LayerChips />
-          <MapNotice queries={[spots.query, stations.query]} />
+          <MapNotice queries={[spots.query, stations.query, windMap.query]} />
         </View>
         <View style={styles.footer}>
           <View style={[styles.buttons, windMap.isOn && styles.buttonRow]}>

@@ -123,6 +123,19 @@ describe('wind map', () => {
     return requests
   }
 
+  it("loads from the map's notice after a failure", async () => {
+    api.respond('get', '/api/spot-markers', { spots: [], clusters: [] })
+    api.respond('get', '/api/wind-map', { code: 'internal_error' }, 500)
+    await renderMap({ user: PREMIUM })
+    await pressByRole('checkbox', 'Wind map')
+    const notice = await screen.findByText('Part of the map did not load')
+    api.respond('get', '/api/wind-map', WIND_MAP)
+
+    fireEvent.press(notice)
+
+    await waitFor(() => expect(getMapProps().sources.windField).toBeDefined())
+  })
+
   it('opens the paywall for a free rider', async () => {
     await renderMap()
     await pressByRole('checkbox', 'Wind map')

@@ -3,7 +3,6 @@ import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { HOUR_MS } from '../../../domain/durations'
-import { describeError } from '../../../i18n/describeError'
 import { getDateTimeFormat } from '../../../i18n/intlFormats'
 import { selectUser } from '../../../store/auth/authSlice'
 import { AppText, Button, useStyles } from '../../../ui'
@@ -65,21 +64,12 @@ export function WindMapControls({ windMap, hasDivider, onTomorrow }) {
 function Status({ query }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const { currentData: windMap, error, isError } = query
-  if (isError && !windMap) {
-    return (
-      <View role="alert" style={styles.note}>
-        <AppText variant="caption" color="warning">
-          {describeError(t, error)}
-        </AppText>
-        <Button variant="text" size="small" label={t('common.retry')} onPress={query.refetch} />
-      </View>
-    )
-  }
+  const { currentData: windMap, isError } = query
   if (windMap?.arrows.length > 0) return <SourceNote sources={windMap.sources} style={styles.note} />
+  const warning = windMap ? t('explore.windMap.noForecast') : isError && t('common.loadFailed')
   return (
-    <AppText variant="footnote" color={windMap ? 'warning' : 'textSecondary'} style={styles.note}>
-      {windMap ? t('explore.windMap.noForecast') : t('common.loading')}
+    <AppText variant="footnote" color={warning ? 'warning' : 'textSecondary'} style={styles.note}>
+      {warning || t('common.loading')}
     </AppText>
   )
 }
