@@ -1,11 +1,9 @@
 import { MINUTE_MS } from '../src/domain/durations'
 import { createApiRider, signIn, signUpRider } from './support/accounts'
 import { expect, getApiUrl, setAirplaneMode, test } from './support/fixtures'
-import { copyTrackingLink, followEachOther, openBrowser, shareSimulatedRide } from './support/live'
+import { copyTrackingLink, followEachOther, openBrowser, POLL_TIMEOUT, shareSimulatedRide } from './support/live'
 import { pressButton } from './support/pressButton'
 import { finishRide, getMetric, openRecordTab, startRide } from './support/rides'
-
-const POLL_TIMEOUT = { timeout: 15_000 }
 
 async function openSimulatedRidePage(phone, browser, contextOptions) {
   const { token } = await shareSimulatedRide(await createApiRider(phone))

@@ -9,3 +9,13 @@ export function recordRequests(api, path, body) {
   })
   return requests
 }
+
+/** Makes the mock `api` answer with `response`, or with 204. Returns a list that receives each request's JSON body. */
+export function recordRequestBodies(api, method, path, response) {
+  const bodies = []
+  api.respond(method, path, async ({ request }) => {
+    bodies.push(JSON.parse((await request.text()) || 'null'))
+    return response ? HttpResponse.json(response) : new HttpResponse(null, { status: 204 })
+  })
+  return bodies
+}

@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native'
-import { HttpResponse } from 'msw'
 
 import { realtimeEventReceived } from '../../src/store/realtime/realtimeActions'
 
@@ -49,16 +48,6 @@ export function buildNotification(fields) {
     createdAt: '2026-07-14T12:00:00Z',
     ...fields,
   }
-}
-
-/** Makes the mock `api` accept a request with 204. Returns a list that receives each request's JSON body, or null. */
-export function acceptRequests(api, method, path) {
-  const bodies = []
-  api.respond(method, path, async ({ request }) => {
-    bodies.push(JSON.parse((await request.text()) || 'null'))
-    return new HttpResponse(null, { status: 204 })
-  })
-  return bodies
 }
 
 /** Makes `notification` the newest in the inbox of the mock `api`, and announces it as the socket would. */

@@ -1,3 +1,4 @@
+import { buildManualTrack } from '../../src/domain/track/buildManualTrack'
 import { sessionsApi } from '../../src/store/sessions/sessionsApi'
 import { simulateRide } from '../fakes/simulateRide'
 import { TEST_START_T } from './testServices'
@@ -34,6 +35,6 @@ export function createManualTestSession(
   store,
   { startT = TEST_START_T, durationSec = 3600, distanceM = 10_000, ...fields } = {},
 ) {
-  const segments = [{ startT, endT: startT + durationSec * 1000, manualDistanceM: distanceM }]
-  return createTestSession(store, { ...fields, source: 'manual', track: { points: [], segments, jumps: [] } })
+  const track = buildManualTrack({ startT, durationMs: durationSec * 1000, distanceM })
+  return createTestSession(store, { ...fields, source: 'manual', track })
 }

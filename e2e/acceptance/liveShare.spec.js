@@ -1,10 +1,7 @@
 import { signUpRider } from '../support/accounts'
 import { expect, setAirplaneMode, test } from '../support/fixtures'
-import { addSilence, copyTrackingLink, openBrowser } from '../support/live'
+import { addSilence, copyTrackingLink, openBrowser, POLL_TIMEOUT } from '../support/live'
 import { advanceTime, openRecordTab, startRide, stopClock } from '../support/rides'
-
-// The page polls every 5 s.
-const POLL_TIMEOUT = { timeout: 15_000 }
 
 function readRiderCoordinates(phone) {
   return phone.evaluate(() => {

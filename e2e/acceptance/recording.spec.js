@@ -5,12 +5,12 @@ import {
   advanceTime,
   finishRide,
   getMetric,
-  jump,
   openRecordTab,
   recordRide,
   saveRide,
   setLocationPermission,
   setRideControls,
+  simulateJump,
   startRide,
   stopClock,
 } from '../support/rides'
@@ -97,7 +97,7 @@ test('acceptance 5: a 1.0 s freefall is listed as a jump of 1.23 m', async ({ ph
   await startRide(phone, 'Kitesurf')
   await advanceTime(phone, 60)
 
-  await jump(phone, 1)
+  await simulateJump(phone, 1)
   await finishRide(phone)
   await saveRide(phone, 'One jump')
 

@@ -2,7 +2,9 @@ import { openDirectConversation, sendMessages } from '../../dev/seed/messagingRe
 import { uploadSession } from '../../dev/seed/uploadSession'
 import { createApiRider, signUpRider } from '../support/accounts'
 import { expect, openScreen, restartApp, setAirplaneMode, test } from '../support/fixtures'
-import { createPhotoFile, createVideoFile, getBubble, getImageWidth, pickFiles, sendText } from '../support/messages'
+import { createPhotoFile, createVideoFile, getBubble, getImageWidth, sendText } from '../support/messages'
+import { pickFiles } from '../support/pickFiles'
+import { pressButton } from '../support/pressButton'
 
 async function openChat(phone, otherPhone) {
   const ana = await signUpRider(phone, { displayName: 'Ana Ruiz' })
@@ -17,7 +19,7 @@ test('two riders chat, with an unread badge and presence', async ({ phone, openP
   await signUpRider(phone, { displayName: 'Ana Ruiz' })
   const ben = await signUpRider(otherPhone, { displayName: 'Ben Holt' })
   await openScreen(phone, 'RiderProfile', { riderId: ben.user.id })
-  await phone.getByRole('button', { name: 'Message', exact: true }).click()
+  await pressButton(phone, 'Message')
   await sendText(phone, 'Wind is up')
 
   const messagesTab = otherPhone.getByRole('tab', { name: 'Messages' })
@@ -122,7 +124,7 @@ test('a session sent from its page opens for the other rider', async ({ phone, o
   const { ana } = await openChat(phone, otherPhone)
   await sendText(phone, 'Look')
   await openScreen(phone, 'SessionDetail', { sessionId: (await uploadSession(ana, {}, { title: 'Big day' })).id })
-  await phone.getByRole('button', { name: 'Share', exact: true }).click()
+  await pressButton(phone, 'Share')
   await phone.getByRole('button', { name: 'Send in a message' }).click()
   await phone
     .getByRole('dialog')

@@ -3,7 +3,8 @@ import { HOUR_MS } from '../../src/domain/durations'
 import { signIn, signUpRider } from '../support/accounts'
 import { expect, openScreen, restartApp, setAirplaneMode, test } from '../support/fixtures'
 import { addSession } from '../support/logbook'
-import { createPhotoFile, getImageWidth, pickFiles } from '../support/messages'
+import { createPhotoFile, getImageWidth } from '../support/messages'
+import { pickFiles } from '../support/pickFiles'
 
 test('a photo added to a session offline reaches a second device', async ({ phone, openPhone }) => {
   const rider = await signUpRider(phone)

@@ -5,7 +5,9 @@ import { createApiRider, signIn, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { expect, openScreen, setAirplaneMode, test } from '../support/fixtures'
 import { addManualSession, addSession, chooseSessionAction } from '../support/logbook'
-import { createPhotoFile, pickFiles } from '../support/messages'
+import { createPhotoFile } from '../support/messages'
+import { pickFiles } from '../support/pickFiles'
+import { pressButton } from '../support/pressButton'
 
 const START_T = Date.UTC(2026, 7, 8, 11, 5)
 const KITE_RIDE = {
@@ -95,7 +97,7 @@ test('a manual session with photos', async ({ phone }) => {
   await phone.getByRole('button', { name: 'Save session' }).click()
   await expect(phone.getByRole('group', { name: 'Distance 12.5 km' })).toBeVisible()
   await captureScreen(phone, 'session-detail-photos')
-  await phone.getByRole('button', { name: 'Share', exact: true }).click()
+  await pressButton(phone, 'Share')
   await captureScreen(phone, 'session-share')
 })
 

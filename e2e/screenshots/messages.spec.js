@@ -3,7 +3,8 @@ import { uploadSession } from '../../dev/seed/uploadSession'
 import { createApiRider, signInDemoRider, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { expect, openScreen, setAirplaneMode, test } from '../support/fixtures'
-import { createVideoFile, getBubble, getImageWidth, pickFiles, sendText } from '../support/messages'
+import { createVideoFile, getBubble, getImageWidth, sendText } from '../support/messages'
+import { pickFiles } from '../support/pickFiles'
 
 const pressLastButton = (phone, name) => phone.getByRole('button', { name }).last().click()
 

@@ -23,7 +23,7 @@ export function findClippedText() {
     )
   }
 
-  function leavesAncestor(element) {
+  function overflowsAncestor(element) {
     const { left, right } = element.getBoundingClientRect()
     for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
       const { overflowX, position } = getComputedStyle(ancestor)
@@ -44,7 +44,7 @@ export function findClippedText() {
     if (isClamped || (isTooWide && textOverflow === 'ellipsis')) {
       return translations.includes(text) || /^\d[^·]*$/.test(text) ? `truncated: ${text}` : null
     }
-    if (isTooWide || (position !== 'absolute' && leavesAncestor(element))) return `overflows: ${text}`
+    if (isTooWide || (position !== 'absolute' && overflowsAncestor(element))) return `overflows: ${text}`
     return findBrokenWord(node) ? `breaks inside a word: ${text}` : null
   }
 

@@ -7,6 +7,8 @@ import { getOutputs } from './fixtures'
 import { pressButton } from './pressButton'
 
 const REPORT_INTERVAL_SEC = 10
+/** Assertion options for the tracking page, which polls every 5 s. */
+export const POLL_TIMEOUT = { timeout: 15_000 }
 
 /** Opens `url` in a browser that has no account and no storage. */
 export async function openBrowser(browser, url, contextOptions) {

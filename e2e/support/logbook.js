@@ -1,4 +1,5 @@
 import { simulateRide } from '../../dev/fakes/simulateRide'
+import { buildManualTrack } from '../../src/domain/track/buildManualTrack'
 
 /** Saves a simulated ride, or `track`, on the phone as if it had been recorded. Resolves to the session's id. */
 export function addSession(phone, { sportId = 'kitesurf', startT, durationSec, spotSlug, seed, track, ...details }) {
@@ -16,8 +17,8 @@ export function addSession(phone, { sportId = 'kitesurf', startT, durationSec, s
 }
 
 export function addManualSession(phone, { startT, durationSec, distanceM, ...details }) {
-  const segments = [{ startT, endT: startT + durationSec * 1000, manualDistanceM: distanceM }]
-  return addSession(phone, { ...details, source: 'manual', track: { points: [], segments, jumps: [] } })
+  const track = buildManualTrack({ startT, durationMs: durationSec * 1000, distanceM })
+  return addSession(phone, { ...details, source: 'manual', track })
 }
 
 /** Chooses `name` in the menu of the open session. */

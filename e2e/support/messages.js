@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process'
 
 import { drawSeascape } from '../../dev/seed/drawSeascape'
+import { pressButton } from './pressButton'
 
 export function createPhotoFile(paletteName) {
   return { name: 'photo.png', mimeType: 'image/png', buffer: drawSeascape(paletteName) }
@@ -13,16 +14,9 @@ export function createVideoFile() {
   return { name: 'video.mp4', mimeType: 'video/mp4', buffer }
 }
 
-/** Presses the button that opens the system picker, and chooses `files` in it. */
-export async function pickFiles(phone, buttonName, files) {
-  const chooser = phone.waitForEvent('filechooser')
-  await phone.getByRole('button', { name: buttonName }).click()
-  await (await chooser).setFiles(files)
-}
-
 export async function sendText(phone, text) {
   await phone.getByRole('textbox', { name: 'Message' }).fill(text)
-  await phone.getByRole('button', { name: 'Send', exact: true }).click()
+  await pressButton(phone, 'Send')
 }
 
 export function getBubble(phone, text) {

@@ -20,7 +20,7 @@ export function advanceTime(phone, durationSec) {
   return phone.evaluate((durationMs) => window.gustline.services.clock.advance(durationMs), durationSec * 1000)
 }
 
-export function jump(phone, airtimeSec) {
+export function simulateJump(phone, airtimeSec) {
   return phone.evaluate((value) => window.gustline.controls.ride.jump(value), airtimeSec)
 }
 

@@ -86,7 +86,7 @@ test('an undone merge keeps a session that had never been uploaded', async ({ se
 })
 
 /** Makes a random edit, and records in `intent` the points that the rider has deleted or restricted by it. */
-async function makeRandomEdit(phone, random, intent) {
+async function applyRandomEdit(phone, random, intent) {
   const pickItem = (items) => items[Math.floor(random() * items.length)]
   const sessions = await phone.listSessions()
   if (sessions.length === 0) return
@@ -121,7 +121,7 @@ for (let seed = 1; seed <= RANDOM_SCENARIO_COUNT; seed++) {
     const originalTimes = (await readServerSessions(rider)).flatMap(({ pointTimes }) => pointTimes)
     const random = createRandom(seed)
     const intent = { deletedTimes: new Set(), restrictions: [] }
-    for (let count = 0; count < 6; count++) await makeRandomEdit(phones[count % 2], random, intent)
+    for (let count = 0; count < 6; count++) await applyRandomEdit(phones[count % 2], random, intent)
 
     const sessions = await reconnectPhones(rider, phones)
 

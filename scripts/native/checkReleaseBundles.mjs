@@ -13,8 +13,18 @@ export function checkReleaseBundles() {
     const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.js`
     runReactNative([
       'bundle',
-      ...['--platform', platform, '--dev', 'false', '--minify', 'false', '--entry-file', 'index.js'],
-      ...['--bundle-output', bundlePath, '--sourcemap-output', `${bundlePath}.map`],
+      '--platform',
+      platform,
+      '--dev',
+      'false',
+      '--minify',
+      'false',
+      '--entry-file',
+      'index.js',
+      '--bundle-output',
+      bundlePath,
+      '--sourcemap-output',
+      `${bundlePath}.map`,
     ])
     const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`
     runCommand(hermescPath, ['-emit-binary', '-O', '-w', '-out', `${bundlePath}.hbc`, bundlePath])

@@ -10,8 +10,18 @@ export function runOnHermes(entryPath) {
   const bundlePath = `${BUNDLE_DIRECTORY}/${basename(entryPath)}`
   const options = { encoding: 'utf8', stdio: 'pipe' }
   const bundleArguments = [
-    ...['--platform', 'android', '--dev', 'false', '--minify', 'false', '--unstable-transform-profile', 'default'],
-    ...['--entry-file', entryPath, '--bundle-output', bundlePath],
+    '--platform',
+    'android',
+    '--dev',
+    'false',
+    '--minify',
+    'false',
+    '--unstable-transform-profile',
+    'default',
+    '--entry-file',
+    entryPath,
+    '--bundle-output',
+    bundlePath,
   ]
   mkdirSync(BUNDLE_DIRECTORY, { recursive: true })
   execFileSync('node_modules/.bin/react-native', ['bundle', ...bundleArguments], options)

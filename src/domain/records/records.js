@@ -1,5 +1,5 @@
-const speedRecord = (id) => ({ id, quantity: 'speed', getValue: (session) => session.speedRecordsMs?.[id] })
-const bestEffort = (id) => ({
+const defineSpeedRecord = (id) => ({ id, quantity: 'speed', getValue: (session) => session.speedRecordsMs?.[id] })
+const defineBestEffort = (id) => ({
   id,
   quantity: 'time',
   isLowerBetter: true,
@@ -14,8 +14,8 @@ const RECORD_KINDS = [
   { id: 'longestDistance', quantity: 'distance', getValue: (session) => session.distanceM },
   { id: 'longestDuration', quantity: 'time', getValue: (session) => session.movingSec },
   { id: 'elevationGain', quantity: 'elevation', isLandOnly: true, getValue: (session) => session.elevGainM },
-  ...['best10s', 'best5x10s', 'best500m', 'bestNauticalMile', 'best1h', 'alpha500'].map(speedRecord),
-  ...['best1km', 'best5km', 'best10km'].map(bestEffort),
+  ...['best10s', 'best5x10s', 'best500m', 'bestNauticalMile', 'best1h', 'alpha500'].map(defineSpeedRecord),
+  ...['best1km', 'best5km', 'best10km'].map(defineBestEffort),
 ]
 
 /**

@@ -3,8 +3,9 @@ import { HttpResponse } from 'msw'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { pressButton } from '../../../dev/test/pressControls'
+import { recordRequestBodies } from '../../../dev/test/recordRequests'
 import { renderApp } from '../../../dev/test/renderApp'
-import { acceptRequests, buildPage, pullToRefresh, TOMAS } from '../../../dev/test/testCommunity'
+import { buildPage, pullToRefresh, TOMAS } from '../../../dev/test/testCommunity'
 
 const api = setUpMockApi()
 const COMMENTS_PATH = '/api/sessions/levante/comments'
@@ -84,7 +85,7 @@ it('removes a comment after the deletion is confirmed', async () => {
 })
 
 it('reports a comment with the chosen reason', async () => {
-  const reports = acceptRequests(api, 'post', '/api/reports')
+  const reports = recordRequestBodies(api, 'post', '/api/reports')
   await openComments()
 
   await pressButton('Comment options')

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
+import { pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
 import { buildMediaResponse } from '../../../dev/test/testMedia'
 import { buildMessage, serveConversation } from '../../../dev/test/testMessages'
@@ -29,7 +30,7 @@ test('a refused message is marked, and goes out on a retry', async () => {
   await openConversation()
   mockApi.respond('put', '/api/conversations/direct/messages/:id', { code: 'invalid_input' }, 422)
   sendText('Hello')
-  fireEvent.press(await screen.findByRole('button', { name: 'Not sent' }))
+  await pressButton('Not sent')
   const { messages } = serveConversation(mockApi)
   fireEvent.press(await screen.findByText('Try again'))
   await waitFor(() => expect(screen.queryByText('Not sent')).toBeNull())
@@ -63,7 +64,7 @@ test('a web address in a message opens from its menu', async () => {
   const { services } = await openConversation({
     messages: [buildMessage(1, { text: 'See https://example.com/wind.' })],
   })
-  fireEvent.press(await screen.findByRole('button', { name: /^See https/ }))
+  await pressButton(/^See https/)
   fireEvent.press(await screen.findByText('Open link'))
   expect(services.outputs).toContainEqual({ type: 'openedUrl', url: 'https://example.com/wind' })
 })
@@ -71,6 +72,6 @@ test('a web address in a message opens from its menu', async () => {
 test('a video opens in the player', async () => {
   mockApi.respond('get', '/api/media/clip', buildMediaResponse('clip', { kind: 'video' }))
   await openConversation({ messages: [buildMessage(1, { kind: 'video', text: null, mediaId: 'clip' })] })
-  fireEvent.press(await screen.findByRole('button', { name: 'Video' }))
+  await pressButton('Video')
   expect((await screen.findByTestId('video-player')).props.uri).toBe('http://localhost:9/api/media/clip/file')
 })

@@ -4,9 +4,9 @@ import { ScrollView } from 'react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { pressButton } from '../../../dev/test/pressControls'
+import { recordRequestBodies } from '../../../dev/test/recordRequests'
 import { renderApp } from '../../../dev/test/renderApp'
 import {
-  acceptRequests,
   buildFeedItem,
   buildNotification,
   buildPage,
@@ -46,7 +46,7 @@ it('shows the public sessions under Everyone', async () => {
 
 it('reloads after a suggested rider is followed', async () => {
   api.respond('get', '/api/rider-suggestions', buildPage([TOMAS]))
-  acceptRequests(api, 'put', '/api/follows/tomas')
+  recordRequestBodies(api, 'put', '/api/follows/tomas')
   await openFeed(0)
   respondWithFeed([NEW_SESSION], 1)
 
@@ -128,7 +128,7 @@ describe('offline', () => {
 
 describe('counts', () => {
   it('include a like at once', async () => {
-    acceptRequests(api, 'put', '/api/sessions/levante/like')
+    recordRequestBodies(api, 'put', '/api/sessions/levante/like')
     await openFeed()
 
     await pressLike()

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { pressButton } from '../../../dev/test/pressControls'
+import { recordRequestBodies } from '../../../dev/test/recordRequests'
 import { renderApp } from '../../../dev/test/renderApp'
-import { acceptRequests, buildPage, TOMAS } from '../../../dev/test/testCommunity'
+import { buildPage, TOMAS } from '../../../dev/test/testCommunity'
 
 const api = setUpMockApi()
 
@@ -11,7 +12,7 @@ it.each([
   ['Approve', 'put'],
   ['Decline', 'delete'],
 ])('%s answers the request and removes it from the list', async (label, method) => {
-  const answers = acceptRequests(api, method, '/api/followers/tomas')
+  const answers = recordRequestBodies(api, method, '/api/followers/tomas')
   api.respond('get', '/api/follow-requests', buildPage([TOMAS]))
   await renderApp({ route: 'FollowRequests' })
   await screen.findByText(TOMAS.displayName)

@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { pressButton } from '../../../dev/test/pressControls'
+import { recordRequestBodies } from '../../../dev/test/recordRequests'
 import { renderApp } from '../../../dev/test/renderApp'
-import { acceptRequests } from '../../../dev/test/testCommunity'
 
 const api = setUpMockApi()
 
@@ -28,7 +28,7 @@ it("opens the platform's consent page on Connect", async () => {
 })
 
 it('redeems the ticket once when the browser returns', async () => {
-  const completions = acceptRequests(api, 'post', '/api/linked-services')
+  const completions = recordRequestBodies(api, 'post', '/api/linked-services')
   const { services } = await openLinkedServices({ isConnected: false })
   respondWithService(true)
 
@@ -39,7 +39,7 @@ it('redeems the ticket once when the browser returns', async () => {
 })
 
 it('disconnects after a confirmation', async () => {
-  const requests = acceptRequests(api, 'delete', '/api/linked-services/fitnessA')
+  const requests = recordRequestBodies(api, 'delete', '/api/linked-services/fitnessA')
   await openLinkedServices({ isConnected: true })
   respondWithService(false)
 

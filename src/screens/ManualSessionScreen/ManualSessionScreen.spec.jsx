@@ -7,9 +7,9 @@ import { TEST_USER } from '../../../dev/test/testRuntime'
 import { TEST_START_T } from '../../../dev/test/testServices'
 import { createTestSession, runSessionMutation } from '../../../dev/test/testSessions'
 import { DAY_MS } from '../../domain/durations'
+import { buildManualTrack } from '../../domain/track/buildManualTrack'
 import { navigationRef } from '../../navigation/RootNavigator'
 import { listSessions } from '../../store/sessions/sessionQueries'
-import { buildManualTrack } from '../../ui/session/manualSessionValues'
 
 const renderForm = (options) => renderApp({ route: 'ManualSession', params: { sportId: 'running' }, ...options })
 const readSessions = async ({ database }) => (await listSessions({ database, userId: TEST_USER.id })).items

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { pressButton } from '../../../dev/test/pressControls'
+import { recordRequestBodies } from '../../../dev/test/recordRequests'
 import { renderApp } from '../../../dev/test/renderApp'
-import { acceptRequests, buildPage, TOMAS } from '../../../dev/test/testCommunity'
+import { buildPage, TOMAS } from '../../../dev/test/testCommunity'
 
 const api = setUpMockApi()
 const CASE = {
@@ -23,7 +24,7 @@ it.each([
   ['Hide', 'hidden'],
   ['Restore', 'restored'],
 ])('%s decides the case and removes it from the queue', async (label, status) => {
-  const decisions = acceptRequests(api, 'put', '/api/moderation/cases/spam')
+  const decisions = recordRequestBodies(api, 'put', '/api/moderation/cases/spam')
   api.respond('get', '/api/moderation/cases', buildPage([CASE]))
   await renderApp({ route: 'Moderation', user: { role: 'moderator' } })
   await screen.findByText(CASE.text)

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { buildPointsAtSpeeds, buildTrack } from '../../../dev/test/buildTrack'
 import { setUpMockApi } from '../../../dev/test/mockApi'
-import { chooseFilter } from '../../../dev/test/pressControls'
+import { chooseFilter, pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
 import { createManualTestSession, createTestSession } from '../../../dev/test/testSessions'
 
@@ -55,7 +55,7 @@ test('filters that match nothing can be cleared', async () => {
   await chooseFilter('All sports', 'Running')
   await chooseFilter('All years', '2025')
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show all sessions' }))
+  await pressButton('Show all sessions')
 
   expect(await screen.findByText('Levante')).toBeOnTheScreen()
 })

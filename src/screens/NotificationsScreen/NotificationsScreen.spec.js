@@ -2,8 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
+import { recordRequestBodies } from '../../../dev/test/recordRequests'
 import { renderApp } from '../../../dev/test/renderApp'
-import { acceptRequests, buildNotification, buildPage, receiveNotification } from '../../../dev/test/testCommunity'
+import { buildNotification, buildPage, receiveNotification } from '../../../dev/test/testCommunity'
 import { navigationRef } from '../../navigation/RootNavigator'
 
 const api = setUpMockApi()
@@ -18,7 +19,7 @@ describe('the inbox', () => {
   }
 
   it('marks everything up to its newest row as read', async () => {
-    const requests = acceptRequests(api, 'post', '/api/notifications/read')
+    const requests = recordRequestBodies(api, 'post', '/api/notifications/read')
 
     await openInbox()
 

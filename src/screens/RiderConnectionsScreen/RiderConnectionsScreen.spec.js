@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { pressButton } from '../../../dev/test/pressControls'
+import { recordRequestBodies } from '../../../dev/test/recordRequests'
 import { renderApp } from '../../../dev/test/renderApp'
-import { acceptRequests, buildPage, TOMAS } from '../../../dev/test/testCommunity'
+import { buildPage, TOMAS } from '../../../dev/test/testCommunity'
 import { TEST_USER } from '../../../dev/test/testRuntime'
 
 const api = setUpMockApi()
@@ -16,7 +17,7 @@ async function openFollowers(riderId) {
 }
 
 it('removes a follower after a confirmation', async () => {
-  const requests = acceptRequests(api, 'delete', '/api/followers/tomas')
+  const requests = recordRequestBodies(api, 'delete', '/api/followers/tomas')
   await openFollowers(TEST_USER.id)
   respondWithFollowers([])
 

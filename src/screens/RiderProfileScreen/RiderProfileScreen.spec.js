@@ -2,8 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { pressButton } from '../../../dev/test/pressControls'
+import { recordRequestBodies } from '../../../dev/test/recordRequests'
 import { renderApp } from '../../../dev/test/renderApp'
-import { acceptRequests, buildFeedItem, buildPage, TOMAS } from '../../../dev/test/testCommunity'
+import { buildFeedItem, buildPage, TOMAS } from '../../../dev/test/testCommunity'
 import { TEST_USER } from '../../../dev/test/testRuntime'
 
 const api = setUpMockApi()
@@ -32,7 +33,7 @@ it("shows a sport's records in the units of its surface", async () => {
 })
 
 it('counts the new follower after Follow', async () => {
-  acceptRequests(api, 'put', '/api/follows/tomas')
+  recordRequestBodies(api, 'put', '/api/follows/tomas')
   await openProfile()
   respondWithProfile({ followStatus: 'following', followerCount: 12 })
 
@@ -42,7 +43,7 @@ it('counts the new follower after Follow', async () => {
 })
 
 it('shows a follow as requested if the rider requires approval', async () => {
-  acceptRequests(api, 'put', '/api/follows/tomas')
+  recordRequestBodies(api, 'put', '/api/follows/tomas')
   await openProfile()
   respondWithProfile({ followStatus: 'requested' })
 
@@ -52,7 +53,7 @@ it('shows a follow as requested if the rider requires approval', async () => {
 })
 
 it("removes a blocked rider's sessions from the feed", async () => {
-  acceptRequests(api, 'put', '/api/blocks/tomas')
+  recordRequestBodies(api, 'put', '/api/blocks/tomas')
   api.respond('get', '/api/feed', buildPage([buildFeedItem()]))
   await openProfile()
   api.respond('get', '/api/feed', buildPage([]))

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { buildPointsAtSpeeds, buildTrack } from '../../../dev/test/buildTrack'
 import { setUpMockApi } from '../../../dev/test/mockApi'
-import { pressButton } from '../../../dev/test/pressControls'
+import { pressButton, pressByRole } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
 import { chooseSessionAction, renderSession } from '../../../dev/test/renderSession'
 import { createManualTestSession, createTestSession, runSessionQuery } from '../../../dev/test/testSessions'
@@ -58,7 +58,7 @@ test('a jump is listed with its height and air time', async () => {
 test('a tap on a speed record highlights its run on the map', async () => {
   await renderRide()
 
-  fireEvent.press(await screen.findByRole('checkbox', { name: '10 s 15.6 kn' }))
+  await pressByRole('checkbox', '10 s 15.6 kn')
 
   const latitudes = getMapProps()
     .sources.highlight.data.features.flatMap(({ geometry }) => geometry.coordinates.flat())
@@ -101,7 +101,7 @@ test('the owner changes the visibility on the page', async () => {
   const { store, sessionId } = await renderRide()
 
   await pressButton(/Who can see it/)
-  fireEvent.press(await screen.findByRole('radio', { name: /Only me/ }))
+  await pressByRole('radio', /Only me/)
 
   await waitFor(async () =>
     expect(await runSessionQuery(store, 'getLocalSession', sessionId)).toMatchObject({ visibility: 'private' }),

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
+import { pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
 import { TEST_USER } from '../../../dev/test/testRuntime'
 import { navigationRef } from '../../navigation/RootNavigator'
@@ -12,21 +13,20 @@ const SIGN_IN_RESPONSE = {
   tokens: { accessToken: 'a', accessTokenLifetimeSec: 900, refreshToken: 'r' },
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }))
 const expectStack = (...names) =>
   waitFor(() => expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(names))
 
-function submitCredentials() {
+async function submitCredentials() {
   fireEvent.changeText(screen.getByLabelText('Email'), TEST_USER.email)
   fireEvent.changeText(screen.getByLabelText('Password'), 'password')
-  pressButton('Sign in')
+  await pressButton('Sign in')
 }
 
 it('opens the tabs after a sign-in', async () => {
   api.respond('post', '/api/auth/sign-in', SIGN_IN_RESPONSE)
   await renderApp({ user: null })
 
-  submitCredentials()
+  await submitCredentials()
 
   await expectStack('Tabs')
 })
@@ -35,7 +35,7 @@ it('shows a refusal and keeps the input', async () => {
   api.respond('post', '/api/auth/sign-in', { code: 'wrong_credentials' }, 401)
   await renderApp({ user: null })
 
-  submitCredentials()
+  await submitCredentials()
 
   expect(await screen.findByText('That email and password do not match an account.')).toBeOnTheScreen()
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(TEST_USER.email)
@@ -44,7 +44,7 @@ it('shows a refusal and keeps the input', async () => {
 it('asks for the address before it requests a link', async () => {
   await renderApp({ user: null })
 
-  pressButton('Email me a sign-in link')
+  await pressButton('Email me a sign-in link')
 
   expect(await screen.findByText('Enter your email address.')).toBeOnTheScreen()
 })
@@ -54,7 +54,7 @@ it('opens a link that arrived before the sign-in', async () => {
   const { services } = await renderApp({ user: null })
   act(() => services.linking.emitUrl('gustline://verify-email/code'))
 
-  submitCredentials()
+  await submitCredentials()
 
   await expectStack('Tabs', 'VerifyEmail')
 })
@@ -94,7 +94,7 @@ it('returns to the open screen after signing in again', async () => {
   await act(async () => store.dispatch(tokenRevoked()))
   await act(async () => navigationRef.navigate('Reauthenticate'))
 
-  submitCredentials()
+  await submitCredentials()
 
   await expectStack('Tabs', 'About')
 })

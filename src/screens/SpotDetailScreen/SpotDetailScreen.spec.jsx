@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { HttpResponse } from 'msw'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { pressButton, pressByRole } from '../../../dev/test/pressControls'
+import { recordRequestBodies } from '../../../dev/test/recordRequests'
 import { renderApp } from '../../../dev/test/renderApp'
 import { TEST_FORECAST, TEST_SPOT, TEST_STATION } from '../../../dev/test/testSpots'
+import { HOUR_MS } from '../../domain/durations'
 
 const api = setUpMockApi()
 const REVIEWS = { averageRating: null, reviewCount: 0, own: null, latest: [], photoIds: [] }
@@ -19,15 +20,6 @@ beforeEach(() => {
 })
 
 const openSpot = (options) => renderApp({ route: 'SpotDetail', params: { spotId: 'bay' }, ...options })
-
-function recordRequestBodies(method, path, response) {
-  const bodies = []
-  api.respond(method, path, async ({ request }) => {
-    bodies.push(await request.json())
-    return HttpResponse.json(response)
-  })
-  return bodies
-}
 
 it('sets the forecast beside the measured wind', async () => {
   await openSpot()
@@ -76,7 +68,7 @@ it('opens offline after a restart, with its age', async () => {
     services: { database: services.database },
     prepare: ({ services: { clock, networkStatus } }) => {
       networkStatus.setOnline(false)
-      clock.setTime(clock.now() + 3_600_000)
+      clock.setTime(clock.now() + HOUR_MS)
     },
   })
 
@@ -86,7 +78,7 @@ it('opens offline after a restart, with its age', async () => {
 
 it("saves a threshold in knots after a step in the rider's unit", async () => {
   api.respond('get', '/api/spot-alerts', ALERTS)
-  const bodies = recordRequestBodies('put', '/api/spot-alerts/bay', ALERTS)
+  const bodies = recordRequestBodies(api, 'put', '/api/spot-alerts/bay', ALERTS)
   await openSpot({ user: { unitsWater: 'kmh' } })
 
   await pressButton('Alert from 28 km/h, change')
@@ -97,7 +89,7 @@ it("saves a threshold in knots after a step in the rider's unit", async () => {
 })
 
 it('asks for a rating before it posts a review', async () => {
-  const bodies = recordRequestBodies('put', '/api/spots/bay/reviews/mine', REVIEWS)
+  const bodies = recordRequestBodies(api, 'put', '/api/spots/bay/reviews/mine', REVIEWS)
   await openSpot()
   await pressButton('Add review')
 

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
+import { pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
 import { buildMessage, serveConversation } from '../../../dev/test/testMessages'
 import { listOutputs } from '../../../dev/test/testSafety'
@@ -24,7 +25,7 @@ function renderCard(changes, kind = 'sos') {
 test('an SOS without a ride opens its position in the map app', async () => {
   const phone = await renderCard()
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Open in Maps' }))
+  await pressButton('Open in Maps')
 
   expect(listOutputs(phone, 'openedUrl')[0].url).toContain('36.0412,-5.6931')
   expect(screen.queryByText('See live position')).toBeNull()

@@ -32,11 +32,6 @@ export function buildStoredValues(session, { distanceUnitM, formatDecimalInput }
   }
 }
 
-/** @returns {import('../../domain/track/types').Track} */
-export function buildManualTrack({ startT, durationMs, distanceM, jumps = [] }) {
-  return { points: [], segments: [{ startT, endT: startT + durationMs, manualDistanceM: distanceM }], jumps }
-}
-
 /** Returns the jumps of `session`, each as long after `startT` as it was after the old start, within `durationMs`. */
 export function moveJumps(session, { startT, durationMs }) {
   const getOffsetMs = (jump) => Math.min(jump.takeoffT - Date.parse(session.startAt), durationMs - 1)

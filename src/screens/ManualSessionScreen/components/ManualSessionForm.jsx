@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { getSport } from '../../../domain/sports'
+import { buildManualTrack } from '../../../domain/track/buildManualTrack'
 import { getUnits } from '../../../domain/units/units'
 import { useServices } from '../../../services/ServicesContext'
 import { selectUser } from '../../../store/auth/authSlice'
@@ -19,7 +20,6 @@ import {
 import { useDiscardPrompt } from '../../../ui/useDiscardPrompt'
 import {
   buildBlankValues,
-  buildManualTrack,
   buildStoredValues,
   moveJumps,
   parseAmount,
