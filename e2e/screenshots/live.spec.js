@@ -7,7 +7,7 @@ import { advanceTime, openRecordTab, startRide } from '../support/rides'
 
 test('Tracking page', async ({ phone, browser }) => {
   const rider = await createApiRider(phone, { displayName: 'Tomás Kessler' })
-  const { token, report } = await shareSimulatedRide(rider)
+  const { sessionId, token, report } = await shareSimulatedRide(rider)
   const page = await openBrowser(browser, `${await getApiUrl(phone)}/live/${token}`, { locale: 'en-GB' })
   async function capturePage(name) {
     await page.reload({ waitUntil: 'networkidle' })
@@ -19,6 +19,10 @@ test('Tracking page', async ({ phone, browser }) => {
   await capturePage('tracking-signal-lost')
   await report({ endT: Date.now() })
   await capturePage('tracking-finished')
+  await rider.request('PUT', `/api/sos/${sessionId}`, { occurredT: Date.now(), sessionId })
+  await capturePage('tracking-sos')
+  await expect(page.getByText('SOS: Tomás Kessler needs help')).toBeVisible()
+  await rider.request('PUT', `/api/sos/${sessionId}`, { occurredT: Date.now(), isSafe: true })
   await page.goto(`${page.url()}/card.png`)
   await page.screenshot({ path: `screenshots/${test.info().project.name}/tracking-card.png` })
   await page.goBack()

@@ -4,7 +4,7 @@ import re
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, or_, select
 
 from gustline.accounts.models import User
 from gustline.clock import get_now
@@ -14,6 +14,7 @@ from gustline.live.lifetimes import SIGNAL_LOST_AFTER, SILENCE_TIMEOUT, compute_
 from gustline.live.models import LiveRide
 from gustline.live.schemas import TOKEN_PATTERN, LastPosition, LiveTotals, TrackedRide, TrackingState, TrackingStatus
 from gustline.live.traces import read_trace
+from gustline.safety.models import SafetyAlert
 from gustline.settings import get_settings
 from gustline.sports.catalogue import SPORTS_BY_ID
 from gustline.translation import load_translations
@@ -48,6 +49,7 @@ def get_tracking_state(*, token: str, language: str) -> TrackingState:
         sport_name=load_translations(language).gettext(SPORTS_BY_ID[ride.sport_id].name),
         is_paused=ride.is_paused,
         finished_at=ride.finished_at,
+        has_open_sos=_has_open_sos(ride),
         position=_build_last_position(ride),
         trace=read_trace(ride, lambda lat, lon: Position(lat=lat, lon=lon)),
     )
@@ -57,6 +59,13 @@ def get_tracking_state(*, token: str, language: str) -> TrackingState:
 def _find_linked_ride(*conditions: ColumnElement[bool]) -> LiveRide | None:
     query = select(LiveRide).join(LiveRide.owner).where(*conditions, ~is_expired(), User.deleted_at.is_(None))
     return get_db().scalar(query)
+
+
+def _has_open_sos(ride: LiveRide) -> bool:
+    """An SOS sent after the finish counts too, since "Finished" alone would read as an all-clear."""
+    is_related = or_(SafetyAlert.session_id == ride.session_id, SafetyAlert.received_at >= ride.reported_at)
+    query = select(SafetyAlert.id).filter_by(user_id=ride.user_id, kind="sos", resolved_at=None).where(is_related)
+    return get_db().scalar(query.limit(1)) is not None
 
 
 def _determine_status(ride: LiveRide) -> TrackingStatus:

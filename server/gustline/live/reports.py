@@ -35,7 +35,7 @@ def apply_report(*, user: User, session_id: UUID, report: LiveReportRequest) -> 
     with get_db().no_autoflush:
         ride.sequence = report.sequence
         ride.reported_at = get_now()
-        ride.finished_at = None if report.end_t is None else _convert_past_time(report.end_t)
+        ride.finished_at = None if report.end_t is None else _convert_past_time(report.end_t + report.clock_offset_ms)
         if report.token is None:
             _erase_ride(ride)
         else:
@@ -101,7 +101,7 @@ def _update_ride(ride: LiveRide, report: LiveReportRequest) -> None:
     if report.origin:
         ride.origin_lat, ride.origin_lon = report.origin.lat, report.origin.lon
     if report.fix:
-        _apply_fix(ride, report.fix)
+        _apply_fix(ride, report.fix, clock_offset_ms=report.clock_offset_ms)
 
 
 def _set_totals(ride: LiveRide, totals: LiveTotals) -> None:
@@ -109,9 +109,9 @@ def _set_totals(ride: LiveRide, totals: LiveTotals) -> None:
         setattr(ride, name, value)
 
 
-def _apply_fix(ride: LiveRide, fix: LiveFix) -> None:
+def _apply_fix(ride: LiveRide, fix: LiveFix, *, clock_offset_ms: float) -> None:
     """A fix that is repeated or older than the last one changes nothing, so it cannot look fresh."""
-    fix_at = min(_convert_past_time(fix.t), get_now() - timedelta(seconds=fix.age_sec))
+    fix_at = min(_convert_past_time(fix.t + clock_offset_ms), get_now() - timedelta(seconds=fix.age_sec))
     if int(fix.t) == ride.last_fix_t or (ride.last_at and fix_at < ride.last_at):
         return
     ride.last_fix_t, ride.last_at = int(fix.t), fix_at
@@ -134,4 +134,4 @@ def _set_rounded_position(ride: LiveRide, position: Position | None) -> None:
 
 
 def _convert_past_time(t: float) -> datetime:
-    return min(datetime.fromtimestamp(t / 1000, UTC), get_now())
+    return min(datetime.fromtimestamp(max(0, t) / 1000, UTC), get_now())

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from gustline.clock import get_now
 from gustline.geography import Position
 from gustline.schemas import ApiModel, Latitude, Longitude, RiderSummary, StorableText, Visibility
 from gustline.sessions.track_schemas import EpochMs, Magnitude
@@ -48,15 +49,18 @@ class LiveReportRequest(ApiModel):
     visibility: Visibility = "private"
     is_paused: bool = False
     end_t: EpochMs | None = None
+    # The server's clock minus the phone's, from an earlier response, so a delay in transit cannot inflate it.
+    clock_offset_ms: float = Field(default=0, ge=-(2**43), le=2**43)
     origin: Position | None = None
     fix: LiveFix | None = None
     totals: LiveTotals = Field(default_factory=LiveTotals)
 
 
 class LiveReportResponse(ApiModel):
-    """`sequence` is above the request's if the report was ignored."""
+    """`sequence` is above the request's if the report was ignored. `receivedT` is the server's time."""
 
     sequence: int
+    received_t: float = Field(default_factory=lambda: get_now().timestamp() * 1000)
 
 
 class LiveBacklogRequest(ApiModel):
@@ -108,6 +112,7 @@ class TrackedRide(LiveTotals):
     sport_name: str
     is_paused: bool
     finished_at: datetime | None
+    has_open_sos: bool
     position: LastPosition | None
     trace: LiveTrace
 

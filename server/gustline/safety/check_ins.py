@@ -20,6 +20,7 @@ from gustline.safety.delivery import (
     send_follow_up,
 )
 from gustline.safety.models import CheckIn, SafetyAlert
+from gustline.safety.phone_clock import convert_to_server_time
 from gustline.safety.schemas import CheckInRequest
 
 GRACE_PERIOD = timedelta(minutes=15)
@@ -30,7 +31,7 @@ logger = logging.getLogger(__name__)
 
 def store_check_in(*, user: User, session_id: UUID, request: CheckInRequest) -> None:
     db = get_db()
-    due_at = None if request.due_t is None else datetime.fromtimestamp(request.due_t / 1000, UTC)
+    due_at = _compute_due_time(request)
     if due_at and due_at > get_now() + MAX_DURATION:
         raise ApiError("check_in_too_late", "Choose a return time within the next 3 days.")
     db.execute(insert(CheckIn).values(user_id=user.id, session_id=session_id, revision=0).on_conflict_do_nothing())
@@ -61,6 +62,12 @@ def process_due_check_ins(_scheduled_at: datetime) -> None:
         except Exception:
             # One failure must not hold back the other riders' alerts. The next run tries it again.
             logger.exception("the check-in of session %s failed", check_in.session_id)
+
+
+def _compute_due_time(request: CheckInRequest) -> datetime | None:
+    if request.due_t is None:
+        return None
+    return datetime.fromtimestamp(convert_to_server_time(request.due_t, sent_t=request.sent_t) / 1000, UTC)
 
 
 def _process_check_in(check_in: CheckIn) -> None:

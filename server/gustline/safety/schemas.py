@@ -58,6 +58,8 @@ class SosRequest(ApiModel):
     """The whole state of an SOS. `isSafe` ends it, and every earlier one, for good."""
 
     occurred_t: PhoneTime
+    # The phone's time at this attempt, by which the server corrects the other times.
+    sent_t: PhoneTime | None = None
     position: AlertPosition | None = None
     session_id: UUID | None = None
     tracking_token: TrackingToken | None = None
@@ -89,3 +91,5 @@ class CheckInRequest(ApiModel):
 
     revision: int = Field(ge=1, le=2**31 - 1)
     due_t: PhoneTime | None
+    # The phone's time at this attempt, by which the server corrects `due_t`.
+    sent_t: PhoneTime | None = None

@@ -11,12 +11,14 @@ from gustline.errors import ConflictError
 from gustline.safety import wording
 from gustline.safety.delivery import alert_contacts, build_alert_view, find_live_position, send_follow_up
 from gustline.safety.models import AlertRecipient, SafetyAlert
+from gustline.safety.phone_clock import convert_to_server_time
 from gustline.safety.schemas import AlertedContact, AlertPosition, SafetyAlertView, SosReceipt, SosRequest
 
 
 def store_sos(*, user: User, alert_id: UUID, request: SosRequest) -> SosReceipt:
     """Repeating `alert_id` alerts only the contacts that do not have the SOS yet."""
     db = get_db()
+    request = _correct_times(request)
     # The lock serializes a request and its retry.
     db.refresh(user, with_for_update={"key_share": True})
     alert = db.get(SafetyAlert, alert_id) or _create_sos(user, alert_id, request)
@@ -38,6 +40,14 @@ def get_alert_view(*, viewer: User, alert_id: UUID) -> SafetyAlertView:
     if not can_track_alert(viewer_id=viewer.id, alert=alert):
         view.tracking_url = None
     return view
+
+
+def _correct_times(request: SosRequest) -> SosRequest:
+    corrected = request.model_copy(deep=True)
+    corrected.occurred_t = convert_to_server_time(request.occurred_t, sent_t=request.sent_t)
+    if corrected.position:
+        corrected.position.t = convert_to_server_time(corrected.position.t, sent_t=request.sent_t)
+    return corrected
 
 
 def _create_sos(user: User, alert_id: UUID, request: SosRequest) -> SafetyAlert:

@@ -60,6 +60,10 @@
         </div>
       </div>
 
+      <div id="sos" class="notice sos" role="alert" hidden>
+        <p id="sos-title" class="sos-title" data-text="{{ _('SOS: %(name)s needs help', name='{name}') }}"></p>
+        <p>{{ _("Gustline has not called rescuers. If you cannot reach them, call the emergency services.") }}</p>
+      </div>
       <div class="card message" data-status="waiting" hidden>
         <span class="beacon"></span>
         <p>{{ _("The ride has started. The phone has not sent a position yet.") }}</p>

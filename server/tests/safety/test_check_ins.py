@@ -82,6 +82,19 @@ def test_contacts_get_the_last_position_and_link_once(app, services, rider, cont
     assert list_message_kinds(contact, rider) == ["overdue"]
 
 
+@pytest.mark.parametrize("error_hours", [-2, 2, 100])
+def test_a_wrong_phone_clock_does_not_move_the_alert(rider, contact, advance_time, error_hours):
+    sent_t = get_now_ms() + error_hours * 3_600_000
+    request = {"revision": 1, "sentT": sent_t, "dueT": sent_t + 3_600_000}
+    rider.put(f"/api/check-ins/{SharedRide(rider).session_id}", json=request)
+    advance_time(minutes=74)
+    assert list_message_kinds(contact, rider) == []
+
+    advance_time(minutes=1)
+
+    assert list_message_kinds(contact, rider) == ["overdue"]
+
+
 def test_a_ride_without_a_position_still_alerts(app, services, rider, contact, advance_time):
     set_check_in(SharedRide(rider), revision=1, minutes=60)
     advance_time(minutes=75)

@@ -122,6 +122,40 @@ def test_a_wrong_phone_clock_does_not_prevent_an_sos(rider, contact, occurred_t)
     assert len(send_sos(rider, occurredT=occurred_t).json["recipients"]) == 1
 
 
+@pytest.mark.parametrize("error_ms", [-3_600_000, 3_600_000])
+def test_the_times_of_a_wrong_phone_clock_are_corrected(app, services, rider, contact, error_ms):
+    sent_t = get_now_ms() + error_ms
+    position = {"t": sent_t - 600_000, "lat": 36, "lon": -5, "accuracyM": 5}
+    send_sos(rider, occurredT=sent_t - 60_000, sentT=sent_t, position=position)
+
+    [mail_text] = list_mail_texts(app, services)
+    assert "SOS sent on 15 Jul, 13:59" in mail_text
+    assert "within 5 m, on 15 Jul, 13:50" in mail_text
+
+
+def test_the_tracking_page_shows_an_open_sos_after_the_finish(clock, rider):
+    ride = SharedRide(rider).report()
+    send_ride_sos(ride)
+    clock.shift(timedelta(minutes=1))
+
+    assert ride.finish().read_link()["ride"]["hasOpenSos"]
+
+
+def test_the_tracking_page_shows_an_sos_sent_after_the_finish(rider):
+    ride = SharedRide(rider).finish()
+    send_sos(rider)
+
+    assert ride.read_link()["ride"]["hasOpenSos"]
+
+
+def test_the_tracking_page_shows_no_ended_sos(rider):
+    ride = SharedRide(rider).report()
+    send_ride_sos(ride)
+    send_sos(rider, isSafe=True)
+
+    assert not ride.read_link()["ride"]["hasOpenSos"]
+
+
 def test_the_link_is_sent_before_the_first_live_report(app, services, rider, contact):
     ride = SharedRide(rider)
     send_ride_sos(ride)

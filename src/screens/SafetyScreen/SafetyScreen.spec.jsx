@@ -1,10 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { HttpResponse } from 'msw'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
+import { startRideOn } from '../../../dev/test/testRide'
 import { APP_CONTACT, listOutputs, PHONE_CONTACT, recordPutRequests, storeContacts } from '../../../dev/test/testSafety'
 import { navigationRef } from '../../navigation/RootNavigator'
+import { HOUR_MS } from '../../domain/durations'
+import { setLiveSharing } from '../../store/live/liveSharing'
+import { setCheckIn } from '../../store/safety/checkInThunks'
+import { saveContact } from '../../store/safety/contactSync'
+import { declareSafe, startSosCountdown } from '../../store/safety/sosThunks'
 
 const mockApi = setUpMockApi()
 
@@ -50,6 +57,48 @@ test('an SOS claims no push that the server did not queue', async () => {
   expect(await screen.findByText('Gustline message sent')).toBeOnTheScreen()
   expect(screen.getByText('No push notification')).toBeOnTheScreen()
   expect(screen.getByText('SMS opened: press Send')).toBeOnTheScreen()
+})
+
+test('"I am safe" names the recipients of an earlier SOS', async () => {
+  let firstId
+  mockApi.respond('put', '/api/sos/:id', ({ params }) => {
+    firstId ??= params.id
+    return HttpResponse.json({ recipients: params.id === firstId ? [{ riderId: APP_CONTACT.riderId }] : [] })
+  })
+  const { store, services } = await renderSos()
+  await screen.findByText('Gustline message sent')
+
+  await act(async () => {
+    store.dispatch(startSosCountdown())
+    services.clock.advance(5000)
+    store.dispatch(declareSafe())
+  })
+
+  expect(await screen.findByText('“I am safe” sent on Gustline')).toBeOnTheScreen()
+})
+
+test('an SOS claims no link of a ride that started after it', async () => {
+  const phone = await renderSos()
+
+  await act(async () => {
+    phone.store.dispatch(setLiveSharing(true))
+    await startRideOn(phone)
+  })
+
+  expect(screen.getByText('No live tracking')).toBeOnTheScreen()
+})
+
+test('a check-in names no contact that the server does not have', async () => {
+  recordPutRequests(mockApi, '/api/check-ins')
+  const phone = await renderApp({ route: 'Safety' })
+
+  await act(async () => {
+    await startRideOn(phone)
+    phone.store.dispatch(saveContact(APP_CONTACT))
+    phone.store.dispatch(setCheckIn(phone.services.clock.now() + HOUR_MS))
+  })
+
+  expect(await screen.findByText(/no contact that it can alert/)).toBeOnTheScreen()
 })
 
 test('if the composer does not open, the rider is told and can text one contact', async () => {

@@ -3,6 +3,7 @@ import { addRideHelpers, startRideOn } from '../../../dev/test/testRide'
 import { startTestRuntime, TEST_USER } from '../../../dev/test/testRuntime'
 import { signedIn, signedOut, tokenRevoked } from '../auth/authSlice'
 import { continueRecording, finishRecording, pauseRecording } from '../recording/recordingThunks'
+import { sessionsApi } from '../sessions/sessionsApi'
 import {
   enableTrackingLink,
   getTrackingUrl,
@@ -23,7 +24,7 @@ function createLiveServer() {
       if (!server.isReachable || !url.includes('/api/live/')) throw new Error('network request failed')
       server.bodies.push(JSON.parse(body))
       server.sequence = Math.max(server.sequence, server.bodies.at(-1).sequence ?? 0)
-      return { status: 200, body: JSON.stringify({ sequence: server.sequence }) }
+      return { status: 200, body: JSON.stringify({ sequence: server.sequence, receivedT: server.nowT }) }
     },
     openSocket: () => ({ send() {}, close() {} }),
   }
@@ -96,6 +97,14 @@ describe('the link', () => {
     expect(server.listReports().at(-1)).toMatchObject({ token: phone.select(selectTrackingToken), endT: null })
   })
 
+  test('is withdrawn when its session is discarded', async () => {
+    const { dispatch, server } = await startRide()
+
+    await dispatch(sessionsApi.endpoints.deleteSession.initiate(await dispatch(finishRecording())))
+
+    expect(server.listReports().at(-1).token).toBeNull()
+  })
+
   test('is not inherited by another account', async () => {
     const { dispatch, select } = await startRide()
     const token = select(selectTrackingToken)
@@ -134,6 +143,15 @@ describe('reports', () => {
     await rider.wait(60)
 
     expect(server.listReports().at(-1).fix.ageSec).toBe(60)
+  })
+
+  test('a phone whose clock is wrong reports the offset that it measured', async () => {
+    const { rider, server, services } = await startRide()
+    server.nowT = services.clock.now() + 10_000 + 3_600_000
+
+    await rider.move(20, 5)
+
+    expect(server.listReports().at(-1).clockOffsetMs).toBe(3_600_000)
   })
 
   test('a poor fix does not replace a recent accurate one', async () => {

@@ -57,6 +57,9 @@ export const liveSharingSlice = createSlice({
       if (ride.token === sharing.token) sharing.token = nextToken
       changeRide(ride, { endT, finalProgress })
     }),
+    rideDeleted: reduceUserEntry((sharing, { sessionId }) => {
+      if (sharing.rides[sessionId]) withdrawLink(sharing.rides[sessionId])
+    }),
     revisionDelivered: reduceUserEntry((sharing, { sessionId, revision }) => {
       sharing.rides[sessionId].deliveredRevision = revision
     }),
@@ -98,5 +101,9 @@ function changeRide(ride, changes) {
 
 function withdrawFinishedLinks(sharing) {
   const linkedRides = Object.values(sharing.rides).filter((ride) => ride.endT !== null && ride.token !== null)
-  linkedRides.forEach((ride) => changeRide(ride, { token: null, isLinkOn: false, finalProgress: undefined }))
+  linkedRides.forEach(withdrawLink)
+}
+
+function withdrawLink(ride) {
+  changeRide(ride, { token: null, isLinkOn: false, finalProgress: undefined })
 }

@@ -5,6 +5,7 @@ import { selectUserId, signedIn } from '../auth/authSlice'
 import { recordingEnded, recordingUpdated, selectRecording } from '../recording/recordingSlice'
 import { getLiveTrack } from '../recording/recordingThunks'
 import { readSession } from '../sessions/sessionQueries'
+import { sessionsApi } from '../sessions/sessionsApi'
 import { createRetryLoop } from '../sync/createRetryLoop'
 import { createReportSender } from './createReportSender'
 import { createRideProgress } from './createRideProgress'
@@ -55,6 +56,11 @@ export function startLiveSharing() {
       const finalProgress = isLatestRideShared() ? latest.progress.getProgress() : undefined
       latest.isRecording = false
       finishRide(latest.userId, latest.sessionId, { endT: clock.now(), finalProgress })
+    }
+
+    function handleSessionDeletion({ meta }) {
+      dispatch(liveSharingActions.rideDeleted({ userId: selectUserId(getState()), sessionId: meta.arg.originalArgs }))
+      wake()
     }
 
     function handleTick() {
@@ -108,6 +114,9 @@ export function startLiveSharing() {
     dispatch(addListener({ actionCreator: signedIn, effect: initializeSharing }))
     dispatch(addListener({ actionCreator: recordingUpdated, effect: handleSnapshot }))
     dispatch(addListener({ actionCreator: recordingEnded, effect: handleRideEnd }))
+    dispatch(
+      addListener({ matcher: sessionsApi.endpoints.deleteSession.matchFulfilled, effect: handleSessionDeletion }),
+    )
     dispatch(addListener({ matcher: isReportTrigger, effect: () => void wake() }))
     clock.onTick(handleTick)
     handleSnapshot()

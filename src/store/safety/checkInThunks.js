@@ -4,7 +4,13 @@ import { selectIsTokenRevoked, selectUserId, signedIn } from '../auth/authSlice'
 import { enableTrackingLink } from '../live/liveSharing'
 import { recordingEnded, selectRecordingSession } from '../recording/recordingSlice'
 import { listUnsavedSessions } from '../sessions/sessionQueries'
-import { checkInActions, listCheckIns, selectCurrentCheckIn, selectUnconfirmedCancellation } from './checkInsSlice'
+import {
+  checkInActions,
+  listCheckIns,
+  selectCurrentCheckIn,
+  selectDueTimeAtFinish,
+  selectUnconfirmedCancellation,
+} from './checkInsSlice'
 
 const ALERT_VIBRATION_MS = 800
 
@@ -31,7 +37,17 @@ export function startCheckInMonitor() {
 
     function handleRideEnd(_action, { getOriginalState }) {
       const session = selectRecordingSession(getOriginalState())
-      if (session) cancelCheckIns(session.userId, (sessionId) => sessionId === session.id)
+      if (!session) return
+      const { id: sessionId, userId } = session
+      const dueT = listCheckIns(getState(), userId).find((checkIn) => checkIn.sessionId === sessionId)?.dueT ?? null
+      dispatch(checkInActions.rideFinished({ userId, sessionId, dueT }))
+      cancelCheckIns(userId, (id) => id === sessionId)
+    }
+
+    // A finish can be a stray touch on a wet screen. A return time that has passed would alert contacts at once.
+    function restoreCheckIn() {
+      const dueT = selectDueTimeAtFinish(getState(), selectRecordingSession(getState()).id)
+      if (dueT !== null && dueT > clock.now()) dispatch(setCheckIn(dueT))
     }
 
     // The app can end between storing a finished ride and storing its cancellation.
@@ -65,10 +81,15 @@ export function startCheckInMonitor() {
     }
 
     dispatch(addListener({ actionCreator: recordingEnded, effect: handleRideEnd }))
+    dispatch(addListener({ predicate: hasRideStarted, effect: restoreCheckIn }))
     dispatch(addListener({ actionCreator: signedIn, effect: cancelFinishedRides }))
     clock.onTick(updateAlert)
     await cancelFinishedRides()
   }
+}
+
+function hasRideStarted(_action, state, previousState) {
+  return selectRecordingSession(state) !== null && selectRecordingSession(previousState) === null
 }
 
 function findAlertId(state, nowT) {

@@ -8,7 +8,7 @@ import { listOutputs, recordPutRequests } from '../../../dev/test/testSafety'
 import { TEST_START_T } from '../../../dev/test/testServices'
 import { HOUR_MS } from '../../domain/durations'
 import { selectIsLinkOn } from '../live/liveSharing'
-import { finishRecording } from '../recording/recordingThunks'
+import { continueRecording, finishRecording } from '../recording/recordingThunks'
 import { checkInActions, listCheckIns, selectCurrentCheckIn } from './checkInsSlice'
 import { setCheckIn } from './checkInThunks'
 
@@ -43,6 +43,30 @@ test('finishing cancels it with a higher revision', async () => {
     { revision: 1, dueT: DUE_T },
     { revision: 2, dueT: null },
   ])
+})
+
+test('the request has the time of the phone', async () => {
+  const { requests } = await startRideWithCheckIn()
+
+  expect(requests).toMatchObject([{ sentT: TEST_START_T }])
+})
+
+test('continuing a finished ride restores it', async () => {
+  const { store, requests } = await startRideWithCheckIn()
+
+  await store.dispatch(continueRecording(await store.dispatch(finishRecording())))
+
+  await waitFor(() => expect(requests.at(-1)).toMatchObject({ revision: 3, dueT: DUE_T }))
+})
+
+test('continuing restores no return time that has passed', async () => {
+  const { store, services } = await startRideWithCheckIn()
+  const sessionId = await store.dispatch(finishRecording())
+  services.clock.setTime(DUE_T + 1000)
+
+  await store.dispatch(continueRecording(sessionId))
+
+  expect(selectCurrentCheckIn(store.getState())).toBeNull()
 })
 
 test('the rider is warned until a cancellation reaches the server', async () => {

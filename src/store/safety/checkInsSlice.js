@@ -16,8 +16,11 @@ export const GRACE_PERIOD_MS = 15 * MINUTE_MS
  * @property {boolean} hasFailed The last request got no confirmation.
  */
 
-/** `lastRevision` outlasts the check-ins, since the server ignores a revision that it has seen for a ride. */
-const DEFAULT_ENTRY = { lastRevision: 0, bySessionId: {} }
+/**
+ * `lastRevision` outlasts the check-ins, since the server ignores a revision that it has seen for a ride.
+ * `lastFinish` is the `{ sessionId, dueT }` that the last finish cancelled, for a ride that is then continued.
+ */
+const DEFAULT_ENTRY = { lastRevision: 0, bySessionId: {}, lastFinish: null }
 const reduceUserEntry = createUserReducer(DEFAULT_ENTRY)
 
 export const checkInsSlice = createSlice({
@@ -29,6 +32,7 @@ export const checkInsSlice = createSlice({
       entry.bySessionId[sessionId] ??= { sessionId, deliveredDueT: null, deliveredRevision: 0 }
       Object.assign(entry.bySessionId[sessionId], { dueT, revision: entry.lastRevision, hasFailed: false })
     }),
+    rideFinished: reduceUserEntry((entry, { sessionId, dueT }) => (entry.lastFinish = { sessionId, dueT })),
     checkInDelivered: reduceCheckIn((checkIn, { revision, dueT }, entry) => {
       Object.assign(checkIn, { deliveredRevision: revision, deliveredDueT: dueT, hasFailed: false })
       if (dueT === null && checkIn.revision === revision) delete entry.bySessionId[checkIn.sessionId]
@@ -49,6 +53,12 @@ export function listCheckIns(state, userId) {
 export function selectCurrentCheckIn(state) {
   const currentSessionId = selectRecordingSession(state)?.id
   return listCheckIns(state).find(({ sessionId, dueT }) => sessionId === currentSessionId && dueT !== null) ?? null
+}
+
+/** Returns the `dueT` that finishing `sessionId` cancelled, or null. */
+export function selectDueTimeAtFinish(state, sessionId) {
+  const lastFinish = selectUserEntry(state, checkInsSlice)?.lastFinish
+  return lastFinish?.sessionId === sessionId ? lastFinish.dueT : null
 }
 
 export function selectUnconfirmedCancellation(state) {

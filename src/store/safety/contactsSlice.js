@@ -36,6 +36,11 @@ export const selectSmsContacts = createSelector(selectContacts, (contacts) => co
 
 export const selectAppContacts = createSelector(selectContacts, (contacts) => contacts.filter(isAppContact))
 
+/** The contacts that the server would alert now. A change that it does not have yet makes no difference. */
+export const selectServerAppContacts = createSelector(selectContactsEntry, ({ contacts }) =>
+  contacts.filter(isAppContact),
+)
+
 export function selectAlertedContactCount(state) {
   return selectContacts(state).filter((contact) => isSmsContact(contact) || isAppContact(contact)).length
 }

@@ -15,7 +15,7 @@ const MAX_RETRY_DELAY_MS = 10_000
 export function startSafetyDelivery() {
   return (dispatch, getState, { services: { clock } }) => {
     const sendRequest = (userId, url, body) =>
-      dispatch(requestApi({ url, method: 'PUT', body, userId, timeoutMs: TIMEOUT_MS }))
+      dispatch(requestApi({ url, method: 'PUT', body: { ...body, sentT: clock.now() }, userId, timeoutMs: TIMEOUT_MS }))
 
     async function sendSos(userId, { id, revision, phase, startT, position, sessionId, trackingToken }) {
       const body = { occurredT: startT, position, sessionId, trackingToken, isSafe: phase === 'safe' }

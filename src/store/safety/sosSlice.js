@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { createSelector, createSlice } from '@reduxjs/toolkit'
 import { createUserReducer, removeDeletedUser, selectUserEntry } from '../auth/userEntries'
 
 const COUNTDOWN_MS = 5000
@@ -74,6 +74,16 @@ export function selectSosItems(state, userId) {
 /** @returns {Sos | null} */
 export function selectLatestSos(state) {
   return selectSosItems(state).at(-1) ?? null
+}
+
+/** "I am safe" ends every open SOS, so it goes to the recipients of any of them. */
+export const selectAllRecipients = createSelector(selectSosItems, (items) => {
+  const recipients = items.flatMap((sos) => sos.recipients ?? [])
+  return [...new Map(recipients.map((recipient) => [recipient.riderId, recipient])).values()]
+})
+
+export function selectHasUndeliveredSos(state) {
+  return selectSosItems(state).some(isUndelivered)
 }
 
 /** Takes an SOS or a check-in. */

@@ -6,7 +6,7 @@ import { Banner, Card, ListRow } from '..'
 import { selectIsTokenRevoked } from '../../store/auth/authSlice'
 import { GRACE_PERIOD_MS, selectCurrentCheckIn } from '../../store/safety/checkInsSlice'
 import { setCheckIn } from '../../store/safety/checkInThunks'
-import { selectAppContacts } from '../../store/safety/contactsSlice'
+import { selectServerAppContacts } from '../../store/safety/contactsSlice'
 import { isUndelivered } from '../../store/safety/sosSlice'
 import { useFormatters } from '../useFormatters'
 import { useNow } from '../useNow'
@@ -44,7 +44,7 @@ export function RideCheckIn({ offersNew, style }) {
 function CheckInBanner({ checkIn, ...props }) {
   const { t } = useTranslation()
   const { formatTime } = useFormatters()
-  const contacts = useSelector(selectAppContacts)
+  const contacts = useSelector(selectServerAppContacts)
   const isSignedOut = useSelector(selectIsTokenRevoked)
   const status = getCheckInStatus(checkIn, { nowT: useNow(), isSignedOut, hasContacts: contacts.length > 0 })
   const time = checkIn.deliveredDueT && formatTime(checkIn.deliveredDueT + GRACE_PERIOD_MS)

@@ -57,6 +57,9 @@ function renderPage() {
 
   setText('rider-name', ride.riderName)
   setText('sport-name', ride.sportName)
+  getElement('sos').hidden = !ride.hasOpenSos
+  getElement('ride').classList.toggle('has-open-sos', ride.hasOpenSos)
+  fillTemplate('sos-title', '{name}', ride.riderName)
   if (ride.finishedAt) fillTemplate('finished-at', '{time}', formatTime(ride.finishedAt))
   if (!ride.position) return
   renderPosition(ride.position, stateAgeSec)
@@ -81,7 +84,7 @@ function setText(id, text) {
 }
 
 function fillTemplate(id, placeholder, value) {
-  setText(id, getElement(id).dataset.text.replace(placeholder, value))
+  setText(id, getElement(id).dataset.text.split(placeholder).join(value))
 }
 
 function showQuantity(id, number, formatNumber) {

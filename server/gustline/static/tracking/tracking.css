@@ -32,6 +32,9 @@
 .pill.live::before { content: ''; width: 9px; height: 9px; border-radius: 50%; background: currentColor; }
 .notice { padding: 12px 16px; border-radius: 16px; background: var(--surface-variant); font-size: 15px; }
 .warning { background: var(--warning-container); color: var(--warning); }
+.sos { background: var(--live); color: #ffffff; }
+.sos-title { font-size: 18px; font-weight: 600; overflow-wrap: anywhere; }
+.has-open-sos .success { background: var(--surface-variant); color: var(--text); }
 .success { background: var(--success-container); color: var(--success); font-weight: 600; }
 .update { align-items: end; padding-bottom: 12px; border-bottom: 1px solid var(--surface-variant); }
 .update .secondary { font-size: 14px; text-align: right; }

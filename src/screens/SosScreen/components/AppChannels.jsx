@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { selectIsTokenRevoked } from '../../../store/auth/authSlice'
-import { selectSharingStatus } from '../../../store/live/liveSharing'
+import { selectSharingStatus, selectTrackingToken } from '../../../store/live/liveSharing'
 import { selectContacts } from '../../../store/safety/contactsSlice'
-import { isUndelivered } from '../../../store/safety/sosSlice'
+import { selectAllRecipients, selectHasUndeliveredSos } from '../../../store/safety/sosSlice'
 import { joinContactNames } from '../../../ui/safety/joinContactNames'
 import { ChannelRow } from './ChannelRow'
 
@@ -14,11 +14,14 @@ const STATES_BY_SHARING_STATUS = { live: 'confirmed', connecting: 'waiting', unr
 /** What has gone through the server. It shows as done only what the server has confirmed. */
 export function AppChannels({ sos }) {
   const isSafe = sos.phase === 'safe'
-  const isUnconfirmed = isSafe ? isUndelivered(sos) : sos.recipients === null
+  const hasUndeliveredSos = useSelector(selectHasUndeliveredSos)
+  const allRecipients = useSelector(selectAllRecipients)
+  const isUnconfirmed = isSafe ? hasUndeliveredSos : sos.recipients === null
+  const recipients = isSafe ? allRecipients : sos.recipients
   return (
     <>
-      {isUnconfirmed ? <UnconfirmedRow sos={sos} /> : <RecipientRows recipients={sos.recipients} isSafe={isSafe} />}
-      {!isSafe && <TrackingLinkRow />}
+      {isUnconfirmed ? <UnconfirmedRow sos={sos} /> : <RecipientRows recipients={recipients} isSafe={isSafe} />}
+      {!isSafe && <TrackingLinkRow sos={sos} />}
     </>
   )
 }
@@ -62,9 +65,11 @@ function RecipientRows({ recipients, isSafe }) {
   )
 }
 
-function TrackingLinkRow() {
+/** The SMS and the mail have the link that `sos` was sent with, and not a later ride's or a replaced one. */
+function TrackingLinkRow({ sos }) {
   const { t } = useTranslation()
   const sharingStatus = useSelector(selectSharingStatus)
-  const state = STATES_BY_SHARING_STATUS[sharingStatus] ?? 'unused'
+  const isSameLink = useSelector(selectTrackingToken) === sos.trackingToken
+  const state = (isSameLink && STATES_BY_SHARING_STATUS[sharingStatus]) || 'unused'
   return <ChannelRow state={state} title={t(`sos.link.${state}.title`)} subtitle={t(`sos.link.${state}.message`)} />
 }
