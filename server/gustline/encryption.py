@@ -1,12 +1,14 @@
 """Encrypts or hashes the secrets that the database holds. The encryption key is derived from SECRET_KEY."""
 
 import hashlib
-from base64 import urlsafe_b64encode
+import secrets
 from functools import cache
 
-from cryptography.fernet import Fernet
+from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 
 from gustline.settings import get_secret_key
+
+NONCE_BYTE_COUNT = 12
 
 
 def hash_secret(secret: str) -> str:
@@ -15,19 +17,20 @@ def hash_secret(secret: str) -> str:
 
 
 def encrypt_text(text: str) -> bytes:
-    return _get_cipher().encrypt(text.encode())
+    """Return a random nonce followed by the AES-GCM ciphertext."""
+    nonce = secrets.token_bytes(NONCE_BYTE_COUNT)
+    return nonce + _get_cipher().encrypt(nonce, text.encode(), None)
 
 
 def decrypt_text(ciphertext: bytes) -> str:
-    """Raise `cryptography.fernet.InvalidToken` if SECRET_KEY has changed since `ciphertext` was made."""
-    return _get_cipher().decrypt(ciphertext).decode()
+    """Raise `cryptography.exceptions.InvalidTag` if SECRET_KEY has changed since `ciphertext` was made."""
+    return _get_cipher().decrypt(ciphertext[:NONCE_BYTE_COUNT], ciphertext[NONCE_BYTE_COUNT:], None).decode()
 
 
-def _get_cipher() -> Fernet:
+def _get_cipher() -> AESGCM:
     return _create_cipher(get_secret_key())
 
 
 @cache
-def _create_cipher(secret_key: str) -> Fernet:
-    digest = hashlib.sha256(b"encryption:" + secret_key.encode()).digest()
-    return Fernet(urlsafe_b64encode(digest))
+def _create_cipher(secret_key: str) -> AESGCM:
+    return AESGCM(hashlib.sha256(b"encryption:" + secret_key.encode()).digest())
