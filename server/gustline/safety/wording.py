@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 from babel.dates import format_datetime
 
 from gustline.accounts.models import User
+from gustline.clock import get_now
 from gustline.mail.service import MailAction
 from gustline.quantities import Units
 from gustline.safety.schemas import AlertPosition, SafetyAlertView
@@ -63,7 +64,8 @@ def describe_missed_check_in(reader: User, owner: User, alert: SafetyAlertView) 
 
 def describe_safe(reader: User, owner: User) -> Notice:
     _ = load_translations(reader.language).gettext
-    return Notice(_("%(name)s is safe") % {"name": owner.display_name}, [_("They ended their SOS with “I am safe”.")])
+    line = _("They ended their SOS with “I am safe”.")
+    return _build_all_clear_notice(reader, _("%(name)s is safe") % {"name": owner.display_name}, line)
 
 
 def describe_late_check_in(reader: User, owner: User, due_at: datetime | None) -> Notice:
@@ -72,7 +74,7 @@ def describe_late_check_in(reader: User, owner: User, due_at: datetime | None) -
         line = _("They now plan to be back by %(time)s.") % {"time": _format_time(reader, due_at)}
     else:
         line = _("They finished their ride or cancelled the check-in.")
-    return Notice(_("%(name)s has checked in") % {"name": owner.display_name}, [line])
+    return _build_all_clear_notice(reader, _("%(name)s has checked in") % {"name": owner.display_name}, line)
 
 
 def describe_reminder(reader: User, *, alert_at: datetime, has_contacts: bool) -> Notice:
@@ -91,6 +93,12 @@ def describe_own_missed_check_in(reader: User) -> Notice:
         _("Your contacts have been alerted"),
         [_("You missed your check-in. Finish your ride or extend the check-in, and they will be told.")],
     )
+
+
+def _build_all_clear_notice(reader: User, title: str, line: str) -> Notice:
+    """It states its time, since a mail that is retried can arrive after a newer alert."""
+    _ = load_translations(reader.language).gettext
+    return Notice(title, [line, _("Gustline received this on %(time)s.") % {"time": _format_time(reader, get_now())}])
 
 
 def _build_alert_notice(reader: User, title: str, lines: list[str], alert: SafetyAlertView) -> Notice:

@@ -189,6 +189,14 @@ def test_i_am_safe_ends_every_earlier_sos_with_one_message(rider, contact):
     assert contact.get(f"/api/safety-alerts/{first_id}").json["resolvedAt"]
 
 
+def test_the_all_clear_mail_states_its_time(app, services, clock, rider, contact):
+    send_sos(rider)
+    clock.shift(timedelta(minutes=20))
+    send_sos(rider, isSafe=True)
+
+    assert "Gustline received this on 15 Jul, 14:20" in list_mail_texts(app, services)[-1]
+
+
 def test_a_delayed_i_am_safe_does_not_contradict_a_later_sos(clock, rider, contact):
     first_id, second_id = uuid4(), uuid4()
     send_sos(rider, first_id)

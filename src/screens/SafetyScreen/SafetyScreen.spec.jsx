@@ -101,6 +101,18 @@ test('a check-in names no contact that the server does not have', async () => {
   expect(await screen.findByText(/no contact that it can alert/)).toBeOnTheScreen()
 })
 
+test('a check-in warns that switching sharing off removes its position', async () => {
+  const phone = await renderApp({ route: 'Safety', prepare: storeContacts })
+
+  await act(async () => {
+    await startRideOn(phone)
+    phone.store.dispatch(setCheckIn(phone.services.clock.now() + HOUR_MS))
+    phone.store.dispatch(setLiveSharing(false))
+  })
+
+  expect(screen.getByText(/the alert has no position/)).toBeOnTheScreen()
+})
+
 test('if the composer does not open, the rider is told and can text one contact', async () => {
   const prepare = (phone) => {
     storeContacts(phone)

@@ -4,9 +4,10 @@ import { api } from '../api/generated/api'
 import { requestApi } from '../api/requestApi'
 import { selectIsTokenRevoked } from '../auth/authSlice'
 import { matchRealtimeEvent, realtimeConnected } from '../realtime/realtimeActions'
+import { selectRecording } from '../recording/recordingSlice'
 import { createRetryLoop } from '../sync/createRetryLoop'
 import { checkInActions, listCheckIns } from './checkInsSlice'
-import { isUndelivered, selectLatestSos, selectSosItems, sosActions } from './sosSlice'
+import { isUndelivered, pickPosition, selectLatestSos, selectSosItems, sosActions } from './sosSlice'
 
 const TIMEOUT_MS = 15_000
 const MAX_RETRY_DELAY_MS = 10_000
@@ -17,7 +18,9 @@ export function startSafetyDelivery() {
     const sendRequest = (userId, url, body) =>
       dispatch(requestApi({ url, method: 'PUT', body: { ...body, sentT: clock.now() }, userId, timeoutMs: TIMEOUT_MS }))
 
-    async function sendSos(userId, { id, revision, phase, startT, position, sessionId, trackingToken }) {
+    async function sendSos(userId, sos) {
+      const { id, revision, phase, startT, sessionId, trackingToken } = sos
+      const position = selectNewestPosition(getState(), sos)
       const body = { occurredT: startT, position, sessionId, trackingToken, isSafe: phase === 'safe' }
       const { data, error } = await sendRequest(userId, `/api/sos/${id}`, body)
       if (error) dispatch(sosActions.deliveryFailed({ userId, id }))
@@ -67,6 +70,12 @@ export function startSafetyDelivery() {
 
 export function selectHasUndeliveredSafetyChange(state) {
   return [...selectSosItems(state), ...listCheckIns(state)].some(isUndelivered)
+}
+
+/** A rider may drift for a long time before the phone reconnects. */
+function selectNewestPosition(state, sos) {
+  const { session, lastFix } = selectRecording(state)
+  return lastFix && session.id === sos.sessionId ? pickPosition(lastFix) : sos.position
 }
 
 function selectNeedsWakeLock(state) {

@@ -69,6 +69,18 @@ test('offline, the SMS has the position first and the link last', async () => {
   expect(body.endsWith(phone.store.dispatch(getTrackingUrl()))).toBe(true)
 })
 
+test('an SOS that is delivered late has the newest position', async () => {
+  const requests = acceptSos()
+  const phone = await startTestRide()
+  phone.services.networkStatus.setOnline(false)
+  await sendSos(phone)
+  await phone.rider.move(60, 2)
+
+  phone.services.networkStatus.setOnline(true)
+
+  await waitFor(() => expect(requests).toMatchObject([{ position: { t: phone.services.clock.now() } }]))
+})
+
 test('an SOS turns on the tracking link and not the feed', async () => {
   const phone = await startTestRide()
   await sendSos(phone)

@@ -86,6 +86,10 @@ export function selectHasUndeliveredSos(state) {
   return selectSosItems(state).some(isUndelivered)
 }
 
+export function pickPosition({ t, lat, lon, accuracyM }) {
+  return { t, lat, lon, accuracyM }
+}
+
 /** Takes an SOS or a check-in. */
 export function isUndelivered({ revision, deliveredRevision }) {
   return revision !== deliveredRevision

@@ -7,7 +7,7 @@ import { dispatchForUser } from '../auth/userEntries'
 import { enableTrackingLink, selectTrackingToken } from '../live/liveSharing'
 import { selectRecording } from '../recording/recordingSlice'
 import { selectAppContacts, selectSmsContacts } from './contactsSlice'
-import { getRemainingSec, selectLatestSos, sosActions } from './sosSlice'
+import { getRemainingSec, pickPosition, selectLatestSos, sosActions } from './sosSlice'
 import { openSosSms } from './sosSms'
 
 const COUNTDOWN_VIBRATION_MS = 300
@@ -89,8 +89,4 @@ function searchPosition() {
     extra.isSearchingPosition = false
     if (fix) dispatch(sosActions.positionFound({ userId, id, position: pickPosition(fix) }))
   }
-}
-
-function pickPosition({ t, lat, lon, accuracyM }) {
-  return { t, lat, lon, accuracyM }
 }

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { Banner, Card, ListRow } from '..'
 import { selectIsTokenRevoked } from '../../store/auth/authSlice'
+import { selectIsLinkOn } from '../../store/live/liveSharing'
 import { GRACE_PERIOD_MS, selectCurrentCheckIn } from '../../store/safety/checkInsSlice'
 import { setCheckIn } from '../../store/safety/checkInThunks'
 import { selectServerAppContacts } from '../../store/safety/contactsSlice'
@@ -48,12 +49,17 @@ function CheckInBanner({ checkIn, ...props }) {
   const isSignedOut = useSelector(selectIsTokenRevoked)
   const status = getCheckInStatus(checkIn, { nowT: useNow(), isSignedOut, hasContacts: contacts.length > 0 })
   const time = checkIn.deliveredDueT && formatTime(checkIn.deliveredDueT + GRACE_PERIOD_MS)
+  const isLinkOn = useSelector(selectIsLinkOn)
+  const lines = [
+    t(`checkIn.status.${status}`, { names: joinContactNames(contacts), time }),
+    !isLinkOn && t('checkIn.noPosition'),
+  ]
   return (
     <Banner
-      tone={['running', 'sending'].includes(status) ? 'info' : 'warning'}
+      tone={isLinkOn && ['running', 'sending'].includes(status) ? 'info' : 'warning'}
       icon={status === 'running' ? 'timer-check-outline' : 'timer-alert-outline'}
       title={useReturnTimeLabel(checkIn.dueT)}
-      message={t(`checkIn.status.${status}`, { names: joinContactNames(contacts), time })}
+      message={lines.filter(Boolean).join('\n')}
       {...props}
     />
   )
