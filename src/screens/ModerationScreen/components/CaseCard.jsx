@@ -23,7 +23,7 @@ export function CaseCard({ moderationCase }) {
       <View style={styles.row}>
         <RiderAvatar rider={author} size={40} />
         <View style={styles.fill}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
             {author.displayName}
           </AppText>
           <AppText
