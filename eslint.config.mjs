@@ -143,6 +143,12 @@ export default [
     },
   },
   { files: ['src/native/**/*.{js,jsx}'], rules: { 'no-restricted-imports': 'off' } },
+  // The sync tests and the benchmarks run the store under Node, which cannot load react-native.
+  {
+    files: ['src/store/**/*.js'],
+    ignores: SPEC_FILES,
+    rules: { 'no-restricted-imports': ['error', ...DEVICE_LIBRARIES, 'react-native'] },
+  },
   {
     files: ['src/{domain,recorder}/**/*.js'],
     rules: { 'no-restricted-imports': ['error', ...DEVICE_LIBRARIES, ...REACT_LIBRARIES] },

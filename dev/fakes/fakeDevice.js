@@ -30,7 +30,7 @@ export function createFakeDevice() {
     },
     linking: {
       openUrl: async (url) => recordOutput('openedUrl', { url }),
-      canOpenApps: () => true,
+      isAppActive: () => true,
       openSmsComposer: async (sms) => recordOutput('sms', sms),
       openSettings: async () => recordOutput('openedSettings'),
       getInitialUrl: async () => null,

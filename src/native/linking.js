@@ -3,7 +3,7 @@ import { AppState, Linking, Platform } from 'react-native'
 /** @type {import('../services/interfaces/device').Linking} */
 export const linking = {
   openUrl: (url) => Linking.openURL(url),
-  canOpenApps: () => AppState.currentState === 'active',
+  isAppActive: () => AppState.currentState === 'active',
   openSmsComposer: (sms) => Linking.openURL(buildSmsUrl(sms)),
   openSettings: () => Linking.openSettings(),
   getInitialUrl: () => Linking.getInitialURL(),

@@ -12,7 +12,7 @@
 /**
  * @typedef {object} Linking
  * @property {(url: string) => Promise<void>} openUrl Rejects if no app handles `url`.
- * @property {() => boolean} canOpenApps False in the background or with the screen locked, when opening can fail silently.
+ * @property {() => boolean} isAppActive False in the background or with the screen locked, when opening an app can fail silently.
  * @property {(sms: { phoneNumbers: string[], body: string }) => Promise<void>} openSmsComposer
  * @property {() => Promise<void>} openSettings Opens the app's page in the system settings.
  * @property {() => Promise<string | null>} getInitialUrl

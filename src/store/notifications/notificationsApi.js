@@ -1,5 +1,4 @@
 import { addListener } from '@reduxjs/toolkit'
-import { AppState } from 'react-native'
 
 import { resolveAppLink } from '../../domain/appLinks'
 import { buildPagedQuery } from '../api/buildPagedQuery'
@@ -29,7 +28,7 @@ const OUTDATED_TAGS_BY_KIND = { follow: ['Social', 'Feed'], comment: ['Comments'
 
 /** Keeps the inbox and its subjects current, and handles push once a rider has finished onboarding. */
 export function startNotifications() {
-  return (dispatch, getState, { services: { push, liveStatus } }) => {
+  return (dispatch, getState, { services: { push, linking, liveStatus } }) => {
     const invalidateTags = (tags) => dispatch(api.util.invalidateTags(tags))
 
     async function registerForPush() {
@@ -46,7 +45,7 @@ export function startNotifications() {
 
     // Without a push vendor, the socket is the only way to reach a rider whose phone is locked during a ride.
     function showAlert({ id, kind, title, body }) {
-      const isRedundant = kind === 'message' && AppState.currentState === 'active'
+      const isRedundant = kind === 'message' && linking.isAppActive()
       if (!push && !isRedundant) liveStatus.showAlert({ id: `notification-${id}`, title, body })
     }
 

@@ -182,13 +182,13 @@ test('with frozen JS timers, a failed request is repeated within 10 s until it i
 test('with the screen locked, the request goes out and the composer waits for the unlock', async () => {
   const requests = acceptSos()
   const phone = await startPhone()
-  phone.services.linking.canOpenApps = () => false
+  phone.services.linking.isAppActive = () => false
   await sendSos(phone)
   await waitFor(() => expect(requests).toHaveLength(1))
   expect(listOutputs(phone, 'sms')).toEqual([])
   expect(listOutputs(phone, 'alert')).toMatchObject([{ title: 'Your SOS text is not sent' }])
 
-  phone.services.linking.canOpenApps = () => true
+  phone.services.linking.isAppActive = () => true
   phone.services.clock.advance(3000)
 
   expect(listOutputs(phone, 'sms')).toHaveLength(1)

@@ -45,7 +45,7 @@ export function startSosTicker() {
         if (getRemainingSec(sos, clock.now()) > 0) return vibration.vibrate(COUNTDOWN_VIBRATION_MS)
         dispatch(activateSos(sos))
       }
-      if (sos.smsStatus === 'pending' && linking.canOpenApps()) dispatch(openFirstSms())
+      if (sos.smsStatus === 'pending' && linking.isAppActive()) dispatch(openFirstSms())
       if (clock.now() - sos.startT < POSITION_SEARCH_TIMEOUT_MS) dispatch(searchPosition())
     })
   }
@@ -61,7 +61,7 @@ function activateSos(sos) {
     }
     dispatch(dispatchForUser(sosActions.sosActivated, { id: sos.id, changes }))
     vibration.vibrate(ACTIVATION_VIBRATION_MS)
-    if (!linking.canOpenApps()) {
+    if (!linking.isAppActive()) {
       liveStatus.showAlert({ id: SMS_ALERT_ID, title: i18n.t('sos.locked.title'), body: i18n.t('sos.locked.message') })
     }
   }
