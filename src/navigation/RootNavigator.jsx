@@ -39,7 +39,7 @@ export function RootNavigator() {
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <Portal.Host>
-        <Stack.Navigator screenOptions={{ headerShown: false, pane: 'detail' }}>
+        <Stack.Navigator isDetailRoute={isDetailRoute} screenOptions={{ headerShown: false, pane: 'detail' }}>
           <Stack.Group navigationKey={userId ?? 'signedOut'}>{renderRootScreens({ userId, isOnboarded })}</Stack.Group>
           <Stack.Group navigationKey={`${userId} ${isTokenRevoked}`}>{renderScreens(SIGN_IN_STEP_ROUTES)}</Stack.Group>
         </Stack.Navigator>
@@ -64,6 +64,10 @@ function renderScreens(routes) {
   return routes.map(({ name, component, getId, ...options }) => (
     <Stack.Screen key={name} name={name} component={component} getId={getId} options={options} />
   ))
+}
+
+function isDetailRoute({ name }) {
+  return STACK_ROUTES.some((route) => route.name === name && !route.pane)
 }
 
 function getTabsOptions({ route }) {

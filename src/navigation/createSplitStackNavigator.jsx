@@ -1,20 +1,27 @@
-import { createNavigatorFactory, StackRouter, useNavigationBuilder } from '@react-navigation/native'
+import { createNavigatorFactory, useNavigationBuilder } from '@react-navigation/native'
 import { NativeStackView } from '@react-navigation/native-stack'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { Dimensions, useWindowDimensions, View } from 'react-native'
 
 import { EmptyState, useStyles } from '../ui'
+import { OpenDetailContext } from '../ui/openDetail'
 import { ScreenVisibilityContext } from '../ui/screenVisibility'
 import { splitRoutes } from './splitRoutes'
+import { createSplitStackRouter } from './splitStackRouter'
 
 const MIN_SPLIT_WIDTH = 768
+
+const isSplit = () => Dimensions.get('window').width >= MIN_SPLIT_WIDTH
 
 /** A native stack that, on a wide window, shows detail screens beside their list. See `splitRoutes`. */
 function SplitStackNavigator(props) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const isWide = useWindowDimensions().width >= MIN_SPLIT_WIDTH
-  const { state, descriptors, navigation, describe, render } = useNavigationBuilder(StackRouter, props)
+  const { state, descriptors, navigation, describe, render } = useNavigationBuilder(createSplitStackRouter, {
+    ...props,
+    isSplit,
+  })
   const getPane = (route) => descriptors[route.key].options.pane
   const { primaryRoutes, detailRoutes } = isWide
     ? splitRoutes(state.routes, getPane)
@@ -32,7 +39,9 @@ function SplitStackNavigator(props) {
 
   return render(
     <View style={styles.panes}>
-      <View style={hasList ? styles.narrowPane : styles.widePane}>{renderStack(primaryRoutes)}</View>
+      <View style={hasList ? styles.narrowPane : styles.widePane}>
+        <OpenDetailContext value={detailRoutes[0]}>{renderStack(primaryRoutes)}</OpenDetailContext>
+      </View>
       {(hasList || detailRoutes.length > 0) && (
         <View style={[hasList ? styles.widePane : styles.narrowPane, styles.detailPane]}>
           {detailRoutes.length > 0 ? renderStack(detailRoutes) : <EmptyState message={t('common.selectItem')} />}

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { LANGUAGE_NAMES } from '../../domain/languages'
-import { Card, ChoiceRow, ListRow, Screen, SwitchRow } from '../../ui'
+import { Card, ChoiceRow, ListRow, Screen, ScreenLinkRow, SwitchRow } from '../../ui'
 import { SignOutSheet } from '../../ui/accounts/SignOutSheet'
 import { RiderAvatar } from '../../ui/media/RiderAvatar'
 import { VisibilityRow } from '../../ui/session/VisibilityRow'
@@ -13,47 +13,42 @@ import { VerificationBanner } from './components/VerificationBanner'
 
 const APPEARANCE_ICONS = { system: 'cellphone', light: 'weather-sunny', dark: 'weather-night' }
 
-export function SettingsScreen({ navigation }) {
+export function SettingsScreen() {
   const { t } = useTranslation()
   const [user, changeSettings] = useAccountSettings()
   const [isSignOutVisible, setIsSignOutVisible] = useState(false)
-  // On a tablet another row's screen may be open beside this list, and the new one replaces it.
-  const openScreen = (name) => () => {
-    navigation.popTo('Settings')
-    navigation.navigate(name)
-  }
 
   return (
     <Screen title={t('settings.title')}>
       <VerificationBanner />
       <Card isFlush>
-        <ListRow
+        <ScreenLinkRow
           leading={<RiderAvatar rider={user} size={48} />}
           title={user.displayName}
           subtitle={user.email}
           aria-label={t('settings.editProfile')}
-          onPress={openScreen('EditProfile')}
+          screen="EditProfile"
         />
       </Card>
 
       <Card isFlush title={t('settings.sections.riding')}>
-        <ListRow
+        <ScreenLinkRow
           icon="kitesurfing"
           title={t('settings.sports')}
           value={t('settings.sportCount', { count: user.sportIds.length })}
-          onPress={openScreen('SportSettings')}
+          screen="SportSettings"
         />
-        <ListRow
+        <ScreenLinkRow
           icon="home-map-marker"
           title={t('settings.home')}
           value={describeHome(t, user)}
-          onPress={openScreen('HomeRegion')}
+          screen="HomeRegion"
         />
-        <ListRow
+        <ScreenLinkRow
           icon="speedometer"
           title={t('settings.units')}
           value={[user.unitsWater, user.unitsLand].map((unit) => t(`settings.unitNames.${unit}`)).join(' · ')}
-          onPress={openScreen('UnitSettings')}
+          screen="UnitSettings"
         />
       </Card>
 
@@ -76,7 +71,7 @@ export function SettingsScreen({ navigation }) {
             label: t(`settings.appearances.${value}`),
           }))}
         />
-        <ListRow icon="bell-outline" title={t('settings.notifications')} onPress={openScreen('NotificationSettings')} />
+        <ScreenLinkRow icon="bell-outline" title={t('settings.notifications')} screen="NotificationSettings" />
       </Card>
 
       <Card isFlush title={t('settings.sections.privacy')}>
@@ -92,37 +87,28 @@ export function SettingsScreen({ navigation }) {
           isOn={user.requiresFollowApproval}
           onChange={(requiresFollowApproval) => changeSettings({ requiresFollowApproval })}
         />
-        <ListRow
-          icon="account-clock-outline"
-          title={t('riders.followRequests')}
-          onPress={openScreen('FollowRequests')}
-        />
-        <ListRow icon="account-cancel-outline" title={t('riders.blocked')} onPress={openScreen('BlockedRiders')} />
+        <ScreenLinkRow icon="account-clock-outline" title={t('riders.followRequests')} screen="FollowRequests" />
+        <ScreenLinkRow icon="account-cancel-outline" title={t('riders.blocked')} screen="BlockedRiders" />
       </Card>
 
       <Card isFlush title={t('settings.sections.account')}>
         <SubscriptionRow />
-        <ListRow
+        <ScreenLinkRow
           icon="key-outline"
           title={user.hasPassword ? t('password.changeTitle') : t('password.chooseTitle')}
-          onPress={openScreen('Password')}
+          screen="Password"
         />
-        <ListRow icon="link-variant" title={t('linkedServices.title')} onPress={openScreen('LinkedServices')} />
+        <ScreenLinkRow icon="link-variant" title={t('linkedServices.title')} screen="LinkedServices" />
       </Card>
 
       <Card isFlush title={t('settings.sections.help')}>
-        <ListRow icon="bug-outline" title={t('bugReport.title')} onPress={openScreen('BugReport')} />
-        <ListRow icon="information-outline" title={t('about.title')} onPress={openScreen('About')} />
+        <ScreenLinkRow icon="bug-outline" title={t('bugReport.title')} screen="BugReport" />
+        <ScreenLinkRow icon="information-outline" title={t('about.title')} screen="About" />
       </Card>
 
       <Card isFlush>
         <ListRow icon="logout" title={t('signOut.action')} trailing={null} onPress={() => setIsSignOutVisible(true)} />
-        <ListRow
-          isDestructive
-          icon="trash-can-outline"
-          title={t('deleteAccount.title')}
-          onPress={openScreen('DeleteAccount')}
-        />
+        <ScreenLinkRow isDestructive icon="trash-can-outline" title={t('deleteAccount.title')} screen="DeleteAccount" />
       </Card>
       <SignOutSheet isVisible={isSignOutVisible} onClose={() => setIsSignOutVisible(false)} />
     </Screen>

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { getSport } from '../../domain/sports'
 import { AppText, Card, Icon, Metric, useStyles } from '..'
 import { TraceThumbnail } from '../map/TraceThumbnail'
+import { useIsDetailOpen } from '../openDetail'
 import { useFormatters } from '../useFormatters'
 import { getSessionTitle, listRowMetrics } from './sessionMetrics'
 import { SyncBadge } from './SyncBadge'
@@ -14,9 +15,10 @@ export function SessionRow({ session, trailing, style, ...props }) {
   const styles = useStyles(createStyles)
   const sport = getSport(session.sportId)
   const formatters = useFormatters(sport)
+  const isOpen = useIsDetailOpen('SessionDetail', { sessionId: session.id })
   const details = [formatters.formatDay(session.startAt, session.timeZone), session.spotName]
   return (
-    <Card isFlush style={[styles.row, style]} {...props}>
+    <Card isFlush style={[styles.row, isOpen && styles.openRow, style]} {...props}>
       <TraceThumbnail preview={session.preview} sport={sport} style={styles.thumbnail} />
       <View style={styles.text}>
         <View style={styles.line}>
@@ -42,8 +44,9 @@ export function SessionRow({ session, trailing, style, ...props }) {
   )
 }
 
-const createStyles = ({ spacing, radius }) => ({
+const createStyles = ({ colors, spacing, radius }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm, paddingRight: spacing.md },
+  openRow: { backgroundColor: colors.primaryContainer },
   thumbnail: { width: 76, height: 76, borderRadius: radius.control },
   text: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -21,7 +21,7 @@ export function ConversationRow({ conversation }) {
   const isUnread = unreadCount > 0
   return (
     <Touchable
-      onPress={() => navigation.navigate('Conversation', { conversationId: id }, { pop: true })}
+      onPress={() => navigation.navigate('Conversation', { conversationId: id })}
       style={[styles.row, isOpen && styles.openRow]}
     >
       <ConversationAvatar conversation={conversation} />
@@ -75,7 +75,7 @@ const createStyles = ({ colors, spacing, radius }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
-  openRow: { backgroundColor: colors.surfaceVariant },
+  openRow: { backgroundColor: colors.primaryContainer },
   lines: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
