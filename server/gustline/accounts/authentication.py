@@ -69,6 +69,11 @@ def authenticate_token(token: str, *, token_type: str = "access") -> tuple[User,
     return row.User, row.Login
 
 
+def lock_user(user: User) -> None:
+    """Reload `user` under a row lock that lasts until the commit, and does not block inserts that reference it."""
+    get_db().refresh(user, with_for_update={"key_share": True})
+
+
 def lock_login(login: Login) -> None:
     """Delay the revocation of `login` until the commit. Raise UnauthorizedError if it is already revoked."""
     query = select(Login.id).where(Login.id == login.id).with_for_update(read=True, key_share=True)

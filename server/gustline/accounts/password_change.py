@@ -1,12 +1,11 @@
 from datetime import timedelta
 
-from gustline.accounts.authentication import lock_login
+from gustline.accounts.authentication import lock_login, lock_user
 from gustline.accounts.logins import revoke_user_logins
 from gustline.accounts.mail import queue_password_changed_mail
 from gustline.accounts.models import Login, User
 from gustline.accounts.passwords import hash_password, verify_password
 from gustline.clock import get_now
-from gustline.database import get_db
 from gustline.errors import ApiError
 
 PASSWORD_RESET_WINDOW = timedelta(minutes=30)
@@ -15,7 +14,7 @@ PASSWORD_RESET_WINDOW = timedelta(minutes=30)
 def replace_password(*, user: User, login: Login, current_password: str | None, new_password: str) -> None:
     """Set the password and revoke the user's other logins. A login fresh from a magic link needs no current one."""
     # Under this lock, a login that a simultaneous magic link or password change revokes cannot set a password.
-    get_db().refresh(user, with_for_update={"key_share": True})
+    lock_user(user)
     lock_login(login)
     is_fresh_from_link = login.link_redeemed_at and get_now() - login.link_redeemed_at < PASSWORD_RESET_WINDOW
     if user.has_password and not is_fresh_from_link:

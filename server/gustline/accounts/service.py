@@ -1,6 +1,7 @@
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
+from gustline.accounts.authentication import lock_user
 from gustline.accounts.logins import create_login
 from gustline.accounts.models import User
 from gustline.accounts.passwords import hash_password, verify_password
@@ -52,7 +53,7 @@ def sign_in_with_password(*, email: str, password: str) -> SignInResponse:
 def apply_account_changes(*, user: User, changes: AccountChanges) -> User:
     if changes.avatar_media_id:
         check_attachable_media(owner=user, media_ids=[changes.avatar_media_id])
-    get_db().refresh(user, with_for_update={"key_share": True})
+    lock_user(user)
     for name, value in changes.model_dump(exclude_unset=True, exclude={"notify_prefs", "is_onboarded"}).items():
         setattr(user, name, value)
     if changes.notify_prefs:

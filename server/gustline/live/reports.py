@@ -1,6 +1,6 @@
 """Applies what a rider's phone reports. Reports may be repeated, delayed and reordered."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from gustline.access.live import create_position_filter
 from gustline.accounts.models import User
-from gustline.clock import get_now
+from gustline.clock import convert_epoch_ms, get_now
 from gustline.database import get_db
 from gustline.errors import ConflictError, NotFoundError, RateLimitError
 from gustline.geography import Position, is_within_distance, select_chord
@@ -134,4 +134,4 @@ def _set_rounded_position(ride: LiveRide, position: Position | None) -> None:
 
 
 def _convert_past_time(t: float) -> datetime:
-    return min(datetime.fromtimestamp(max(0, t) / 1000, UTC), get_now())
+    return min(convert_epoch_ms(max(0, t)), get_now())

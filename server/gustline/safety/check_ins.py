@@ -1,14 +1,14 @@
 """The return time of a ride. The server keeps the timer, so it fires even if the phone is off."""
 
 import logging
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from gustline.accounts.models import User
-from gustline.clock import get_now
+from gustline.clock import convert_epoch_ms, get_now
 from gustline.database import get_db, open_savepoint
 from gustline.errors import ApiError
 from gustline.safety import wording
@@ -67,14 +67,14 @@ def process_due_check_ins(_scheduled_at: datetime) -> None:
 def _compute_due_time(request: CheckInRequest) -> datetime | None:
     if request.due_t is None:
         return None
-    return datetime.fromtimestamp(convert_to_server_time(request.due_t, sent_t=request.sent_t) / 1000, UTC)
+    return convert_epoch_ms(convert_to_server_time(request.due_t, sent_t=request.sent_t))
 
 
 def _process_check_in(check_in: CheckIn) -> None:
     assert check_in.due_at, "the query excludes a null due_at"
     alert_at = check_in.due_at + GRACE_PERIOD
     if alert_at <= get_now():
-        _raise_alert(check_in)
+        _create_overdue_alert(check_in)
     else:
         _remind_rider(check_in.owner, alert_at=alert_at)
     check_in.is_reminded = True
@@ -85,7 +85,7 @@ def _remind_rider(owner: User, *, alert_at: datetime) -> None:
     notify_about_safety(owner, notice, actor=owner, link="safety")
 
 
-def _raise_alert(check_in: CheckIn) -> None:
+def _create_overdue_alert(check_in: CheckIn) -> None:
     owner = check_in.owner
     position = find_live_position(user_id=owner.id, session_id=check_in.session_id)
     alert = SafetyAlert(

@@ -5,6 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from gustline.access.riders import is_rider_visible
 from gustline.access.safety import is_contact_declined
+from gustline.accounts.authentication import lock_user
 from gustline.accounts.models import User
 from gustline.database import get_db
 from gustline.errors import ApiError, ConflictError, NotFoundError
@@ -50,7 +51,7 @@ def list_contacts(*, user: User) -> EmergencyContactList:
 
 def save_contact(*, user: User, contact_id: UUID, request: EmergencyContactRequest) -> None:
     # The lock serializes the checks of the count and of duplicates.
-    get_db().refresh(user, with_for_update={"key_share": True})
+    lock_user(user)
     contact = get_db().get(EmergencyContact, (user.id, contact_id))
     if request.phone_number is None and (contact or request).rider_id is None:
         raise ApiError("contact_incomplete", "A contact needs a phone number or a Gustline account.")

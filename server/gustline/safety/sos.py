@@ -1,11 +1,11 @@
-from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import select
 
 from gustline.access.safety import can_track_alert, get_visible_alert
+from gustline.accounts.authentication import lock_user
 from gustline.accounts.models import User
-from gustline.clock import get_now
+from gustline.clock import convert_epoch_ms, get_now
 from gustline.database import get_db
 from gustline.errors import ConflictError
 from gustline.safety import wording
@@ -20,7 +20,7 @@ def store_sos(*, user: User, alert_id: UUID, request: SosRequest) -> SosReceipt:
     db = get_db()
     request = _correct_times(request)
     # The lock serializes a request and its retry.
-    db.refresh(user, with_for_update={"key_share": True})
+    lock_user(user)
     alert = db.get(SafetyAlert, alert_id) or _create_sos(user, alert_id, request)
     if (alert.user_id, alert.kind) != (user.id, "sos"):
         raise ConflictError("sos_id_taken", "That SOS could not be sent. Send a new one.")
@@ -56,7 +56,7 @@ def _create_sos(user: User, alert_id: UUID, request: SosRequest) -> SafetyAlert:
         id=alert_id,
         owner=user,
         kind="sos",
-        occurred_at=min(datetime.fromtimestamp(request.occurred_t / 1000, UTC), get_now()),
+        occurred_at=min(convert_epoch_ms(request.occurred_t), get_now()),
         session_id=request.session_id,
         tracking_token=request.tracking_token,
         position=_dump_position(position) if position else None,

@@ -1,13 +1,13 @@
 """The text of safety notifications and mail, in the language, units and time zone of `reader`."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from babel.dates import format_datetime
 
 from gustline.accounts.models import User
-from gustline.clock import get_now
+from gustline.clock import convert_epoch_ms, get_now
 from gustline.mail.service import MailAction
 from gustline.quantities import Units
 from gustline.safety.schemas import AlertPosition, SafetyAlertView
@@ -119,7 +119,7 @@ def _describe_position(reader: User, position: AlertPosition) -> str:
     return line % {
         "coordinates": _format_coordinates(position),
         "accuracy": units.format_height(position.accuracy_m, digit_count=0),
-        "time": _format_time(reader, datetime.fromtimestamp(position.t / 1000, UTC)),
+        "time": _format_time(reader, convert_epoch_ms(position.t)),
     }
 
 

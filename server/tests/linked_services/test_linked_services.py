@@ -68,7 +68,7 @@ def test_authorization_connects_the_platform(rider):
     assert is_connected(rider)
 
 
-def test_ticket_is_useless_to_another_user(app, rider):
+def test_ticket_is_refused_for_another_user(app, rider):
     ticket = get_ticket(rider, get_callback_url(rider))
 
     assert (

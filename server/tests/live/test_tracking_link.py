@@ -40,7 +40,7 @@ def test_ride_without_a_fix_is_waiting(ride):
 
 
 @pytest.mark.parametrize(("silence_sec", "status"), [(300, "live"), (301, "signalLost"), (72 * 3600, "timedOut")])
-def test_status_follows_the_silence(clock, ride, silence_sec, status):
+def test_status_depends_on_the_time_since_the_last_report(clock, ride, silence_sec, status):
     ride.report()
     clock.shift(silence_sec)
 
