@@ -104,7 +104,7 @@ def _build_all_clear_notice(reader: User, title: str, line: str) -> Notice:
 def _build_alert_notice(reader: User, title: str, lines: list[str], alert: SafetyAlertView) -> Notice:
     _ = load_translations(reader.language).gettext
     position = _describe_position(reader, alert.position) if alert.position else _("No position is known.")
-    advice = _("Gustline has not called rescuers. If you cannot reach them, call the emergency services.")
+    advice = _("Gustline has not called rescuers. If you cannot reach the rider, call the emergency services.")
     action = MailAction(_("See live position"), alert.tracking_url) if alert.tracking_url else None
     return Notice(title, [*lines, position, advice], action)
 

@@ -62,7 +62,7 @@
 
       <div id="sos" class="notice sos" role="alert" hidden>
         <p id="sos-title" class="sos-title" data-text="{{ _('SOS: %(name)s needs help', name='{name}') }}"></p>
-        <p>{{ _("Gustline has not called rescuers. If you cannot reach them, call the emergency services.") }}</p>
+        <p>{{ _("Gustline has not called rescuers. If you cannot reach the rider, call the emergency services.") }}</p>
       </div>
       <div class="card message" data-status="waiting" hidden>
         <span class="beacon"></span>
