@@ -40,11 +40,11 @@ function SplitStackNavigator(props) {
   return render(
     <View style={styles.panes}>
       <View style={hasList ? styles.narrowPane : styles.widePane}>
-        <OpenDetailContext value={detailRoutes[0]}>{renderStack(primaryRoutes)}</OpenDetailContext>
+        <OpenDetailContext value={hasList ? (detailRoutes[0] ?? null) : undefined}>{renderStack(primaryRoutes)}</OpenDetailContext>
       </View>
       {(hasList || detailRoutes.length > 0) && (
         <View style={[hasList ? styles.widePane : styles.narrowPane, styles.detailPane]}>
-          {detailRoutes.length > 0 ? renderStack(detailRoutes) : <EmptyState message={t('common.selectItem')} />}
+          {detailRoutes.length > 0 ? renderStack(detailRoutes) : <EmptyState icon="gesture-tap" message={t('common.selectItem')} />}
         </View>
       )}
     </View>,

@@ -9,6 +9,7 @@ import { FeedCard } from '../../ui/community/FeedCard'
 import { LiveFeedCard } from '../../ui/live/LiveFeedCard'
 import { useLiveFeedRides } from '../../ui/live/useLiveRides'
 import { NotificationsButton } from '../../ui/notifications/NotificationsButton'
+import { useInitialDetail } from '../../ui/openDetail'
 import { FirstSessionPrompt } from '../../ui/session/FirstSessionPrompt'
 import { SuggestedRiders } from './components/SuggestedRiders'
 import { useFeed } from './useFeed'
@@ -27,6 +28,7 @@ export function FeedScreen({ navigation }) {
     () => [...liveRides.map((liveRide) => ({ id: `live-${liveRide.sessionId}`, liveRide })), ...sessions],
     [liveRides, sessions],
   )
+  useInitialDetail(sessions[0] && { name: 'SessionDetail', params: { sessionId: sessions[0].id } })
   const followingCount = query.currentData?.pages[0].followingCount
   const scopes = [
     { value: 'following', label: t('feed.following') },

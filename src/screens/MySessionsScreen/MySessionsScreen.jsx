@@ -7,6 +7,7 @@ import { useListMonthTotalsQuery } from '../../store/logbook/logbookApi'
 import { useListLocalSessionsInfiniteQuery } from '../../store/sessions/sessionsApi'
 import { syncNow } from '../../store/sync/syncThunks'
 import { Button, EmptyState, IconButton, PagedList, Screen } from '../../ui'
+import { useInitialDetail } from '../../ui/openDetail'
 import { FirstSessionPrompt } from '../../ui/session/FirstSessionPrompt'
 import { SessionRow } from '../../ui/session/SessionRow'
 import { buildListItems } from './buildListItems'
@@ -27,6 +28,8 @@ export function MySessionsScreen({ navigation }) {
     const matchingTotals = monthTotals?.filter(({ sportId }) => !filters.sportId || sportId === filters.sportId)
     return buildListItems(sessions ?? [], matchingTotals ?? [])
   }, [query.currentData, monthTotals, filters.sportId])
+  const latestSession = query.currentData?.pages[0].items[0]
+  useInitialDetail(latestSession && { name: 'SessionDetail', params: { sessionId: latestSession.id } })
   const hasSessions = monthTotals?.length > 0
 
   const renderItem = ({ type, session, totals }) =>

@@ -5,6 +5,7 @@ import { LANGUAGE_NAMES } from '../../domain/languages'
 import { Card, ChoiceRow, ListRow, Screen, ScreenLinkRow, SwitchRow } from '../../ui'
 import { SignOutSheet } from '../../ui/accounts/SignOutSheet'
 import { RiderAvatar } from '../../ui/media/RiderAvatar'
+import { useInitialDetail } from '../../ui/openDetail'
 import { VisibilityRow } from '../../ui/session/VisibilityRow'
 import { describeHome } from '../../ui/settings/HomeRegionEditor'
 import { useAccountSettings } from '../../ui/settings/useAccountSettings'
@@ -17,6 +18,7 @@ export function SettingsScreen() {
   const { t } = useTranslation()
   const [user, changeSettings] = useAccountSettings()
   const [isSignOutVisible, setIsSignOutVisible] = useState(false)
+  useInitialDetail({ name: 'EditProfile' })
 
   return (
     <Screen title={t('settings.title')}>

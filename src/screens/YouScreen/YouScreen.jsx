@@ -3,11 +3,13 @@ import { useSelector } from 'react-redux'
 
 import { selectUser } from '../../store/auth/authSlice'
 import { Card, Screen, ScreenLinkRow } from '../../ui'
+import { useInitialDetail } from '../../ui/openDetail'
 import { ProfileHeader } from './components/ProfileHeader'
 
 export function YouScreen() {
   const { t } = useTranslation()
   const user = useSelector(selectUser)
+  useInitialDetail({ name: 'Stats' })
   return (
     <Screen isTab title={t('tabs.you')}>
       <ProfileHeader />
