@@ -25,7 +25,7 @@ test('spot page and reviews', async ({ phone }) => {
   await openScreen(phone, 'SessionDetail', {
     sessionId: await addSession(phone, { title: 'Levante at last', ...ride }),
   })
-  await expect(phone.getByRole('img', { name: /kn, East/ })).toBeVisible()
+  await expect(phone.getByRole('img', { name: /kn, East.*gusts/ })).toBeVisible()
   await captureScreen(phone, 'session-wind')
   await phone.getByRole('link', { name: 'Valdevaqueros' }).click()
   await expect(getHeading(phone, 'Forecast')).toBeVisible()

@@ -23,40 +23,59 @@ function SplitStackNavigator(props) {
     isSplit,
   })
   const getPane = (route) => descriptors[route.key].options.pane
-  const { primaryRoutes, detailRoutes } = isWide
-    ? splitRoutes(state.routes, getPane)
-    : { primaryRoutes: state.routes, detailRoutes: [] }
-  const hasList = isWide && getPane(primaryRoutes.at(-1)) === 'list'
+  const groups = splitRoutes(state.routes, (route) => (isWide ? getPane(route) : 'main'))
+  const topGroup = groups.at(-1)
+  const primaryPane = getPane(topGroup.primaryRoute)
+  const hasList = isWide && primaryPane === 'list'
+  const openDetail = topGroup.detailRoutes[0] ?? null
+  const hasDetailPane = hasList || openDetail !== null
+  const isDetailPaneWide = hasDetailPane && primaryPane !== 'main'
+  const visibleRoutes = [topGroup.primaryRoute, topGroup.detailRoutes.at(-1)]
 
   const renderStack = (routes) => (
     <NativeStackView
       state={{ ...state, routes, index: routes.length - 1 }}
-      descriptors={provideVisibility(descriptors, routes)}
+      descriptors={provideVisibility(descriptors, routes, visibleRoutes)}
       navigation={navigation}
       describe={describe}
     />
   )
 
+  // Covered details stay mounted, so that they keep their input.
+  const detailStacks = groups
+    .filter((group) => group.detailRoutes.length > 0)
+    .map((group) => (
+      <View key={group.primaryRoute.key} style={group === topGroup ? styles.widePane : styles.hidden}>
+        {renderStack(group.detailRoutes)}
+      </View>
+    ))
+
   return render(
     <View style={styles.panes}>
-      <View style={hasList ? styles.narrowPane : styles.widePane}>
-        <OpenDetailContext value={hasList ? (detailRoutes[0] ?? null) : undefined}>{renderStack(primaryRoutes)}</OpenDetailContext>
+      <View style={isDetailPaneWide ? styles.narrowPane : styles.widePane}>
+        <OpenDetailContext value={hasList ? openDetail : undefined}>
+          {renderStack(groups.map((group) => group.primaryRoute))}
+        </OpenDetailContext>
       </View>
-      {(hasList || detailRoutes.length > 0) && (
-        <View style={[hasList ? styles.widePane : styles.narrowPane, styles.detailPane]}>
-          {detailRoutes.length > 0 ? renderStack(detailRoutes) : <EmptyState icon="gesture-tap" message={t('common.selectItem')} />}
-        </View>
-      )}
+      <View
+        style={[
+          isDetailPaneWide ? styles.widePane : styles.narrowPane,
+          hasDetailPane ? styles.detailPane : styles.hidden,
+        ]}
+      >
+        {detailStacks}
+        {hasList && !openDetail && <EmptyState icon="gesture-tap" message={t('common.selectItem')} />}
+      </View>
     </View>,
   )
 }
 
-function provideVisibility(descriptors, routes) {
+function provideVisibility(descriptors, routes, visibleRoutes) {
   return Object.fromEntries(
     routes.map((route) => {
       const descriptor = descriptors[route.key]
       const render = () => (
-        <ScreenVisibilityContext value={route === routes.at(-1)}>{descriptor.render()}</ScreenVisibilityContext>
+        <ScreenVisibilityContext value={visibleRoutes.includes(route)}>{descriptor.render()}</ScreenVisibilityContext>
       )
       return [route.key, { ...descriptor, render }]
     }),
@@ -69,5 +88,6 @@ const createStyles = ({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   narrowPane: { width: '38%', minWidth: 360, maxWidth: 440 },
   widePane: { flex: 1 },
+  hidden: { display: 'none' },
   detailPane: { borderLeftWidth: 1, borderLeftColor: colors.outline },
 })

@@ -35,3 +35,11 @@ test('selecting a row replaces the open detail', async () => {
   await act(async () => fireEvent.press(screen.getByText('Units')))
   expect(listRouteNames()).toEqual(['Tabs', 'Settings', 'UnitSettings'])
 })
+
+test('a detail keeps its input while a full-window screen covers it', async () => {
+  await renderSettings(768)
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Ana')
+  await act(async () => navigationRef.navigate('LiveCounter'))
+  await act(async () => navigationRef.goBack())
+  expect(screen.getByDisplayValue('Ana')).toBeOnTheScreen()
+})

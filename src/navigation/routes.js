@@ -63,7 +63,7 @@ import { SosScreen } from '../screens/SosScreen/SosScreen'
 export const TAB_ROUTES = [
   { name: 'Feed', component: FeedScreen, labelKey: 'tabs.feed', icon: 'home', pane: 'list' },
   { name: 'Map', component: MapScreen, labelKey: 'tabs.map', icon: 'map', pane: 'main' },
-  { name: 'Record', component: RecordScreen, labelKey: 'tabs.record', icon: 'record-circle-outline', pane: 'main' },
+  { name: 'Record', component: RecordScreen, labelKey: 'tabs.record', icon: 'record-circle-outline', pane: 'sidebar' },
   {
     name: 'Messages',
     component: MessagesScreen,
@@ -90,7 +90,7 @@ export const STACK_ROUTES = [
   { name: 'ContactRider', component: ContactRiderScreen },
   { name: 'Sos', component: SosScreen, pane: 'main', animation: 'fade', gestureEnabled: false },
   { name: 'LiveRide', component: LiveRideScreen },
-  { name: 'SessionSave', component: SessionSaveScreen },
+  { name: 'SessionSave', component: SessionSaveScreen, pane: 'main' },
   { name: 'ManualSession', component: ManualSessionScreen },
   { name: 'MySessions', component: MySessionsScreen, pane: 'list' },
   { name: 'GpxImport', component: GpxImportScreen },

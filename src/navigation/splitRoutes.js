@@ -2,15 +2,17 @@
  * Divides a stack between two panes by each route's `pane` option:
  *
  * - `list`: a narrow left pane, with room for a detail kept free on the right.
- * - `main`: the whole window, until a detail opens beside it.
+ * - `main`: the whole window, until a narrow detail opens beside it.
+ * - `sidebar`: the whole window, until a wide detail opens beside it.
  * - `detail`: the right pane.
  *
- * Details that were open before the topmost list or main route stay hidden beneath it.
+ * Returns one `{ primaryRoute, detailRoutes }` for each route of the left pane, with the details opened above it.
  */
 export function splitRoutes(routes, getPane) {
-  const primaryIndex = Math.max(
-    0,
-    routes.findLastIndex((route) => getPane(route) !== 'detail'),
-  )
-  return { primaryRoutes: routes.slice(0, primaryIndex + 1), detailRoutes: routes.slice(primaryIndex + 1) }
+  const groups = []
+  for (const route of routes) {
+    if (groups.length > 0 && getPane(route) === 'detail') groups.at(-1).detailRoutes.push(route)
+    else groups.push({ primaryRoute: route, detailRoutes: [] })
+  }
+  return groups
 }

@@ -145,8 +145,21 @@ const createStyles = ({ colors, spacing, radius, floatingShadow }) => ({
   },
   // The panel wraps below the buttons unless the map is wide enough for both.
   footer: {
- flexDirection: 'row-reverse', flexWrap: 'wrap', justifyContent: 'space-between', alignItems: 'flex-end', paddingHorizontal: spacing.md, gap: spacing.md, pointerEvents: 'box-none' },
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'flex-end',
+    paddingHorizontal: spacing.md,
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
   buttons: { gap: spacing.sm, pointerEvents: 'box-none' },
   buttonRow: { flexDirection: 'row' },
-  panel: { width: '100%', maxWidth: MAX_CONTROL_WIDTH, borderRadius: radius.card, backgroundColor: colors.surface, ...floatingShadow },
+  panel: {
+    width: '100%',
+    maxWidth: MAX_CONTROL_WIDTH,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+    ...floatingShadow,
+  },
 })
