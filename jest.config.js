@@ -22,7 +22,8 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.spec.{js,jsx}'],
-  testTimeout: 60_000,
+  // With an empty cache, the first test of a screen waits for Babel to transform React Native.
+  testTimeout: 180_000,
   transform: { '^.+\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')}))`],
   // This package exports only an `import` condition, which Jest's CommonJS resolver does not match.
