@@ -7,6 +7,7 @@ const findButton = (phone, name) => phone.getByRole('button', { name }).filter({
 test('feed, comments and inbox', async ({ phone }) => {
   await signInDemoRider(phone)
   await expect(findButton(phone, /\d comments?$/)).toBeVisible()
+  if (test.info().project.name.startsWith('tablet')) await expect(phone.getByRole('slider')).toBeVisible()
   await captureScreen(phone, 'feed')
   await findButton(phone, /Top speed/).click()
   await expect(phone.getByRole('heading', { name: 'Comments' })).toBeVisible()
@@ -30,7 +31,7 @@ test('finding riders', async ({ phone }) => {
   await findButton(phone, 'Find riders').click()
   await captureScreen(phone, 'rider-search')
   await phone.getByRole('searchbox').fill('noah de')
-  await findButton(phone, /Noah de Vries Kitesurf/).click()
+  await findButton(phone, /Noah de Vries Kitesurf · Kitefoil/).click()
   await expect(phone.getByRole('heading', { name: 'Records' })).toBeVisible()
   await captureScreen(phone, 'rider-profile')
   await findButton(phone, /^Followers/).click()

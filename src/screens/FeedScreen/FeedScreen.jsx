@@ -11,6 +11,7 @@ import { useLiveFeedRides } from '../../ui/live/useLiveRides'
 import { NotificationsButton } from '../../ui/notifications/NotificationsButton'
 import { useInitialDetail } from '../../ui/openDetail'
 import { FirstSessionPrompt } from '../../ui/session/FirstSessionPrompt'
+import { useIsOnline } from '../../ui/useIsOnline'
 import { SuggestedRiders } from './components/SuggestedRiders'
 import { useFeed } from './useFeed'
 
@@ -28,7 +29,9 @@ export function FeedScreen({ navigation }) {
     () => [...liveRides.map((liveRide) => ({ id: `live-${liveRide.sessionId}`, liveRide })), ...sessions],
     [liveRides, sessions],
   )
-  useInitialDetail(sessions[0] && { name: 'SessionDetail', params: { sessionId: sessions[0].id } })
+  // The feed is stored for offline use, but other riders' session pages are not.
+  const initialSession = useIsOnline() ? sessions[0] : undefined
+  useInitialDetail(initialSession && { name: 'SessionDetail', params: { sessionId: initialSession.id } })
   const followingCount = query.currentData?.pages[0].followingCount
   const scopes = [
     { value: 'following', label: t('feed.following') },
