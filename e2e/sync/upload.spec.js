@@ -135,6 +135,7 @@ test('the full batches of a ride in progress upload before it is saved', async (
     return send(request)
   }
 
+  await appendToSession(context, draft, { firstPointIndex: TRACK.points.length, points: [], state: 'finished' })
   await phone.mutate('saveSession', { id: draft.id })
   await phone.sync()
 

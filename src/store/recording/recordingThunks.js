@@ -9,6 +9,7 @@ import { startRecorder } from '../../recorder/startRecorder'
 import { selectUser, selectUserId } from '../auth/authSlice'
 import { appendToSession, openSession } from '../sessions/draftSessions'
 import { listUnsavedSessions, requireSession } from '../sessions/sessionQueries'
+import { buildDraftUpdate } from '../sessions/sessionRows'
 import { sessionsApi } from '../sessions/sessionsApi'
 import { readTrack } from '../sessions/trackRows'
 import { createRideNotifier } from './createRideNotifier'
@@ -33,7 +34,10 @@ export function startRecording(sportId) {
 export function continueRecording(sessionId) {
   return beginRide(async (dispatch, getState, { services: { database, clock } }) => {
     const context = { database, userId: selectUserId(getState()) }
+    // Reopening the draft before reading it keeps a simultaneous save from closing it unnoticed.
+    await database.executeBatch([buildDraftUpdate(sessionId, { state: 'paused' })])
     const session = await requireSession(context, sessionId)
+    if (session.state === 'saved') throw new Error(`session ${sessionId} is already saved`)
     const ride = await dispatch(loadRide(session))
     ride.resume(clock.now())
     return { session, ride }
@@ -53,11 +57,11 @@ export function resumeRecording() {
 
 /** Resolves with the id of the draft, or with null if it could not be written; the ride then stays paused. */
 export function finishRecording() {
-  return async (dispatch, _getState, { recorder }) => {
+  return queueTransition(async (dispatch, _getState, { recorder }) => {
     if (!(await recorder?.finish())) return null
     dispatch(endRide())
     return recorder.session.id
-  }
+  })
 }
 
 /** Returns the track of the ride in progress. Its `points` grow in place, and are too many for the store. */
@@ -74,19 +78,37 @@ export function startRideRecovery() {
         effect: () => dispatch(switchRideToCurrentUser()),
       }),
     )
-    await dispatch(recoverRide())
+    await dispatch(queueTransition(recoverRide()))
   }
 }
 
 /** Leaves the previous account's ride as its draft. If that write fails, its next sign-in recovers the ride. */
 function switchRideToCurrentUser() {
-  return async (dispatch, _getState, { recorder }) => {
-    if (recorder) {
-      const lastWrite = recorder.finish()
+  return (dispatch, _getState, extra) => {
+    const finishOtherUsersRide = async (_dispatch, getState) => {
+      if (!extra.recorder || extra.recorder.session.userId === selectUserId(getState())) return
+      const lastWrite = extra.recorder.finish()
       dispatch(endRide())
       await lastWrite
     }
-    await dispatch(recoverRide())
+    // The ride leaves the screen at once, and again after any queued transition that attaches one.
+    const immediateFinish = dispatch(finishOtherUsersRide)
+    return dispatch(
+      queueTransition(async () => {
+        await immediateFinish
+        await dispatch(finishOtherUsersRide)
+        await dispatch(recoverRide())
+      }),
+    )
+  }
+}
+
+/** Runs `thunk` after every earlier start, recovery and finish, so that a session never has two recorders or none. */
+function queueTransition(thunk) {
+  return (dispatch, _getState, extra) => {
+    const transition = Promise.resolve(extra.lastRideTransition).then(() => dispatch(thunk))
+    extra.lastRideTransition = transition.catch(() => {})
+    return transition
   }
 }
 
@@ -96,7 +118,7 @@ function recoverRide() {
     const context = { database, userId: selectUserId(getState()) }
     try {
       const session = context.userId && (await listUnsavedSessions(context)).find(({ state }) => state !== 'finished')
-      if (extra.recorder || extra.isRideStarting) return
+      if (extra.recorder) return
       // Tracking outlives the process, so a crash during Start or Finish leaves it on without a ride.
       if (!session) return stopTracking(location)
       const ride = await dispatch(loadRide(session))
@@ -111,11 +133,10 @@ function recoverRide() {
   }
 }
 
-/** `prepareRide` is a thunk that resolves with `{ session, ride }`. A second call during the first does nothing. */
+/** `prepareRide` is a thunk that resolves with `{ session, ride }`. It does nothing while a ride is in progress. */
 function beginRide(prepareRide) {
-  return async (dispatch, _getState, extra) => {
-    if (extra.recorder || extra.isRideStarting) return
-    extra.isRideStarting = true
+  return queueTransition(async (dispatch, _getState, extra) => {
+    if (extra.recorder) return
     let errorCode = 'tracking_failed'
     try {
       await startTracking(extra)
@@ -125,10 +146,8 @@ function beginRide(prepareRide) {
     } catch (cause) {
       stopTracking(extra.services.location)
       throw Object.assign(new Error(`the ride could not start: ${errorCode}`, { cause }), { code: errorCode })
-    } finally {
-      extra.isRideStarting = false
     }
-  }
+  })
 }
 
 function loadRide(session) {

@@ -1,10 +1,11 @@
 import { flushPromises } from '../../../dev/test/flushPromises'
 import { addRideHelpers, startTestRide } from '../../../dev/test/testRide'
 import { startTestRuntime, TEST_USER } from '../../../dev/test/testRuntime'
+import { runSessionMutation } from '../../../dev/test/testSessions'
 import { createFakeLocation } from '../../../dev/fakes/fakePositioning'
-import { signedIn } from '../auth/authSlice'
+import { signedIn, signedOut } from '../auth/authSlice'
 import { listUnsavedSessions } from '../sessions/sessionQueries'
-import { finishRecording, pauseRecording } from './recordingThunks'
+import { continueRecording, finishRecording, pauseRecording, startRecording } from './recordingThunks'
 
 /** Kills the process of `phone`, and launches the app, without screens, `outageSec` later. */
 async function relaunch(phone, { outageSec = 0, storedFixes = [] } = {}) {
@@ -113,4 +114,52 @@ test("another account's sign-in leaves the ride as a draft of its owner", async 
   expect(getRecording().session).toBeNull()
   expect(await listUnsavedSessions({ database: services.database, userId: otherUser.id })).toEqual([])
   expect(await readUnsavedSessions()).toMatchObject([{ state: 'finished', pointCount: 11 }])
+})
+
+/** Returns a phone on which the rider has just signed in, and whose interrupted ride is still being read. */
+async function signInToInterruptedRide() {
+  const crashedPhone = await startTestRide()
+  await crashedPhone.rider.move(10, 3)
+  crashedPhone.services.database.setDiskFull(true)
+  crashedPhone.store.dispatch(signedOut())
+  await flushPromises()
+  crashedPhone.services.database.setDiskFull(false)
+  crashedPhone.store.dispatch(signedIn(TEST_USER))
+  return crashedPhone
+}
+
+test('Finish during a recovery finishes the recovered ride', async () => {
+  const phone = await signInToInterruptedRide()
+
+  await phone.store.dispatch(finishRecording())
+  await flushPromises()
+
+  expect(await phone.readUnsavedSessions()).toMatchObject([{ state: 'finished' }])
+})
+
+test('Start during a recovery opens no second ride', async () => {
+  const phone = await signInToInterruptedRide()
+
+  await phone.store.dispatch(startRecording('kitesurf'))
+  await flushPromises()
+
+  expect(await phone.readUnsavedSessions()).toHaveLength(1)
+})
+
+test('a ride in progress cannot be saved, since its later points would be lost', async () => {
+  const { store, getRecording } = await startTestRide()
+
+  const saving = runSessionMutation(store, 'saveSession', { id: getRecording().session.id })
+
+  await expect(saving).rejects.toMatchObject({ code: 'ride_in_progress' })
+})
+
+test('a saved ride cannot be continued', async () => {
+  const { store, getRecording } = await startTestRide()
+  const id = await store.dispatch(finishRecording())
+  await runSessionMutation(store, 'saveSession', { id })
+
+  await expect(store.dispatch(continueRecording(id))).rejects.toThrow()
+
+  expect(getRecording().session).toBeNull()
 })

@@ -6,7 +6,7 @@ import { buildTrackSummary } from '../../domain/track/summarizeTrack'
 import FIELD_LIMITS from '../api/generated/fieldLimits.json'
 import { commitChanges } from './commitChanges'
 import { describeTrack } from './describeTrack'
-import { requireSession } from './sessionQueries'
+import { createSessionError, requireSession } from './sessionQueries'
 import { buildTrackDeletion, readTrack, writeIncompleteTrack } from './trackRows'
 
 async function describeTrackInSlices(track, options) {
@@ -42,7 +42,7 @@ export async function createSession(context, { source, sportId, track, summary, 
   return sessionId
 }
 
-/** Saves a recorded session and returns its id. Pass `track` only if it differs from the recorded one. */
+/** Saves a finished recording and returns its id. Pass `track` only if it differs from the recorded one. */
 export async function saveSession(context, { id, sportId, track, ...details }) {
   const draft = await requireSession(context, id)
   const options = { source: draft.source, sportId: sportId ?? draft.sportId }
@@ -51,8 +51,12 @@ export async function saveSession(context, { id, sportId, track, ...details }) {
     ? await storeTrack(context, track, options)
     : { ...(await describeTrackInSlices(await readTrack(context, draft), options)), trackId: draft.trackId }
   await commitChanges(context, async () => {
-    const isAlreadySaved = (await requireSession(context, id)).state === 'saved'
-    return isAlreadySaved ? {} : { addedOperation: buildCreation(id, { ...draft, ...details }, description) }
+    const { state, pointCount } = await requireSession(context, id)
+    if (state === 'saved') return {}
+    if (state !== 'finished' || pointCount !== draft.pointCount) {
+      throw createSessionError('ride_in_progress', `session ${id} is ${state} or has gained points during the save`)
+    }
+    return { addedOperation: buildCreation(id, { ...draft, ...details }, description) }
   })
   return id
 }
