@@ -16,12 +16,12 @@ PageKey = tuple[datetime, UUID]
 _PAGE_KEY_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 
 
-def _decode_cursor(cursor: str) -> PageKey:
+def decode_cursor(cursor: str) -> PageKey:
     return _PAGE_KEY_ADAPTER.validate_python(cursor.split("_"))
 
 
 def _check_cursor(cursor: str) -> str:
-    if not 1900 <= _decode_cursor(cursor)[0].year <= 9000:
+    if not 1900 <= decode_cursor(cursor)[0].year <= 9000:
         raise ValueError("the year of cursor is outside 1900 to 9000")
     return cursor
 
@@ -36,7 +36,7 @@ def is_after_cursor(
     """Return the condition for the rows that follow `cursor` in descending order of `(time, row_id)`."""
     if cursor is None:
         return true()
-    cursor_time, cursor_id = _decode_cursor(cursor)
+    cursor_time, cursor_id = decode_cursor(cursor)
     return tuple_(time, row_id) < tuple_(literal(cursor_time), literal(cursor_id))
 
 

@@ -3,6 +3,8 @@
 from itertools import compress, groupby
 from uuid import UUID
 
+from pydantic_core import from_json, to_json
+
 from gustline.access.masking import Mask, is_masked_sport
 from gustline.sessions.models import SportSession
 from gustline.sessions.schemas import SessionView, TrackResponse
@@ -17,6 +19,17 @@ def build_session_view(session: SportSession, *, viewer_id: UUID | None) -> Sess
         view.jumps = _mask_jumps(view.jumps, mask)
         view.preview = _mask_preview(view.preview, mask)
     return view
+
+
+def build_session_view_and_preview_json(
+    session: SportSession, preview_json: str, *, viewer_id: UUID | None
+) -> tuple[SessionView, str]:
+    """Like `build_session_view`, with the preview kept apart as JSON text, which is parsed only to be masked."""
+    view = SessionView.model_validate({**vars(session), "preview": []})
+    if mask := _create_mask(session, viewer_id):
+        view.jumps = _mask_jumps(view.jumps, mask)
+        preview_json = to_json(_mask_preview(from_json(preview_json), mask)).decode()
+    return view, preview_json
 
 
 def build_track_view(session: SportSession, *, viewer_id: UUID | None) -> TrackResponse:

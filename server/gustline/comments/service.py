@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, literal, select, update
+from sqlalchemy import Select, Uuid, bindparam, delete, exists, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload
 
@@ -25,22 +25,27 @@ from gustline.translation import load_translations
 PAGE_SIZE = 30
 
 
-def count_reactions(*, viewer: User, session_ids: Sequence[UUID]) -> dict[UUID, Reactions]:
-    """Count, in one query, the likes and comments that `viewer` may see. The caller authorizes the sessions."""
-    is_session_like = Like.session_id == SportSession.id
-    likes = select(func.count(Like.user_id)).where(is_session_like, is_rider_visible(viewer.id, Like.user_id))
+def _select_reactions() -> Select[UUID, int, int, bool]:
+    viewer_id, is_session_like = bindparam("viewer_id", type_=Uuid), Like.session_id == SportSession.id
+    likes = select(func.count(Like.user_id)).where(is_session_like, is_rider_visible(viewer_id, Like.user_id))
     comments = select(func.count(Comment.id)).where(
-        Comment.session_id == SportSession.id, is_comment_visible(viewer.id)
+        Comment.session_id == SportSession.id, is_comment_visible(viewer_id)
     )
-    query = select(
+    return select(
         SportSession.id,
         likes.scalar_subquery().label("like_count"),
         comments.scalar_subquery().label("comment_count"),
-        exists().where(is_session_like, Like.user_id == viewer.id).label("is_liked"),
-    )
-    return {
-        row.id: Reactions.model_validate(row) for row in get_db().execute(query.where(SportSession.id.in_(session_ids)))
-    }
+        exists().where(is_session_like, Like.user_id == viewer_id).label("is_liked"),
+    ).where(SportSession.id.in_(bindparam("session_ids", expanding=True)))
+
+
+_REACTIONS = _select_reactions()
+
+
+def count_reactions(*, viewer: User, session_ids: Sequence[UUID]) -> dict[UUID, Reactions]:
+    """Count, in one query, the likes and comments that `viewer` may see. The caller authorizes the sessions."""
+    rows = get_db().execute(_REACTIONS, {"viewer_id": viewer.id, "session_ids": session_ids})
+    return {row.id: Reactions.model_validate(row._asdict()) for row in rows}
 
 
 def get_reactions(*, viewer: User, session_id: UUID) -> Reactions:

@@ -1,0 +1,79 @@
+"""The feed's statements. They are built once, since building one takes longer than running it."""
+
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Select,
+    Text,
+    Uuid,
+    and_,
+    bindparam,
+    cast,
+    exists,
+    func,
+    select,
+    true,
+    tuple_,
+    union_all,
+)
+from sqlalchemy.orm import aliased, defer, joinedload
+
+from gustline.access.sessions import is_session_shared, is_session_visible
+from gustline.sessions.models import SportSession
+from gustline.social.models import Follow
+
+PAGE_SIZE = 10
+
+_viewer_id = bindparam("viewer_id", type_=Uuid)
+_page_key = tuple_(bindparam("before_at", type_=DateTime(timezone=True)), bindparam("before_id", type_=Uuid))
+_newest_first = (SportSession.start_at.desc(), SportSession.id.desc())
+_is_shared = SportSession.visibility != "private"
+_followee_ids = select(Follow.followee_id).where(Follow.follower_id == _viewer_id, Follow.is_approved)
+_author_ids = union_all(_followee_ids, select(cast(_viewer_id, Uuid)))
+
+
+def _select_page_ids(*conditions: ColumnElement[bool]) -> Select[UUID]:
+    is_on_page = tuple_(SportSession.start_at, SportSession.id) < _page_key
+    query = select(SportSession.id).where(*conditions, is_on_page, is_session_visible(_viewer_id))
+    return query.order_by(*_newest_first).limit(PAGE_SIZE)
+
+
+def _select_merged_page_ids() -> Select[UUID]:
+    """Read the newest sessions of each author, and merge them."""
+    authors = _author_ids.subquery()
+    newest = _select_page_ids(_is_shared, SportSession.user_id == authors.c.followee_id)
+    newest_by_author = newest.add_columns(SportSession.start_at).lateral()
+    merged = select(newest_by_author.c.id).select_from(authors.join(newest_by_author, true()))
+    return merged.order_by(newest_by_author.c.start_at.desc(), newest_by_author.c.id.desc()).limit(PAGE_SIZE)
+
+
+def _has_record_jump() -> ColumnElement[bool]:
+    """True if the session's best jump beats those of all the owner's earlier sessions that the viewer may see."""
+    earlier = aliased(SportSession)
+    has_earlier_jump = exists().where(
+        earlier.user_id == SportSession.user_id,
+        earlier.start_at < SportSession.start_at,
+        earlier.best_jump_height_m.is_not(None),
+        is_session_shared(_viewer_id, earlier),
+    )
+    has_higher_jump = has_earlier_jump.where(earlier.best_jump_height_m >= SportSession.best_jump_height_m)
+    return and_(SportSession.best_jump_height_m.is_not(None), ~has_higher_jump, has_earlier_jump)
+
+
+FOLLOWEE_COUNT = select(func.count()).select_from(_followee_ids.subquery())
+
+# Each takes `viewer_id`, `before_at` and `before_id`.
+EVERYONE_PAGE_IDS = _select_page_ids(_is_shared)
+FILTERED_FOLLOWING_PAGE_IDS = _select_page_ids(_is_shared, SportSession.user_id.in_(_author_ids))
+MERGED_FOLLOWING_PAGE_IDS = _select_merged_page_ids()
+RIDER_PAGE_IDS = _select_page_ids(SportSession.user_id == bindparam("rider_id"))
+
+# Takes `viewer_id` and `session_ids`.
+PAGE_ROWS = (
+    select(SportSession, cast(SportSession.preview, Text), _has_record_jump())
+    .options(joinedload(SportSession.owner), defer(SportSession.preview))
+    .where(SportSession.id.in_(bindparam("session_ids", expanding=True)))
+    .order_by(*_newest_first)
+)
