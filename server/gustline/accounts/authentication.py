@@ -9,7 +9,7 @@ from flask import Flask, current_app, g, request
 from flask_jwt_extended import JWTManager, create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from gustline.accounts.models import Login, User
 from gustline.database import get_db
@@ -18,6 +18,9 @@ from gustline.errors import ForbiddenError, UnauthorizedError
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 
 View = TypeVar("View", bound=Callable[..., Any])
+
+# Built once, since every request runs it.
+_LOGIN_QUERY = select(User, Login).join(Login).where(Login.id == bindparam("login_id"), User.deleted_at.is_(None))
 
 
 def init_authentication(app: Flask) -> None:
@@ -60,8 +63,7 @@ def authenticate_token(token: str, *, token_type: str = "access") -> tuple[User,
         claims = decode_token(token)
     except (PyJWTError, JWTExtendedException) as error:
         raise _create_signed_out_error() from error
-    query = select(User, Login).join(Login).where(Login.id == UUID(claims["sub"]), User.deleted_at.is_(None))
-    row = get_db().execute(query).first()
+    row = get_db().execute(_LOGIN_QUERY, {"login_id": UUID(claims["sub"])}).first()
     if row is None and "user_id" in claims and _is_account_deleted(UUID(claims["user_id"])):
         raise UnauthorizedError("account_deleted", "This account has been deleted.")
     if row is None or claims["type"] != token_type:

@@ -17,7 +17,7 @@ from gustline.live.models import LiveRide
 from gustline.live.schemas import LiveRideDetail, LiveRideList, LiveRideView
 from gustline.live.traces import read_trace
 from gustline.realtime.models import SocketLease
-from gustline.realtime.service import publish_event
+from gustline.realtime.service import publish_event, publish_event_variants
 from gustline.social.models import Follow
 
 MAX_FEED_RIDE_COUNT = 10
@@ -54,9 +54,11 @@ def get_ride_detail(*, viewer: User, session_id: UUID) -> LiveRideDetail:
 
 def publish_position(ride: LiveRide) -> None:
     recipients = _list_recipients(ride)
+    variants = []
     for is_exact in set(recipients.values()):
         user_ids = [user_id for user_id in recipients if recipients[user_id] == is_exact]
-        publish_event(user_ids=user_ids, event_type="live.position", payload=_build_view(ride, is_exact=is_exact))
+        variants.append((user_ids, _build_view(ride, is_exact=is_exact)))
+    publish_event_variants(event_type="live.position", variants=variants)
 
 
 def publish_removal(ride: LiveRide) -> None:
@@ -68,18 +70,24 @@ def _list_recipients(ride: LiveRide) -> dict[UUID, bool]:
     """Return, for each connected follower who may see `ride` now, whether they get the exact position."""
     if ride.visibility == "private":
         return {}
-    return dict(get_db().execute(_build_recipients_query(), {"ride_id": ride.session_id}).all())
+    parameters = {"ride_id": ride.session_id, "owner_id": ride.user_id}
+    return dict(get_db().execute(_build_recipients_query(), parameters).all())
 
 
 @cache
 def _build_recipients_query() -> Select[UUID, bool]:
-    """Building it takes longer than running it, and every report runs it."""
+    """Building it takes longer than running it, and every report runs it.
+
+    `owner_id` follows from `ride_id`. As a constant it turns each join into an index lookup; without it, stale
+    table statistics make PostgreSQL scan every user.
+    """
     return (
         select(Follow.follower_id, is_position_exact(Follow.follower_id))
         .select_from(LiveRide)
         .join(LiveRide.owner)
         .join(Follow, Follow.followee_id == LiveRide.user_id)
-        .where(LiveRide.session_id == bindparam("ride_id"), Follow.is_approved)
+        .where(LiveRide.session_id == bindparam("ride_id"), LiveRide.user_id == bindparam("owner_id"))
+        .where(Follow.is_approved)
         .where(is_live_ride_visible(Follow.follower_id), exists().where(SocketLease.user_id == Follow.follower_id))
     )
 

@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement, bindparam, func
 
 from gustline.clock import get_now
 from gustline.live.models import LiveRide
@@ -16,7 +16,8 @@ LINK_LIFETIME_AFTER_END = timedelta(hours=12)
 def is_expired() -> ColumnElement[bool]:
     """A ride that was never finished ends SILENCE_TIMEOUT after its last report. A later report reopens it."""
     ended_at = func.coalesce(LiveRide.finished_at, LiveRide.reported_at + SILENCE_TIMEOUT)
-    return ended_at <= get_now() - LINK_LIFETIME_AFTER_END
+    # Evaluated at each execution, so that a query with this condition can be built once.
+    return ended_at <= bindparam(None, callable_=lambda: get_now() - LINK_LIFETIME_AFTER_END, type_=ended_at.type)
 
 
 def compute_age_sec(last_at: datetime) -> float:

@@ -4,7 +4,8 @@ import re
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import bindparam, or_, select
+from sqlalchemy.orm import contains_eager
 
 from gustline.accounts.models import User
 from gustline.clock import get_now
@@ -19,6 +20,21 @@ from gustline.settings import get_settings
 from gustline.sports.catalogue import SPORTS_BY_ID
 from gustline.translation import load_translations
 
+# Built once, since every open tracking page polls them.
+_LINKED_RIDES_QUERY = (
+    select(LiveRide)
+    .join(LiveRide.owner)
+    .options(contains_eager(LiveRide.owner))
+    .where(~is_expired(), User.deleted_at.is_(None))
+)
+_RIDE_BY_TOKEN_QUERY = _LINKED_RIDES_QUERY.where(LiveRide.token == bindparam("token"))
+_OPEN_SOS_QUERY = (
+    select(SafetyAlert.id)
+    .filter_by(user_id=bindparam("user_id"), kind="sos", resolved_at=None)
+    .where(or_(SafetyAlert.session_id == bindparam("session_id"), SafetyAlert.received_at >= bindparam("reported_at")))
+    .limit(1)
+)
+
 
 class TrackingLink(NamedTuple):
     url: str
@@ -32,7 +48,7 @@ def build_tracking_url(token: str) -> str:
 
 def find_tracking_link(*, user_id: UUID, session_id: UUID) -> TrackingLink | None:
     """Return None if the ride was never reported, its sharing is off or its link has expired."""
-    ride = _find_linked_ride(LiveRide.user_id == user_id, LiveRide.session_id == session_id)
+    ride = get_db().scalar(_LINKED_RIDES_QUERY.where(LiveRide.user_id == user_id, LiveRide.session_id == session_id))
     if ride is None or ride.token is None:
         return None
     return TrackingLink(build_tracking_url(ride.token), _build_last_position(ride), ride.finished_at is not None)
@@ -40,7 +56,7 @@ def find_tracking_link(*, user_id: UUID, session_id: UUID) -> TrackingLink | Non
 
 def get_tracking_state(*, token: str, language: str) -> TrackingState:
     """A token that is unknown, not yet bound, replaced, switched off or expired has the same state, `none`."""
-    ride = _find_linked_ride(LiveRide.token == token) if re.fullmatch(TOKEN_PATTERN, token) else None
+    ride = get_db().scalar(_RIDE_BY_TOKEN_QUERY, {"token": token}) if re.fullmatch(TOKEN_PATTERN, token) else None
     if ride is None:
         return TrackingState(status="none")
     tracked_ride = TrackedRide(
@@ -56,16 +72,10 @@ def get_tracking_state(*, token: str, language: str) -> TrackingState:
     return TrackingState(status=_determine_status(ride), ride=tracked_ride)
 
 
-def _find_linked_ride(*conditions: ColumnElement[bool]) -> LiveRide | None:
-    query = select(LiveRide).join(LiveRide.owner).where(*conditions, ~is_expired(), User.deleted_at.is_(None))
-    return get_db().scalar(query)
-
-
 def _has_open_sos(ride: LiveRide) -> bool:
     """An SOS sent after the finish counts too, since "Finished" alone would read as an all-clear."""
-    is_related = or_(SafetyAlert.session_id == ride.session_id, SafetyAlert.received_at >= ride.reported_at)
-    query = select(SafetyAlert.id).filter_by(user_id=ride.user_id, kind="sos", resolved_at=None).where(is_related)
-    return get_db().scalar(query.limit(1)) is not None
+    parameters = {"user_id": ride.user_id, "session_id": ride.session_id, "reported_at": ride.reported_at}
+    return get_db().scalar(_OPEN_SOS_QUERY, parameters) is not None
 
 
 def _determine_status(ride: LiveRide) -> TrackingStatus:

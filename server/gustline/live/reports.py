@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from gustline.access.live import create_position_filter
@@ -21,6 +21,13 @@ from gustline.spots.models import Spot
 MAX_UNEXPIRED_RIDE_COUNT = 200
 MAX_TRACE_ACCURACY_M = 30
 MAX_SPOT_DISTANCE_M = 3000
+
+# Built once, since every report runs it.
+_LOCK_RIDE_QUERY = (
+    select(LiveRide)
+    .where(LiveRide.session_id == bindparam("session_id"), LiveRide.user_id == bindparam("user_id"))
+    .with_for_update()
+)
 
 
 def apply_report(*, user: User, session_id: UUID, report: LiveReportRequest) -> LiveReportResponse:
@@ -59,8 +66,7 @@ def withdraw_ride(*, user: User, session_id: UUID) -> None:
 
 
 def _lock_ride(user: User, session_id: UUID) -> LiveRide | None:
-    query = select(LiveRide).where(LiveRide.session_id == session_id, LiveRide.user_id == user.id)
-    return get_db().scalar(query.with_for_update())
+    return get_db().scalar(_LOCK_RIDE_QUERY, {"session_id": session_id, "user_id": user.id})
 
 
 def _lock_own_ride(user: User, session_id: UUID) -> LiveRide:

@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Iterable
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from gustline.database import get_db
@@ -15,6 +15,15 @@ TRACE_DURATION_MS = 3_600_000
 POINT_INTERVAL_MS = 5000
 MAX_JOINED_GAP_MS = 60_000
 MAX_SHADE_INDEX = 17
+
+# Built once, since every report runs the first and every poll of a tracking page runs the second.
+_INSERT_POINTS_STATEMENT = insert(LivePoint).on_conflict_do_nothing()
+_TRACE_QUERY = (
+    select(LivePoint.t, LivePoint.lat, LivePoint.lon, LivePoint.speed_ms)
+    .where(LivePoint.session_id == bindparam("session_id"))
+    .where(LivePoint.t.between(bindparam("start_t"), bindparam("end_t")))
+    .order_by(LivePoint.t)
+)
 
 
 def store_points(ride: LiveRide, points: Iterable[LiveTracePoint]) -> None:
@@ -31,19 +40,15 @@ def store_points(ride: LiveRide, points: Iterable[LiveTracePoint]) -> None:
         if ride.last_fix_t is not None and 0 <= ride.last_fix_t - int(point.t) <= TRACE_DURATION_MS
     ]
     if rows:
-        get_db().execute(insert(LivePoint).on_conflict_do_nothing(), rows)
+        get_db().connection().execute(_INSERT_POINTS_STATEMENT, rows)
 
 
 def read_trace(ride: LiveRide, filter_position: Callable[[float, float], Position | None]) -> LiveTrace:
     """A line ends at a gap in time, and where `filter_position` returns None for a point's `lat` and `lon`."""
     if ride.last_fix_t is None:
         return []
-    query = (
-        select(LivePoint.t, LivePoint.lat, LivePoint.lon, LivePoint.speed_ms)
-        .where(LivePoint.session_id == ride.session_id)
-        .where(LivePoint.t.between(ride.last_fix_t - TRACE_DURATION_MS, ride.last_fix_t))
-    )
-    points = get_db().execute(query.order_by(LivePoint.t)).all()
+    time_range = {"start_t": ride.last_fix_t - TRACE_DURATION_MS, "end_t": ride.last_fix_t}
+    points = get_db().execute(_TRACE_QUERY, {"session_id": ride.session_id, **time_range}).all()
     top_speed_ms = max((point.speed_ms or 0 for point in points), default=0)
     lines: LiveTrace = []
     previous_t, previous_position = 0, None

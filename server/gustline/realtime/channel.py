@@ -1,7 +1,7 @@
 """Carries envelopes between server processes over PostgreSQL LISTEN/NOTIFY.
 
-NOTIFY rejects payloads of 8,000 bytes, so an envelope travels as fragments, each prefixed with the number of
-fragments that follow it. PostgreSQL delivers the notifications of one transaction together and in order.
+NOTIFY rejects payloads of 8,000 bytes, so a list of envelopes travels as fragments, each prefixed with the number
+of fragments that follow it. PostgreSQL delivers the notifications of one transaction together and in order.
 """
 
 import json
@@ -15,6 +15,8 @@ from sqlalchemy import Engine, text
 CHANNEL_NAME = "gustline_events"
 FRAGMENT_LENGTH = 7_900
 
+_NOTIFY_STATEMENT = text("SELECT pg_notify(:channel, fragment) FROM unnest(:fragments) AS fragment")
+
 
 class Envelope(TypedDict):
     user_ids: list[str]
@@ -22,16 +24,13 @@ class Envelope(TypedDict):
     frame: str | None
 
 
-def send_envelope(engine: Engine, envelope: Envelope) -> None:
+def send_envelopes(engine: Engine, envelopes: list[Envelope]) -> None:
     """Notify on an autocommit connection: NOTIFY inside a writing transaction serializes all commits."""
-    ascii_text = json.dumps(envelope, separators=(",", ":"))
+    ascii_text = json.dumps(envelopes, separators=(",", ":"))
     parts = [ascii_text[start : start + FRAGMENT_LENGTH] for start in range(0, len(ascii_text), FRAGMENT_LENGTH)]
     fragments = [f"{len(parts) - number}:{part}" for number, part in enumerate(parts, start=1)]
     with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        connection.execute(
-            text("SELECT pg_notify(:channel, fragment) FROM unnest(:fragments) AS fragment"),
-            {"channel": CHANNEL_NAME, "fragments": fragments},
-        )
+        connection.execute(_NOTIFY_STATEMENT, {"channel": CHANNEL_NAME, "fragments": fragments})
 
 
 class Subscription:
@@ -53,7 +52,7 @@ class Subscription:
             self._parts.append(part)
             if remaining_count == "0":
                 parts, self._parts = self._parts, []
-                yield json.loads("".join(parts))
+                yield from json.loads("".join(parts))
 
 
 @contextmanager

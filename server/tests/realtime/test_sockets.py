@@ -9,7 +9,7 @@ from gustline.accounts.models import Login, User
 from gustline.clock import get_now
 from gustline.database import get_db, open_transaction
 from gustline.realtime.connection import CloseCode
-from gustline.realtime.service import close_revoked_sockets, publish_event
+from gustline.realtime.service import close_revoked_sockets, publish_event, publish_event_variants
 from tests.support.riders import create_rider
 from tests.support.sockets import RiderSocket, drain_payloads
 
@@ -29,6 +29,14 @@ def test_event_does_not_reach_other_riders(app, rider, socket_server):
     stranger_socket = socket_server.connect(create_rider(app))
     publish(app, [rider.id], {})
     assert drain_payloads(stranger_socket, "example") == []
+
+
+def test_each_event_variant_reaches_only_its_recipients(app, rider, socket_server):
+    other_rider = create_rider(app)
+    sockets = [socket_server.connect(rider), socket_server.connect(other_rider)]
+    with open_transaction(app):
+        publish_event_variants(event_type="example", variants=[([rider.id], {"n": 1}), ([other_rider.id], {"n": 2})])
+    assert [drain_payloads(socket, "example") for socket in sockets] == [[{"n": 1}], [{"n": 2}]]
 
 
 def test_event_of_a_rolled_back_transaction_is_not_sent(app, rider, socket_server):
