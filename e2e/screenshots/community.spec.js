@@ -8,6 +8,7 @@ test('feed, comments and inbox', async ({ phone }) => {
   await signInDemoRider(phone)
   await expect(findButton(phone, /\d comments?$/)).toBeVisible()
   if (test.info().project.name.startsWith('tablet')) await expect(phone.getByRole('slider')).toBeVisible()
+  await expect(phone.getByText('© OpenStreetMap contributors').nth(1)).toBeAttached()
   await captureScreen(phone, 'feed')
   await findButton(phone, /Top speed/).click()
   await expect(phone.getByRole('heading', { name: 'Comments' })).toBeVisible()
