@@ -1,8 +1,8 @@
 """gunicorn reads this file from the working directory. WEB_CONCURRENCY sets the process count, and PORT the port."""
 
-import gc
-
 from psycogreen.gevent import patch_psycopg
+
+from gustline.garbage_collection import configure_garbage_collector
 
 wsgi_app = "gustline.wsgi:app"
 worker_class = "gevent"
@@ -15,6 +15,4 @@ accesslog = None
 def post_worker_init(_worker: object) -> None:
     # Other greenlets run while psycopg2 waits for PostgreSQL.
     patch_psycopg()
-    # A full collection would walk every object of the loaded application, and stall a request for tens of ms.
-    gc.freeze()
-    gc.set_threshold(50_000)
+    configure_garbage_collector()

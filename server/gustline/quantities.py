@@ -84,6 +84,7 @@ def format_distance(distance_m: float, user: User, *, surface: str) -> str:
     return str(Units.from_user(user, surface=surface, language=user.language).format_distance(distance_m))
 
 
+@cache
 def _get_speed_unit(setting: str, language: str) -> tuple[str, float]:
     """Return the unit's symbol, and its size in m/s."""
     _ = load_translations(language).gettext

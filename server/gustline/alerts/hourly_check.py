@@ -1,12 +1,12 @@
 """Notifies the riders whose spot has the wind that they asked for."""
 
-from collections.abc import Sequence
+import math
+from collections.abc import Collection
 from datetime import datetime, timedelta
 from typing import NamedTuple
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Text, Uuid, any_, func, literal, or_, select, tuple_, update
+from sqlalchemy import ColumnElement, Double, Subquery, Text, and_, exists, func, literal, or_, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from gustline.accounts.models import User
@@ -25,75 +25,96 @@ from gustline.translation import load_translations
 MIN_FIRING_INTERVAL = timedelta(hours=12)
 # Outside these hours of the rider's time zone, an alert arrives without sound.
 AUDIBLE_HOURS = range(7, 22)
-# Bounds the number of users and notifications that are in memory at once.
-FIRING_BATCH_SIZE = 2000
+# The number of users whose notifications are in memory at once.
+USER_BATCH_SIZE = 1000
 
 
-class _DueAlert(NamedTuple):
-    user_id: UUID
-    min_kn: float
+class _SpotWind(NamedTuple):
     spot_id: str
     spot_name: str
-    lat: float
-    lon: float
-    ideal_dirs_deg: list[int]
     ideal_max_kn: float
+    wind_kn: float
+    dir_deg: float
 
 
 def check_spot_alerts(hour_at: datetime) -> int:
     """Fire the alerts that match the forecast for `hour_at`, and return their number."""
-    alerts = _list_due_alerts(hour_at)
-    lats, lons = [alert.lat for alert in alerts], [alert.lon for alert in alerts]
-    samples = sample_wind(lats=lats, lons=lons, times=[hour_at], requires_fresh_run=True)
-    # A position without a forecast has NaN, which fails the comparison.
-    firings = [
-        (alert, wind_kn, dir_deg)
-        for alert, wind_kn, dir_deg in zip(
-            alerts, samples.wind_kn[0].round(1).tolist(), samples.dir_deg[0].tolist(), strict=True
-        )
-        if wind_kn >= alert.min_kn and is_direction_ideal(dir_deg, alert.ideal_dirs_deg)
-    ]
-    for start in range(0, len(firings), FIRING_BATCH_SIZE):
-        _notify_riders(firings[start : start + FIRING_BATCH_SIZE])
-    _record_firing([alert for alert, _, _ in firings], hour_at)
-    return len(firings)
+    winds_by_spot_id = _sample_ideal_winds(hour_at)
+    fired = _build_firing_subquery(winds_by_spot_id.values(), hour_at)
+    query = select(User, fired.c.spot_ids).join(fired, fired.c.user_id == User.id).order_by(User.id)
+    fired_count = 0
+    for rows in get_db().execute(query).yield_per(USER_BATCH_SIZE).partitions():
+        drafts: list[NotificationDraft] = []
+        for user, spot_ids in rows:
+            is_silent = get_now().astimezone(ZoneInfo(user.time_zone)).hour not in AUDIBLE_HOURS
+            drafts += [_build_notification_draft(user, winds_by_spot_id[spot_id], is_silent) for spot_id in spot_ids]
+        notify_users(drafts)
+        fired_count += len(drafts)
+    return fired_count
 
 
-def _notify_riders(firings: Sequence[tuple[_DueAlert, float, float]]) -> None:
-    """Each firing is an alert with the wind's speed in knots and its direction."""
-    user_ids = literal(list({alert.user_id for alert, _, _ in firings}), ARRAY(Uuid))
-    users_by_id = {user.id: user for user in get_db().scalars(select(User).where(User.id == any_(user_ids)))}
-    notify_users([_build_notification_draft(users_by_id[alert.user_id], alert, *wind) for alert, *wind in firings])
-
-
-def _list_due_alerts(hour_at: datetime) -> list[_DueAlert]:
-    """Return the alerts that are on, not paused, past their interval, and at an open spot."""
-    age_rank = func.row_number().over(partition_by=SpotAlert.user_id, order_by=OLDEST_FIRST).label("age_rank")
-    alerts = select(SpotAlert, age_rank).where(SpotAlert.is_on).subquery()
-    query = (
-        select(alerts.c.user_id, alerts.c.min_kn, Spot.id, Spot.name, Spot.lat, Spot.lon)
-        .add_columns(Spot.ideal_dirs_deg, Spot.ideal_max_kn)
-        .join(Spot, Spot.id == alerts.c.spot_id)
-        .join(User, User.id == alerts.c.user_id)
-        .where(
-            User.deleted_at.is_(None),
-            or_(alerts.c.age_rank <= FREE_ALERT_LIMIT, User.premium_until > get_now()),
-            or_(alerts.c.last_fired_at.is_(None), alerts.c.last_fired_at <= hour_at - MIN_FIRING_INTERVAL),
-            select_is_open(hour_at),
-        )
-        .order_by(alerts.c.user_id)
+def _sample_ideal_winds(hour_at: datetime) -> dict[str, _SpotWind]:
+    """Return the wind, by spot id, at each open spot that has a due alert and a forecast from an ideal direction."""
+    query = select(Spot.id, Spot.name, Spot.ideal_max_kn, Spot.ideal_dirs_deg, Spot.lat, Spot.lon).where(
+        select_is_open(hour_at), exists().where(SpotAlert.spot_id == Spot.id, _select_is_due(hour_at))
     )
-    return [_DueAlert._make(row) for row in get_db().execute(query)]
+    spots = get_db().execute(query).all()
+    lats, lons = [spot.lat for spot in spots], [spot.lon for spot in spots]
+    samples = sample_wind(lats=lats, lons=lons, times=[hour_at], requires_fresh_run=True)
+    return {
+        spot_id: _SpotWind(spot_id, name, ideal_max_kn, wind_kn, dir_deg)
+        for (spot_id, name, ideal_max_kn, ideal_dirs_deg, _, _), wind_kn, dir_deg in zip(
+            spots, samples.wind_kn[0].round(1).tolist(), samples.dir_deg[0].tolist(), strict=True
+        )
+        # A position without a forecast has NaN, which PostgreSQL would rank above every threshold.
+        if not math.isnan(wind_kn) and is_direction_ideal(dir_deg, ideal_dirs_deg)
+    }
 
 
-def _build_notification_draft(user: User, alert: _DueAlert, wind_kn: float, dir_deg: float) -> NotificationDraft:
+def _select_is_due(hour_at: datetime) -> ColumnElement[bool]:
+    is_past_interval = or_(SpotAlert.last_fired_at.is_(None), SpotAlert.last_fired_at <= hour_at - MIN_FIRING_INTERVAL)
+    return and_(SpotAlert.is_on, is_past_interval)
+
+
+def _build_firing_subquery(winds: Collection[_SpotWind], hour_at: datetime) -> Subquery:
+    """Return a subquery that sets `last_fired_at` of the alerts that `winds` fire, and yields `spot_ids` by user."""
+    forecasts = select(
+        func.unnest(literal([wind.spot_id for wind in winds], ARRAY(Text))).label("spot_id"),
+        func.unnest(literal([wind.wind_kn for wind in winds], ARRAY(Double))).label("wind_kn"),
+    ).subquery()
+    free_spot_ids = (
+        select(SpotAlert.spot_id)
+        .where(SpotAlert.user_id == User.id, SpotAlert.is_on)
+        .order_by(*OLDEST_FIRST)
+        .limit(FREE_ALERT_LIMIT)
+        .correlate(User)
+    )
+    alerts = (
+        update(SpotAlert)
+        .where(
+            _select_is_due(hour_at),
+            SpotAlert.spot_id == forecasts.c.spot_id,
+            SpotAlert.min_kn <= forecasts.c.wind_kn,
+            SpotAlert.user_id == User.id,
+            User.deleted_at.is_(None),
+            or_(User.premium_until > get_now(), SpotAlert.spot_id.in_(free_spot_ids)),
+        )
+        .values(last_fired_at=hour_at)
+        .returning(SpotAlert.user_id, SpotAlert.spot_id)
+        .cte()
+    )
+    spot_ids = func.array_agg(alerts.c.spot_id).label("spot_ids")
+    return select(alerts.c.user_id, spot_ids).group_by(alerts.c.user_id).subquery()
+
+
+def _build_notification_draft(user: User, wind: _SpotWind, is_silent: bool) -> NotificationDraft:
     _ = load_translations(user.language).gettext
     values = {
-        "spot": alert.spot_name,
-        "speed": format_wind_speed(wind_kn, user),
-        "direction": format_compass_point(dir_deg, user),
+        "spot": wind.spot_name,
+        "speed": format_wind_speed(wind.wind_kn, user),
+        "direction": format_compass_point(wind.dir_deg, user),
     }
-    if wind_kn > alert.ideal_max_kn:
+    if wind.wind_kn > wind.ideal_max_kn:
         title = _("Strong wind at %(spot)s")
         body = _("The forecast says %(speed)s %(direction)s, above this spot's ideal range. Take care.")
     else:
@@ -104,15 +125,6 @@ def _build_notification_draft(user: User, alert: _DueAlert, wind_kn: float, dir_
         kind="spotAlert",
         title=title % values,
         body=body % values,
-        link=f"spots/{alert.spot_id}",
-        is_silent=get_now().astimezone(ZoneInfo(user.time_zone)).hour not in AUDIBLE_HOURS,
+        link=f"spots/{wind.spot_id}",
+        is_silent=is_silent,
     )
-
-
-def _record_firing(alerts: Sequence[_DueAlert], hour_at: datetime) -> None:
-    keys = select(
-        func.unnest(literal([alert.user_id for alert in alerts], ARRAY(Uuid))),
-        func.unnest(literal([alert.spot_id for alert in alerts], ARRAY(Text))),
-    )
-    statement = update(SpotAlert).where(tuple_(SpotAlert.user_id, SpotAlert.spot_id).in_(keys))
-    get_db().execute(statement.values(last_fired_at=hour_at), execution_options={"synchronize_session": False})

@@ -15,13 +15,17 @@ class Notification(Base):
     id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     # The rider whose name or words the text holds, so that it is hidden and purged with them.
-    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     kind: Mapped[str]
     title: Mapped[str]
     body: Mapped[str]
     link: Mapped[str]
     is_read: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_now, index=True)
+
+
+# Partial, because alerts and summaries, which are inserted in bulk, have no actor.
+Index("ix_notifications_actor_id", Notification.actor_id, postgresql_where=Notification.actor_id.is_not(None))
 
 
 class PushDevice(Base):

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import delete, exists, select, tuple_
+from sqlalchemy import ARRAY, Uuid, any_, delete, exists, literal, select, tuple_
 from sqlalchemy.dialects.postgresql import insert as upsert
 
 from gustline.accounts.models import Login, User
@@ -114,11 +114,8 @@ def _publish_events(drafts: Sequence[NotificationDraft]) -> None:
 
 
 def _queue_push_messages(drafts: Sequence[NotificationDraft]) -> None:
-    query = (
-        select(Login.user_id, PushDevice.token)
-        .join(Login)
-        .where(Login.user_id.in_({draft.user.id for draft in drafts}))
-    )
+    user_ids = literal(list({draft.user.id for draft in drafts}), ARRAY(Uuid))
+    query = select(Login.user_id, PushDevice.token).join(Login).where(Login.user_id == any_(user_ids))
     tokens_by_user_id = defaultdict(list)
     for user_id, token in get_db().execute(query):
         tokens_by_user_id[user_id].append(token)
@@ -127,7 +124,8 @@ def _queue_push_messages(drafts: Sequence[NotificationDraft]) -> None:
 
 def _build_push_draft(draft: NotificationDraft, device_token: str) -> OutboxDraft:
     message = PushMessage(device_token, draft.title, draft.body, draft.link, draft.is_silent)
-    return OutboxDraft("push", draft.user.id, to_json(message).decode(), is_urgent=draft.kind in ("safety", "message"))
+    payload = to_json(vars(message)).decode()
+    return OutboxDraft("push", draft.user.id, payload, is_urgent=draft.kind in ("safety", "message"))
 
 
 def _queue_notification_mail(draft: NotificationDraft) -> None:

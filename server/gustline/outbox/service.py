@@ -16,7 +16,7 @@ from sqlalchemy import select
 from gustline.bulk_insert import insert_rows
 from gustline.clock import get_now
 from gustline.database import get_db, open_transaction
-from gustline.encryption import decrypt_text, encrypt_text
+from gustline.encryption import decrypt_text, encrypt_texts
 from gustline.outbox.models import OutboxEntry
 from gustline.services import PushMessage, get_services
 
@@ -40,7 +40,9 @@ class OutboxDraft:
 
 
 def queue_drafts(drafts: Sequence[OutboxDraft]) -> None:
-    insert_rows(OutboxEntry, [{**vars(draft), "payload": encrypt_text(draft.payload)} for draft in drafts])
+    payloads = encrypt_texts(draft.payload for draft in drafts)
+    rows = [{**vars(draft), "payload": payload} for draft, payload in zip(drafts, payloads, strict=True)]
+    insert_rows(OutboxEntry, rows)
 
 
 def deliver_outbox(app: Flask) -> None:

@@ -38,15 +38,20 @@ def _list_spots(query: SpotSearchQuery, text_conditions: list[ColumnElement[bool
     if query.origin is None:
         return list(get_db().scalars(statement.order_by(Spot.id)))
     chord = select_chord(Spot.lat, Spot.lon, query.origin)
-    if text_conditions and _has_few_matches(text_conditions):
-        # Adding 0 rules out the position index, which reads most of the table when the matches are far away.
-        chord += 0
+    if text_conditions:
+        match_count = _count_matches(text_conditions)
+        if match_count == 0:
+            return []
+        if match_count < MAX_SORTED_MATCH_COUNT:
+            # Adding 0 rules out the position index, which reads most of the table when the matches are far away.
+            chord += 0
     return list(get_db().scalars(statement.order_by(chord)))
 
 
-def _has_few_matches(text_conditions: list[ColumnElement[bool]]) -> bool:
+def _count_matches(text_conditions: list[ColumnElement[bool]]) -> int:
+    """Count up to MAX_SORTED_MATCH_COUNT."""
     matches = select(Spot.id).where(*text_conditions).limit(MAX_SORTED_MATCH_COUNT).subquery()
-    return get_db().execute(select(func.count()).select_from(matches)).scalar_one() < MAX_SORTED_MATCH_COUNT
+    return get_db().execute(select(func.count()).select_from(matches)).scalar_one()
 
 
 def _select_filtered_spots(query: SpotSearchQuery) -> Select[Spot]:

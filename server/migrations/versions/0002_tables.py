@@ -359,7 +359,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
-    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        "ix_notifications_actor_id",
+        "notifications",
+        ["actor_id"],
+        unique=False,
+        postgresql_where=sa.text("actor_id IS NOT NULL"),
+    )
     op.create_index(op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False)
     op.create_index(op.f("ix_notifications_user_id_id"), "notifications", ["user_id", "id"], unique=False)
     op.create_table(
@@ -760,5 +766,6 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["spot_id"], ["spots.id"], name=op.f("fk_spot_alerts_spot_id"), ondelete="CASCADE"),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_spot_alerts_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id", "spot_id", name=op.f("pk_spot_alerts")),
+        postgresql_with={"fillfactor": 45},
     )
     op.create_index(op.f("ix_spot_alerts_spot_id"), "spot_alerts", ["spot_id"], unique=False)

@@ -114,3 +114,18 @@ def test_push_is_silent_during_the_riders_night(app, services, time_zone, is_sil
     deliver_outbox(app)
 
     assert [message.is_silent for message in services.push.messages] == [is_silent]
+
+
+def test_does_not_fire_without_a_forecast_at_a_spot_that_accepts_any_direction(app, rider):
+    watch_spot(app, rider, idealDirsDeg=[])
+
+    assert run_check(app) == []
+
+
+def test_notifies_the_riders_of_every_batch(app, monkeypatch):
+    monkeypatch.setattr("gustline.alerts.hourly_check.USER_BATCH_SIZE", 2)
+    for slug in "abc":
+        watch_spot(app, create_rider(app), slug)
+    store_uniform_wind(app, 20)
+
+    assert sorted(notification.link for notification in run_check(app)) == ["spots/a", "spots/b", "spots/c"]
