@@ -13,6 +13,7 @@ from sqlalchemy import (
     cast,
     exists,
     func,
+    or_,
     select,
     true,
     tuple_,
@@ -31,7 +32,6 @@ _page_key = tuple_(bindparam("before_at", type_=DateTime(timezone=True)), bindpa
 _newest_first = (SportSession.start_at.desc(), SportSession.id.desc())
 _is_shared = SportSession.visibility != "private"
 _followee_ids = select(Follow.followee_id).where(Follow.follower_id == _viewer_id, Follow.is_approved)
-_author_ids = union_all(_followee_ids, select(cast(_viewer_id, Uuid)))
 
 
 def _select_page_ids(*conditions: ColumnElement[bool]) -> Select[UUID]:
@@ -42,7 +42,7 @@ def _select_page_ids(*conditions: ColumnElement[bool]) -> Select[UUID]:
 
 def _select_merged_page_ids() -> Select[UUID]:
     """Read the newest sessions of each author, and merge them."""
-    authors = _author_ids.subquery()
+    authors = union_all(_followee_ids, select(cast(_viewer_id, Uuid))).subquery()
     newest = _select_page_ids(_is_shared, SportSession.user_id == authors.c.followee_id)
     newest_by_author = newest.add_columns(SportSession.start_at).lateral()
     merged = select(newest_by_author.c.id).select_from(authors.join(newest_by_author, true()))
@@ -66,7 +66,10 @@ FOLLOWEE_COUNT = select(func.count()).select_from(_followee_ids.subquery())
 
 # Each takes `viewer_id`, `before_at` and `before_id`.
 EVERYONE_PAGE_IDS = _select_page_ids(_is_shared)
-FILTERED_FOLLOWING_PAGE_IDS = _select_page_ids(_is_shared, SportSession.user_id.in_(_author_ids))
+# Under an OR, PostgreSQL hashes the followees. As a join it compares each session with all of them.
+FILTERED_FOLLOWING_PAGE_IDS = _select_page_ids(
+    _is_shared, or_(SportSession.user_id == _viewer_id, SportSession.user_id.in_(_followee_ids))
+)
 MERGED_FOLLOWING_PAGE_IDS = _select_merged_page_ids()
 RIDER_PAGE_IDS = _select_page_ids(SportSession.user_id == bindparam("rider_id"))
 
