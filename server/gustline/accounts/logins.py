@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 from flask_jwt_extended import create_refresh_token
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 
 from gustline.accounts.authentication import ACCESS_TOKEN_LIFETIME, authenticate_token, issue_access_token
 from gustline.accounts.models import Login, User
@@ -29,7 +29,8 @@ def create_login(*, user: User, is_from_link: bool = False, should_choose_passwo
 def renew_login(*, refresh_token: str) -> TokenResponse:
     """Issue new tokens. `refresh_token` stays valid until it expires, so a lost response signs nobody out."""
     _, login = authenticate_token(refresh_token, token_type="refresh")
-    login.last_used_at = get_now()
+    # A statement, because flushing the object would fail if the login has been revoked meanwhile.
+    get_db().execute(update(Login).where(Login.id == login.id).values(last_used_at=get_now()))
     return _issue_tokens(login)
 
 
