@@ -8,7 +8,8 @@ const SMALL_VIEWPORT = { width: 320, height: 700 }
 
 export default defineConfig(baseConfig, {
   testDir: 'screenshots',
-  testIgnore: [],
+  // A phone has no split view, so only the tablet projects run that spec.
+  testIgnore: 'splitView.spec.js',
   projects: [
     { name: 'phone-light', use: { ...PHONE, colorScheme: 'light' } },
     { name: 'phone-dark', use: { ...PHONE, colorScheme: 'dark' } },
@@ -16,7 +17,7 @@ export default defineConfig(baseConfig, {
     { name: 'phone-german-320', use: PHONE, metadata: { language: 'de', viewport: SMALL_VIEWPORT } },
     { name: 'phone-french-320', use: PHONE, metadata: { language: 'fr', viewport: SMALL_VIEWPORT } },
     { name: 'phone-spanish-320', use: PHONE, metadata: { language: 'es', viewport: SMALL_VIEWPORT } },
-    { name: 'tablet-light', use: { ...TABLET, colorScheme: 'light' } },
-    { name: 'tablet-dark', use: { ...TABLET, colorScheme: 'dark' } },
+    { name: 'tablet-light', testIgnore: [], use: { ...TABLET, colorScheme: 'light' } },
+    { name: 'tablet-dark', testIgnore: [], use: { ...TABLET, colorScheme: 'dark' } },
   ],
 })

@@ -7,7 +7,6 @@ import { pressButton } from '../support/pressButton'
 const SMALLEST_SPLIT_VIEWPORT = { width: 768, height: 1024 }
 
 test('lists beside their details on an upright tablet', async ({ phone }) => {
-  test.skip(!test.info().project.name.startsWith('tablet'), 'A phone has no split view.')
   await phone.setViewportSize(SMALLEST_SPLIT_VIEWPORT)
   await signInDemoRider(phone)
   await expect(phone.getByRole('slider')).toBeVisible()
