@@ -17,7 +17,7 @@ export function createFakeServices({ apiUrl, startT, WebSocket, ...overrides }) 
     sensors: createFakeSensors(),
     secureStorage: createFakeSecureStorage(),
     fileSystem: createFakeFileSystem(),
-    mediaPicker: { pickMedia: async () => [] },
+    mediaPicker: { pickMedia: async () => [], captureMedia: async () => [] },
     networkStatus,
     transport: createFakeTransport(networkStatus, WebSocket),
     billing: createFakeBilling(),

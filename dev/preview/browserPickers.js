@@ -8,6 +8,12 @@ export async function pickMedia({ allowsVideo, maxCount }) {
   return Promise.all(files.slice(0, maxCount).map(describeMedia))
 }
 
+/** A desktop browser ignores `capture` and opens its file dialog. */
+export async function captureMedia({ kind }) {
+  const files = await openFileDialog({ accept: kind === 'video' ? 'video/*' : 'image/*', capture: 'environment' })
+  return Promise.all(files.map(describeMedia))
+}
+
 function openFileDialog(attributes) {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file', ...attributes })

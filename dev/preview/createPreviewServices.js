@@ -4,7 +4,7 @@ import { createFakeFileSystem, createFakeSecureStorage } from '../fakes/fakeStor
 import { createBrowserBasemap } from './browserBasemap'
 import { BrowserDateTimePicker } from './BrowserDateTimePicker'
 import { BrowserMapView } from './BrowserMapView'
-import { chooseFiles, pickMedia } from './browserPickers'
+import { captureMedia, chooseFiles, pickMedia } from './browserPickers'
 import { openBrowserStorage } from './browserStorage'
 import { BrowserVideoPlayer } from './BrowserVideoPlayer'
 import { connectBrowserLinks } from './connectBrowserLinks'
@@ -25,7 +25,7 @@ export async function createPreviewServices() {
     networkStatus,
     secureStorage: createFakeSecureStorage(entries),
     fileSystem: createFakeFileSystem({ entries, chooseFiles }),
-    mediaPicker: { pickMedia },
+    mediaPicker: { pickMedia, captureMedia },
     locale: {
       getLanguageTags: () => [...navigator.languages],
       getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,

@@ -3,7 +3,7 @@ import { uploadSession } from '../../dev/seed/uploadSession'
 import { createApiRider, signUpRider } from '../support/accounts'
 import { expect, openScreen, restartApp, setAirplaneMode, test } from '../support/fixtures'
 import { createPhotoFile, createVideoFile, getBubble, getImageWidth, sendText } from '../support/messages'
-import { pickFiles } from '../support/pickFiles'
+import { pickFromLibrary } from '../support/pickFiles'
 import { pressButton } from '../support/pressButton'
 
 async function openChat(phone, otherPhone) {
@@ -59,7 +59,7 @@ test('a photo and a video reach the other rider, past a damaged file', async ({ 
   const otherPhone = await openPhone()
   await openChat(phone, otherPhone)
   const damagedFile = { name: 'damaged.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a photo') }
-  await pickFiles(phone, 'Send a photo or video', [damagedFile, createPhotoFile(), createVideoFile()])
+  await pickFromLibrary(phone, 'Send a photo or video', [damagedFile, createPhotoFile(), createVideoFile()])
   await expect(phone.getByText(/That file is damaged/)).toBeVisible()
   await expect(phone.getByRole('button', { name: 'Not sent' })).toHaveCount(1)
 

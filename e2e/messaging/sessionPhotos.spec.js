@@ -4,7 +4,7 @@ import { signIn, signUpRider } from '../support/accounts'
 import { expect, openScreen, restartApp, setAirplaneMode, test } from '../support/fixtures'
 import { addSession } from '../support/logbook'
 import { createPhotoFile, getImageWidth } from '../support/messages'
-import { pickFiles } from '../support/pickFiles'
+import { pickFromLibrary } from '../support/pickFiles'
 
 test('a photo added to a session offline reaches a second device', async ({ phone, openPhone }) => {
   const rider = await signUpRider(phone)
@@ -12,7 +12,7 @@ test('a photo added to a session offline reaches a second device', async ({ phon
   const sessionId = await addSession(phone, { startT: Date.now() - HOUR_MS, durationSec: 300, visibility: 'private' })
   await openScreen(phone, 'SessionDetail', { sessionId })
   await openScreen(phone, 'EditSession', { sessionId })
-  await pickFiles(phone, 'Add photos', [createPhotoFile()])
+  await pickFromLibrary(phone, 'Add photos', [createPhotoFile()])
   await expect(phone.getByRole('button', { name: 'Remove photo 1' })).toBeVisible()
   await phone.getByRole('button', { name: /^Save/ }).click()
   const getPhoto = (device) => device.getByRole('button', { name: 'Open photo 1 of 1' })

@@ -6,7 +6,7 @@ import { captureScreen } from '../support/captureScreen'
 import { expect, openScreen, setAirplaneMode, test } from '../support/fixtures'
 import { addManualSession, addSession, chooseSessionAction } from '../support/logbook'
 import { createPhotoFile } from '../support/messages'
-import { pickFiles } from '../support/pickFiles'
+import { pickFromLibrary } from '../support/pickFiles'
 import { pressButton } from '../support/pressButton'
 
 const START_T = Date.UTC(2026, 7, 8, 11, 5)
@@ -91,7 +91,7 @@ test('a manual session with photos', async ({ phone }) => {
   await openSession(phone, await addManualSession(phone, session))
   await chooseSessionAction(phone, 'Edit distance and times')
   await phone.getByRole('textbox', { name: 'Distance' }).fill('12,5')
-  await pickFiles(phone, 'Add photos', [createPhotoFile(), createPhotoFile()])
+  await pickFromLibrary(phone, 'Add photos', [createPhotoFile(), createPhotoFile()])
   await expect(phone.getByRole('button', { name: 'Remove photo 2' })).toBeVisible()
   await captureScreen(phone, 'session-edit-distance')
   await phone.getByRole('button', { name: 'Save session' }).click()

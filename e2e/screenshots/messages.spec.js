@@ -4,7 +4,7 @@ import { createApiRider, signInDemoRider, signUpRider } from '../support/account
 import { captureScreen } from '../support/captureScreen'
 import { expect, openScreen, setAirplaneMode, test } from '../support/fixtures'
 import { createVideoFile, getBubble, getImageWidth, sendText } from '../support/messages'
-import { pickFiles } from '../support/pickFiles'
+import { pickFromLibrary } from '../support/pickFiles'
 
 const pressLastButton = (phone, name) => phone.getByRole('button', { name }).last().click()
 
@@ -57,7 +57,7 @@ test('empty, failed and offline states on a small phone', async ({ phone }) => {
   await captureScreen(phone, 'conversation-long-text')
 
   const damagedFile = { name: 'damaged.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a photo') }
-  await pickFiles(phone, 'Send a photo or video', [createVideoFile(), damagedFile])
+  await pickFromLibrary(phone, 'Send a photo or video', [createVideoFile(), damagedFile])
   await pressLastButton(phone, 'Not sent')
   await captureScreen(phone, 'message-failed')
   await pressLastButton(phone, 'Delete message')

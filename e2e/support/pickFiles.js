@@ -4,3 +4,9 @@ export async function pickFiles(phone, buttonName, files) {
   await phone.getByRole('button', { name: buttonName }).click()
   await (await chooser).setFiles(files)
 }
+
+/** Presses the button that offers the camera and the library, and chooses `files` in the library. */
+export async function pickFromLibrary(phone, buttonName, files) {
+  await phone.getByRole('button', { name: buttonName }).click()
+  await pickFiles(phone, 'Choose from library', files)
+}

@@ -1,7 +1,7 @@
 import { Image } from 'react-native'
 import { getVideoMetaData, Image as ImageCompressor, Video as VideoCompressor } from 'react-native-compressor'
 import RNFS from 'react-native-fs'
-import { launchImageLibrary } from 'react-native-image-picker'
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker'
 
 import { convertUriToPath } from './fileUris'
 
@@ -10,25 +10,43 @@ const VIDEO_OPTIONS = { compressionMethod: 'auto', maxSize: 1280 }
 
 /** @type {import('../services/interfaces/storage').MediaPicker} */
 export const mediaPicker = {
-  async pickMedia({ allowsVideo, maxCount, maxDurationSec = Infinity }) {
-    const { didCancel, errorCode, errorMessage, assets } = await launchImageLibrary({
+  async pickMedia({ allowsVideo, maxCount, maxDurationSec }) {
+    const response = await launchImageLibrary({
       mediaType: allowsVideo ? 'mixed' : 'photo',
       selectionLimit: maxCount,
       // JPEG and H.264 in place of HEIC and HEVC.
       assetRepresentationMode: 'compatible',
     })
-    if (didCancel) return []
-    if (errorCode) throw new Error(`launchImageLibrary failed with ${errorCode}: ${errorMessage}`)
-
-    const media = []
-    // Older Android pickers ignore selectionLimit. Compressing one file at a time bounds the memory.
-    for (const asset of assets.slice(0, maxCount)) {
-      const item = await (asset.type?.startsWith('video/') ? prepareVideo(asset, maxDurationSec) : preparePhoto(asset))
-      const { size } = await RNFS.stat(convertUriToPath(item.uri))
-      media.push({ ...item, byteCount: Number(size) })
-    }
-    return media
+    // Older Android pickers ignore selectionLimit.
+    return prepareAssets(readAssets(response).slice(0, maxCount), maxDurationSec)
   },
+
+  // Android's camera intents take either a photo or a video, so `kind` is chosen beforehand.
+  async captureMedia({ kind, maxDurationSec }) {
+    const response = await launchCamera({
+      mediaType: kind,
+      durationLimit: maxDurationSec,
+      presentationStyle: 'fullScreen',
+    })
+    return prepareAssets(readAssets(response), maxDurationSec)
+  },
+}
+
+// The library reports a cancellation and a failure by resolving.
+function readAssets({ didCancel, errorCode, errorMessage, assets }) {
+  if (errorCode) throw new Error(`react-native-image-picker failed with ${errorCode}: ${errorMessage}`)
+  return didCancel ? [] : assets
+}
+
+// Compressing one file at a time bounds the memory.
+async function prepareAssets(assets, maxDurationSec) {
+  const media = []
+  for (const asset of assets) {
+    const item = await (asset.type?.startsWith('video/') ? prepareVideo(asset, maxDurationSec) : preparePhoto(asset))
+    const { size } = await RNFS.stat(convertUriToPath(item.uri))
+    media.push({ ...item, byteCount: Number(size) })
+  }
+  return media
 }
 
 async function preparePhoto(asset) {
@@ -38,7 +56,9 @@ async function preparePhoto(asset) {
 }
 
 async function prepareVideo({ uri, type, width, height, duration }, maxDurationSec) {
-  if (duration > maxDurationSec) return { kind: 'video', uri, mimeType: type, width, height, durationSec: duration }
+  // A recording that stops at the limit runs a few frames over it.
+  if (Math.round(duration) > maxDurationSec)
+    return { kind: 'video', uri, mimeType: type, width, height, durationSec: duration }
   const compressedUri = await VideoCompressor.compress(uri, VIDEO_OPTIONS)
   // Android's picker truncates the duration to whole seconds.
   const metadata = await getVideoMetaData(compressedUri)

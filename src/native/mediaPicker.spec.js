@@ -3,7 +3,7 @@ import '../../dev/test/nativeLibraries'
 import { Image } from 'react-native'
 import { getVideoMetaData, Image as ImageCompressor, Video as VideoCompressor } from 'react-native-compressor'
 import RNFS from 'react-native-fs'
-import { launchImageLibrary } from 'react-native-image-picker'
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker'
 
 import { mediaPicker } from './mediaPicker'
 
@@ -13,6 +13,11 @@ const VIDEO = { uri: 'file:///tmp/a.mov', type: 'video/quicktime', width: 3840, 
 function pickMedia(response) {
   launchImageLibrary.mockResolvedValue(response)
   return mediaPicker.pickMedia({ allowsVideo: true, maxCount: 2, maxDurationSec: 60 })
+}
+
+function captureMedia(kind, response) {
+  launchCamera.mockResolvedValue(response)
+  return mediaPicker.captureMedia({ kind, maxDurationSec: 60 })
 }
 
 beforeEach(() => {
@@ -59,4 +64,24 @@ it('returns nothing when the rider cancels', async () => {
 
 it('rejects when the picker resolves with an error code', async () => {
   await expect(pickMedia({ errorCode: 'others', errorMessage: 'unsupported file' })).rejects.toThrow('unsupported file')
+})
+
+it('compresses a photo from the camera', async () => {
+  expect(await captureMedia('photo', { assets: [PHOTO] })).toMatchObject([{ kind: 'photo', uri: 'file:///tmp/b.jpg' }])
+})
+
+it('makes the camera stop a video at maxDurationSec', async () => {
+  await captureMedia('video', { didCancel: true })
+
+  expect(launchCamera).toHaveBeenCalledWith(expect.objectContaining({ mediaType: 'video', durationLimit: 60 }))
+})
+
+it('compresses a video that runs a few frames over maxDurationSec', async () => {
+  expect(await captureMedia('video', { assets: [{ ...VIDEO, duration: 60.07 }] })).toMatchObject([
+    { uri: 'file:///tmp/b.mp4' },
+  ])
+})
+
+it('rejects on a device without a camera', async () => {
+  await expect(captureMedia('photo', { errorCode: 'camera_unavailable' })).rejects.toThrow('camera_unavailable')
 })

@@ -51,6 +51,7 @@ export function BugReportScreen({ navigation }) {
       />
       <Card title={t('bugReport.screenshots')}>
         <PhotoPicker
+          isLibraryOnly
           photoIds={screenshotIds.value}
           onChange={screenshotIds.onChange}
           maxCount={MAX_SCREENSHOT_COUNT}

@@ -12,14 +12,14 @@ import { useDiscardPrompt } from '../../ui/useDiscardPrompt'
 export function EditProfileScreen({ navigation }) {
   const { t } = useTranslation()
   const [user, changeSettings] = useAccountSettings()
-  const { pickMedia, isPicking } = usePickMedia()
+  const photoLabel = user.avatarMediaId ? t('settings.changePhoto') : t('settings.addPhoto')
+  const { pickMedia, isPicking, sourceSheet } = usePickMedia({
+    title: photoLabel,
+    onPicked: ([avatarMediaId]) => changeSettings({ avatarMediaId }),
+  })
   const { control, formState, handleSubmit } = useForm({ defaultValues: { displayName: user.displayName } })
   const { discardSheet, allowLeaving } = useDiscardPrompt(formState.isDirty)
 
-  const pickAvatar = async () => {
-    const [avatarMediaId] = await pickMedia()
-    if (avatarMediaId) changeSettings({ avatarMediaId })
-  }
   const submitForm = handleSubmit(({ displayName }) => {
     changeSettings({ displayName: displayName.trim() })
     allowLeaving()
@@ -35,9 +35,9 @@ export function EditProfileScreen({ navigation }) {
             variant="secondary"
             size="small"
             icon="camera-outline"
-            label={user.avatarMediaId ? t('settings.changePhoto') : t('settings.addPhoto')}
+            label={photoLabel}
             isLoading={isPicking}
-            onPress={pickAvatar}
+            onPress={pickMedia}
           />
           {user.avatarMediaId && (
             <Button
@@ -53,6 +53,7 @@ export function EditProfileScreen({ navigation }) {
       <Card isFlush>
         <ListRow icon="email-outline" title={user.email} subtitle={t('settings.emailHint')} />
       </Card>
+      {sourceSheet}
       {discardSheet}
     </Screen>
   )

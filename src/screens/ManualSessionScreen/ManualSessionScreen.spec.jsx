@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { flushPromises } from '../../../dev/test/flushPromises'
+import { pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
 import { buildPickedPhoto } from '../../../dev/test/testMedia'
 import { TEST_USER } from '../../../dev/test/testRuntime'
@@ -67,6 +68,7 @@ test('a picked photo is saved with the session', async () => {
   const { services } = await renderForm({ services: { mediaPicker: { pickMedia: async () => [buildPickedPhoto()] } } })
 
   await fillAndPress('Add photos', { Hours: '1' })
+  await pressButton('Choose from library')
   await screen.findByRole('button', { name: 'Remove photo 1' })
   await fillAndSave({})
 

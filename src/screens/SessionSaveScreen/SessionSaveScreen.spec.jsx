@@ -47,6 +47,7 @@ test('a picked photo is saved with the session', async () => {
   services.mediaPicker.pickMedia = async () => [buildPickedPhoto()]
 
   await pressButton('Add photos')
+  await pressButton('Choose from library')
   await screen.findByRole('button', { name: 'Remove photo 1' })
   await pressButton('Save session')
 

@@ -34,9 +34,17 @@
  * @property {number} width
  * @property {number} height
  * @property {number | null} durationSec
+ */
+
+/**
+ * Both resolve to an empty list if the rider cancels. A video longer than `maxDurationSec`, to the nearest second, is
+ * returned uncompressed, for the caller to refuse.
+ *
  * @typedef {object} MediaPicker
- * @property {(options: { allowsVideo: boolean, maxCount: number, maxDurationSec?: number }) => Promise<PickedMedia[]>} pickMedia
- *   A video longer than `maxDurationSec` is returned uncompressed, for the caller to refuse.
+ * @property {(options: { allowsVideo: boolean, maxCount: number, maxDurationSec: number }) => Promise<PickedMedia[]>} pickMedia
+ *   Opens the photo library.
+ * @property {(options: { kind: 'photo' | 'video', maxDurationSec: number }) => Promise<PickedMedia[]>} captureMedia
+ *   Opens the camera for one photo or video.
  */
 
 /**

@@ -13,16 +13,17 @@ import { usePickMedia } from './usePickMedia'
 const TILE_SIZE = 92
 
 /** A form field for up to `maxCount` photos. A picked photo is already stored and queued when `onChange` names it. */
-export function PhotoPicker({ photoIds, onChange, maxCount = 10, label }) {
+export function PhotoPicker({ photoIds, onChange, maxCount = 10, label, isLibraryOnly }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const styles = useStyles(createStyles)
-  const { pickMedia, isPicking } = usePickMedia()
   const addLabel = label ?? t('media.addPhotos', { count: maxCount })
-  const addPhotos = async () => {
-    const addedIds = await pickMedia({ maxCount: maxCount - photoIds.length })
-    if (addedIds.length > 0) onChange([...photoIds, ...addedIds])
-  }
+  const { pickMedia, isPicking, sourceSheet } = usePickMedia({
+    title: addLabel,
+    maxCount: maxCount - photoIds.length,
+    isLibraryOnly,
+    onPicked: (addedIds) => onChange([...photoIds, ...addedIds]),
+  })
   return (
     <View style={styles.tiles}>
       {photoIds.map((mediaId, index) => (
@@ -35,7 +36,7 @@ export function PhotoPicker({ photoIds, onChange, maxCount = 10, label }) {
         />
       ))}
       {photoIds.length < maxCount && (
-        <Touchable aria-label={addLabel} disabled={isPicking} onPress={addPhotos} style={styles.addTile}>
+        <Touchable aria-label={addLabel} disabled={isPicking} onPress={pickMedia} style={styles.addTile}>
           {isPicking ? (
             <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
           ) : (
@@ -46,6 +47,7 @@ export function PhotoPicker({ photoIds, onChange, maxCount = 10, label }) {
           </AppText>
         </Touchable>
       )}
+      {sourceSheet}
     </View>
   )
 }

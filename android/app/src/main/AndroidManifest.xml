@@ -12,6 +12,9 @@
     <uses-permission android:name="android.permission.ACCESS_BACKGROUND_LOCATION" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
+    <!-- The system's camera app needs no permission, but refuses an app that declares this one without holding it. -->
+    <uses-permission android:name="android.permission.CAMERA" tools:node="remove" />
+
     <!-- A tablet without GPS can still show the logbook and the wind. -->
     <uses-feature android:name="android.hardware.location.gps" android:required="false" />
 

@@ -16,7 +16,6 @@ export function MessageComposer({ conversationId }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const styles = useStyles(createStyles)
-  const { pickMedia, isPicking } = usePickMedia()
   const draft = useSelector((state) => selectDraft(state, conversationId))
   const setDraft = (text) => dispatch(draftChanged({ id: conversationId, text }))
   const text = draft.trim()
@@ -26,10 +25,15 @@ export function MessageComposer({ conversationId }) {
     setDraft('')
     if (!(await dispatch(queueMessage({ conversationId, text })))) setDraft(draft)
   }
-  const sendMedia = async () => {
-    for (const mediaId of await pickMedia({ maxCount: MAX_ATTACHMENT_COUNT, allowsVideo: true }))
-      await dispatch(queueMessage({ conversationId, mediaId }))
+  const sendMedia = async (mediaIds) => {
+    for (const mediaId of mediaIds) await dispatch(queueMessage({ conversationId, mediaId }))
   }
+  const { pickMedia, isPicking, sourceSheet } = usePickMedia({
+    title: t('messages.attach'),
+    maxCount: MAX_ATTACHMENT_COUNT,
+    allowsVideo: true,
+    onPicked: sendMedia,
+  })
 
   return (
     <View style={styles.composer}>
@@ -46,13 +50,14 @@ export function MessageComposer({ conversationId }) {
       <Composer
         placeholder={t('messages.placeholder')}
         leading={
-          <IconButton icon="image-outline" label={t('messages.attach')} disabled={isPicking} onPress={sendMedia} />
+          <IconButton icon="camera-outline" label={t('messages.attach')} disabled={isPicking} onPress={pickMedia} />
         }
         value={draft}
         onChangeText={setDraft}
         canSend={text !== '' && !isTooLong}
         onSend={sendText}
       />
+      {sourceSheet}
     </View>
   )
 }
