@@ -1,12 +1,14 @@
 import { createNavigatorFactory, useNavigationBuilder } from '@react-navigation/native'
 import { NativeStackView } from '@react-navigation/native-stack'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Dimensions, useWindowDimensions, View } from 'react-native'
+import { shallowEqual } from 'react-redux'
 
 import { EmptyState, useStyles } from '../ui'
 import { OpenDetailContext } from '../ui/openDetail'
 import { ScreenVisibilityContext } from '../ui/screenVisibility'
-import { splitRoutes } from './splitRoutes'
+import { assignDetailPanes, splitRoutes } from './splitRoutes'
 import { createSplitStackRouter } from './splitStackRouter'
 
 const MIN_SPLIT_WIDTH = 768
@@ -15,22 +17,34 @@ const isSplit = () => Dimensions.get('window').width >= MIN_SPLIT_WIDTH
 
 /** A native stack that, on a wide window, shows detail screens beside their list. See `splitRoutes`. */
 function SplitStackNavigator(props) {
-  const { t } = useTranslation()
-  const styles = useStyles(createStyles)
-  const isWide = useWindowDimensions().width >= MIN_SPLIT_WIDTH
-  const { state, descriptors, navigation, describe, render } = useNavigationBuilder(createSplitStackRouter, {
+  const { render, state, descriptors, navigation, describe } = useNavigationBuilder(createSplitStackRouter, {
     ...props,
     isSplit,
   })
-  const getPane = (route) => descriptors[route.key].options.pane
-  const groups = splitRoutes(state.routes, (route) => (isWide ? getPane(route) : 'main'))
+  return render(<SplitStackView state={state} descriptors={descriptors} navigation={navigation} describe={describe} />)
+}
+
+function SplitStackView({ state, descriptors, navigation, describe }) {
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  const isWide = useWindowDimensions().width >= MIN_SPLIT_WIDTH
+  const getPane = useAssignedPanes(state.routes, (route) => descriptors[route.key].options.pane, isWide)
+  const groups = splitRoutes(state.routes, getPane)
   const topGroup = groups.at(-1)
   const primaryPane = getPane(topGroup.primaryRoute)
   const hasList = isWide && primaryPane === 'list'
   const openDetail = topGroup.detailRoutes[0] ?? null
   const hasDetailPane = hasList || openDetail !== null
-  const isDetailPaneWide = hasDetailPane && primaryPane !== 'main'
-  const visibleRoutes = [topGroup.primaryRoute, topGroup.detailRoutes.at(-1)]
+  const isPrimaryVisible = isWide || !hasDetailPane
+  const visibleRoutes = [isPrimaryVisible && topGroup.primaryRoute, topGroup.detailRoutes.at(-1)]
+
+  const getPaneStyles = () => {
+    if (!hasDetailPane) return { primary: styles.widePane, detail: styles.hidden }
+    if (!isPrimaryVisible) return { primary: styles.hidden, detail: styles.widePane }
+    if (primaryPane === 'main') return { primary: styles.widePane, detail: [styles.narrowPane, styles.divider] }
+    return { primary: styles.narrowPane, detail: [styles.widePane, styles.divider] }
+  }
+  const paneStyles = getPaneStyles()
 
   const renderStack = (routes) => (
     <NativeStackView
@@ -50,24 +64,27 @@ function SplitStackNavigator(props) {
       </View>
     ))
 
-  return render(
+  return (
     <View style={styles.panes}>
-      <View style={isDetailPaneWide ? styles.narrowPane : styles.widePane}>
+      <View style={paneStyles.primary}>
         <OpenDetailContext value={hasList ? openDetail : undefined}>
           {renderStack(groups.map((group) => group.primaryRoute))}
         </OpenDetailContext>
       </View>
-      <View
-        style={[
-          isDetailPaneWide ? styles.widePane : styles.narrowPane,
-          hasDetailPane ? styles.detailPane : styles.hidden,
-        ]}
-      >
+      <View style={paneStyles.detail}>
         {detailStacks}
-        {hasList && !openDetail && <EmptyState icon="gesture-tap" message={t('common.selectItem')} />}
+        {hasList && !openDetail && <EmptyState icon="page-layout-sidebar-left" message={t('common.emptyDetail')} />}
       </View>
-    </View>,
+    </View>
   )
+}
+
+/** Returns a function from a route to its pane. See `assignDetailPanes`. */
+function useAssignedPanes(routes, getDeclaredPane, isWide) {
+  const [previousPanes, setPreviousPanes] = useState({})
+  const panes = assignDetailPanes(routes, getDeclaredPane, { previousPanes, isWide })
+  if (!shallowEqual(panes, previousPanes)) setPreviousPanes(panes)
+  return (route) => panes[route.key] ?? getDeclaredPane(route)
 }
 
 function provideVisibility(descriptors, routes, visibleRoutes) {
@@ -89,5 +106,5 @@ const createStyles = ({ colors }) => ({
   narrowPane: { width: '38%', minWidth: 360, maxWidth: 440 },
   widePane: { flex: 1 },
   hidden: { display: 'none' },
-  detailPane: { borderLeftWidth: 1, borderLeftColor: colors.outline },
+  divider: { borderLeftWidth: 1, borderLeftColor: colors.outline },
 })

@@ -9,8 +9,10 @@ setUpMockApi()
 
 const listRouteNames = () => navigationRef.getRootState().routes.map(({ name }) => name)
 
+const setWindowWidth = (width) => Dimensions.set({ window: { ...Dimensions.get('window'), width } })
+
 function renderSettings(width) {
-  Dimensions.set({ window: { ...Dimensions.get('window'), width } })
+  setWindowWidth(width)
   return renderApp({ route: 'Settings' })
 }
 
@@ -42,4 +44,41 @@ test('a detail keeps its input while a full-window screen covers it', async () =
   await act(async () => navigationRef.navigate('LiveCounter'))
   await act(async () => navigationRef.goBack())
   expect(screen.getByDisplayValue('Ana')).toBeOnTheScreen()
+})
+
+test('a detail keeps its input when the window becomes narrow', async () => {
+  await renderSettings(960)
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Ana')
+  await act(async () => setWindowWidth(600))
+  expect(screen.getByDisplayValue('Ana')).toBeVisible()
+})
+
+test('a detail keeps its input when the window becomes wide', async () => {
+  await renderSettings(600)
+  await act(async () => navigationRef.navigate('EditProfile'))
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Ana')
+  await act(async () => setWindowWidth(960))
+  expect(screen.getByDisplayValue('Ana')).toBeVisible()
+})
+
+test('a detail covers its list when the window becomes narrow', async () => {
+  await renderSettings(960)
+  await act(async () => setWindowWidth(600))
+  expect(screen.queryByText('Units')).toBeNull()
+})
+
+test('closing a detail in a window that became narrow shows its list', async () => {
+  await renderSettings(960)
+  await act(async () => setWindowWidth(600))
+  await act(async () => navigationRef.goBack())
+  expect(screen.getByText('Units')).toBeVisible()
+})
+
+test('a screen opened from a detail in a window that became narrow keeps the input below it', async () => {
+  await renderSettings(960)
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Ana')
+  await act(async () => setWindowWidth(600))
+  await act(async () => navigationRef.navigate('About'))
+  await act(async () => navigationRef.goBack())
+  expect(screen.getByDisplayValue('Ana')).toBeVisible()
 })

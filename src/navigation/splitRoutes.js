@@ -16,3 +16,17 @@ export function splitRoutes(routes, getPane) {
   }
   return groups
 }
+
+/**
+ * Returns the pane of each detail route by its key: `detail` if it opened in a wide window, else `main`. A detail that
+ * opens above another shares its pane. `previousPanes` are retained across a resize, because a screen that changes
+ * panes is remounted and loses its input.
+ */
+export function assignDetailPanes(routes, getPane, { previousPanes, isWide }) {
+  const panes = {}
+  routes.forEach((route, index) => {
+    if (getPane(route) !== 'detail') return
+    panes[route.key] = previousPanes[route.key] ?? panes[routes[index - 1]?.key] ?? (isWide ? 'detail' : 'main')
+  })
+  return panes
+}
