@@ -15,17 +15,18 @@ const CASE = {
   author: TOMAS,
   text: 'Kites at half price',
   mediaIds: [],
-  isHidden: true,
   reportCount: 3,
   reasons: ['spam'],
 }
 
 it.each([
-  ['Hide', 'hidden'],
-  ['Restore', 'restored'],
-])('%s decides the case and removes it from the queue', async (label, status) => {
+  ['Hide', false, 'hidden'],
+  ['Keep visible', false, 'restored'],
+  ['Keep hidden', true, 'hidden'],
+  ['Restore', true, 'restored'],
+])('%s decides the case and removes it from the queue', async (label, isHidden, status) => {
   const decisions = recordRequestBodies(api, 'put', '/api/moderation/cases/spam')
-  api.respond('get', '/api/moderation/cases', buildPage([CASE]))
+  api.respond('get', '/api/moderation/cases', buildPage([{ ...CASE, isHidden }]))
   await renderApp({ route: 'Moderation', user: { role: 'moderator' } })
   await screen.findByText(CASE.text)
   api.respond('get', '/api/moderation/cases', buildPage([]))

@@ -45,7 +45,7 @@ export function CaseCard({ moderationCase }) {
         <Button
           variant="secondary"
           size="small"
-          label={t('moderation.restore')}
+          label={isHidden ? t('moderation.restore') : t('moderation.keepVisible')}
           disabled={isLoading}
           onPress={() => sendDecision('restored')}
           style={styles.fill}
@@ -54,7 +54,7 @@ export function CaseCard({ moderationCase }) {
           <Button
             variant="danger"
             size="small"
-            label={t('moderation.hide')}
+            label={isHidden ? t('moderation.keepHidden') : t('moderation.hide')}
             disabled={isLoading}
             onPress={() => sendDecision('hidden')}
             style={styles.fill}
