@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto'
-
 import { getField, submitSignInForm } from '../support/accountForms'
 import { createEmailAddress, revokeTokens, signInDemoRider, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
@@ -8,10 +6,13 @@ import { pressButton } from '../support/pressButton'
 
 const NAMES_BY_SCREEN = {
   EditProfile: 'profile',
+  SportSettings: 'sports',
+  HomeRegion: 'home-region',
   UnitSettings: 'units',
   NotificationSettings: 'notifications',
   Password: 'password',
   About: 'about',
+  CoastlineLicense: 'coastline-license',
   BugReport: 'bug-report',
   DeleteAccount: 'delete-account',
 }
@@ -79,10 +80,18 @@ test('a narrow phone with a long name, signed out by the server', async ({ phone
 })
 
 test('bug reports', async ({ phone }) => {
-  const moderator = await signUpRider(phone, { role: 'moderator' })
+  await signUpRider(phone, { role: 'moderator' })
   const text = 'After I merged two sessions, the speed chart stayed empty until I opened the session again.'
-  const report = { text, screenshotIds: [], appVersion: '1.0.0', deviceDescription: 'Pixel 8, Android 16' }
-  await moderator.request('PUT', `/api/bug-reports/${randomUUID()}`, report)
+  await openScreen(phone, 'BugReport')
+  await phone.getByRole('textbox', { name: 'What went wrong?' }).fill(text)
+  await pressButton(phone, 'Back')
+  await captureScreen(phone, 'discard-prompt')
+  await pressButton(phone, 'Keep editing')
+  const uploadResponse = phone.waitForResponse((response) => response.url().includes('/api/bug-reports/'))
+  await pressButton(phone, 'Send report')
+  await uploadResponse
+  await captureScreen(phone, 'bug-report-sent')
+  await pressButton(phone, 'Done')
   await openScreen(phone, 'BugReports')
   await expect(phone.getByText(text).first()).toBeVisible()
   await captureScreen(phone, 'bug-reports')

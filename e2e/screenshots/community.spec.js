@@ -1,13 +1,14 @@
 import { signIn, signInDemoRider, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { expect, openScreen, restartApp, setAirplaneMode, test } from '../support/fixtures'
+import { pressButton } from '../support/pressButton'
 
 const findButton = (phone, name) => phone.getByRole('button', { name }).filter({ visible: true }).first()
 
 test('feed, comments and inbox', async ({ phone }) => {
   await signInDemoRider(phone)
   await expect(findButton(phone, /\d comments?$/)).toBeVisible()
-  if (test.info().project.name.startsWith('tablet')) await expect(phone.getByRole('slider')).toBeVisible()
+  if (test.info().project.name === 'tablet') await expect(phone.getByRole('slider')).toBeVisible()
   await expect(phone.getByText('© OpenStreetMap contributors').nth(1)).toBeAttached()
   await captureScreen(phone, 'feed')
   await findButton(phone, /Top speed/).click()
@@ -16,13 +17,18 @@ test('feed, comments and inbox', async ({ phone }) => {
   await findButton(phone, 'Add a comment').click()
   await expect(phone.getByRole('textbox', { name: 'Add a comment' })).toBeVisible()
   await captureScreen(phone, 'comments')
+  await findButton(phone, 'Comment options').click()
+  await captureScreen(phone, 'comment-menu')
+  await pressButton(phone, 'Report')
+  await captureScreen(phone, 'comment-report')
+  await pressButton(phone, 'Close')
   await openScreen(phone, 'Notifications')
   await expect(phone.getByText(/commented on your session/).first()).toBeVisible()
   await captureScreen(phone, 'notifications')
   await setAirplaneMode(phone, true)
   await restartApp(phone)
   await expect(phone.getByText(/You are offline/)).toBeVisible()
-  await captureScreen(phone, 'feed-offline')
+  await captureScreen(phone, 'feed-stored')
 })
 
 test('finding riders', async ({ phone }) => {
@@ -31,15 +37,23 @@ test('finding riders', async ({ phone }) => {
   await captureScreen(phone, 'feed-new-rider')
   await findButton(phone, 'Find riders').click()
   await captureScreen(phone, 'rider-search')
+  await phone.getByRole('searchbox').fill('zzyzx')
+  await expect(phone.getByText(/No rider is called/)).toBeVisible()
+  await captureScreen(phone, 'rider-search-no-match')
   await phone.getByRole('searchbox').fill('noah de')
   await findButton(phone, /Noah de Vries Kitesurf · Kitefoil/).click()
   await expect(phone.getByRole('heading', { name: 'Records' })).toBeVisible()
   await captureScreen(phone, 'rider-profile')
   await findButton(phone, /^Followers/).click()
   await captureScreen(phone, 'rider-followers')
+  await phone.evaluate(() => window.gustline.navigationRef.goBack())
+  await findButton(phone, 'Block this rider').click()
+  await captureScreen(phone, 'rider-block')
+  await pressButton(phone, 'Block')
+  await expect(phone.getByText('Noah de Vries is blocked.')).toBeVisible()
   await openScreen(phone, 'BlockedRiders')
-  await expect(phone.getByText(/You have blocked nobody/)).toBeVisible()
-  await captureScreen(phone, 'blocked-riders-empty')
+  await expect(findButton(phone, 'Unblock')).toBeVisible()
+  await captureScreen(phone, 'blocked-riders')
 })
 
 test('follow requests', async ({ phone }) => {

@@ -4,6 +4,7 @@ import { expect, getApiUrl, openScreen, setAirplaneMode, test } from '../support
 import { addSilence, followEachOther, openBrowser, shareSimulatedRide } from '../support/live'
 import { pressButton } from '../support/pressButton'
 import { advanceTime, openRecordTab, startRide } from '../support/rides'
+import { saveShareCard } from '../support/saveShareCard'
 
 test('Tracking page', async ({ phone, browser }) => {
   const rider = await createApiRider(phone, { displayName: 'Tomás Kessler' })
@@ -23,9 +24,7 @@ test('Tracking page', async ({ phone, browser }) => {
   await capturePage('tracking-sos')
   await expect(page.getByText('SOS: Tomás Kessler needs help')).toBeVisible()
   await rider.request('PUT', `/api/sos/${sessionId}`, { occurredT: Date.now(), isSafe: true })
-  await page.goto(`${page.url()}/card.png`)
-  await page.screenshot({ path: `screenshots/${test.info().project.name}/tracking-card.png` })
-  await page.goBack()
+  await saveShareCard(page, 'tracking')
   await report({ token: null })
   await capturePage('tracking-none')
   await report({ fix: null })
@@ -40,6 +39,7 @@ test('Tracking page', async ({ phone, browser }) => {
   await page.mouse.up()
   await expect(page.getByRole('img', { name: /^Map/ })).toHaveAttribute('aria-busy', 'false')
   await captureScreen(page, 'tracking-zoomed-out')
+  await page.context().close()
 })
 
 test('Sharing controls', async ({ phone }) => {

@@ -64,6 +64,11 @@ test('session page', async ({ phone }) => {
   await captureScreen(phone, 'session-detail-large-map')
   await phone.getByRole('button', { name: 'Session options' }).click()
   await captureScreen(phone, 'session-menu')
+  await phone
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Delete/ })
+    .click()
+  await captureScreen(phone, 'session-delete')
 })
 
 test('session page of other kinds', async ({ phone }) => {

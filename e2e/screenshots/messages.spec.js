@@ -23,6 +23,10 @@ test('conversations', async ({ phone }) => {
   await pressLastButton(phone, 'Rename group')
   await captureScreen(phone, 'conversation-rename')
   await pressLastButton(phone, 'Close')
+  await pressLastButton(phone, 'Add riders')
+  await phone.getByRole('checkbox').last().click()
+  await captureScreen(phone, 'group-add-members')
+  await pressLastButton(phone, 'Back')
   await pressLastButton(phone, 'Back')
   await pressLastButton(phone, 'Back')
 
@@ -39,7 +43,7 @@ test('conversations', async ({ phone }) => {
 })
 
 test('empty, failed and offline states on a small phone', async ({ phone }) => {
-  if (test.info().project.name.startsWith('phone')) await phone.setViewportSize({ width: 320, height: 700 })
+  if (test.info().project.name !== 'tablet') await phone.setViewportSize({ width: 320, height: 700 })
   const rider = await signUpRider(phone)
   await phone.getByRole('tab', { name: 'Messages' }).click()
   await expect(phone.getByRole('button', { name: 'Find riders' })).toBeVisible()
@@ -55,6 +59,9 @@ test('empty, failed and offline states on a small phone', async ({ phone }) => {
   await pressLastButton(phone, /Saturday downwinder/)
   await expect(phone.getByText('Not visible to you')).toBeVisible()
   await captureScreen(phone, 'conversation-long-text')
+  await pressLastButton(phone, 'Send a photo or video')
+  await captureScreen(phone, 'media-source')
+  await pressLastButton(phone, 'Close')
 
   const damagedFile = { name: 'damaged.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a photo') }
   await pickFromLibrary(phone, 'Send a photo or video', [createVideoFile(), damagedFile])
@@ -64,7 +71,7 @@ test('empty, failed and offline states on a small phone', async ({ phone }) => {
   await expect(phone.getByText(/That file is damaged/)).toHaveCount(0)
   await setAirplaneMode(phone, true)
   await sendText(phone, 'Leaving now, keep a place for me')
-  await captureScreen(phone, 'conversation-offline')
+  await captureScreen(phone, 'conversation-unsent')
 })
 
 test('photos and sharing', async ({ phone }) => {

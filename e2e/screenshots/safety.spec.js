@@ -1,7 +1,9 @@
 import { addContact } from '../../dev/seed/seedContacts'
+import { MINUTE_MS } from '../../src/domain/durations'
 import { createApiRider, revokeTokens, signIn, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { expect, openScreen, setAirplaneMode, test } from '../support/fixtures'
+import { shareSimulatedRide } from '../support/live'
 import { pressButton } from '../support/pressButton'
 import { advanceTime, finishRide, openRecordTab, setLocationPermission, startRide, stopClock } from '../support/rides'
 import { sendSos, signUpRiderWithContacts } from '../support/safety'
@@ -31,6 +33,11 @@ test('contacts, and an SOS after a 401', async ({ phone }) => {
   await openScreen(phone, 'Safety')
   await waitForText(phone, 'No alerts')
   await captureScreen(phone, 'safety')
+  await pressButton(phone, 'Add a Gustline rider')
+  await waitForText(phone, 'Noah de Vries')
+  await captureScreen(phone, 'safety-contact-rider')
+  await pressButton(phone, 'Noah de Vries')
+  await captureScreen(phone, 'safety-contact-rider-form')
   await startRide(phone)
   await revokeTokens(phone)
   await sendSos(phone)
@@ -81,4 +88,55 @@ test('a check-in', async ({ phone }) => {
   await finishRide(phone)
   await waitForText(phone, 'Check-in not cancelled yet')
   await captureScreen(phone, 'check-in-not-cancelled')
+})
+
+test('a due and a missed check-in', async ({ phone }) => {
+  await signUpRiderWithContacts(phone)
+  await stopClock(phone)
+  await openRecordTab(phone)
+  await phone.getByRole('button', { name: /^Check-in/ }).click()
+  await phone.getByRole('button', { name: /\+1 h/ }).click()
+  await startRide(phone)
+  await waitForText(phone, 'The server has the timer')
+  // The return time is rounded up to 5 min, and the grace period is 15 min.
+  await advanceTime(phone, 66 * 60)
+  await waitForText(phone, 'Finish or extend now')
+  await captureScreen(phone, 'check-in-due')
+  await advanceTime(phone, 15 * 60)
+  await waitForText(phone, 'The alert to your contacts was due')
+  await captureScreen(phone, 'check-in-missed')
+  await phone
+    .getByRole('button', { name: /^Back by/ })
+    .last()
+    .click()
+  await captureScreen(phone, 'check-in-extend')
+})
+
+test('the card of an overdue rider', async ({ phone }) => {
+  const rider = await createApiRider(phone, { displayName: 'Léa Martin' })
+  const contact = await signUpRider(phone)
+  await addContact(rider, { name: 'Alex', riderId: contact.user.id })
+  const { sessionId } = await shareSimulatedRide(rider)
+  await rider.request('PUT', `/api/check-ins/${sessionId}`, { revision: 1, dueT: Date.now() - 16 * MINUTE_MS })
+  await openScreen(phone, 'Conversation', { riderId: rider.user.id })
+  await waitForText(phone, 'Léa Martin has not checked in')
+  await captureScreen(phone, 'overdue-card')
+  await rider.request('PUT', `/api/check-ins/${sessionId}`, { revision: 2, dueT: null })
+  await waitForText(phone, 'Léa Martin missed a check-in')
+  await captureScreen(phone, 'overdue-card-ended')
+})
+
+test('an SOS from a locked counter', async ({ phone }) => {
+  await signUpRiderWithContacts(phone)
+  await stopClock(phone)
+  await startRide(phone)
+  await pressButton(phone, 'Lock the screen')
+  await phone.getByRole('button', { name: 'Hold for SOS' }).hover()
+  await phone.mouse.down()
+  await waitForText(phone, 'Hold to cancel')
+  await phone.mouse.up()
+  await captureScreen(phone, 'sos-countdown-locked')
+  await advanceTime(phone, 5)
+  await waitForText(phone, 'Hold if you are safe')
+  await captureScreen(phone, 'sos-locked')
 })

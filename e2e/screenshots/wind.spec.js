@@ -20,7 +20,7 @@ async function openHarbourStation(phone, rider) {
 }
 
 test('spot page and reviews', async ({ phone }) => {
-  await signUpRider(phone)
+  const rider = await signUpRider(phone)
   const ride = { spotId: 'valdevaqueros', spotName: 'Valdevaqueros', startT: Date.now() - 7_200_000, durationSec: 900 }
   await openScreen(phone, 'SessionDetail', {
     sessionId: await addSession(phone, { title: 'Levante at last', ...ride }),
@@ -44,15 +44,16 @@ test('spot page and reviews', async ({ phone }) => {
   await pressButton(phone, 'Post review')
   await phone.getByRole('button', { name: /^Read all/ }).click()
   await captureScreen(phone, 'reviews')
+  await rider.request('DELETE', '/api/spots/valdevaqueros/reviews/mine')
 
   await openScreen(phone, 'Tabs', { screen: 'You' })
   await restartApp(phone)
   await setAirplaneMode(phone, true)
   await openSpot(phone, 'valdevaqueros')
-  await captureScreen(phone, 'spot-offline')
+  await captureScreen(phone, 'spot-stored')
   await openScreen(phone, 'SpotDetail', { spotId: 'bolonia' })
   await expect(getHeading(phone, 'That did not load')).toBeVisible()
-  await captureScreen(phone, 'spot-error')
+  await captureScreen(phone, 'spot-not-stored')
 })
 
 test('station', async ({ phone }) => {
