@@ -55,7 +55,7 @@ function ReplayFileInput({ ride }) {
     try {
       const { track, hasTimes } = runTask(readGpx(new Uint8Array(await file.arrayBuffer())))
       if (!hasTimes) return setMessage('This file has no times, so it cannot be replayed.')
-      ride.replayPoints = track.points.filter((point) => point.t !== null)
+      ride.replayPoints = track.points.slice().filter((point) => point.t !== null)
       const minuteCount = Math.ceil((ride.replayPoints.at(-1).t - ride.replayPoints[0].t) / MINUTE_MS)
       setMessage(`Start replays these ${minuteCount} min.`)
     } catch (error) {

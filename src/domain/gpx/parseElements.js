@@ -25,25 +25,31 @@ const PARSER_OPTIONS = {
  */
 
 /**
- * Returns the GpxElements of the document `xml`, in order. They are collected in the parser's callbacks, which is
- * faster than building its tree.
- *
- * @throws {GpxError}
+ * Returns `parseElements(xml)`, which calls `visitElement` with each GpxElement of the document `xml`, in order, and may
+ * throw a GpxError. The elements come from the parser's callbacks, which costs less than building its tree.
  */
-export function parseElements(xml) {
-  const elements = []
+export function createElementParser(visitElement) {
   const containerNames = []
   let openChild = null
+
+  function closeChild() {
+    if (openChild) visitElement(openChild)
+    openChild = null
+  }
 
   function addElement(qualifiedName, path, attributes) {
     const ancestorCount = path.getDepth() - 1
     if (ancestorCount > containerNames.length) return
+    closeChild()
     containerNames.length = ancestorCount
     const name = getLocalName(qualifiedName)
     const element = { name, parentName: containerNames[ancestorCount - 1], attributes, texts: new Map() }
-    elements.push(element)
-    openChild = CONTAINER_NAMES.has(name) ? null : element
-    if (!openChild) containerNames.push(name)
+    if (CONTAINER_NAMES.has(name)) {
+      containerNames.push(name)
+      visitElement(element)
+    } else {
+      openChild = element
+    }
   }
 
   function addText(qualifiedName, text) {
@@ -51,23 +57,29 @@ export function parseElements(xml) {
     if (openChild && !openChild.texts.has(name)) openChild.texts.set(name, text)
   }
 
-  const hasEntities = xml.includes('&')
-  const parser = new XMLParser({
-    ...PARSER_OPTIONS,
-    processEntities: hasEntities,
-    // Turns on numeric character references.
-    htmlEntities: hasEntities,
-    tagValueProcessor: addText,
-    updateTag(qualifiedName, path, attributes) {
-      addElement(qualifiedName, path, attributes)
-      // Leaves the element out of the tree.
-      return false
-    },
-  })
-  try {
-    parser.parse(xml)
-  } catch (error) {
-    throw new GpxError('gpx_malformed', error.message)
+  const createParser = (hasEntities) =>
+    new XMLParser({
+      ...PARSER_OPTIONS,
+      processEntities: hasEntities,
+      // Turns on numeric character references.
+      htmlEntities: hasEntities,
+      tagValueProcessor: addText,
+      updateTag(qualifiedName, path, attributes) {
+        addElement(qualifiedName, path, attributes)
+        // Leaves the element out of the tree.
+        return false
+      },
+    })
+  const plainParser = createParser(false)
+  const entityParser = createParser(true)
+
+  return function parseElements(xml) {
+    const parser = xml.includes('&') ? entityParser : plainParser
+    try {
+      parser.parse(xml)
+    } catch (error) {
+      throw new GpxError('gpx_malformed', error.message)
+    }
+    closeChild()
   }
-  return elements
 }

@@ -1,10 +1,12 @@
+import { PackedPoints } from '../track/PackedPoints'
 import { decodeChunks } from './decodeChunks'
-import { parseElements } from './parseElements'
+import { GpxError } from './GpxError'
+import { createElementParser } from './parseElements'
 import { readDeclaredSegment, readJump, readPoint } from './readElements'
 import { CONTINUED_ATTRIBUTE, findSlices, readSlices } from './sliceXml'
 
 function startSegment(contents) {
-  contents.segments.push({ points: [], declared: null })
+  contents.segments.push({ startIndex: contents.points.length, pointCount: 0, declared: null })
 }
 
 function getLastSegment(contents) {
@@ -14,8 +16,14 @@ function getLastSegment(contents) {
 
 function addPoint(contents, element) {
   const point = readPoint(element)
-  if (point) getLastSegment(contents).points.push(point)
-  else contents.skippedPointCount += 1
+  // In a damaged file, the parser can find a point that the first pass did not count.
+  if (point && contents.points.isFull()) throw new GpxError('gpx_malformed', 'A trkpt tag is not well-formed')
+  if (point) {
+    getLastSegment(contents).pointCount += 1
+    contents.points.push(point)
+  } else {
+    contents.skippedPointCount += 1
+  }
 }
 
 function addElement(contents, element) {
@@ -39,8 +47,9 @@ function addElement(contents, element) {
  */
 export function* parseGpx(bytes) {
   // The first pass refuses a bad file before the slow parsing starts.
-  const slices = yield* findSlices(decodeChunks(bytes))
+  const { slices, pointCount } = yield* findSlices(decodeChunks(bytes))
   const contents = {
+    points: new PackedPoints(pointCount),
     segments: [],
     waypointJumps: [],
     hasRoute: false,
@@ -48,9 +57,10 @@ export function* parseGpx(bytes) {
     activityType: '',
     skippedPointCount: 0,
   }
+  const parseElements = createElementParser((element) => addElement(contents, element))
   let parsedCount = 0
   for (const xml of readSlices(decodeChunks(bytes), slices)) {
-    parseElements(xml).forEach((element) => addElement(contents, element))
+    parseElements(xml)
     parsedCount += 1
     yield parsedCount / slices.length
   }

@@ -1,4 +1,5 @@
-import { forEachIndex } from '../tasks'
+import { forEachPoint } from '../track/forEachPoint'
+import { assembleTrack } from './assembleTrack'
 import { findSportId } from './findSportId'
 import { GpxError } from './GpxError'
 import { parseGpx } from './parseGpx'
@@ -9,7 +10,8 @@ const MIN_MOVING_MS = 1000
 
 /**
  * @typedef {object} GpxFile
- * @property {import('../track/types').Track} track Its jumps have no ids. Without `hasTimes`, see `assignTrackTimes`.
+ * @property {import('../track/types').Track} track Its points are PackedPoints, and its jumps have no ids. Without
+ *   `hasTimes`, see `assignTrackTimes`.
  * @property {boolean} hasTimes
  * @property {string} title
  * @property {string | null} sportId
@@ -22,43 +24,6 @@ export function checkGpxByteCount(byteCount) {
   if (byteCount === 0) throw new GpxError('gpx_empty', 'byteCount is 0')
   if (byteCount > MAX_BYTE_COUNT)
     throw new GpxError('gpx_too_large', `byteCount ${byteCount} exceeds ${MAX_BYTE_COUNT}`)
-}
-
-function* measureSegment({ points, declared }) {
-  if (declared) return { points, ...declared }
-  const segment = { points, startT: null, endT: null, manualDistanceM: null }
-  yield* forEachIndex(points.length, (index) => {
-    const { t } = points[index]
-    if (t === null) return
-    segment.startT ??= t
-    segment.endT = Math.max(segment.endT ?? t, t)
-  })
-  return segment
-}
-
-// Puts the segments in time order, without overlap. An untimed segment takes no time and follows its predecessor.
-function* assembleTrack(parsedSegments) {
-  const measuredSegments = []
-  let sortT = null
-  for (const parsedSegment of parsedSegments) {
-    const segment = yield* measureSegment(parsedSegment)
-    sortT = segment.startT ?? sortT
-    measuredSegments.push({ ...segment, sortT, fileIndex: measuredSegments.length })
-  }
-  measuredSegments.sort((first, second) => first.sortT - second.sortT || first.fileIndex - second.fileIndex)
-
-  const track = { points: [], segments: [] }
-  let previousEndT = measuredSegments.find((segment) => segment.startT !== null)?.startT ?? 0
-  for (const segment of measuredSegments) {
-    const startT = Math.max(previousEndT, segment.startT ?? 0)
-    previousEndT = Math.max(startT, segment.endT ?? 0)
-    yield* forEachIndex(segment.points.length, (index) => {
-      segment.points[index].segmentIndex = track.segments.length
-      track.points.push(segment.points[index])
-    })
-    track.segments.push({ startT, endT: previousEndT, manualDistanceM: segment.manualDistanceM })
-  }
-  return track
 }
 
 function createNoPointsError({ hasRoute, waypointJumps, skippedPointCount }) {
@@ -75,17 +40,15 @@ function createNoPointsError({ hasRoute, waypointJumps, skippedPointCount }) {
 export function* readGpx(bytes) {
   checkGpxByteCount(bytes.length)
   const contents = yield* parseGpx(bytes)
-  const { points, segments } = yield* assembleTrack(
-    contents.segments.filter((segment) => segment.points.length > 0 || segment.declared),
-  )
+  const { points, segments } = yield* assembleTrack(contents)
   if (points.length === 0) throw createNoPointsError(contents)
   yield* discardUnusableSpeeds(points)
 
   const hasTimes = segments.reduce((sum, { startT, endT }) => sum + endT - startT, 0) >= MIN_MOVING_MS
+  if (!hasTimes) points.fillField('t', null)
   let untimedPointCount = 0
-  yield* forEachIndex(points.length, (index) => {
-    if (!hasTimes) points[index].t = null
-    if (points[index].t === null) untimedPointCount += 1
+  yield* forEachPoint(points, ({ t }) => {
+    if (t === null) untimedPointCount += 1
   })
   const { trk, metadata, gpx } = contents.namesByParent
   return {
@@ -101,7 +64,7 @@ export function* readGpx(bytes) {
 /** Returns the untimed `track` with `durationSec` shared among its segments by point count. Its points stay untimed. */
 export function assignTrackTimes(track, { startT, durationSec }) {
   const pointCounts = track.segments.map(() => 0)
-  for (const point of track.points) pointCounts[point.segmentIndex] += 1
+  for (let index = 0; index < track.points.length; index += 1) pointCounts[track.points.at(index).segmentIndex] += 1
   const getT = (pointCount) => startT + Math.round((durationSec * 1000 * pointCount) / track.points.length)
   let precedingCount = 0
   const segments = track.segments.map((segment, index) => {

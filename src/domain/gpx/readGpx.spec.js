@@ -101,7 +101,7 @@ describe('times', () => {
     ['2022-03-27T22:32:01.1370000Z', '2022-03-27T22:32:01.137Z'],
     ['2022-03-27 22:32:01', '2022-03-27T22:32:01.000Z'],
   ])('%s is %s', (time, expectedTime) => {
-    expect(readFile(writeFile(writePoint(0, { time }) + writePoint(1))).track.points[0].t).toBe(
+    expect(readFile(writeFile(writePoint(0, { time }) + writePoint(1))).track.points.at(0).t).toBe(
       Date.parse(expectedTime),
     )
   })
@@ -139,6 +139,16 @@ describe('times', () => {
     })
   })
 
+  test('the points of segments in reverse order are sorted with them', () => {
+    const { points } = readFile(writeFile(writePoint(100) + writePoint(105), writePoints(2))).track
+    expect(points.slice().map(({ segmentIndex, lat }) => [segmentIndex, lat])).toEqual([
+      [0, 45],
+      [0, 45.0001],
+      [1, 45.01],
+      [1, 45.0105],
+    ])
+  })
+
   test('segments in reverse order keep their moving time', () => {
     expect(summarizeFile(writeFile(writePoint(100) + writePoint(105), writePoints(3))).movingSec).toBe(7)
   })
@@ -154,6 +164,7 @@ describe('bad input', () => {
     ['gpx_malformed', () => CLEAN_FILE.replace('</time>', '')],
     ['gpx_malformed', () => `<gpx><!--${' '.repeat(1_100_000)}`],
     ['gpx_malformed', () => `<gpx>${'<a>'.repeat(100)}`],
+    ['gpx_malformed', () => writeFile('<trkpt\u00a0lat="1" lon="2"/>')],
     ['gpx_not_gpx', () => '<kml></kml>'],
     ['gpx_not_gpx', () => '<!DOCTYPE html><html></html>'],
     ['gpx_not_gpx', () => 'lat,lon\n45,7'],

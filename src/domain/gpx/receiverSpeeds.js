@@ -1,5 +1,5 @@
-import { forEachIndex } from '../tasks'
 import { computeStepDistanceM } from '../track/distance'
+import { forEachPoint } from '../track/forEachPoint'
 
 const MIN_COMPARED_SPEED_MS = 2
 const MIN_COMPARED_STEP_COUNT = 30
@@ -7,21 +7,17 @@ const MIN_COMPARED_STEP_COUNT = 30
 const MAX_SPEED_RATIO = 1.7
 const MAX_MISMATCH_FRACTION = 0.8
 
-/** A Task that clears the speed values of `points` if nearly all are zero in motion, or are not in m/s. */
+/** A Task that clears the speed values of PackedPoints if nearly all are zero in motion, or are not in m/s. */
 export function* discardUnusableSpeeds(points) {
   let comparedCount = 0
   let mismatchCount = 0
-  yield* forEachIndex(points.length - 1, (index) => {
-    const from = points[index]
-    const to = points[index + 1]
-    if (to.speedMs === null || from.t === null || to.t <= from.t) return
+  yield* forEachPoint(points, (to, _index, from) => {
+    if (!from || to.speedMs === null || from.t === null || to.t <= from.t) return
     const positionalSpeedMs = (computeStepDistanceM(from, to) * 1000) / (to.t - from.t)
     if (positionalSpeedMs < MIN_COMPARED_SPEED_MS) return
     comparedCount += 1
     if (to.speedMs === 0 || to.speedMs > positionalSpeedMs * MAX_SPEED_RATIO) mismatchCount += 1
   })
   if (comparedCount < MIN_COMPARED_STEP_COUNT || mismatchCount <= comparedCount * MAX_MISMATCH_FRACTION) return
-  yield* forEachIndex(points.length, (index) => {
-    points[index].speedMs = null
-  })
+  points.fillField('speedMs', null)
 }

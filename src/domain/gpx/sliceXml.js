@@ -51,7 +51,10 @@ function findSectionEnd(text, startIndex) {
   throw new GpxError(isGpxDoctype ? 'gpx_doctype' : 'gpx_not_gpx', 'A declaration is not allowed')
 }
 
-/** Checks the nesting of tags, and records the slices. Their indexes count from the start of the document. */
+/**
+ * Checks the nesting of tags, and records the slices. Their indexes count from the start of the document, and
+ * `startNames` and `endNames` list the elements that are open at those indexes.
+ */
 function createScanner() {
   const openNames = []
   const slices = []
@@ -62,7 +65,7 @@ function createScanner() {
   function openElement(name, startIndex) {
     const localName = getLocalName(name)
     if (!slice && localName !== 'gpx') throw new GpxError('gpx_not_gpx', 'The root element is not gpx')
-    slice ??= { startIndex, prefix: '' }
+    slice ??= { startIndex, startNames: [] }
     if (localName === 'trkpt') pointCount += 1
     if (localName === 'trkseg') segmentCount += 1
     if (segmentCount > MAX_SEGMENT_COUNT)
@@ -76,11 +79,9 @@ function createScanner() {
     if (openNames.length > 0 && endIndex - slice.startIndex < SLICE_LENGTH) return
     const localNames = openNames.map(getLocalName)
     if (!localNames.every((localName) => CONTAINER_NAMES.has(localName))) return
-    const suffix = localNames.reduce((tags, localName) => `</${localName}>${tags}`, '')
-    slices.push({ ...slice, endIndex, suffix })
-    const prefix = localNames.map((localName) => `<${localName} ${CONTINUED_ATTRIBUTE}="1">`).join('')
+    slices.push({ startIndex: slice.startIndex, startNames: slice.startNames, endIndex, endNames: localNames })
     // A further document in the same file starts at its own root element.
-    slice = openNames.length > 0 ? { startIndex: endIndex, prefix } : null
+    slice = openNames.length > 0 ? { startIndex: endIndex, startNames: localNames } : null
   }
 
   // Returns the index after the markup at `startIndex`, or 0 if `text` ends inside it.
@@ -108,12 +109,12 @@ function createScanner() {
     return text.length
   }
 
-  return { readText, slices, isComplete: () => openNames.length === 0 }
+  return { readText, slices, getPointCount: () => pointCount, isComplete: () => openNames.length === 0 }
 }
 
 /**
- * A Task that checks the GPX document in the text `chunks`, and returns slices of it that are short enough to parse
- * without blocking the UI.
+ * A Task that checks the GPX document in the text `chunks`, and returns its `pointCount` and `slices` of it that are
+ * short enough to parse without blocking the UI.
  *
  * @throws {GpxError}
  */
@@ -132,14 +133,16 @@ export function* findSlices(chunks) {
   const endsInRootTag = /^<(\w+:)?gpx/.test(text)
   if (!scanner.isComplete() || endsInRootTag) throw new GpxError('gpx_truncated', 'The text ends inside an element')
   if (scanner.slices.length === 0) throw new GpxError('gpx_not_gpx', 'The text has no gpx element')
-  return scanner.slices
+  return { slices: scanner.slices, pointCount: scanner.getPointCount() }
 }
 
 /** Yields each of `slices` as a document of its own. `chunks` is a new iterator over the text given to `findSlices`. */
 export function* readSlices(chunks, slices) {
   let text = ''
   let offset = 0
-  for (const { prefix, startIndex, endIndex, suffix } of slices) {
+  for (const { startIndex, startNames, endIndex, endNames } of slices) {
+    const prefix = startNames.map((name) => `<${name} ${CONTINUED_ATTRIBUTE}="1">`).join('')
+    const suffix = endNames.reduce((tags, name) => `</${name}>${tags}`, '')
     while (offset + text.length < endIndex) text += chunks.next().value
     yield prefix + text.slice(startIndex - offset, endIndex - offset) + suffix
     text = text.slice(endIndex - offset)

@@ -1,5 +1,5 @@
 import { computeDistanceM } from '../geo'
-import { forEachIndex } from '../tasks'
+import { forEachPoint } from './forEachPoint'
 import { isLaterTime } from './speedFilter'
 
 /** Returns the distance from `previous`, which may be absent, to `point`. A step never bridges segments. */
@@ -11,17 +11,15 @@ export function computeStepDistanceM(previous, point) {
 function* findRepeatedStepIndexes(points) {
   const repeatedTimes = new Set()
   let latestT = null
-  yield* forEachIndex(points.length, (index) => {
-    const { t } = points[index]
+  yield* forEachPoint(points, ({ t }) => {
     if (isLaterTime(t, latestT)) latestT = t
     else if (t !== null) repeatedTimes.add(t)
   })
 
   const stepKeys = new Set()
   const repeatedIndexes = new Set()
-  yield* forEachIndex(repeatedTimes.size > 0 ? points.length : 0, (index) => {
-    const from = points[index - 1]
-    const to = points[index]
+  if (repeatedTimes.size === 0) return repeatedIndexes
+  yield* forEachPoint(points, (to, index, from) => {
     if (!repeatedTimes.has(to.t) || from?.segmentIndex !== to.segmentIndex) return
     const stepKey = [from.t, from.lat, from.lon, to.t, to.lat, to.lon].join()
     if (stepKeys.has(stepKey)) repeatedIndexes.add(index)
@@ -33,11 +31,11 @@ function* findRepeatedStepIndexes(points) {
 /** A Task that returns the distance covered at each point. A step that exactly repeats an earlier one adds none. */
 export function* computeCumulativeDistancesM(points) {
   const repeatedIndexes = yield* findRepeatedStepIndexes(points)
-  const distancesM = []
+  const distancesM = new Float64Array(points.length)
   let distanceM = 0
-  yield* forEachIndex(points.length, (index) => {
-    if (!repeatedIndexes.has(index)) distanceM += computeStepDistanceM(points[index - 1], points[index])
-    distancesM.push(distanceM)
+  yield* forEachPoint(points, (point, index, previous) => {
+    if (!repeatedIndexes.has(index)) distanceM += computeStepDistanceM(previous, point)
+    distancesM[index] = distanceM
   })
   return distancesM
 }

@@ -1,5 +1,5 @@
 import { runTask } from '../tasks'
-import { computeSpeedSamples } from './speedFilter'
+import { computeSpeedSamples } from './speedSamples'
 
 const MIN_IMPLAUSIBLE_MS = 60_000
 // A drive includes traffic lights and parking, so slower stretches up to this long do not end it.
@@ -7,22 +7,21 @@ const MAX_INTERRUPTION_MS = 300_000
 
 /** Returns the time at which `track` starts to end at a speed implausible for `sport` (the drive home), or null. */
 export function findImplausibleEnd(track, sport) {
-  const { samples } = runTask(computeSpeedSamples(track.points))
-  let firstIndex = samples.length - 1
+  const { count, times, getWindowSpeedMs } = runTask(computeSpeedSamples(track.points))
+  let firstIndex = count - 1
   let implausibleMs = 0
   for (let index = firstIndex; index > 0; index -= 1) {
-    const { point, windowSpeedMs } = samples[index]
-    if (samples[firstIndex].point.t - point.t > MAX_INTERRUPTION_MS) break
-    if (windowSpeedMs > sport.maxPlausibleSpeedMs) {
-      implausibleMs += point.t - samples[index - 1].point.t
+    if (times[firstIndex] - times[index] > MAX_INTERRUPTION_MS) break
+    if (getWindowSpeedMs(index) > sport.maxPlausibleSpeedMs) {
+      implausibleMs += times[index] - times[index - 1]
       firstIndex = index
     }
   }
   if (implausibleMs < MIN_IMPLAUSIBLE_MS) return null
 
   // The acceleration up to the implausible speed belongs to the drive too.
-  const isAccelerating = (index) => (samples[index - 1].windowSpeedMs ?? 0) < (samples[index].windowSpeedMs ?? 0) - 0.01
+  const isAccelerating = (index) => (getWindowSpeedMs(index - 1) ?? 0) < (getWindowSpeedMs(index) ?? 0) - 0.01
   while (firstIndex > 0 && isAccelerating(firstIndex)) firstIndex -= 1
-  const hasRideBefore = samples.slice(0, firstIndex).some(({ windowSpeedMs }) => windowSpeedMs !== null)
-  return hasRideBefore ? samples[firstIndex].point.t : null
+  const hasRideBefore = times.subarray(0, firstIndex).some((_, index) => getWindowSpeedMs(index) !== null)
+  return hasRideBefore ? times[firstIndex] : null
 }

@@ -1,6 +1,6 @@
 import { clamp } from '../clamp'
 import { RADIANS_PER_DEGREE, unwrapLongitude } from '../geo'
-import { forEachIndex } from '../tasks'
+import { forEachPoint } from './forEachPoint'
 import { getShadeIndex } from './speedSeries'
 
 const MAX_VERTEX_COUNT = 600
@@ -13,8 +13,8 @@ const roundCoordinate = (degrees) => Math.round(degrees * 1e5) / 1e5
 
 function* findLineRanges(points) {
   const ranges = []
-  yield* forEachIndex(points.length, (index) => {
-    if (points[index - 1]?.segmentIndex === points[index].segmentIndex) ranges[ranges.length - 1].end = index
+  yield* forEachPoint(points, (point, index, previous) => {
+    if (previous?.segmentIndex === point.segmentIndex) ranges[ranges.length - 1].end = index
     else ranges.push({ start: index, end: index })
   })
   return ranges
@@ -25,16 +25,18 @@ function* findLineRanges(points) {
 
 // Finds the point between `start` and `end` that is farthest from the chord.
 function measureSpan(points, start, end) {
-  const origin = points[start]
+  const origin = points.at(start)
   const longitudeScale = Math.cos(origin.lat * RADIANS_PER_DEGREE)
   const getX = (point) => (unwrapLongitude(point.lon, origin.lon) - origin.lon) * longitudeScale
-  const chordX = getX(points[end])
-  const chordY = points[end].lat - origin.lat
+  const chordEnd = points.at(end)
+  const chordX = getX(chordEnd)
+  const chordY = chordEnd.lat - origin.lat
   const span = { start, end, farthest: null, deviationDeg: MIN_DEVIATION_DEG }
   const stride = Math.ceil((end - start) / PROBES_PER_SPAN)
   for (let index = start + stride; index < end; index += stride) {
-    const x = getX(points[index])
-    const y = points[index].lat - origin.lat
+    const point = points.at(index)
+    const x = getX(point)
+    const y = point.lat - origin.lat
     const fraction = clamp((x * chordX + y * chordY) / (chordX ** 2 + chordY ** 2) || 0, 0, 1)
     const deviationDeg = Math.hypot(x - fraction * chordX, y - fraction * chordY)
     if (deviationDeg > span.deviationDeg) Object.assign(span, { farthest: index, deviationDeg })
@@ -59,8 +61,8 @@ export function* buildPreview(points, speedSeries) {
   }
 
   const createVertex = (index, shadePointIndex) => [
-    roundCoordinate(points[index].lon),
-    roundCoordinate(points[index].lat),
+    roundCoordinate(points.at(index).lon),
+    roundCoordinate(points.at(index).lat),
     getShadeIndex(speedSeries.speedsMs[shadePointIndex], speedSeries),
   ]
   const lines = []

@@ -1,5 +1,5 @@
 import { computeDistanceM } from '../geo'
-import { forEachIndex } from '../tasks'
+import { forEachPoint } from './forEachPoint'
 
 // Absorbs timestamp jitter such as .999 against .000.
 export const TIME_TOLERANCE_MS = 20
@@ -21,8 +21,7 @@ const MAX_ACCELERATION_MS2 = { at1Hz: 4, at5Hz: 8, at10Hz: 15 }
 export function* findMaxAccelerationMs2(points) {
   const intervalCounts = { at1Hz: 0, at5Hz: 0, at10Hz: 0 }
   let latestT = null
-  yield* forEachIndex(points.length, (index) => {
-    const { t } = points[index]
+  yield* forEachPoint(points, ({ t }) => {
     if (!isLaterTime(t, latestT)) return
     if (latestT !== null) intervalCounts[t - latestT > 500 ? 'at1Hz' : t - latestT > 150 ? 'at5Hz' : 'at10Hz'] += 1
     latestT = t
@@ -41,8 +40,7 @@ export function isSpeedGap(from, to) {
   return to.t - from.t > MAX_INTERVAL_MS + TIME_TOLERANCE_MS || to.segmentIndex !== from.segmentIndex
 }
 
-/** Returns the mean speed between two SpeedSamples. */
-export function computeWindowSpeedMs(start, end) {
+function computeWindowSpeedMs(start, end) {
   return ((end.distanceM - start.distanceM) * 1000) / (end.point.t - start.point.t)
 }
 
@@ -92,18 +90,4 @@ export function createSpeedFilter(maxAccelerationMs2 = MAX_ACCELERATION_MS2.at1H
     previous = sample
     return sample
   }
-}
-
-/** A Task that returns the SpeedSamples of `points`, and the index in `points` of each. */
-export function* computeSpeedSamples(points) {
-  const addPoint = createSpeedFilter(yield* findMaxAccelerationMs2(points))
-  const samples = []
-  const pointIndexes = []
-  yield* forEachIndex(points.length, (index) => {
-    const sample = addPoint(points[index])
-    if (!sample) return
-    samples.push(sample)
-    pointIndexes.push(index)
-  })
-  return { samples, pointIndexes }
 }

@@ -1,7 +1,8 @@
 import { clamp } from '../clamp'
 import { computeStepDistanceM } from './distance'
 import { forEachIndex, runTask } from '../tasks'
-import { computeSpeedSamples, isSpeedGap } from './speedFilter'
+import { isSpeedGap } from './speedFilter'
+import { computeSpeedSamples } from './speedSamples'
 
 const SHADE_COUNT = 18
 
@@ -26,24 +27,25 @@ function* findSpeedRange(count, getSpeedMs) {
 
 /** A Task that returns the range of the 2 s speeds in `samples`, or null. Its maximum is the top speed. */
 export function findWindowSpeedRange(samples) {
-  return findSpeedRange(samples.length, (index) => samples[index].windowSpeedMs)
+  return findSpeedRange(samples.count, samples.getWindowSpeedMs)
 }
 
 function computeGapSpeedMs(from, to) {
-  if (from?.segmentIndex !== to.segmentIndex || !isSpeedGap(from, to)) return null
+  if (from.segmentIndex !== to.segmentIndex || !isSpeedGap(from, to)) return null
   return (computeStepDistanceM(from, to) * 1000) / (to.t - from.t)
 }
 
 /** A Task that returns the SpeedSeries. A gap shows its mean speed, and a spike the speed before it. */
-export function* buildSpeedSeries(pointCount, { samples, pointIndexes }) {
+export function* buildSpeedSeries(pointCount, samples) {
+  const { pointIndexes, getPoint, getWindowSpeedMs } = samples
   const getSpeedMs = (index) =>
-    samples[index].windowSpeedMs ?? computeGapSpeedMs(samples[index - 1]?.point, samples[index].point)
-  const range = (yield* findWindowSpeedRange(samples)) ?? (yield* findSpeedRange(samples.length, getSpeedMs))
+    index === 0 ? null : (getWindowSpeedMs(index) ?? computeGapSpeedMs(getPoint(index - 1), getPoint(index)))
+  const range = (yield* findWindowSpeedRange(samples)) ?? (yield* findSpeedRange(samples.count, getSpeedMs))
   const speedsMs = new Array(pointCount).fill(null)
   if (!range) return { speedsMs, minSpeedMs: null, maxSpeedMs: null }
 
   let firstSpeedMs = null
-  yield* forEachIndex(samples.length, (index) => {
+  yield* forEachIndex(samples.count, (index) => {
     const speedMs = getSpeedMs(index)
     if (speedMs === null) return
     speedsMs[pointIndexes[index]] = clamp(speedMs, range.minSpeedMs, range.maxSpeedMs)

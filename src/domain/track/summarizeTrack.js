@@ -1,10 +1,11 @@
-import { forEachIndex, runTask } from '../tasks'
+import { runTask } from '../tasks'
 import { findBestEffortsSec } from './bestEfforts'
 import { computeCumulativeDistancesM } from './distance'
 import { createElevationCounter } from './elevation'
+import { forEachPoint } from './forEachPoint'
 import { buildPreview } from './preview'
-import { computeSpeedSamples } from './speedFilter'
 import { findSpeedRecords } from './speedRecords'
+import { computeSpeedSamples } from './speedSamples'
 import { buildSpeedSeries, findWindowSpeedRange } from './speedSeries'
 
 const sumValues = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0)
@@ -13,8 +14,8 @@ const findMaximum = (items, getValue) => items.reduce((maximum, item) => Math.ma
 function* computeElevationGainM(points) {
   const measureGainM = createElevationCounter()
   let gainM = 0
-  yield* forEachIndex(points.length, (index) => {
-    gainM += measureGainM(points[index])
+  yield* forEachPoint(points, (point) => {
+    gainM += measureGainM(point)
   })
   return gainM
 }
@@ -24,7 +25,7 @@ function* computeSpeedRecordsMs(speedSamples) {
   return Object.fromEntries(Object.entries(records).map(([key, record]) => [key, record?.speedMs ?? null]))
 }
 
-/** `summarizeTrack` as a Task, for tracks that would block the UI. */
+/** `summarizeTrack` as a Task, for tracks that would block the UI. `points` is a PointList. */
 export function* buildTrackSummary({ points, segments, jumps }, sport) {
   const speedSamples = yield* computeSpeedSamples(points)
   const distancesM = yield* computeCumulativeDistancesM(points)
@@ -36,13 +37,13 @@ export function* buildTrackSummary({ points, segments, jumps }, sport) {
     movingSec,
     distanceM,
     avgSpeedMs: movingSec > 0 ? distanceM / movingSec : 0,
-    maxSpeedMs: (yield* findWindowSpeedRange(speedSamples.samples))?.maxSpeedMs ?? null,
+    maxSpeedMs: (yield* findWindowSpeedRange(speedSamples))?.maxSpeedMs ?? null,
     elevGainM: yield* computeElevationGainM(points),
     jumpCount: jumps.length,
     bestJumpHeightM: findMaximum(jumps, (jump) => jump.heightM),
     bestAirtimeSec: findMaximum(jumps, (jump) => jump.airtimeSec),
     speedRecordsMs: sport.isWindSport ? yield* computeSpeedRecordsMs(speedSamples) : null,
-    bestEffortsSec: sport.family === 'foot' ? yield* findBestEffortsSec(speedSamples.samples) : null,
+    bestEffortsSec: sport.family === 'foot' ? yield* findBestEffortsSec(speedSamples) : null,
     preview: yield* buildPreview(points, yield* buildSpeedSeries(points.length, speedSamples)),
   }
 }

@@ -14,6 +14,12 @@
  */
 
 /**
+ * An array of Points, or PackedPoints. Code that accepts both reads them with `at`, `slice` or `forEachPoint`.
+ *
+ * @typedef {{ length: number, at: (index: number) => Point, slice: (start?: number, end?: number) => Point[] }} PointList
+ */
+
+/**
  * A stretch of unpaused time. Moving time is the sum of the segments' durations.
  *
  * @typedef {object} Segment

@@ -76,7 +76,7 @@ export function importGpx(gpx, { sportId, visibility, times, signal }) {
     if (duplicateId) return { status: 'duplicate', sessionId: duplicateId }
     if (!gpx.hasTimes && !times) return { status: 'missingTimes' }
 
-    const spot = await findNearestSpot(context, track.points[0])
+    const spot = await findNearestSpot(context, track.points.at(0))
     if (signal.aborted) return null
     const details = {
       title: gpx.title,
