@@ -45,3 +45,8 @@ export function computePreviewBounds(preview) {
 export function roundPosition({ lat, lon }, fractionDigitCount) {
   return { lat: Number(lat.toFixed(fractionDigitCount)), lon: Number(lon.toFixed(fractionDigitCount)) }
 }
+
+/** Rounds to about 1 km, which is enough to search around `position` and does not reveal the rider's address. */
+export function roundToNeighborhood(position) {
+  return roundPosition(position, 2)
+}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { roundPosition } from '../../domain/geo'
+import { roundToNeighborhood } from '../../domain/geo'
 import { selectHomePosition } from '../../store/spots/spotDownloads'
 import { IconButton, Screen, SegmentedControl, useStyles } from '../../ui'
 import { useLocatePhone } from '../../ui/useLocatePhone'
@@ -11,9 +11,6 @@ import { BestWind } from './components/BestWind'
 import { SpotSearch } from './components/SpotSearch'
 
 const MODES = ['search', 'bestWind']
-
-// Two decimals are about 1 km, which is enough to sort spots and does not send the rider's address.
-const POSITION_DIGIT_COUNT = 2
 
 export function SpotFinderScreen({ route }) {
   const { t } = useTranslation()
@@ -26,7 +23,7 @@ export function SpotFinderScreen({ route }) {
     onLocated: setPosition,
     failureMessage: t('explore.locateFailed'),
   })
-  const origin = position ? roundPosition(position, POSITION_DIGIT_COUNT) : home
+  const origin = position ? roundToNeighborhood(position) : home
 
   return (
     <Screen

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { roundPosition } from '../../domain/geo'
+import { roundToNeighborhood } from '../../domain/geo'
 import { describeError } from '../../i18n/describeError'
 import { useSearchSpotsQuery } from '../../store/api/generated/api'
 import { selectHomePosition } from '../../store/spots/spotDownloads'
@@ -13,6 +13,7 @@ import { EmptyState } from '../EmptyState'
 import { ListRow } from '../ListRow'
 import { SearchField } from '../SearchField'
 import { Skeleton } from '../Skeleton'
+import { useDebouncedValue } from '../useDebouncedValue'
 import { useLocatePhone } from '../useLocatePhone'
 import { useAccountSettings } from './useAccountSettings'
 
@@ -23,8 +24,7 @@ export function HomeRegionEditor() {
   const [user, changeSettings] = useAccountSettings()
   const [text, setText] = useState('')
   const setHome = (position) => {
-    // Two decimals are about 1 km: enough for a region, and not the rider's address.
-    const { lat, lon } = roundPosition(position, 2)
+    const { lat, lon } = roundToNeighborhood(position)
     changeSettings({ homeName: position.name ?? null, homeLat: lat, homeLon: lon })
     setText('')
   }
@@ -68,7 +68,7 @@ function LocateButton({ onLocated }) {
 function SpotChoices({ text, onSelect }) {
   const { t } = useTranslation()
   const home = useSelector(selectHomePosition)
-  const { data, error, refetch } = useSearchSpotsQuery({ ...home, text, limit: SPOT_COUNT })
+  const { data, error, refetch } = useSearchSpotsQuery({ ...home, text: useDebouncedValue(text), limit: SPOT_COUNT })
   if (error)
     return (
       <Banner icon="cloud-off-outline" title={describeError(t, error)} message={t('common.retry')} onPress={refetch} />

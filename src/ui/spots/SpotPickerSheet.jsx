@@ -3,10 +3,12 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
+import { computeDistanceM, roundToNeighborhood } from '../../domain/geo'
 import { useSearchSpotsQuery } from '../../store/api/generated/api'
 import { spotCacheApi } from '../../store/spots/spotCacheApi'
 import { selectHomePosition } from '../../store/spots/spotDownloads'
 import { AppText, RadioRow, SearchField, Sheet, useStyles } from '..'
+import { useDebouncedValue } from '../useDebouncedValue'
 import { useFormatters } from '../useFormatters'
 
 const SPOT_COUNT = 20
@@ -69,8 +71,22 @@ function useSpotChoices({ isVisible, position, text }) {
   const cached = spotCacheApi.useListCachedSpotsQuery(
     isVisible ? { position: origin, text, limit: SPOT_COUNT } : skipToken,
   )
-  const remote = useSearchSpotsQuery(isVisible ? { ...origin, text, limit: SPOT_COUNT } : skipToken)
-  return { spots: remote.currentData?.items ?? cached.data ?? [], isSearching: cached.isFetching || remote.isFetching }
+  const remoteSearch = { ...(origin && roundToNeighborhood(origin)), text: useDebouncedValue(text), limit: SPOT_COUNT }
+  const remote = useSearchSpotsQuery(isVisible ? remoteSearch : skipToken)
+  const isDebouncing = remoteSearch.text !== text
+  const remoteSpots = isDebouncing ? undefined : remote.currentData?.items
+  return {
+    spots: remoteSpots ? sortByDistance(remoteSpots, origin) : (cached.data ?? []),
+    isSearching: isDebouncing || cached.isFetching || remote.isFetching,
+  }
+}
+
+/** The server measures from the rounded origin, so the distances are computed again. */
+function sortByDistance(spots, origin) {
+  if (!origin) return spots
+  return spots
+    .map((spot) => ({ ...spot, distanceM: computeDistanceM(origin, spot) }))
+    .sort((first, second) => first.distanceM - second.distanceM)
 }
 
 const createStyles = ({ spacing }) => ({
