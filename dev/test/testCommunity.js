@@ -50,9 +50,9 @@ export function buildNotification(fields) {
   }
 }
 
-/** Makes `notification` the newest in the inbox of the mock `api`, and announces it as the socket would. */
-export function receiveNotification(api, store, notification, { isSilent = false } = {}) {
-  api.respond('get', '/api/notifications', buildPage([notification], { unreadCount: 1 }))
+/** Makes `notifications`, one or a list, the inbox of the mock `api`, and sends the socket's event. */
+export function receiveNotification(api, store, notifications, { isSilent = false } = {}) {
+  api.respond('get', '/api/notifications', buildPage([notifications].flat(), { unreadCount: 1 }))
   return act(async () => store.dispatch(realtimeEventReceived({ type: 'notification.new', payload: { isSilent } })))
 }
 

@@ -73,4 +73,22 @@ describe('without a push vendor', () => {
 
     await waitFor(() => expect(listAlertTitles(services)).toEqual([NOTIFICATION.title]))
   })
+
+  it('each of two notifications that arrive together gets a local alert', async () => {
+    const { services, store } = await renderApp({ services: { push: null } })
+    const sos = buildNotification({ id: 6, kind: 'safety', title: 'SOS from Léa' })
+
+    await receiveNotification(api, store, [NOTIFICATION, sos])
+
+    await waitFor(() => expect(listAlertTitles(services)).toEqual([sos.title, NOTIFICATION.title]))
+  })
+
+  it('an older unread notification gets no local alert', async () => {
+    const { services, store } = await renderApp({ services: { push: null } })
+    const olderNotification = buildNotification({ id: 6, createdAt: '2026-07-14T11:00:00Z' })
+
+    await receiveNotification(api, store, [NOTIFICATION, olderNotification])
+
+    await waitFor(() => expect(listAlertTitles(services)).toEqual([NOTIFICATION.title]))
+  })
 })

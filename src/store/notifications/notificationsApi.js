@@ -1,6 +1,7 @@
 import { addListener } from '@reduxjs/toolkit'
 
 import { resolveAppLink } from '../../domain/appLinks'
+import { MINUTE_MS } from '../../domain/durations'
 import { buildPagedQuery } from '../api/buildPagedQuery'
 import { api } from '../api/generated/api'
 import { requestApi } from '../api/requestApi'
@@ -26,9 +27,20 @@ export const { useNotificationPagesInfiniteQuery } = notificationsApi
 // What a notification of each kind makes outdated. An approved follow request adds sessions to the feed.
 const OUTDATED_TAGS_BY_KIND = { follow: ['Social', 'Feed'], comment: ['Comments'] }
 
+const ARRIVAL_WINDOW_MS = MINUTE_MS
+
+/** Returns the newest of `notifications` and the unread ones just before it, oldest first. One event can announce several. */
+function listArrivals([newest, ...others]) {
+  if (!newest) return []
+  const windowStartT = Date.parse(newest.createdAt) - ARRIVAL_WINDOW_MS
+  const recentOthers = others.filter(({ isRead, createdAt }) => !isRead && Date.parse(createdAt) >= windowStartT)
+  return [...recentOthers.reverse(), newest]
+}
+
 /** Keeps the inbox and its subjects current, and handles push once a rider has finished onboarding. */
 export function startNotifications() {
   return (dispatch, getState, { services: { push, linking, liveStatus } }) => {
+    const handledIds = new Set()
     const invalidateTags = (tags) => dispatch(api.util.invalidateTags(tags))
 
     async function registerForPush() {
@@ -51,10 +63,13 @@ export function startNotifications() {
 
     async function handleNewNotification({ payload: event }) {
       invalidateTags(['Notifications'])
-      const newest = (await dispatch(requestApi({ url: '/api/notifications' }))).data?.items[0]
-      if (!newest) return
-      reloadSubject(newest)
-      if (!event.payload.isSilent) showAlert(newest)
+      const { data: inbox } = await dispatch(requestApi({ url: '/api/notifications' }))
+      for (const notification of listArrivals(inbox?.items ?? [])) {
+        if (handledIds.has(notification.id)) continue
+        handledIds.add(notification.id)
+        reloadSubject(notification)
+        if (!event.payload.isSilent) showAlert(notification)
+      }
     }
 
     const reloadAllSubjects = () => invalidateTags(['Notifications', ...Object.values(OUTDATED_TAGS_BY_KIND).flat()])
