@@ -1,4 +1,4 @@
-const WORLD_WIDTH_AT_ZOOM_0 = 512
+import { getWorldSizeDp } from '../domain/map/viewport'
 
 /**
  * Converts `camera` to a MapLibre camera stop for a map of `mapWidth` dp. The native camera has no `maxZoom`
@@ -10,7 +10,7 @@ export function buildCameraStop(camera, mapWidth) {
   if (!camera.bounds) return camera
   const { bounds, padding, maxZoom } = camera
   const [west, south, east, north] = bounds
-  const minSpanDeg = (360 * (mapWidth - padding.left - padding.right)) / (WORLD_WIDTH_AT_ZOOM_0 * 2 ** maxZoom)
+  const minSpanDeg = (360 * (mapWidth - padding.left - padding.right)) / getWorldSizeDp(maxZoom)
   const marginDeg = Math.max(0, minSpanDeg - (east - west)) / 2
   return { bounds: [west - marginDeg, south, east + marginDeg, north], padding }
 }

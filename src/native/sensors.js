@@ -2,7 +2,8 @@ import { Platform } from 'react-native'
 import BackgroundGeolocation, { Permission } from 'react-native-background-geolocation'
 import { accelerometer, barometer, SensorTypes, setUpdateIntervalForType } from 'react-native-sensors'
 
-const STANDARD_GRAVITY_MS2 = 9.80665
+import { GRAVITY_MS2 } from '../domain/jumps/createJumpDetector'
+
 const ACCELERATION_INTERVAL_MS = 20
 const PRESSURE_INTERVAL_MS = 1000
 
@@ -10,7 +11,7 @@ const PRESSURE_INTERVAL_MS = 1000
 export const sensors = {
   onAcceleration(listener) {
     // The library passes on each platform's unit: m/s² on Android, and g on iOS.
-    const unitsPerG = Platform.OS === 'android' ? STANDARD_GRAVITY_MS2 : 1
+    const unitsPerG = Platform.OS === 'android' ? GRAVITY_MS2 : 1
     setUpdateIntervalForType(SensorTypes.accelerometer, ACCELERATION_INTERVAL_MS)
     return subscribeToSensor(accelerometer, ({ x, y, z, timestamp }) =>
       listener({ t: timestamp, magnitudeG: Math.hypot(x, y, z) / unitsPerG }),

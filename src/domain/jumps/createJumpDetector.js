@@ -1,4 +1,4 @@
-const GRAVITY_MS2 = 9.80665
+export const GRAVITY_MS2 = 9.80665
 const FREEFALL_LIMIT_G = 0.3
 const MIN_FREEFALL_MS = 300
 const MAX_FREEFALL_MS = 6000

@@ -63,7 +63,7 @@ function listAdjacentPoints(obstacle, point, zoom) {
 }
 
 /** Adds each item to the first group that started within `radiusDp`, which grows until `maxGroupCount` is met. */
-function groupByDistance(items, { zoom, radiusDp, maxGroupCount }) {
+export function groupByDistance(items, { zoom, radiusDp, maxGroupCount = Infinity }) {
   const groups = []
   for (const item of items) {
     const point = projectToDp(item, zoom)

@@ -1,6 +1,6 @@
 import { getSport } from '../sports'
 import { filterRecordsHeldBy, findRecords } from './records'
-import { listMonthTotals } from './totals'
+import { buildMonthSeries } from './totals'
 
 function findHolderIds(sportId, ...summaries) {
   const sessions = summaries.map((summary, index) => ({ id: index, ...summary }))
@@ -32,7 +32,7 @@ test('the only session of a sport has beaten no record', () => {
 })
 
 test('the latest twelve months run across the new year', () => {
-  const months = listMonthTotals([{ year: 2027, month: 2, sessionCount: 3, distanceM: 1, movingSec: 1 }], null)
+  const months = buildMonthSeries([{ year: 2027, month: 2, sessionCount: 3, distanceM: 1, movingSec: 1 }], null)
   expect([months[0], months[11]]).toMatchObject([
     { year: 2026, month: 3, sessionCount: 0 },
     { year: 2027, month: 2, sessionCount: 3 },

@@ -27,7 +27,7 @@ export function groupTotals(rows, field) {
 }
 
 /** Returns the Totals of each month of `year`. If `year` is null, of the twelve months up to the latest of `rows`. */
-export function listMonthTotals(rows, year) {
+export function buildMonthSeries(rows, year) {
   const getMonthNumber = (row) => row.year * MONTHS_PER_YEAR + row.month - 1
   const lastMonthNumber =
     year === null

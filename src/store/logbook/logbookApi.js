@@ -1,14 +1,10 @@
 import { sessionsApi } from '../sessions/sessionsApi'
-
-const MONTH_TOTALS_SQL = `
-  SELECT year, month, sport_id AS sportId, count(*) AS sessionCount,
-    sum(distance_m) AS distanceM, sum(moving_sec) AS movingSec
-  FROM sessions WHERE user_id = ? AND state = 'saved'
-  GROUP BY year, month, sport_id ORDER BY year DESC, month DESC`
+import { readMonthTotals } from '../stats/statsQueries'
 
 /** Returns one row for each month and sport that has a session, newest first. */
-export function listMonthTotals({ database, userId }) {
-  return database.query(MONTH_TOTALS_SQL, [userId])
+export async function listMonthTotals(context) {
+  const rows = await readMonthTotals(context, {})
+  return rows.sort((first, second) => second.year - first.year || second.month - first.month)
 }
 
 export const { useListMonthTotalsQuery } = sessionsApi.injectEndpoints({

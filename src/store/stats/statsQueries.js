@@ -1,5 +1,5 @@
 import { findRecords } from '../../domain/records/records'
-import { groupTotals, listMonthTotals, sumTotals } from '../../domain/records/totals'
+import { buildMonthSeries, groupTotals, sumTotals } from '../../domain/records/totals'
 import { getSport } from '../../domain/sports'
 import { buildPlaceholders } from '../sessions/sessionRows'
 
@@ -50,13 +50,21 @@ export async function readRecords(context, filters) {
     .filter(({ session }) => session)
 }
 
+function queryTotals(context, filters, columns, clause) {
+  return querySavedSessions(context, filters, `${columns}, ${TOTAL_COLUMNS}`, clause)
+}
+
+/** Returns one row for each sport and month that has a session which matches `filters`. */
+export function readMonthTotals(context, filters) {
+  return queryTotals(context, filters, 'sport_id AS sportId, year, month', 'GROUP BY sport_id, year, month')
+}
+
 async function readTotals(context, filters) {
-  const queryTotals = (columns, clause) => querySavedSessions(context, filters, `${columns}, ${TOTAL_COLUMNS}`, clause)
-  const monthRows = await queryTotals('sport_id AS sportId, year, month', 'GROUP BY sport_id, year, month')
-  const spotRows = await queryTotals('spot_id AS spotId, spot_name AS spotName', 'GROUP BY spot_id')
+  const monthRows = await readMonthTotals(context, filters)
+  const spotRows = await queryTotals(context, filters, 'spot_id AS spotId, spot_name AS spotName', 'GROUP BY spot_id')
   return {
     totals: sumTotals(monthRows),
-    months: listMonthTotals(monthRows, filters.year),
+    months: buildMonthSeries(monthRows, filters.year),
     years: groupTotals(monthRows, 'year').sort((first, second) => second.year - first.year),
     sports: groupTotals(monthRows, 'sportId'),
     spots: groupTotals(spotRows, 'spotId'),

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { projectPosition } from '../../domain/map/mercator'
-import { getWorldSizeDp } from '../../domain/map/viewport'
+import { groupByDistance } from '../../domain/map/markerLayout'
 import { Touchable, useStyles } from '..'
 import { RiderAvatar } from '../media/RiderAvatar'
 import { useLiveRideStatus } from './useLiveRides'
@@ -28,15 +27,10 @@ export function buildLiveRiderMarkers(rides, { zoom, onPress }) {
 }
 
 function groupOverlappingRides(rides, zoom) {
-  const maxDistance = ROW_SPACING / getWorldSizeDp(zoom)
-  const groups = []
-  for (const ride of rides.filter(({ position }) => position)) {
-    const [x, y] = projectPosition([ride.position.lon, ride.position.lat])
-    const group = groups.find((other) => Math.hypot(other.x - x, other.y - y) < maxDistance)
-    if (group) group.rides.push(ride)
-    else groups.push({ x, y, rides: [ride] })
-  }
-  return groups.map((group) => group.rides.slice(0, MAX_ROW_LENGTH))
+  const items = rides.filter(({ position }) => position).map((ride) => ({ ...ride.position, ride }))
+  return groupByDistance(items, { zoom, radiusDp: ROW_SPACING }).map((group) =>
+    group.slice(0, MAX_ROW_LENGTH).map(({ ride }) => ride),
+  )
 }
 
 /** A pin, so that the avatar shows above the marker of the rider's spot. */

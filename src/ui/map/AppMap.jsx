@@ -6,6 +6,7 @@ import { shallowEqual } from 'react-redux'
 import { buildGrid, findCenterTile } from '../../domain/map/grid'
 import { useServices } from '../../services/ServicesContext'
 import { useGetBasemapUrlsQuery, useGetTileMetadataQuery } from '../../store/map/mapApi'
+import { useOpenUrl } from '../useOpenUrl'
 import { AppText, Touchable, useTheme } from '..'
 import { buildGridLayer, buildMapStyle } from './buildMapStyle'
 import { freezeWhileHidden } from './freezeWhileHidden'
@@ -68,13 +69,9 @@ export const AppMap = freezeWhileHidden(function AppMap({
 
 function Attribution({ color, bottomInset }) {
   const { t } = useTranslation()
-  const { linking } = useServices()
+  const openUrl = useOpenUrl()
   return (
-    <Touchable
-      role="link"
-      onPress={() => linking.openUrl(COPYRIGHT_URL)}
-      style={[styles.attribution, { bottom: bottomInset }]}
-    >
+    <Touchable role="link" onPress={() => openUrl(COPYRIGHT_URL)} style={[styles.attribution, { bottom: bottomInset }]}>
       <AppText variant="footnote" allowFontScaling={false} style={[styles.attributionText, { color }]}>
         {t('map.attribution')}
       </AppText>
