@@ -2,8 +2,8 @@ import { useMemo } from 'react'
 import Video from 'react-native-video'
 
 /** @param {import('../services/interfaces/components').VideoPlayerProps} props */
-export function VideoPlayer({ uri, headers, style, onError }) {
-  const source = useMemo(() => ({ uri, headers }), [uri, headers])
+export function VideoPlayer({ uri, style, onError }) {
+  const source = useMemo(() => ({ uri }), [uri])
   // Props only: the library's ref commands crash on iOS without the legacy bridge.
   return (
     <Video

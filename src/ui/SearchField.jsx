@@ -5,7 +5,7 @@ import { useStyles, useTheme } from '../styles/ThemeProvider'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
 
-export function SearchField({ placeholder, value, onChangeText, trailing, style, ...props }) {
+export function SearchField({ placeholder, value, onChangeText, style, ...props }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const styles = useStyles(createStyles)
@@ -34,7 +34,6 @@ export function SearchField({ placeholder, value, onChangeText, trailing, style,
           onPress={() => onChangeText('')}
         />
       ) : null}
-      {trailing}
     </View>
   )
 }

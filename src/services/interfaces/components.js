@@ -24,7 +24,7 @@
  * @property {object} [style]
  */
 
-/** @typedef {{ uri: string, headers?: Record<string, string>, style?: object, onError: () => void }} VideoPlayerProps */
+/** @typedef {{ uri: string, style?: object, onError: () => void }} VideoPlayerProps */
 
 /**
  * @typedef {object} DateTimePickerProps
