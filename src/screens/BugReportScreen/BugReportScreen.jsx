@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux'
 import { useServices } from '../../services/ServicesContext'
 import { queueBugReport } from '../../store/bugReports/bugReportQueue'
 import { AppText, Button, Card, EmptyState, FormTextField, ListRow, Screen } from '../../ui'
-import { FormError, setFormError } from '../../ui/accounts/FormError'
+import { FormError, setFormError } from '../../ui/FormError'
 import { PhotoPicker } from '../../ui/media/PhotoPicker'
 import { useDiscardPrompt } from '../../ui/useDiscardPrompt'
 

@@ -2,10 +2,9 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { describeError } from '../../i18n/describeError'
 import { useDeleteAccountMutation } from '../../store/api/generated/api'
 import { accountDeleted, selectUser } from '../../store/auth/authSlice'
-import { AppText, Banner, Button, Card, Icon, ListRow, Screen, TextField } from '../../ui'
+import { AppText, Banner, Button, Card, ErrorBanner, Icon, ListRow, Screen, TextField } from '../../ui'
 
 const ICONS_BY_CONSEQUENCE = { sessions: 'map-marker-path', community: 'message-outline', alerts: 'bell-outline' }
 
@@ -24,7 +23,7 @@ export function DeleteAccountScreen() {
 
   const footer = (
     <>
-      {error && <Banner tone="error" icon="alert-circle-outline" message={describeError(t, error)} />}
+      <ErrorBanner error={error} />
       <Button
         variant="danger"
         label={t('deleteAccount.confirm')}

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
-import { describeError } from '../../i18n/describeError'
 import { useRequestMagicLinkMutation } from '../../store/api/generated/api'
-import { Banner, Button, Card, ListRow } from '../../ui'
+import { Banner, Button, Card, ErrorBanner, ListRow } from '../../ui'
 import { AuthLayout } from '../../ui/accounts/AuthLayout'
 
 export function LinkSentScreen({ navigation, route }) {
@@ -15,7 +14,7 @@ export function LinkSentScreen({ navigation, route }) {
         <ListRow icon="email-fast-outline" title={magicLinkRequest.email} subtitle={t('auth.linkSentHint')} />
       </Card>
       {isSuccess && <Banner tone="success" icon="check" message={t('auth.linkSentAgain')} />}
-      {error && <Banner tone="error" icon="alert-circle-outline" message={describeError(t, error)} />}
+      <ErrorBanner error={error} />
       <Button
         variant="secondary"
         label={t('auth.sendAgain')}

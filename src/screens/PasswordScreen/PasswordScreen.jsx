@@ -5,8 +5,8 @@ import { useDispatch, useSelector } from 'react-redux'
 import { useChangePasswordMutation, useRequestMagicLinkMutation } from '../../store/api/generated/api'
 import { selectUser, userUpdated } from '../../store/auth/authSlice'
 import { AppText, Button, Screen, useToast } from '../../ui'
-import { FormError, setFormError } from '../../ui/accounts/FormError'
 import { PasswordField } from '../../ui/accounts/PasswordField'
+import { FormError, setFormError } from '../../ui/FormError'
 
 /** `route.params.isReset` is set after a magic link, which replaces the current password. */
 export function PasswordScreen({ navigation, route }) {

@@ -8,10 +8,10 @@ import { Button } from '../../ui'
 import { AuthLayout } from '../../ui/accounts/AuthLayout'
 import { DisplayNameField } from '../../ui/accounts/DisplayNameField'
 import { EmailField } from '../../ui/accounts/EmailField'
-import { FormError, setFormError } from '../../ui/accounts/FormError'
 import { LegalLinks } from '../../ui/accounts/LegalLinks'
 import { PasswordField } from '../../ui/accounts/PasswordField'
 import { useMagicLinkRequest } from '../../ui/accounts/useMagicLinkRequest'
+import { FormError, setFormError } from '../../ui/FormError'
 
 export function SignUpScreen() {
   const { t, i18n } = useTranslation()

@@ -22,8 +22,8 @@ import { AlertButton } from '../../ui/spots/AlertButton'
 import { SpotAlertSheet } from '../../ui/spots/SpotAlertSheet'
 import { SpotPickerSheet } from '../../ui/spots/SpotPickerSheet'
 import { useFormatters } from '../../ui/useFormatters'
-import { useRefreshControl } from '../../ui/wind/useRefreshControl'
 import { useSwitchAlertOn } from '../../ui/spots/useSwitchAlertOn'
+import { useRefreshControl } from '../../ui/useRefreshControl'
 
 export function SpotAlertsScreen({ navigation }) {
   const { t } = useTranslation()

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native'
 
 import { useDeleteReviewMutation, useSaveReviewMutation } from '../../store/spots/spotsApi'
 import { AppText, Button, Card, ConfirmSheet, FormTextField, IconButton, Screen, useToast } from '../../ui'
-import { FormError, setFormError } from '../../ui/accounts/FormError'
+import { FormError, setFormError } from '../../ui/FormError'
 import { PhotoPicker } from '../../ui/media/PhotoPicker'
 import { RatingInput } from '../../ui/spots/RatingStars'
 import { useDiscardPrompt } from '../../ui/useDiscardPrompt'

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { useRequestMagicLinkMutation } from '../../store/api/generated/api'
-import { setFormError } from './FormError'
+import { setFormError } from '../FormError'
 
 /** `requestLink(purpose)` validates `fieldNames` of `form`, has the link mailed, and opens the LinkSent screen. */
 export function useMagicLinkRequest(form, fieldNames) {

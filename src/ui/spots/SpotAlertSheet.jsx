@@ -2,9 +2,8 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { describeError } from '../../i18n/describeError'
 import { useDeleteSpotAlertMutation, useSetSpotAlertMutation } from '../../store/spots/spotsApi'
-import { AppText, Banner, Button, IconButton, Metric, Sheet, useStyles } from '..'
+import { AppText, Banner, Button, ErrorBanner, IconButton, Metric, Sheet, useStyles } from '..'
 import { useFormatters } from '../useFormatters'
 
 const MIN_THRESHOLD_KN = 4
@@ -53,7 +52,7 @@ function ThresholdEditor({ alert, onDone }) {
         />
       </View>
       {alert.isPaused && <Banner icon="bell-sleep-outline" message={t('spotAlerts.pausedHint')} />}
-      {error && <Banner tone="error" message={describeError(t, error)} />}
+      <ErrorBanner error={error} />
       <Button
         label={t('common.save')}
         isLoading={saving.isLoading}

@@ -1,7 +1,7 @@
 import { useFormState } from 'react-hook-form'
 
-import { describeError } from '../../i18n/describeError'
-import { Banner } from '../Banner'
+import { describeError } from '../i18n/describeError'
+import { Banner } from './Banner'
 
 /** Puts a failed request's `error` at the field that it names, or else in the form's `<FormError>`. */
 export function setFormError(t, form, error) {

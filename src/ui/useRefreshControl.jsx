@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { RefreshControl } from 'react-native'
 
-import { useTheme } from '..'
+import { useTheme } from '../styles/ThemeProvider'
 
 /** Returns a pull-to-refresh control that refetches each of `queries` that has started. */
 export function useRefreshControl(queries) {
