@@ -4,10 +4,10 @@ from io import BytesIO
 from uuid import uuid4
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageChops
 
 from gustline.errors import ApiError
-from gustline.media.photos import convert_photo
+from gustline.media.photos import convert_photo, flatten_image
 from tests.support.media import encode_image, encode_video, send_upload
 from tests.support.riders import create_rider
 
@@ -90,6 +90,19 @@ def test_thumbnail_is_downscaled(rider, client):
     assert download_image(client, media["thumbnailPath"]).size == (720, 360)
 
 
+def test_downscaled_photo_has_no_seams_between_its_bands():
+    source = Image.effect_noise((40, 7001), 80).convert("RGB")
+
+    difference = ImageChops.difference(flatten_image(source, size=(15, 2560)), source.resize((15, 2560)))
+
+    assert max(maximum for _, maximum in difference.getextrema()) <= 1
+
+
+def test_transparent_palette_entry_becomes_white(rider, client):
+    media = send_upload(rider, encode_image(Image.new("P", (60, 400)), "PNG", transparency=0)).json
+    assert download_image(client, media["filePath"]).getpixel((5, 395)) == (255, 255, 255)
+
+
 def test_very_narrow_photo_keeps_one_pixel(rider, client):
     media = send_upload(rider, encode_image(Image.new("RGB", (2, 20_000)), "PNG")).json
     assert download_image(client, media["thumbnailPath"]).size == (1, 720)
@@ -115,6 +128,9 @@ def test_another_riders_id_cannot_be_reused(app, rider):
         ("photo", lambda _: encode_image(Image.effect_noise((200, 200), 50))[:3000], "photo_unreadable"),
         ("photo", encode_video, "photo_unreadable"),
         ("photo", lambda _: encode_image(Image.new("1", (8000, 8000)), "PNG"), "photo_too_many_pixels"),
+        ("photo", lambda _: encode_image(Image.new("1", (1, 65_536)), "PNG"), "photo_too_many_pixels"),
+        ("photo", lambda _: encode_image(Image.new("L", (4001, 4000)), progressive=True), "photo_too_many_pixels"),
+        ("photo", lambda _: encode_image(Image.new("L", (4001, 4000)), "WEBP", method=0), "photo_too_many_pixels"),
         ("photo", lambda _: encode_image().ljust(10 * MEGABYTE + 1), "photo_too_large"),
         ("photo", lambda _: bytes(11 * MEGABYTE), "photo_too_large"),
         ("video", lambda _: encode_image(), "video_unreadable"),
