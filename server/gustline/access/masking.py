@@ -4,7 +4,11 @@ import hashlib
 import hmac
 import math
 from collections.abc import Iterable, Sequence
+from typing import Any, overload
 from uuid import UUID
+
+import numpy as np
+from numpy.typing import NDArray
 
 from gustline.geography import METERS_PER_DEGREE, wrap_angle_deg
 from gustline.settings import get_secret_key
@@ -21,15 +25,20 @@ class Mask:
         self._endpoints = [(lon, lat, math.cos(math.radians(lat))) for lon, lat in endpoints]
         self._offset_east_m, self._offset_north_m = _derive_offset_m(owner_id)
 
-    def contains_position(self, *, lat: float, lon: float) -> bool:
+    @overload
+    def contains_position(self, *, lat: float, lon: float) -> bool: ...
+
+    @overload
+    def contains_position(self, *, lat: NDArray[np.float64], lon: NDArray[np.float64]) -> NDArray[np.bool_]: ...
+
+    def contains_position(self, *, lat: Any, lon: Any) -> Any:
+        """Test one position, or each position of two arrays."""
+        is_inside = np.zeros(lat.shape, dtype=bool) if isinstance(lat, np.ndarray) else False
         for endpoint_lon, endpoint_lat, lon_scale in self._endpoints:
             north_m = (lat - endpoint_lat) * METERS_PER_DEGREE - self._offset_north_m
-            if abs(north_m) > MASK_RADIUS_M:
-                continue
             east_m = wrap_angle_deg(lon - endpoint_lon) * lon_scale * METERS_PER_DEGREE - self._offset_east_m
-            if math.hypot(east_m, north_m) <= MASK_RADIUS_M:
-                return True
-        return False
+            is_inside |= east_m**2 + north_m**2 <= MASK_RADIUS_M**2
+        return is_inside
 
 
 def is_masked_sport(sport_id: str) -> bool:

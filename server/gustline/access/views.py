@@ -3,13 +3,16 @@
 from itertools import compress, groupby
 from uuid import UUID
 
+import numpy as np
 from pydantic_core import from_json, to_json
 
 from gustline.access.masking import Mask, is_masked_sport
 from gustline.sessions.models import SportSession
-from gustline.sessions.schemas import SessionView, TrackResponse
-from gustline.sessions.track_schemas import Jump, PreviewVertex
-from gustline.sessions.tracks import read_points
+from gustline.sessions.point_encoding import Columns
+from gustline.sessions.schemas import SessionView
+from gustline.sessions.track_json import serialize_track
+from gustline.sessions.track_schemas import Jump, PreviewVertex, Segment
+from gustline.sessions.tracks import read_point_batches
 
 
 def build_session_view(session: SportSession, *, viewer_id: UUID | None) -> SessionView:
@@ -32,24 +35,29 @@ def build_session_view_and_preview_json(
     return view, preview_json
 
 
-def build_track_view(session: SportSession, *, viewer_id: UUID | None) -> TrackResponse:
-    points = read_points(session)
+def build_track_json(session: SportSession, *, viewer_id: UUID | None) -> list[bytes]:
+    """Return the JSON of a `TrackResponse`, in chunks."""
+    batches = read_point_batches(session)
     jumps = [Jump.model_validate(jump) for jump in session.jumps]
     if mask := _create_mask(session, viewer_id):
-        is_kept = [
-            not mask.contains_position(lat=lat, lon=lon) for lat, lon in zip(points["lat"], points["lon"], strict=True)
-        ]
-        points = {name: list(compress(values, is_kept)) for name, values in points.items()}
+        batches = (_mask_points(points, mask) for points in batches)
         jumps = _mask_jumps(jumps, mask)
-    return TrackResponse.model_validate(
-        {"track_id": session.track_id, "points": points, "segments": session.segments, "jumps": jumps}
-    )
+    segments = [Segment.model_validate(segment) for segment in session.segments]
+    return serialize_track(track_id=session.track_id, batches=batches, segments=segments, jumps=jumps)
 
 
 def _create_mask(session: SportSession, viewer_id: UUID | None) -> Mask | None:
     if viewer_id == session.user_id or not is_masked_sport(session.sport_id):
         return None
     return Mask(owner_id=session.user_id, endpoints=session.endpoints)
+
+
+def _mask_points(points: Columns, mask: Mask) -> Columns:
+    is_masked = mask.contains_position(lat=np.array(points["lat"]), lon=np.array(points["lon"]))
+    if not np.any(is_masked):
+        return points
+    is_kept = np.logical_not(is_masked).tolist()
+    return {name: list(compress(values, is_kept)) for name, values in points.items()}
 
 
 def _mask_jumps(jumps: list[Jump], mask: Mask) -> list[Jump]:

@@ -3,8 +3,11 @@
 import struct
 import zlib
 from collections.abc import Mapping, Sequence
-from itertools import accumulate, pairwise
+from itertools import pairwise
 from typing import Any
+
+import numpy as np
+from numpy.typing import NDArray
 
 FORMAT_VERSION = 1
 
@@ -40,11 +43,11 @@ def encode_points(columns: Mapping[str, Sequence[float | None]]) -> bytes:
 def decode_points(encoded_points: bytes) -> Columns:
     if encoded_points[0] != FORMAT_VERSION:
         raise ValueError(f"point format version {encoded_points[0]} is not supported")
-    content = zlib.decompress(encoded_points[1:])
-    column_size = len(content) // len(_SCALES_BY_COLUMN)
+    content = np.frombuffer(zlib.decompress(encoded_points[1:]), dtype=np.uint8)
+    planes_by_column = content.reshape(len(_SCALES_BY_COLUMN), 1 + _INTEGER_BYTE_COUNT, -1)
     return {
-        name: _decode_column(content[index * column_size : (index + 1) * column_size], scale)
-        for index, (name, scale) in enumerate(_SCALES_BY_COLUMN.items())
+        name: _decode_column(planes, scale)
+        for (name, scale), planes in zip(_SCALES_BY_COLUMN.items(), planes_by_column, strict=True)
     }
 
 
@@ -59,11 +62,12 @@ def _encode_column(values: Sequence[float | None], scale: int) -> list[bytes]:
     return [presence_flags, *(packed[position::_INTEGER_BYTE_COUNT] for position in range(_INTEGER_BYTE_COUNT))]
 
 
-def _decode_column(planes: bytes, scale: int) -> list[Any]:
-    value_count = len(planes) // (1 + _INTEGER_BYTE_COUNT)
-    packed = bytearray(value_count * _INTEGER_BYTE_COUNT)
-    for position in range(_INTEGER_BYTE_COUNT):
-        packed[position::_INTEGER_BYTE_COUNT] = planes[(position + 1) * value_count : (position + 2) * value_count]
-    integers = accumulate([(value >> 1) ^ -(value & 1) for value in struct.unpack(f"<{value_count}Q", packed)])
-    values = integers if scale == 1 else iter([integer / scale for integer in integers])
-    return [next(values) if is_present else None for is_present in planes[:value_count]]
+def _decode_column(planes: NDArray[np.uint8], scale: int) -> list[Any]:
+    presence_flags = planes[0]
+    unsigned_deltas = np.ascontiguousarray(planes[1:].T).view("<i8").ravel()
+    integers = np.cumsum((unsigned_deltas >> 1) ^ -(unsigned_deltas & 1))
+    values: list[Any] = (integers if scale == 1 else integers / scale).tolist()
+    if presence_flags.all():
+        return values
+    present_values = iter(values)
+    return [next(present_values) if is_present else None for is_present in presence_flags.tolist()]

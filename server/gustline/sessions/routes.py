@@ -1,9 +1,10 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint, EmptySchema
+from flask import Response
 
 from gustline.access.sessions import get_visible_session
-from gustline.access.views import build_session_view, build_track_view
+from gustline.access.views import build_session_view, build_track_json
 from gustline.accounts.authentication import get_current_user
 from gustline.sessions.changes import list_changes
 from gustline.sessions.operations import run_operation
@@ -45,9 +46,10 @@ def get_session(session_id: UUID) -> SessionView:
 
 @blueprint.get("/sessions/<uuid:session_id>/track")
 @blueprint.output(TrackResponse)
-def get_session_track(session_id: UUID) -> TrackResponse:
+def get_session_track(session_id: UUID) -> Response:
     viewer_id = get_current_user().id
-    return build_track_view(get_visible_session(viewer_id=viewer_id, session_id=session_id), viewer_id=viewer_id)
+    session = get_visible_session(viewer_id=viewer_id, session_id=session_id)
+    return Response(build_track_json(session, viewer_id=viewer_id), mimetype="application/json")
 
 
 @blueprint.put(f"/sessions/<uuid:session_id>/tracks/<uuid:track_id>/batches/{_BATCH_INDEX_RULE}")

@@ -1,6 +1,8 @@
 """Stores point batches, and confirms that a track is complete before a session uses it."""
 
 import math
+import time
+from collections.abc import Iterator
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, delete, select
@@ -9,7 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 from gustline.database import get_db
 from gustline.errors import ConflictError
 from gustline.sessions.models import PointBatch, SessionDeletion, SportSession
-from gustline.sessions.point_encoding import COLUMN_NAMES, Columns, decode_points, encode_points
+from gustline.sessions.point_encoding import Columns, decode_points, encode_points
 from gustline.sessions.track_schemas import POINTS_PER_BATCH, PointBatchRequest, TrackDescription
 
 
@@ -46,22 +48,22 @@ def add_endpoints(session: SportSession, endpoints: list[list[float]]) -> None:
     session.endpoints = [[lon, lat] for lon, lat in {(lon, lat) for lon, lat in session.endpoints + endpoints}]
 
 
-def read_points(session: SportSession) -> Columns:
-    """Return the unmasked points. For anyone but the owner, use `gustline.access.views.build_track_view`."""
+def read_point_batches(session: SportSession) -> Iterator[Columns]:
+    """Yield the unmasked points. For anyone but the owner, use `gustline.access.views.build_track_json`."""
     query = (
-        select(PointBatch.encoded_points)
+        select(PointBatch.point_count, PointBatch.encoded_points)
         .where(_is_batch_of(session.user_id, session.id), PointBatch.track_id == session.track_id)
         .where(PointBatch.batch_index < math.ceil(session.point_count / POINTS_PER_BATCH))
         .order_by(PointBatch.batch_index)
     )
-    columns: Columns = {name: [] for name in COLUMN_NAMES}
-    for encoded_points in get_db().scalars(query):
-        for name, values in decode_points(encoded_points).items():
-            columns[name] += values
-    if len(columns["lat"]) != session.point_count:
+    batches = get_db().execute(query).all()
+    if sum(batch.point_count for batch in batches) != session.point_count:
         # Another request replaced the track after `session` was read.
         raise ConflictError("track_changed", "This session has just changed. Try again.")
-    return columns
+    for batch in batches:
+        yield decode_points(batch.encoded_points)
+        # Under gevent, this lets the other requests and sockets of the process run.
+        time.sleep(0)
 
 
 def delete_track(*, user_id: UUID, session_id: UUID, track_id: UUID) -> None:

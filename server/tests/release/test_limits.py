@@ -15,7 +15,9 @@ import requests
 from PIL import Image
 
 from dev.gunicorn_server import run_gunicorn
+from tests.support.long_tracks import create_repeating_session
 from tests.support.media import encode_image, encode_video
+from tests.support.riders import create_rider
 from tests.support.sessions import build_points, describe_track
 
 pytestmark = pytest.mark.skipif(sys.platform != "linux", reason="prlimit and /proc are specific to Linux")
@@ -107,6 +109,17 @@ def test_oversized_field_is_refused_with_a_short_answer(server, rider, name):
 
     assert (response.status_code, response.json()["code"]) == (422, "invalid_input")
     assert len(response.content) < 10_000
+
+
+@pytest.mark.parametrize("is_masked", [False, True])
+def test_track_of_the_most_points_downloads_under_the_cap(app, server, rider, is_masked):
+    session_id = create_repeating_session(rider, batch_count=1000, sportId="running")
+
+    response = send_request(
+        server, create_rider(app) if is_masked else rider, "GET", f"/api/sessions/{session_id}/track"
+    )
+
+    assert (len(response.json()["points"]["lat"]) < 1_000_000) == is_masked
 
 
 def test_deeply_nested_json_is_refused(server, rider):
