@@ -16,6 +16,8 @@ from gustline.live import audience
 from gustline.live.models import LivePoint, LiveRide
 from gustline.live.schemas import LiveFix, LiveReportRequest, LiveReportResponse, LiveTotals, LiveTracePoint
 from gustline.live.traces import store_points
+from gustline.sessions.models import SportSession
+from gustline.sessions.successors import collect_predecessor_ids, is_deleted_without_successor
 from gustline.spots.models import Spot
 
 MAX_UNEXPIRED_RIDE_COUNT = 200
@@ -32,7 +34,7 @@ _LOCK_RIDE_QUERY = (
 
 def apply_report(*, user: User, session_id: UUID, report: LiveReportRequest) -> LiveReportResponse:
     ride = _lock_ride(user, session_id) or _create_ride(user, session_id, report.sport_id)
-    if report.sequence <= ride.sequence:
+    if report.sequence <= ride.sequence or _is_obsolete(report, ride):
         return LiveReportResponse(sequence=ride.sequence)
 
     is_leaving_audience = report.token is None or report.visibility == "private" or report.end_t is not None
@@ -58,11 +60,30 @@ def add_backlog(*, user: User, session_id: UUID, points: list[LiveTracePoint]) -
     store_points(_lock_own_ride(user, session_id), points)
 
 
-def withdraw_ride(*, user: User, session_id: UUID) -> None:
-    """Erase the position and end the tracking link of a session that is deleted, if it was shared."""
-    if ride := _lock_ride(user, session_id):
+def finish_ride(*, user: User, session_id: UUID, end_at: datetime) -> None:
+    """End the ride of a session that is saved before its last report arrives. Its position is now a masked one."""
+    ride = _lock_ride(user, session_id)
+    if ride and ride.finished_at is None:
         audience.publish_removal(ride)
-        _erase_ride(ride)
+        ride.finished_at = min(end_at, get_now())
+
+
+def withdraw_rides(*, user: User, session_id: UUID) -> None:
+    """Erase the position and end the tracking link of each shared ride that has points in a deleted session."""
+    for ride_id in sorted(collect_predecessor_ids(user_id=user.id, session_id=session_id)):
+        if ride := _lock_ride(user, ride_id):
+            audience.publish_removal(ride)
+            _erase_ride(ride)
+
+
+def _is_obsolete(report: LiveReportRequest, ride: LiveRide) -> bool:
+    """True if `report` would open a link of a deleted session, or make a saved session live."""
+    if report.token is None:
+        return False
+    if ride.token is None and is_deleted_without_successor(user_id=ride.user_id, session_id=ride.session_id):
+        return True
+    is_going_live = report.end_t is None and (ride.token is None or ride.finished_at is not None)
+    return is_going_live and get_db().get(SportSession, ride.session_id) is not None
 
 
 def _lock_ride(user: User, session_id: UUID) -> LiveRide | None:

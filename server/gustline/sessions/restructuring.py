@@ -9,10 +9,11 @@ from gustline.database import get_db
 from gustline.errors import ApiError
 from gustline.moderation.session_cases import copy_session_case
 from gustline.sessions.changes import record_change, record_deletion
-from gustline.sessions.conflicts import get_stricter_visibility, record_successor
+from gustline.sessions.conflicts import get_stricter_visibility
 from gustline.sessions.models import SportSession
 from gustline.sessions.operations import check_id_is_free, find_own_session
 from gustline.sessions.schemas import SessionMergeRequest, SessionSplitRequest
+from gustline.sessions.successors import record_successor
 from gustline.sessions.track_schemas import TrackDescription
 from gustline.sessions.tracks import add_endpoints, delete_track, set_track
 

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from gustline.accounts.models import User
 from gustline.database import get_db
 from gustline.errors import ApiError
-from gustline.live.reports import withdraw_ride
+from gustline.live.reports import finish_ride, withdraw_rides
 from gustline.media.service import check_attachable_media
 from gustline.sessions.changes import record_change, record_deletion
 from gustline.sessions.conflicts import restrict_visibility
@@ -35,6 +35,7 @@ def apply_creation(user: User, session_id: UUID, request: SessionCreateRequest) 
     delete_session_tracks(user_id=user.id, session_id=session_id, kept_track_id=session.track_id)
     record_change(session)
     get_db().add(session)
+    finish_ride(user=user, session_id=session_id, end_at=session.end_at)
     return True
 
 
@@ -63,7 +64,7 @@ def apply_update(user: User, session_id: UUID, request: SessionUpdateRequest) ->
 
 def apply_deletion(user: User, session_id: UUID, request: SessionDeleteRequest) -> bool:
     """Return False, and keep the session as private, if it holds a ride that the rider did not see when deleting it."""
-    withdraw_ride(user=user, session_id=session_id)
+    withdraw_rides(user=user, session_id=session_id)
     query = select(SportSession).where(SportSession.id == session_id, SportSession.user_id == user.id)
     session = get_db().scalar(query)
     if session is None or session.revision != request.base_revision:
