@@ -25,4 +25,5 @@ def replace_password(*, user: User, login: Login, current_password: str | None, 
             raise ApiError("wrong_password", message, fields={"currentPassword": message})
     user.password_hash = hash_password(new_password)
     revoke_user_logins(user=user, kept_login=login)
-    queue_password_changed_mail(user=user)
+    if user.is_email_verified:
+        queue_password_changed_mail(user=user)

@@ -37,6 +37,7 @@ def _get_requested_email() -> str:
 @blueprint.input(SignUpRequest)
 @blueprint.output(SignInResponse, status_code=201)
 @limit_by_ip_address("20 per hour")
+@limit_by_key("5 per hour; 10 per day", _get_requested_email)
 def sign_up(json_data: SignUpRequest) -> SignInResponse:
     return service.sign_up_with_password(details=json_data)
 
@@ -127,7 +128,7 @@ def change_password(json_data: PasswordChange) -> None:
 
 @blueprint.post("/api/me/verification-links")
 @blueprint.output(EmptySchema, status_code=204)
-@limit_by_user("3 per hour; 10 per day")
+@limit_by_key("3 per hour; 10 per day", lambda: get_current_user().email)
 def request_verification_link() -> None:
     verification.send_verification_link(user=get_current_user())
 
