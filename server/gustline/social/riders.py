@@ -93,7 +93,14 @@ def _select_riders(viewer: User) -> Select[*tuple[Any, ...]]:
     own_follow = aliased(Follow)
     has_requested = exists().where(own_follow.follower_id == viewer.id, own_follow.followee_id == User.id)
     status = case((is_following(viewer.id, User.id), "following"), (has_requested, "requested"), else_="none")
-    return select(User.id, User.display_name, User.avatar_media_id, User.sport_ids, status.label("follow_status"))
+    return select(
+        User.id,
+        User.display_name,
+        User.avatar_media_id,
+        User.sport_ids,
+        User.requires_follow_approval,
+        status.label("follow_status"),
+    )
 
 
 def _count_follows(

@@ -20,6 +20,7 @@ class ListedRider(ApiModel):
     avatar_media_id: UUID | None
     sport_ids: list[str]
     follow_status: FollowStatus
+    requires_follow_approval: bool
 
 
 class RiderPage(ApiModel):

@@ -142,3 +142,12 @@ def test_suggestions_are_authors_of_public_sessions(app, rider):
     create_session(create_rider(app, display_name="Private"), visibility="private")
 
     assert list_names(rider, "/api/rider-suggestions") == ["Public"]
+
+
+@pytest.mark.parametrize("requires_approval", [True, False])
+def test_listed_rider_says_whether_following_needs_approval(app, rider, requires_approval):
+    add_follow(rider, create_rider(app, requires_follow_approval=requires_approval))
+
+    [followee] = rider.get(f"/api/riders/{rider.id}/following").json["items"]
+
+    assert followee["requiresFollowApproval"] is requires_approval

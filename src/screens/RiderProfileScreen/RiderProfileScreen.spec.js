@@ -52,6 +52,40 @@ it('shows a follow as requested if the rider requires approval', async () => {
   expect(await screen.findByRole('button', { name: 'Requested' })).toBeOnTheScreen()
 })
 
+describe('unfollowing', () => {
+  async function pressFollowButton(name, fields) {
+    const requests = recordRequestBodies(api, 'delete', '/api/follows/tomas')
+    await openProfile({ followStatus: 'following', requiresFollowApproval: true, ...fields })
+    // The count of followees, which comes first, also reads "Following".
+    await act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)))
+    return requests
+  }
+
+  it('asks first if the rider requires approval', async () => {
+    const requests = await pressFollowButton('Following')
+
+    expect(await screen.findByText('Unfollow Tomás Kessler?')).toBeOnTheScreen()
+    expect(requests).toEqual([])
+  })
+
+  it('takes effect once it is confirmed', async () => {
+    const requests = await pressFollowButton('Following')
+
+    await pressButton('Unfollow')
+
+    await waitFor(() => expect(requests).toHaveLength(1))
+  })
+
+  it.each([
+    ['a rider whom anyone may follow', 'Following', { requiresFollowApproval: false }],
+    ['a pending request', 'Requested', { followStatus: 'requested' }],
+  ])('takes effect at once for %s', async (_description, name, fields) => {
+    const requests = await pressFollowButton(name, fields)
+
+    await waitFor(() => expect(requests).toHaveLength(1))
+  })
+})
+
 it("removes a blocked rider's sessions from the feed", async () => {
   recordRequestBodies(api, 'put', '/api/blocks/tomas')
   api.respond('get', '/api/feed', buildPage([buildFeedItem()]))
