@@ -14,6 +14,12 @@ export const APP_CONTACT = {
   appStatus: 'reachable',
 }
 
+/** The server's answer to an open SOS that has reached APP_CONTACT by every channel. */
+export function buildSosReceipt(fields) {
+  const recipients = [{ riderId: APP_CONTACT.riderId, hasPush: true, mailStatus: 'queued' }]
+  return { recipients, isEnded: false, allClearRiderIds: [], laterSos: null, ...fields }
+}
+
 /** Puts `contacts` on the phone, as an earlier sync would have. */
 export function storeContacts({ store }, contacts = [PHONE_CONTACT, APP_CONTACT]) {
   store.dispatch(contactActions.contactsReceived({ userId: TEST_USER.id, contacts, roles: [] }))

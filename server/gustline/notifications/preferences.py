@@ -14,5 +14,5 @@ def is_kind_enabled(user: User, kind: NotificationKind) -> bool:
 
 
 def is_mail_enabled(user: User, kind: NotificationKind) -> bool:
-    """Optional mail goes only to a verified address, since anyone can sign up with someone else's."""
-    return kind == "safety" or (user.is_email_verified and user.notify_prefs.get("mail", True))
+    """Mail goes only to a verified address, since anyone can sign up with someone else's."""
+    return user.is_email_verified and (kind == "safety" or user.notify_prefs.get("mail", True))

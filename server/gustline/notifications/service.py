@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import ARRAY, Uuid, any_, delete, exists, literal, select, tuple_
+from sqlalchemy import ARRAY, Uuid, any_, delete, literal, select, tuple_
 from sqlalchemy.dialects.postgresql import insert as upsert
 
 from gustline.accounts.models import Login, User
@@ -49,10 +49,7 @@ def notify_user(
     mail_action: MailAction | None = None,
 ) -> None:
     """Notify one user. A repeated follow or like is dropped."""
-    same_subject = (Notification.user_id == user.id, Notification.kind == kind, Notification.link == link)
-    if kind in ("follow", "like") and get_db().scalar(
-        select(exists().where(*same_subject, Notification.actor_id == actor_id, Notification.title == title))
-    ):
+    if kind in ("follow", "like") and has_notification(user=user, actor_id=actor_id, title=title, link=link):
         return
     draft = NotificationDraft(
         user=user,
@@ -66,6 +63,11 @@ def notify_user(
         mail_action=mail_action,
     )
     notify_users([draft])
+
+
+def has_notification(*, user: User, actor_id: UUID | None, title: str, link: str) -> bool:
+    query = select(Notification.id).filter_by(user_id=user.id, actor_id=actor_id, title=title, link=link)
+    return bool(get_db().scalar(select(query.exists())))
 
 
 def notify_users(drafts: Sequence[NotificationDraft]) -> None:

@@ -4,13 +4,13 @@ import logging
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from gustline.accounts.models import User
 from gustline.clock import convert_epoch_ms, get_now
 from gustline.database import get_db, open_savepoint
-from gustline.errors import ApiError
+from gustline.errors import ApiError, RateLimitError
 from gustline.safety import wording
 from gustline.safety.delivery import (
     alert_contacts,
@@ -25,6 +25,8 @@ from gustline.safety.schemas import CheckInRequest
 
 GRACE_PERIOD = timedelta(minutes=15)
 MAX_DURATION = timedelta(hours=72)
+# Bounds the work that one rider can add to the job that sends every rider's alerts.
+MAX_RUNNING_CHECK_IN_COUNT = 10
 
 logger = logging.getLogger(__name__)
 
@@ -41,6 +43,8 @@ def store_check_in(*, user: User, session_id: UUID, request: CheckInRequest) -> 
     check_in.revision = request.revision
     if due_at == check_in.due_at:
         return
+    if due_at and (check_in.due_at is None or check_in.alert_id):
+        _check_running_count(user)
     if check_in.alert_id:
         _resolve_alert(db.get_one(SafetyAlert, check_in.alert_id), due_at)
     check_in.due_at, check_in.is_reminded, check_in.alert_id = due_at, False, None
@@ -62,6 +66,13 @@ def process_due_check_ins(_scheduled_at: datetime) -> None:
         except Exception:
             # One failure must not hold back the other riders' alerts. The next run tries it again.
             logger.exception("the check-in of session %s failed", check_in.session_id)
+
+
+def _check_running_count(user: User) -> None:
+    is_running = CheckIn.due_at.is_not(None) & CheckIn.alert_id.is_(None)
+    query = select(func.count()).where(CheckIn.user_id == user.id, is_running)
+    if get_db().scalars(query).one() >= MAX_RUNNING_CHECK_IN_COUNT:
+        raise RateLimitError("rate_limited", "Too many check-ins are running. Try again later.")
 
 
 def _compute_due_time(request: CheckInRequest) -> datetime | None:

@@ -9,6 +9,7 @@ from gustline.accounts.authentication import lock_user
 from gustline.accounts.models import User
 from gustline.database import get_db
 from gustline.errors import ApiError, ConflictError, NotFoundError
+from gustline.notifications.service import has_notification
 from gustline.realtime.service import publish_event
 from gustline.safety import wording
 from gustline.safety.delivery import notify_about_safety
@@ -99,8 +100,15 @@ def _create_contact(user: User, contact_id: UUID, request: EmergencyContactReque
     if request.rider_id:
         rider = _get_eligible_rider(user, request.rider_id)
         if not db.get(ContactRefusal, (user.id, rider.id)):
-            notify_about_safety(rider, wording.describe_new_role(rider, owner=user), actor=user, link="safety")
+            _announce_role(rider, owner=user)
     db.add(EmergencyContact(id=contact_id, user_id=user.id, **request.model_dump()))
+
+
+def _announce_role(rider: User, *, owner: User) -> None:
+    """Removing and adding `rider` again sends nothing, since they cannot turn safety notifications off."""
+    notice = wording.describe_new_role(rider, owner=owner)
+    if not has_notification(user=rider, actor_id=owner.id, title=notice.title, link="safety"):
+        notify_about_safety(rider, notice, actor=owner, link="safety")
 
 
 def _get_eligible_rider(user: User, rider_id: UUID) -> User:

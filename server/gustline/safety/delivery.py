@@ -1,4 +1,4 @@
-"""Sends an alert, and what follows it, to contacts. No mute, notification setting or rate limit applies."""
+"""Sends an alert, and what follows it, to contacts. No mute or setting applies, and only mail has a limit."""
 
 from collections.abc import Callable, Sequence
 from datetime import timedelta
@@ -17,6 +17,7 @@ from gustline.messaging.service import post_system_message
 from gustline.notifications.models import PushDevice
 from gustline.notifications.service import notify_user
 from gustline.realtime.service import publish_event
+from gustline.safety.mail_limits import determine_mail_status
 from gustline.safety.models import AlertRecipient, ContactRefusal, EmergencyContact, SafetyAlert
 from gustline.safety.schemas import AlertPosition, SafetyAlertView
 from gustline.safety.wording import Notice
@@ -72,29 +73,45 @@ def alert_contacts(alert: SafetyAlert, describe_alert: DescribeAlert) -> None:
     for rider in list_reachable_riders(alert.user_id):
         if db.get(AlertRecipient, (alert.id, rider.id)):
             continue
-        if _send_notice(alert.owner, rider, describe_alert(rider, alert.owner, view), alert.kind, details):
-            db.add(AlertRecipient(alert_id=alert.id, rider_id=rider.id, has_push=_has_push_device(rider)))
+        notice = describe_alert(rider, alert.owner, view)
+        mail_status = determine_mail_status(owner=alert.owner, contact=rider)
+        if _send_notice(alert.owner, rider, notice, alert.kind, details, sends_mail=mail_status == "queued"):
+            has_push = _has_push_device(rider)
+            db.add(AlertRecipient(alert_id=alert.id, rider_id=rider.id, has_push=has_push, mail_status=mail_status))
 
 
 def send_follow_up(
     alerts: Sequence[SafetyAlert], describe: Callable[[User], Notice], *, message_kind: str, details: dict[str, Any]
-) -> None:
-    """Tell each recipient of any of one rider's `alerts` once, unless they have declined since."""
+) -> list[UUID]:
+    """Tell each recipient of any of one rider's `alerts` once, unless they have declined since. Return their ids.
+
+    It is mailed to exactly those who got one of `alerts` by mail, so that the mail limit withholds no all-clear.
+    """
     owner = alerts[0].owner
-    recipient_ids = select(AlertRecipient.rider_id).where(AlertRecipient.alert_id.in_(alert.id for alert in alerts))
+    recipient_ids = select(AlertRecipient.rider_id).where(AlertRecipient.alert_id.in_([alert.id for alert in alerts]))
+    mailed_ids = set(get_db().scalars(recipient_ids.where(AlertRecipient.mail_status == "queued")))
     declined_ids = select(ContactRefusal.rider_id).filter_by(user_id=owner.id)
     riders = _list_riders(User.id.in_(recipient_ids.except_(declined_ids)))
+    told_ids = []
     for rider in riders:
-        _send_notice(owner, rider, describe(rider), message_kind, details)
-    publish_event(user_ids=[owner.id, *(rider.id for rider in riders)], event_type="alert.update", payload={})
+        if _send_notice(owner, rider, describe(rider), message_kind, details, sends_mail=rider.id in mailed_ids):
+            told_ids.append(rider.id)
+    publish_alert_update(user_ids=[owner.id, *(rider.id for rider in riders)])
+    return told_ids
 
 
-def _send_notice(owner: User, rider: User, notice: Notice, message_kind: str, details: dict[str, Any]) -> bool:
+def publish_alert_update(*, user_ids: Sequence[UUID]) -> None:
+    publish_event(user_ids=user_ids, event_type="alert.update", payload={})
+
+
+def _send_notice(
+    owner: User, rider: User, notice: Notice, message_kind: str, details: dict[str, Any], *, sends_mail: bool
+) -> bool:
     """Return False if a block separates the two."""
     message = post_system_message(sender=owner, recipient_id=rider.id, kind=message_kind, details=details)
     if message:
         link = build_conversation_link(message.conversation_id)
-        notify_about_safety(rider, notice, actor=owner, link=link, sends_mail=True)
+        notify_about_safety(rider, notice, actor=owner, link=link, sends_mail=sends_mail)
     return message is not None
 
 

@@ -45,6 +45,8 @@ class SafetyAlert(Base):
     occurred_at: Mapped[datetime]
     received_at: Mapped[datetime] = mapped_column(default=get_now)
     resolved_at: Mapped[datetime | None]
+    # When the all-clear of an SOS was sent. It waits until no SOS of the rider is open.
+    all_clear_at: Mapped[datetime | None]
     session_id: Mapped[UUID | None]
     tracking_token: Mapped[str | None]
     # The fields of an AlertPosition.
@@ -59,6 +61,9 @@ class AlertRecipient(Base):
     alert_id: Mapped[UUID] = mapped_column(ForeignKey("safety_alerts.id", ondelete="CASCADE"), primary_key=True)
     rider_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True)
     has_push: Mapped[bool]
+    mail_status: Mapped[str]
+    has_all_clear: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
 
 
 class CheckIn(Base):

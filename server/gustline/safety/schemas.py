@@ -12,6 +12,8 @@ from gustline.sessions.track_schemas import Magnitude
 PhoneTime = Annotated[float, Field(ge=0, le=2**43)]
 # `none` is a contact without an account; `unavailable` is a block or a deleted account.
 ContactAppStatus = Literal["none", "reachable", "declined", "unavailable"]
+# `unverified` and `limited` are the reasons for which an alert is not mailed.
+MailStatus = Literal["queued", "unverified", "limited"]
 
 
 class EmergencyContactRequest(ApiModel):
@@ -67,14 +69,23 @@ class SosRequest(ApiModel):
 
 
 class AlertedContact(ApiModel):
-    """A rider whose conversation has the alert and whose mail is queued. `hasPush` adds a queued push message."""
+    """A rider whose conversation has the alert. `hasPush` adds a queued push message."""
 
     rider_id: UUID
     has_push: bool
+    mail_status: MailStatus
+
+
+class LaterSos(ApiModel):
+    alert_id: UUID
+    occurred_at: datetime
 
 
 class SosReceipt(ApiModel):
     recipients: list[AlertedContact]
+    is_ended: bool
+    all_clear_rider_ids: list[UUID] = Field(description="Those who got the all-clear that covers this SOS.")
+    later_sos: LaterSos | None = Field(description="The newest open SOS, which withholds this ended one's all-clear.")
 
 
 class SafetyAlertView(ApiModel):

@@ -1,6 +1,7 @@
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from gustline.access.safety import can_track_alert, get_visible_alert
 from gustline.accounts.authentication import lock_user
@@ -9,10 +10,16 @@ from gustline.clock import convert_epoch_ms, get_now
 from gustline.database import get_db
 from gustline.errors import ConflictError
 from gustline.safety import wording
-from gustline.safety.delivery import alert_contacts, build_alert_view, find_live_position, send_follow_up
+from gustline.safety.delivery import (
+    alert_contacts,
+    build_alert_view,
+    find_live_position,
+    publish_alert_update,
+    send_follow_up,
+)
 from gustline.safety.models import AlertRecipient, SafetyAlert
 from gustline.safety.phone_clock import convert_to_server_time
-from gustline.safety.schemas import AlertedContact, AlertPosition, SafetyAlertView, SosReceipt, SosRequest
+from gustline.safety.schemas import AlertedContact, AlertPosition, LaterSos, SafetyAlertView, SosReceipt, SosRequest
 
 
 def store_sos(*, user: User, alert_id: UUID, request: SosRequest) -> SosReceipt:
@@ -30,8 +37,7 @@ def store_sos(*, user: User, alert_id: UUID, request: SosRequest) -> SosReceipt:
         if request.position and alert.position is None:
             _add_first_position(alert, request.position)
         alert_contacts(alert, wording.describe_sos)
-    recipients = db.scalars(select(AlertRecipient).filter_by(alert_id=alert_id))
-    return SosReceipt(recipients=[AlertedContact.model_validate(recipient) for recipient in recipients])
+    return _build_receipt(alert)
 
 
 def get_alert_view(*, viewer: User, alert_id: UUID) -> SafetyAlertView:
@@ -79,15 +85,64 @@ def _add_first_position(alert: SafetyAlert, position: AlertPosition) -> None:
 
 def _resolve_sos(alert: SafetyAlert) -> None:
     """End `alert` and every earlier SOS. Contacts are not told that the rider is safe while a later one is open."""
-    query = select(SafetyAlert).filter_by(user_id=alert.user_id, kind="sos", resolved_at=None)
-    open_alerts = get_db().scalars(query).all()
+    open_alerts = _list_open_sos(alert.user_id)
     ended_alerts = [open_alert for open_alert in open_alerts if open_alert.occurred_at <= alert.occurred_at]
+    if not ended_alerts:
+        return
     for ended_alert in ended_alerts:
         ended_alert.resolved_at = get_now()
-    if ended_alerts and len(ended_alerts) == len(open_alerts):
-        send_follow_up(
-            ended_alerts, lambda reader: wording.describe_safe(reader, alert.owner), message_kind="safe", details={}
-        )
+    if len(ended_alerts) == len(open_alerts):
+        _send_all_clear(alert.owner)
+    else:
+        publish_alert_update(user_ids=[alert.user_id])
+
+
+def _send_all_clear(owner: User) -> None:
+    """It also covers each SOS that ended while a later one was open."""
+    db = get_db()
+    alerts = db.scalars(select(SafetyAlert).filter_by(user_id=owner.id, kind="sos", all_clear_at=None)).all()
+    all_clear_at = get_now()
+    for alert in alerts:
+        alert.all_clear_at = all_clear_at
+    told_ids = send_follow_up(
+        alerts, lambda reader: wording.describe_safe(reader, owner), message_kind="safe", details={}
+    )
+    db.execute(
+        update(AlertRecipient)
+        .where(AlertRecipient.alert_id.in_([alert.id for alert in alerts]), AlertRecipient.rider_id.in_(told_ids))
+        .values(has_all_clear=True)
+    )
+
+
+def _list_open_sos(user_id: UUID) -> Sequence[SafetyAlert]:
+    """Newest first."""
+    query = select(SafetyAlert).filter_by(user_id=user_id, kind="sos", resolved_at=None)
+    return get_db().scalars(query.order_by(SafetyAlert.occurred_at.desc())).all()
+
+
+def _build_receipt(alert: SafetyAlert) -> SosReceipt:
+    recipients = get_db().scalars(select(AlertRecipient).filter_by(alert_id=alert.id)).all()
+    return SosReceipt(
+        recipients=[AlertedContact.model_validate(recipient) for recipient in recipients],
+        is_ended=alert.resolved_at is not None,
+        all_clear_rider_ids=_list_all_clear_rider_ids(alert),
+        later_sos=_find_later_sos(alert),
+    )
+
+
+def _list_all_clear_rider_ids(alert: SafetyAlert) -> list[UUID]:
+    if alert.all_clear_at is None:
+        return []
+    is_same_all_clear = (SafetyAlert.user_id == alert.user_id) & (SafetyAlert.all_clear_at == alert.all_clear_at)
+    query = select(AlertRecipient.rider_id).join(SafetyAlert).where(is_same_all_clear, AlertRecipient.has_all_clear)
+    return list(get_db().scalars(query.distinct()))
+
+
+def _find_later_sos(alert: SafetyAlert) -> LaterSos | None:
+    if alert.resolved_at is None or alert.all_clear_at:
+        return None
+    newest_sos = _list_open_sos(alert.user_id)[0]
+    return LaterSos(alert_id=newest_sos.id, occurred_at=newest_sos.occurred_at)
 
 
 def _dump_position(position: AlertPosition) -> dict[str, float]:

@@ -414,6 +414,7 @@ def upgrade() -> None:
         sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("all_clear_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("session_id", sa.Uuid(), nullable=True),
         sa.Column("tracking_token", sa.Text(), nullable=True),
         sa.Column("position", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
@@ -577,6 +578,9 @@ def upgrade() -> None:
         sa.Column("alert_id", sa.Uuid(), nullable=False),
         sa.Column("rider_id", sa.Uuid(), nullable=False),
         sa.Column("has_push", sa.Boolean(), nullable=False),
+        sa.Column("mail_status", sa.Text(), nullable=False),
+        sa.Column("has_all_clear", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["alert_id"], ["safety_alerts.id"], name=op.f("fk_alert_recipients_alert_id"), ondelete="CASCADE"
         ),

@@ -47,15 +47,16 @@ def test_disabled_kind_is_not_delivered(app):
 
 
 def test_safety_mail_ignores_every_toggle(app, services):
-    rider = create_rider(app, notify_prefs={"safety": False, "mail": False})
+    rider = create_rider(app, notify_prefs={"safety": False, "mail": False}, email_verified_at=get_now())
 
     notify_rider(rider, kind="safety", sends_mail=True)
 
     assert len(services.mailer.messages) == 1
 
 
-def test_optional_mail_needs_a_verified_address(app, services):
-    notify_rider(create_rider(app), kind="eveningSummary", sends_mail=True)
+@pytest.mark.parametrize("kind", ["eveningSummary", "safety"])
+def test_mail_needs_a_verified_address(app, services, kind):
+    notify_rider(create_rider(app), kind=kind, sends_mail=True)
 
     assert services.mailer.messages == []
 

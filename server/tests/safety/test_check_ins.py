@@ -186,6 +186,29 @@ def test_a_return_time_beyond_three_days_is_refused(ride):
     assert set_check_in(ride, revision=2, minutes=73 * 60).json["code"] == "check_in_too_late"
 
 
+def test_the_eleventh_running_check_in_is_refused(rider):
+    responses = [set_check_in(SharedRide(rider), revision=1, minutes=60) for _ in range(11)]
+
+    assert [response.status_code for response in responses] == [204] * 10 + [429]
+
+
+@pytest.mark.parametrize("minutes", [None, 120])
+def test_the_limit_never_refuses_a_cancellation_or_an_extension(rider, ride, minutes):
+    for _ in range(10):
+        set_check_in(SharedRide(rider), revision=1, minutes=60)
+
+    assert set_check_in(ride, revision=2, minutes=minutes).status_code == 204
+
+
+def test_missed_check_ins_count_towards_the_mail_limit(app, services, rider, contact, ride, advance_time):
+    for _ in range(10):
+        send_sos(rider)
+    advance_time(minutes=75)
+
+    assert len(list_mail_texts(app, services)) == 10
+    assert list_message_kinds(contact, rider)[-1] == "overdue"
+
+
 def test_two_processes_alert_once(database_url, settings, rider, contact, ride):
     overdue_at = get_now() + timedelta(minutes=75)
     command = [sys.executable, "-c", WORKER_SCRIPT, database_url, settings.secret_key.get_secret_value()]

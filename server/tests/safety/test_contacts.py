@@ -34,6 +34,14 @@ def test_an_app_user_is_told_once(app, rider):
     assert contact.get("/api/emergency-contacts").json["roles"][0]["rider"]["displayName"] == "Léa"
 
 
+def test_a_contact_who_is_removed_and_added_again_is_told_once(app, rider):
+    contact = create_rider(app)
+    rider.delete(f"/api/emergency-contacts/{add_contact(rider, contact)}")
+    add_contact(rider, contact)
+
+    assert len(list_notification_titles(contact)) == 1
+
+
 def test_the_rider_is_told_of_a_refusal_once(rider, contact):
     set_declined(contact, rider)
     set_declined(contact, rider)

@@ -5,7 +5,14 @@ import { setUpMockApi } from '../../../dev/test/mockApi'
 import { pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
 import { startRideOn } from '../../../dev/test/testRide'
-import { APP_CONTACT, listOutputs, PHONE_CONTACT, recordPutRequests, storeContacts } from '../../../dev/test/testSafety'
+import {
+  APP_CONTACT,
+  buildSosReceipt,
+  listOutputs,
+  PHONE_CONTACT,
+  recordPutRequests,
+  storeContacts,
+} from '../../../dev/test/testSafety'
 import { navigationRef } from '../../navigation/RootNavigator'
 import { HOUR_MS } from '../../domain/durations'
 import { setLiveSharing } from '../../store/live/liveSharing'
@@ -51,7 +58,8 @@ test('a rider can decline to be a contact', async () => {
 })
 
 test('an SOS claims no push that the server did not queue', async () => {
-  recordPutRequests(mockApi, '/api/sos', { recipients: [{ riderId: APP_CONTACT.riderId, hasPush: false }] })
+  const recipients = [{ riderId: APP_CONTACT.riderId, hasPush: false, mailStatus: 'queued' }]
+  recordPutRequests(mockApi, '/api/sos', buildSosReceipt({ recipients }))
   await renderSos()
 
   expect(await screen.findByText('Gustline message sent')).toBeOnTheScreen()
@@ -63,7 +71,9 @@ test('"I am safe" names the recipients of an earlier SOS', async () => {
   let firstId
   mockApi.respond('put', '/api/sos/:id', ({ params }) => {
     firstId ??= params.id
-    return HttpResponse.json({ recipients: params.id === firstId ? [{ riderId: APP_CONTACT.riderId }] : [] })
+    return HttpResponse.json(
+      buildSosReceipt(params.id === firstId ? { allClearRiderIds: [APP_CONTACT.riderId] } : { recipients: [] }),
+    )
   })
   const { store, services } = await renderSos()
   await screen.findByText('Gustline message sent')

@@ -3,6 +3,7 @@ import { addListener } from '@reduxjs/toolkit'
 import { api } from '../api/generated/api'
 import { requestApi } from '../api/requestApi'
 import { selectIsTokenRevoked } from '../auth/authSlice'
+import { dispatchForUser } from '../auth/userEntries'
 import { matchRealtimeEvent, realtimeConnected } from '../realtime/realtimeActions'
 import { selectRecording } from '../recording/recordingSlice'
 import { createRetryLoop } from '../sync/createRetryLoop'
@@ -24,7 +25,7 @@ export function startSafetyDelivery() {
       const body = { occurredT: startT, position, sessionId, trackingToken, isSafe: phase === 'safe' }
       const { data, error } = await sendRequest(userId, `/api/sos/${id}`, body)
       if (error) dispatch(sosActions.deliveryFailed({ userId, id }))
-      else dispatch(sosActions.sosDelivered({ userId, id, revision, recipients: data.recipients }))
+      else dispatch(sosActions.sosDelivered({ userId, id, revision, receipt: data }))
       return !error
     }
 
@@ -62,7 +63,10 @@ export function startSafetyDelivery() {
     updateWakeLock()
     dispatch(addListener({ predicate: hasWakeLockNeedChanged, effect: updateWakeLock }))
 
-    const reloadAlerts = () => void dispatch(api.util.invalidateTags(['Safety']))
+    function reloadAlerts() {
+      dispatch(api.util.invalidateTags(['Safety']))
+      dispatch(dispatchForUser(sosActions.resendRequested))
+    }
     dispatch(addListener({ matcher: matchRealtimeEvent('alert.update'), effect: reloadAlerts }))
     dispatch(addListener({ actionCreator: realtimeConnected, effect: reloadAlerts }))
   }

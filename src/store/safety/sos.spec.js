@@ -4,7 +4,14 @@ import { flushPromises } from '../../../dev/test/flushPromises'
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { startTestRide } from '../../../dev/test/testRide'
 import { startTestRuntime, TEST_USER } from '../../../dev/test/testRuntime'
-import { APP_CONTACT, listOutputs, PHONE_CONTACT, recordPutRequests, storeContacts } from '../../../dev/test/testSafety'
+import {
+  APP_CONTACT,
+  buildSosReceipt,
+  listOutputs,
+  PHONE_CONTACT,
+  recordPutRequests,
+  storeContacts,
+} from '../../../dev/test/testSafety'
 import { TEST_START_T } from '../../../dev/test/testServices'
 import { HOUR_MS } from '../../domain/durations'
 import { signedIn, tokenRevoked } from '../auth/authSlice'
@@ -15,7 +22,7 @@ import { cancelSosCountdown, declareSafe, startSosCountdown } from './sosThunks'
 
 const mockApi = setUpMockApi()
 const FIX = { t: TEST_START_T, lat: 36.0412, lon: -5.6931, accuracyM: 5 }
-const RECEIPT = { recipients: [{ riderId: APP_CONTACT.riderId, hasPush: true }] }
+const RECEIPT = buildSosReceipt()
 
 const acceptSos = () => recordPutRequests(mockApi, '/api/sos', RECEIPT)
 const getSos = (phone) => selectLatestSos(phone.store.getState())

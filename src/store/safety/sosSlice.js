@@ -15,7 +15,9 @@ const COUNTDOWN_MS = 5000
  * @property {number} revision Counts the changes. The server has those up to `deliveredRevision`.
  * @property {number} deliveredRevision
  * @property {boolean} hasFailed The last request got no confirmation.
- * @property {{ riderId: string, hasPush: boolean }[] | null} recipients Null until the server first confirms.
+ * @property {{ riderId: string, hasPush: boolean, mailStatus: string }[] | null} recipients Null until confirmed.
+ * @property {string[]} allClearRiderIds Those whom the server has told that the rider is safe.
+ * @property {{ alertId: string, occurredAt: string } | null} laterSos While it is open, nobody is told that.
  */
 
 /** `items` are oldest first. */
@@ -28,6 +30,8 @@ const NEW_SOS = {
   deliveredRevision: 0,
   hasFailed: false,
   recipients: null,
+  allClearRiderIds: [],
+  laterSos: null,
 }
 const reduceUserEntry = createUserReducer(DEFAULT_ENTRY)
 
@@ -36,7 +40,8 @@ export const sosSlice = createSlice({
   initialState: {},
   reducers: {
     countdownStarted: reduceUserEntry((entry, { id, startT }) => {
-      const unsettledItems = entry.items.filter((sos) => sos.phase === 'active' || isUndelivered(sos))
+      const hasOpenSos = entry.items.length > 0 && isSosOpen(entry.items.at(-1))
+      const unsettledItems = hasOpenSos ? entry.items : entry.items.filter(isUndelivered)
       entry.items = [...unsettledItems, { ...NEW_SOS, id, startT }]
     }),
     countdownCancelled: reduceUserEntry(
@@ -48,18 +53,27 @@ export const sosSlice = createSlice({
       if (sos.phase === 'active') sos.revision += 1
     }),
     smsStatusChanged: reduceSos((sos, { smsStatus }) => (sos.smsStatus = smsStatus)),
-    /** The server then alerts the contacts that do not have the SOS yet. */
+    /** The server then alerts the contacts that do not have the SOS yet, and reports what other phones have done. */
     resendRequested: reduceUserEntry((entry) => {
       const sos = entry.items.at(-1)
-      if (sos?.phase === 'active') sos.revision += 1
+      if (sos?.phase === 'active' || sos?.laterSos) sos.revision += 1
     }),
+    /** It also ends the later SOS of another phone, once the screen has shown that one. */
     safeDeclared: reduceUserEntry((entry) => {
-      const activeItems = entry.items.filter((sos) => sos.phase === 'active')
-      activeItems.forEach((sos) => Object.assign(sos, { phase: 'safe', revision: sos.revision + 1 }))
+      const laterSos = entry.items.at(-1)?.laterSos
+      if (laterSos) {
+        const otherItems = entry.items.filter(({ id }) => id !== laterSos.alertId)
+        const startT = Date.parse(laterSos.occurredAt)
+        entry.items = [...otherItems, { ...NEW_SOS, id: laterSos.alertId, startT, phase: 'active' }]
+      }
+      endActiveItems(entry.items)
     }),
-    sosDelivered: reduceSos((sos, { revision, recipients }) =>
-      Object.assign(sos, { deliveredRevision: revision, recipients, hasFailed: false }),
-    ),
+    sosDelivered: reduceUserEntry((entry, { id, revision, receipt: { isEnded, ...receipt } }) => {
+      const index = entry.items.findIndex((sos) => sos.id === id)
+      if (index < 0) return
+      Object.assign(entry.items[index], receipt, { deliveredRevision: revision, hasFailed: false })
+      if (isEnded) endActiveItems(entry.items.slice(0, index + 1))
+    }),
     deliveryFailed: reduceSos((sos) => (sos.hasFailed = true)),
   },
   extraReducers: removeDeletedUser,
@@ -77,10 +91,18 @@ export function selectLatestSos(state) {
 }
 
 /** "I am safe" ends every open SOS, so it goes to the recipients of any of them. */
-export const selectAllRecipients = createSelector(selectSosItems, (items) => {
-  const recipients = items.flatMap((sos) => sos.recipients ?? [])
-  return [...new Map(recipients.map((recipient) => [recipient.riderId, recipient])).values()]
-})
+export const selectAllClearRiderIds = createSelector(selectSosItems, (items) => [
+  ...new Set(items.flatMap((sos) => sos.allClearRiderIds)),
+])
+
+export function selectHasRecipients(state) {
+  return selectSosItems(state).some((sos) => sos.recipients?.length > 0)
+}
+
+/** Returns whether contacts still take the rider to need help, apart from a change that is not delivered yet. */
+export function isSosOpen(sos) {
+  return sos.phase !== 'safe' || sos.laterSos !== null
+}
 
 export function selectHasUndeliveredSos(state) {
   return selectSosItems(state).some(isUndelivered)
@@ -98,6 +120,11 @@ export function isUndelivered({ revision, deliveredRevision }) {
 /** The absolute value keeps a clock that was set back from extending the countdown. */
 export function getRemainingSec(sos, nowT) {
   return Math.max(0, Math.ceil((COUNTDOWN_MS - Math.abs(nowT - sos.startT)) / 1000))
+}
+
+function endActiveItems(items) {
+  const activeItems = items.filter((sos) => sos.phase === 'active')
+  activeItems.forEach((sos) => Object.assign(sos, { phase: 'safe', revision: sos.revision + 1 }))
 }
 
 function reduceSos(changeSos) {

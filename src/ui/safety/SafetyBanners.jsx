@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux'
 import { Banner } from '..'
 import { selectIsTokenRevoked } from '../../store/auth/authSlice'
 import { GRACE_PERIOD_MS, selectUnconfirmedCancellation } from '../../store/safety/checkInsSlice'
-import { isUndelivered, selectLatestSos } from '../../store/safety/sosSlice'
+import { isSosOpen, isUndelivered, selectLatestSos } from '../../store/safety/sosSlice'
 import { useFormatters } from '../useFormatters'
 
 /** An SOS that is still open, and a check-in whose cancellation the server has not confirmed. */
@@ -22,12 +22,12 @@ function SosBanner({ style }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const sos = useSelector(selectLatestSos)
-  if (!sos || (sos.phase === 'safe' && !isUndelivered(sos))) return null
+  if (!sos || !(isSosOpen(sos) || isUndelivered(sos))) return null
   return (
     <Banner
       tone="error"
       icon="lifebuoy"
-      title={sos.phase === 'safe' ? t('sos.banner.safeUnconfirmed') : t('sos.banner.active')}
+      title={isSosOpen(sos) ? t('sos.banner.active') : t('sos.banner.safeUnconfirmed')}
       message={t('sos.banner.message')}
       onPress={() => navigation.navigate('Sos', undefined, { pop: true })}
       style={style}

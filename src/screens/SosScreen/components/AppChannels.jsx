@@ -4,24 +4,22 @@ import { useSelector } from 'react-redux'
 
 import { selectIsTokenRevoked } from '../../../store/auth/authSlice'
 import { selectSharingStatus, selectTrackingToken } from '../../../store/live/liveSharing'
-import { selectContacts } from '../../../store/safety/contactsSlice'
-import { selectAllRecipients, selectHasUndeliveredSos } from '../../../store/safety/sosSlice'
-import { joinContactNames } from '../../../ui/safety/joinContactNames'
+import { selectHasUndeliveredSos } from '../../../store/safety/sosSlice'
 import { ChannelRow } from './ChannelRow'
+import { AlertRows, AllClearRow } from './RecipientRows'
 
 const STATES_BY_SHARING_STATUS = { live: 'confirmed', connecting: 'waiting', unreachable: 'waiting', off: 'unused' }
 
 /** What has gone through the server. It shows as done only what the server has confirmed. */
 export function AppChannels({ sos }) {
-  const isSafe = sos.phase === 'safe'
   const hasUndeliveredSos = useSelector(selectHasUndeliveredSos)
-  const allRecipients = useSelector(selectAllRecipients)
-  const isUnconfirmed = isSafe ? hasUndeliveredSos : sos.recipients === null
-  const recipients = isSafe ? allRecipients : sos.recipients
+  if (sos.phase === 'safe') {
+    return hasUndeliveredSos ? <UnconfirmedRow sos={sos} /> : <AllClearRow laterSos={sos.laterSos} />
+  }
   return (
     <>
-      {isUnconfirmed ? <UnconfirmedRow sos={sos} /> : <RecipientRows recipients={recipients} isSafe={isSafe} />}
-      {!isSafe && <TrackingLinkRow sos={sos} />}
+      {sos.recipients === null ? <UnconfirmedRow sos={sos} /> : <AlertRows recipients={sos.recipients} />}
+      <TrackingLinkRow sos={sos} />
     </>
   )
 }
@@ -37,31 +35,6 @@ function UnconfirmedRow({ sos }) {
   }
   return (
     <ChannelRow state="waiting" title={title} subtitle={sos.hasFailed ? t('sos.app.retrying') : t('sos.app.sending')} />
-  )
-}
-
-function RecipientRows({ recipients, isSafe }) {
-  const { t } = useTranslation()
-  const contacts = useSelector(selectContacts)
-  if (recipients.length === 0) {
-    const subtitle = isSafe ? t('sos.app.nobodyToTell') : t('sos.app.nobodyMessage')
-    return <ChannelRow state="unused" title={t('sos.app.nobody')} subtitle={subtitle} />
-  }
-  const findContact = ({ riderId }) =>
-    contacts.find((contact) => contact.riderId === riderId) ?? { name: t('sos.app.unknownContact') }
-  const names = joinContactNames(recipients.map(findContact))
-  if (isSafe) return <ChannelRow state="confirmed" title={t('sos.app.safeSent')} subtitle={names} />
-  const pushNames = joinContactNames(recipients.filter(({ hasPush }) => hasPush).map(findContact))
-  return (
-    <>
-      <ChannelRow state="confirmed" title={t('sos.app.message')} subtitle={names} />
-      <ChannelRow state="confirmed" title={t('sos.app.mail')} subtitle={names} />
-      {pushNames ? (
-        <ChannelRow state="confirmed" title={t('sos.app.push')} subtitle={pushNames} />
-      ) : (
-        <ChannelRow state="unused" title={t('sos.app.noPush')} subtitle={t('sos.app.noPushMessage')} />
-      )}
-    </>
   )
 }
 

@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectAlertedContactCount } from '../../../store/safety/contactsSlice'
+import { isSosOpen } from '../../../store/safety/sosSlice'
 import { selectSosPosition } from '../../../store/safety/sosSms'
 import { declareSafe } from '../../../store/safety/sosThunks'
 import { AppText, Banner, Button, Card, ConfirmSheet, Screen } from '../../../ui'
@@ -25,12 +26,17 @@ export function SosStatus({ sos, isLocked }) {
   const { formatDateTime } = useFormatters()
   const hasContacts = useSelector(selectAlertedContactCount) > 0
   const isSafe = sos.phase === 'safe'
+  const isOpen = isSosOpen(sos)
   return (
     <Screen
-      title={isSafe ? t('sos.endedTitle') : t('sos.activeTitle')}
+      title={isOpen ? t('sos.activeTitle') : t('sos.endedTitle')}
       subtitle={t('sos.startedAt', { time: formatDateTime(sos.startT) })}
       footer={
-        isSafe ? <Button label={t('common.done')} onPress={navigation.goBack} /> : <Actions isLocked={isLocked} />
+        isOpen ? (
+          <Actions isLocked={isLocked} hasLaterSos={isSafe} />
+        ) : (
+          <Button label={t('common.done')} onPress={navigation.goBack} />
+        )
       }
     >
       {!isSafe && !hasContacts && (
@@ -72,11 +78,12 @@ function PositionCard() {
   )
 }
 
-function Actions({ isLocked }) {
+function Actions({ isLocked, hasLaterSos }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const openUrl = useOpenUrl()
   const [isConfirming, setIsConfirming] = useState(false)
+  const safeLabel = hasLaterSos ? t('sos.later.action') : t('sos.safe.action')
   return (
     <>
       <AppText variant="caption" color="textSecondary">
@@ -90,7 +97,7 @@ function Actions({ isLocked }) {
       />
       <Button
         variant="secondary"
-        label={isLocked ? t('sos.safe.hold') : t('sos.safe.action')}
+        label={isLocked ? t('sos.safe.hold') : safeLabel}
         {...getPressProps(() => setIsConfirming(true), { isLocked })}
       />
       <ConfirmSheet
