@@ -5,7 +5,7 @@ import { Platform } from 'react-native'
 jest.mock('gustline-live-status', () => ({
   __esModule: true,
   default: mockFunctions(
-    'requestPermission show hide showAlert dismissAlert startTicker stopTicker setWakeLock onTick',
+    'requestPermission show hide showAlert dismissAlert getUptimeMs startTicker stopTicker setWakeLock onTick',
   ),
 }))
 jest.mock('react-native-background-geolocation', () => ({

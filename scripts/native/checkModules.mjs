@@ -32,12 +32,12 @@ export function checkCodegen() {
   )
   if (!specPath) return ['codegen did not generate NativeLiveStatusSpec.java']
 
-  const methodNames = [...readText(`${outputPath}/${specPath}`).matchAll(/public abstract void (\w+)\(/g)].map(
+  const methodNames = [...readText(`${outputPath}/${specPath}`).matchAll(/public abstract \w+ (\w+)\(/g)].map(
     (match) => match[1],
   )
   return listNativeFiles(/LiveStatusModule\.(kt|mm)$/).flatMap((path) =>
     methodNames
-      .filter((name) => !new RegExp(`(override fun |- \\(void\\))${name}\\b`).test(readText(path)))
+      .filter((name) => !new RegExp(`(override fun |- \\([\\w *]+\\))${name}\\b`).test(readText(path)))
       .map((name) => `${path} does not implement ${name}`),
   )
 }

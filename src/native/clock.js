@@ -10,6 +10,7 @@ export function createClock() {
   )
   return {
     now: () => Date.now(),
+    getUptimeMs: () => LiveStatus.getUptimeMs(),
     onTick(listener) {
       const subscription = LiveStatus.onTick(() => listener())
       const removeTickUser = addTickUser()

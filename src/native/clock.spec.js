@@ -32,3 +32,8 @@ it('holds the wake lock until every holder releases it, even if one releases twi
   releaseSecond()
   expect(LiveStatus.setWakeLock.mock.calls).toEqual([[true], [false]])
 })
+
+it('reads the uptime from the native module', () => {
+  LiveStatus.getUptimeMs.mockReturnValue(12_345)
+  expect(createClock().getUptimeMs()).toBe(12_345)
+})

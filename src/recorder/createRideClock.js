@@ -1,26 +1,35 @@
-// A fix can be a few seconds ahead of the phone's clock, and a small correction drops only a few fixes.
-const MAX_IGNORED_SETBACK_MS = 15_000
+// A smaller change of the phone's clock cannot be told from a sample's delivery delay.
+const MAX_IGNORED_CHANGE_MS = 2000
 
 /**
- * The time of a ride that has reached `initialT`. It runs on when `clock` is set back, as by a network correction,
- * after which every fix would be older than the last point.
+ * The time of a ride, in epoch milliseconds. It starts at the phone's clock plus `offsetMs`, but not before `minT`, and
+ * then advances with the uptime, so that setting the phone's clock neither adds nor removes time.
  */
-export function createRideClock(clock, initialT) {
-  let offsetMs = 0
-  let previousT = initialT
+export function createRideClock(clock, { offsetMs, minT }) {
+  const bootT = Math.max(clock.now() + offsetMs, minT) - clock.getUptimeMs()
+  const offsetsMs = [offsetMs]
+  const now = () => Math.round(bootT + clock.getUptimeMs())
 
-  function now() {
-    const setbackMs = previousT - (clock.now() + offsetMs)
-    if (setbackMs > MAX_IGNORED_SETBACK_MS) offsetMs += setbackMs
-    previousT = clock.now() + offsetMs
-    return previousT
+  /** Returns the ride's time minus the phone's. */
+  function getOffsetMs() {
+    const currentOffsetMs = now() - clock.now()
+    if (Math.abs(currentOffsetMs - offsetsMs.at(-1)) > MAX_IGNORED_CHANGE_MS) offsetsMs.push(currentOffsetMs)
+    return offsetsMs.at(-1)
   }
 
-  /** Returns a fix or a sensor sample that has just arrived, with its `t` in the ride's time. */
+  /**
+   * Returns a fix or a sensor sample that has just arrived, with its `t` in the ride's time. Its timestamp can predate
+   * a change of the phone's clock, or be satellite time, so it takes the offset that puts it nearest to the present.
+   */
   function convertSample(sample) {
-    now()
-    return offsetMs === 0 ? sample : { ...sample, t: sample.t + offsetMs }
+    const ageMs = now() - sample.t
+    const nearestOffsetMs = offsetsMs.reduce(
+      (nearestMs, candidateMs) =>
+        Math.abs(ageMs - candidateMs) < Math.abs(ageMs - nearestMs) ? candidateMs : nearestMs,
+      getOffsetMs(),
+    )
+    return nearestOffsetMs === 0 ? sample : { ...sample, t: sample.t + nearestOffsetMs }
   }
 
-  return { now, convertSample }
+  return { now, getOffsetMs, convertSample }
 }

@@ -7,6 +7,7 @@ const COMMIT_INTERVAL_MS = 4000
  *
  * @param {object} options
  * @param {number} options.storedPointCount How many of the ride's points are already on disk.
+ * @param {{ now: () => number }} options.clock Monotonic.
  * @param {(changes: import('./types').TrackChanges) => Promise<void>} options.writeChanges
  * @param {(hasFailed: boolean) => void} options.onResult
  */
@@ -38,7 +39,7 @@ export function createTrackWriter({ ride, storedPointCount, clock, writeChanges,
   }
 
   return {
-    hasIntervalElapsed: () => Math.abs(clock.now() - lastCommitT) >= COMMIT_INTERVAL_MS,
+    hasIntervalElapsed: () => clock.now() - lastCommitT >= COMMIT_INTERVAL_MS,
     /** Resolves with whether the write succeeded. */
     commit(state) {
       lastCommitT = clock.now()

@@ -5,10 +5,11 @@ const MAX_BRIDGED_GAP_MS = 5000
 const MAX_UNPAUSED_OUTAGE_MS = 30 * MINUTE_MS
 
 /**
- * Brings a `ride` that was loaded after a crash up to `nowT`, with the fixes that the location library kept meanwhile.
- * Time without fixes is not moving time: it falls between two segments.
+ * Brings a `ride` that was loaded after a crash up to the present, with the fixes that the location library kept meanwhile.
+ * Their timestamps are `clockOffsetMs` behind the ride's time. Time without fixes is not moving time: it falls between
+ * two segments.
  */
-export async function replayStoredFixes({ ride, location, nowT }) {
+export async function replayStoredFixes({ ride, services: { clock, location }, clockOffsetMs }) {
   function skipOutageUntil(t) {
     const outageMs = t - ride.getEndT()
     if (ride.isPaused() || outageMs <= MAX_BRIDGED_GAP_MS) return
@@ -17,14 +18,15 @@ export async function replayStoredFixes({ ride, location, nowT }) {
   }
 
   const lastStoredT = ride.track.points.at(-1)?.t ?? ride.track.segments[0].startT
-  const fixes = await location.readStoredFixes(lastStoredT).catch((error) => {
+  const fixes = await location.readStoredFixes(lastStoredT - clockOffsetMs).catch((error) => {
     console.warn('location.readStoredFixes failed; recovering the committed points only', error)
     return []
   })
   for (const fix of fixes) {
-    skipOutageUntil(fix.t)
-    ride.addFix(fix)
-    ride.extendSegment(fix.t)
+    const t = fix.t + clockOffsetMs
+    skipOutageUntil(t)
+    ride.addFix({ ...fix, t })
+    ride.extendSegment(t)
   }
-  skipOutageUntil(nowT)
+  skipOutageUntil(clock.now() + clockOffsetMs)
 }

@@ -11,14 +11,23 @@ import { createTrackWriter } from './createTrackWriter'
  * @param {import('./types').RecordingSession} options.session
  * @param {ReturnType<typeof import('./createRide').createRide>} options.ride
  * @param {number} options.storedPointCount How many of the ride's points are already on disk.
+ * @param {number} options.clockOffsetMs The ride's time minus the phone's clock, as of the last write.
  * @param {(changes: import('./types').TrackChanges) => Promise<void>} options.writeChanges
  * @param {(snapshot: import('./types').RecorderSnapshot) => void} options.onChange
  * @param {() => void} options.onAutoResume
  */
-export function startRecorder({ session, ride, storedPointCount, services, writeChanges, onChange, onAutoResume }) {
+export function startRecorder(options) {
+  const { session, ride, storedPointCount, services, writeChanges, onChange, onAutoResume } = options
   const { clock, location, sensors } = services
-  const rideClock = createRideClock(clock, ride.getEndT())
-  const writer = createTrackWriter({ ride, storedPointCount, clock, writeChanges, onResult: handleWriteResult })
+  const rideClock = createRideClock(clock, { offsetMs: options.clockOffsetMs, minT: ride.getEndT() })
+  const writer = createTrackWriter({
+    ride,
+    storedPointCount,
+    clock: rideClock,
+    writeChanges: writeWithClockOffset,
+    onResult: handleWriteResult,
+  })
+  let storedOffsetMs = options.clockOffsetMs
   let lastFix = null
   let lastAcceptedT = rideClock.now()
   let hasStorageError = false
@@ -45,6 +54,15 @@ export function startRecorder({ session, ride, storedPointCount, services, write
     publishSnapshot()
   }
 
+  async function writeWithClockOffset(changes) {
+    const clockOffsetMs = rideClock.getOffsetMs()
+    await writeChanges({ ...changes, clockOffsetMs })
+    if (isStopped || clockOffsetMs === storedOffsetMs) return
+    storedOffsetMs = clockOffsetMs
+    // These fixes are committed, and a recovery would replay them with an offset that is not theirs.
+    location.clearStoredFixes().catch((error) => console.warn('location.clearStoredFixes failed', error))
+  }
+
   function handleWriteResult(hasFailed) {
     if (hasFailed === hasStorageError) return
     hasStorageError = hasFailed
@@ -69,7 +87,7 @@ export function startRecorder({ session, ride, storedPointCount, services, write
   }
 
   function isCommitDue() {
-    const hasChanges = !ride.isPaused() || hasStorageError
+    const hasChanges = !ride.isPaused() || hasStorageError || rideClock.getOffsetMs() !== storedOffsetMs
     return hasChanges && writer.hasIntervalElapsed()
   }
 

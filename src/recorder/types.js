@@ -4,6 +4,7 @@
  * @typedef {object} TrackChanges Also has the properties of LiveTotals.
  * @property {'recording' | 'paused' | 'finished'} state
  * @property {import('../domain/track/types').Segment[]} segments All of them.
+ * @property {number} clockOffsetMs The ride's time minus the phone's clock.
  * @property {number} firstPointIndex The index of `points[0]` in the track.
  * @property {import('../domain/track/types').Point[]} points Those that are not stored yet.
  * @property {import('../domain/track/types').Jump[]} [jumps] All of them, if they changed.

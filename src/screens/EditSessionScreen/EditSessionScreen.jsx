@@ -36,6 +36,7 @@ function SessionEditor({ session, onDone }) {
   const saveChanges = async (values) => {
     const changes = listChangedFields(values, formState.defaultValues)
     if (values.deletedJumpIds.length > 0) {
+      changes.baseTrackId = track.trackId
       changes.track = { ...track, jumps: track.jumps.filter(({ id }) => !values.deletedJumpIds.includes(id)) }
     }
     const { error } = await updateSession({ id: session.id, ...changes })

@@ -35,7 +35,7 @@ function SplitEditor({ session, track, onDone }) {
   const submitSplit = async () => {
     const tracks = splitTrack(track, splitT)
     if (!tracks) return showMessage(t('editing.emptyHalf'))
-    const { error } = await splitSession({ id: session.id, tracks })
+    const { error } = await splitSession({ id: session.id, tracks, baseTrackId: track.trackId })
     if (error) return showError(error)
     showMessage(t('editing.splitDone'))
     return onDone()

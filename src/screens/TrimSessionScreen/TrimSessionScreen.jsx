@@ -47,7 +47,7 @@ function TrimEditor({ session, track, onDone }) {
   const submitTrim = async () => {
     const trimmedTrack = trimTrack(track, range)
     if (!trimmedTrack) return showMessage(t('editing.emptyTrim'))
-    const { error } = await updateSession({ id: session.id, track: trimmedTrack })
+    const { error } = await updateSession({ id: session.id, track: trimmedTrack, baseTrackId: track.trackId })
     if (error) return showError(error)
     showMessage(t('editing.trimDone'))
     return onDone()

@@ -5,6 +5,7 @@
  *
  * @typedef {object} Clock
  * @property {() => number} now Epoch milliseconds.
+ * @property {() => number} getUptimeMs Monotonic: it counts through sleep, and setting the phone's clock does not change it.
  * @property {(listener: () => void) => Unsubscribe} onTick Calls `listener` about once a second.
  * @property {() => Unsubscribe} keepTicking Keeps ticks coming with the screen locked (a wake lock) until released.
  */

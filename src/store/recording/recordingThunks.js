@@ -1,4 +1,5 @@
-// While a ride is in progress, the thunks' third argument holds its `recorder` and its `rideNotifier`.
+// The thunks' third argument holds the `recorder` and `rideNotifier` of the ride in progress, the `detachedRecorder` of
+// a previous account's ride until that is on disk, and the promises `lastRideTransition` and `trackingStop`.
 import { addListener } from '@reduxjs/toolkit'
 
 import { getSport } from '../../domain/sports'
@@ -7,11 +8,11 @@ import { createRide } from '../../recorder/createRide'
 import { replayStoredFixes } from '../../recorder/replayStoredFixes'
 import { startRecorder } from '../../recorder/startRecorder'
 import { selectUser, selectUserId } from '../auth/authSlice'
-import { appendToSession, openSession } from '../sessions/draftSessions'
-import { listUnsavedSessions, requireSession } from '../sessions/sessionQueries'
-import { buildDraftUpdate } from '../sessions/sessionRows'
+import { appendToSession, openSession, reopenSession } from '../sessions/draftSessions'
+import { listUnsavedSessions } from '../sessions/sessionQueries'
 import { sessionsApi } from '../sessions/sessionsApi'
 import { readTrack } from '../sessions/trackRows'
+import { showStorageError } from '../toast/showStorageError'
 import { createRideNotifier } from './createRideNotifier'
 import { sportRecorded } from './recentSportsSlice'
 import { recordingEnded, recordingRecovered, recordingUpdated, recoveryAcknowledged } from './recordingSlice'
@@ -33,13 +34,9 @@ export function startRecording(sportId) {
 /** Records a new segment of a finished session that is not saved yet. Rejects like `startRecording`. */
 export function continueRecording(sessionId) {
   return beginRide(async (dispatch, getState, { services: { database, clock } }) => {
-    const context = { database, userId: selectUserId(getState()) }
-    // Reopening the draft before reading it keeps a simultaneous save from closing it unnoticed.
-    await database.executeBatch([buildDraftUpdate(sessionId, { state: 'paused' })])
-    const session = await requireSession(context, sessionId)
-    if (session.state === 'saved') throw new Error(`session ${sessionId} is already saved`)
+    const session = await reopenSession({ database, userId: selectUserId(getState()) }, sessionId)
     const ride = await dispatch(loadRide(session))
-    ride.resume(clock.now())
+    ride.resume(clock.now() + session.clockOffsetMs)
     return { session, ride }
   })
 }
@@ -71,35 +68,50 @@ export function getLiveTrack() {
 
 /** The startup task: goes on with a ride that a crash interrupted, and keeps each ride with its own account. */
 export function startRideRecovery() {
-  return async (dispatch) => {
+  return async (dispatch, _getState, extra) => {
     dispatch(
       addListener({
         predicate: (_action, state, previousState) => selectUserId(state) !== selectUserId(previousState),
         effect: () => dispatch(switchRideToCurrentUser()),
       }),
     )
+    extra.services.clock.onTick(() => extra.detachedRecorder && dispatch(queueTransition(finishDetachedRide())))
     await dispatch(queueTransition(recoverRide()))
   }
 }
 
-/** Leaves the previous account's ride as its draft. If that write fails, its next sign-in recovers the ride. */
+/** Leaves the previous account's ride as its draft. */
 function switchRideToCurrentUser() {
-  return (dispatch, _getState, extra) => {
-    const finishOtherUsersRide = async (_dispatch, getState) => {
-      if (!extra.recorder || extra.recorder.session.userId === selectUserId(getState())) return
-      const lastWrite = extra.recorder.finish()
-      dispatch(endRide())
-      await lastWrite
-    }
+  return (dispatch) => {
     // The ride leaves the screen at once, and again after any queued transition that attaches one.
-    const immediateFinish = dispatch(finishOtherUsersRide)
+    dispatch(detachOtherUsersRide())
     return dispatch(
       queueTransition(async () => {
-        await immediateFinish
-        await dispatch(finishOtherUsersRide)
-        await dispatch(recoverRide())
+        dispatch(detachOtherUsersRide())
+        if (await dispatch(finishDetachedRide())) await dispatch(recoverRide())
+        else dispatch(showStorageError())
       }),
     )
+  }
+}
+
+function detachOtherUsersRide() {
+  return (dispatch, getState, extra) => {
+    if (!extra.recorder || extra.recorder.session.userId === selectUserId(getState())) return
+    extra.detachedRecorder = extra.recorder
+    extra.recorder.pause()
+    dispatch(endRide())
+  }
+}
+
+/** Resolves with false if the write fails. The ride then stays in memory, and each tick tries again. */
+function finishDetachedRide() {
+  return async (dispatch, _getState, extra) => {
+    if (!extra.detachedRecorder) return true
+    if (!(await extra.detachedRecorder.finish())) return false
+    extra.detachedRecorder = null
+    dispatch(sessionsApi.util.invalidateTags(['Session', 'Track']))
+    return true
   }
 }
 
@@ -114,21 +126,22 @@ function queueTransition(thunk) {
 
 function recoverRide() {
   return async (dispatch, getState, extra) => {
-    const { database, location, clock } = extra.services
-    const context = { database, userId: selectUserId(getState()) }
+    const { services } = extra
+    const context = { database: services.database, userId: selectUserId(getState()) }
     try {
       const session = context.userId && (await listUnsavedSessions(context)).find(({ state }) => state !== 'finished')
-      if (extra.recorder) return
+      if (extra.recorder || extra.detachedRecorder) return
       // Tracking outlives the process, so a crash during Start or Finish leaves it on without a ride.
-      if (!session) return stopTracking(location)
+      if (!session) return stopTracking(extra)
       const ride = await dispatch(loadRide(session))
-      await replayStoredFixes({ ride, location, nowT: clock.now() })
+      await replayStoredFixes({ ride, services, clockOffsetMs: session.clockOffsetMs })
       dispatch(attachRecorder({ session, ride }))
       dispatch(recordingRecovered())
       // Not awaited: if tracking cannot start, the GPS-lost alert says so, and the ride can still be finished.
       startTracking(extra).catch((error) => console.warn('location.startTracking failed after a crash', error))
     } catch (error) {
       console.error('the interrupted ride could not be read; the next launch tries again', error)
+      dispatch(showStorageError())
     }
   }
 }
@@ -137,14 +150,16 @@ function recoverRide() {
 function beginRide(prepareRide) {
   return queueTransition(async (dispatch, _getState, extra) => {
     if (extra.recorder) return
-    let errorCode = 'tracking_failed'
+    let errorCode = 'storage'
     try {
+      if (!(await dispatch(finishDetachedRide()))) throw new Error("the previous account's ride is not on disk")
+      errorCode = 'tracking_failed'
       await startTracking(extra)
       errorCode = 'storage'
       dispatch(attachRecorder(await dispatch(prepareRide)))
       dispatch(sessionsApi.util.invalidateTags(['Session', 'Track']))
     } catch (cause) {
-      stopTracking(extra.services.location)
+      stopTracking(extra)
       throw Object.assign(new Error(`the ride could not start: ${errorCode}`, { cause }), { code: errorCode })
     }
   })
@@ -169,6 +184,7 @@ function attachRecorder({ session, ride }) {
       session: { id, userId, sportId, startT: ride.track.segments[0].startT },
       ride,
       storedPointCount: session.pointCount,
+      clockOffsetMs: session.clockOffsetMs,
       services,
       writeChanges: (changes) => appendToSession(services, session, changes),
       onChange(snapshot) {
@@ -186,21 +202,24 @@ function endRide() {
     extra.recorder.stop()
     extra.recorder = null
     extra.rideNotifier.clear()
-    stopTracking(extra.services.location)
+    stopTracking(extra)
     dispatch(recordingEnded())
     dispatch(sessionsApi.util.invalidateTags(['Session', 'Track']))
   }
 }
 
-function startTracking({ services, i18n }) {
+async function startTracking({ services, i18n, trackingStop }) {
+  // The previous ride's stop ends by clearing the stored fixes.
+  await trackingStop
   return services.location.startTracking({
     title: i18n.t('counter.tracking.title'),
     text: i18n.t('counter.tracking.text'),
   })
 }
 
-function stopTracking(location) {
-  location
+function stopTracking(extra) {
+  const { location } = extra.services
+  extra.trackingStop = location
     .stopTracking()
     .then(() => location.clearStoredFixes())
     .catch((error) => console.warn('location tracking did not stop cleanly', error))

@@ -1,5 +1,7 @@
 import { v4 as generateUuid } from 'uuid'
 
+import { commitChanges } from './commitChanges'
+import { createSessionError, requireSession } from './sessionQueries'
 import { buildDraftUpdate, buildSessionInsert } from './sessionRows'
 import { buildPointInserts, buildTrackInsert } from './trackRows'
 
@@ -8,6 +10,7 @@ const EMPTY_DRAFT = {
   source: 'gps',
   title: '',
   syncState: 'local',
+  clockOffsetMs: 0,
   pointCount: 0,
   movingSec: 0,
   distanceM: 0,
@@ -18,6 +21,9 @@ const EMPTY_DRAFT = {
   jumps: [],
   preview: [],
 }
+
+// A phone has at most one open session, of any account: the one to which the location library's stored fixes belong.
+const FINISH_OPEN_SESSIONS = ["UPDATE sessions SET state = 'finished' WHERE state IN ('recording', 'paused')"]
 
 /** Creates a session in the state `recording`, with one empty segment, and returns it. */
 export async function openSession(
@@ -38,10 +44,21 @@ export async function openSession(
     segments: [{ startT, endT: startT, manualDistanceM: null }],
   }
   await database.executeBatch([
+    FINISH_OPEN_SESSIONS,
     buildTrackInsert(userId, session.trackId, { isComplete: true }),
     buildSessionInsert(session),
   ])
   return session
+}
+
+/** Puts a draft in the state `paused`, in which it cannot be saved or deleted, and returns it. */
+export async function reopenSession(context, sessionId) {
+  await commitChanges(context, async () => {
+    const { state } = await requireSession(context, sessionId)
+    if (state === 'saved') throw createSessionError('not_found', `session ${sessionId} is already saved`)
+    return { statements: [FINISH_OPEN_SESSIONS, buildDraftUpdate(sessionId, { state: 'paused' })] }
+  })
+  return requireSession(context, sessionId)
 }
 
 /**

@@ -19,7 +19,7 @@ export async function loadTrack(context, session) {
   if (session.hasTrack) return readTrack(context, session)
 
   const { trackId, points } = await downloadTrack(context, session.id)
-  if (trackId !== session.trackId) throw createTrackChangedError(session.id)
+  checkTrackId(session, trackId)
   await writeIncompleteTrack(context, trackId, points)
   await commitChanges(context, async () => {
     const isStillUsed = (await readSession(context, session.id))?.trackId === trackId
@@ -31,10 +31,14 @@ export async function loadTrack(context, session) {
 /** Rereads `session`, and throws if its track has been replaced since. */
 export async function requireSameTrack(context, session) {
   const currentSession = await requireSession(context, session.id)
-  if (currentSession.trackId !== session.trackId) throw createTrackChangedError(session.id)
+  checkTrackId(currentSession, session.trackId)
   return currentSession
 }
 
-function createTrackChangedError(sessionId) {
-  return createSessionError('track_changed', `the track of session ${sessionId} has been replaced`)
+export function checkTrackId(session, expectedTrackId) {
+  if (session.trackId === expectedTrackId) return
+  throw createSessionError(
+    'track_changed',
+    `session ${session.id} has track ${session.trackId}, not ${expectedTrackId}`,
+  )
 }

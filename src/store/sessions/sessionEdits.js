@@ -3,18 +3,26 @@ import { v4 as generateUuid } from 'uuid'
 import { findMergeRefusal, mergeTracks } from '../../domain/track/editTrack'
 import { amendRejectedOperation } from './amendRejectedOperation'
 import { commitChanges } from './commitChanges'
-import { loadTrack, requireSameTrack } from './loadTrack'
+import { checkTrackId, loadTrack, requireSameTrack } from './loadTrack'
 import { getNewTracks, listSessionOperations, readBaseSessions } from './operationRows'
 import { limitTitle, storeTrack } from './sessionCreation'
-import { createSessionError, readSession, requireSession } from './sessionQueries'
+import {
+  createRideInProgressError,
+  createSessionError,
+  readSession,
+  requireSavedSession,
+  requireSession,
+} from './sessionQueries'
 
 /**
  * Queues those of `title`, `visibility`, `spotId` with `spotName`, and `photoIds` that differ from the stored session.
  * `basePhotoIds` is the list from which `photoIds` was edited, so that a photo added since then is kept.
  * A `track` or another `sportId` replaces the track, and the statistics are recomputed.
+ * `baseTrackId` names the track from which `track` was made, which must still be the session's.
  */
-export async function updateSession(context, { id, sportId, track, ...details }) {
-  const session = await requireSession(context, id)
+export async function updateSession(context, { id, sportId, track, baseTrackId, ...details }) {
+  const session = await requireSavedSession(context, id)
+  if (track && baseTrackId) checkTrackId(session, baseTrackId)
   const options = { source: session.source, sportId: sportId ?? session.sportId }
   const replacesTrack = track || options.sportId !== session.sportId
   const description =
@@ -35,11 +43,12 @@ export async function updateSession(context, { id, sportId, track, ...details })
   return id
 }
 
-/** Deletes a session, saved or not. */
+/** Deletes a saved session or a draft. */
 export async function deleteSession(context, sessionId) {
   await commitChanges(context, async () => {
     const session = await readSession(context, sessionId)
     if (!session) return {}
+    if (['recording', 'paused'].includes(session.state)) throw createRideInProgressError(session)
     // Uploading these first would publish a session that the rider has already deleted. With a queued split or
     // merge they all stay, since another session depends on them.
     const operations = await listSessionOperations(context, [sessionId])
@@ -60,8 +69,9 @@ export async function deleteSession(context, sessionId) {
 }
 
 /** Replaces a session by the two `tracks` of `splitTrack`, and returns the ids of both halves. */
-export async function splitSession(context, { id, tracks }) {
-  const session = await requireSession(context, id)
+export async function splitSession(context, { id, tracks, baseTrackId }) {
+  const session = await requireSavedSession(context, id)
+  if (baseTrackId) checkTrackId(session, baseTrackId)
   const options = { source: session.source, sportId: session.sportId }
   const track = await storeTrack(context, tracks[0], options)
   const otherTrack = await storeTrack(context, tracks[1], options)
@@ -75,7 +85,7 @@ export async function splitSession(context, { id, tracks }) {
 
 /** Returns the id of the merged session, which is that of the earlier one. */
 export async function mergeSessions(context, { id, otherId }) {
-  const sessions = [await requireSession(context, id), await requireSession(context, otherId)]
+  const sessions = [await requireSavedSession(context, id), await requireSavedSession(context, otherId)]
   const [earlier, later] = sessions.sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt))
   const refusal = findMergeRefusal(earlier, later)
   if (refusal) throw createSessionError(`merge_${refusal}`, `sessions ${id} and ${otherId} cannot be merged`)

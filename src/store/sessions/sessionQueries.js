@@ -17,6 +17,17 @@ export async function requireSession(context, sessionId) {
   return session
 }
 
+/** An operation on an unsaved session has no version to apply to, and would remove its row. */
+export async function requireSavedSession(context, sessionId) {
+  const session = await requireSession(context, sessionId)
+  if (session.state !== 'saved') throw createRideInProgressError(session)
+  return session
+}
+
+export function createRideInProgressError({ id, state }) {
+  return createSessionError('ride_in_progress', `session ${id} is in the state ${state}`)
+}
+
 /** Returns the sessions that are recording, paused, or finished and not saved, newest first. */
 export function listUnsavedSessions(context) {
   return querySessions(context, "state IN ('recording', 'paused', 'finished') ORDER BY start_at DESC")

@@ -22,6 +22,7 @@ import { getDateTimeFormat } from '../../i18n/intlFormats'
  * @property {boolean} hasTrack False until the points of another device's session are downloaded.
  * @property {import('../../domain/track/types').Segment[]} segments
  * @property {import('../../domain/track/types').Jump[]} jumps
+ * @property {number | null} clockOffsetMs Until the save, the ride's time minus the phone's clock.
  * @property {string | null} revision
  * @property {'local' | 'synced'} syncState
  * @property {import('../api/sendApiRequest').ApiError | null} syncError The server's refusal of an upload.
@@ -47,6 +48,7 @@ const SCALAR_FIELDS = [
   'trackId',
   'revision',
   'syncState',
+  'clockOffsetMs',
   'pointCount',
   'movingSec',
   'distanceM',

@@ -50,7 +50,7 @@ export const sessionsApi = localApi.enhanceEndpoints({ addTagTypes: ['Session', 
         if (!session) return null
         const track = await loadTrack(context, session)
         if (!session.hasTrack) context.dispatch(localApi.util.invalidateTags(['Session']))
-        return Object.freeze(track)
+        return Object.freeze({ ...track, trackId: session.trackId })
       },
       providesTags: (_track, _error, id) => [{ type: 'Track', id }],
     }),

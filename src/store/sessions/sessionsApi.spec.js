@@ -35,7 +35,8 @@ test('a stored track reads back unchanged', async () => {
 
   const id = await createTestSession(store, { track })
 
-  expect(await runSessionQuery(store, 'getLocalTrack', id)).toEqual(JSON.parse(JSON.stringify(track)))
+  const { trackId } = await runSessionQuery(store, 'getLocalSession', id)
+  expect(await runSessionQuery(store, 'getLocalTrack', id)).toEqual({ ...JSON.parse(JSON.stringify(track)), trackId })
 })
 
 test('a session is local until the server has it', async () => {
@@ -145,4 +146,17 @@ test('a title that is too long for the server is shortened', async () => {
   const id = await createTestSession(store, { title: '🪁'.repeat(200) })
 
   expect((await runSessionQuery(store, 'getLocalSession', id)).title).toBe('🪁'.repeat(120))
+})
+
+test.each([
+  ['updateSession', (track) => ({ track })],
+  ['splitSession', (track) => ({ tracks: splitTrack(track, getDefaultSplitT(track)) })],
+])('%s from a track that a merge has since replaced is refused', async (name, buildEdit) => {
+  const id = await createManualSession(TEST_START_T)
+  const track = await runSessionQuery(store, 'getLocalTrack', id)
+  await runSessionMutation(store, 'mergeSessions', { id, otherId: await createManualSession(TEST_START_T + HOUR_MS) })
+
+  const edit = runSessionMutation(store, name, { id, baseTrackId: track.trackId, ...buildEdit(track) })
+
+  await expect(edit).rejects.toMatchObject({ code: 'track_changed' })
 })

@@ -21,6 +21,7 @@ export const sessionsMigration = {
       revision TEXT,
       sync_state TEXT NOT NULL,
       sync_error TEXT,
+      clock_offset_ms INTEGER,
       point_count INTEGER NOT NULL,
       moving_sec REAL NOT NULL,
       distance_m REAL NOT NULL,

@@ -1,6 +1,5 @@
 import { commitChanges } from '../sessions/commitChanges'
-import { describeTrack } from '../sessions/describeTrack'
-import { buildCreation } from '../sessions/sessionCreation'
+import { buildCreation, describeTrackInSlices } from '../sessions/sessionCreation'
 import { readSession } from '../sessions/sessionQueries'
 import { readTrack } from '../sessions/trackRows'
 import { pullChanges } from './pullChanges'
@@ -30,7 +29,10 @@ async function planUpload(context, sessionId) {
   const session = await readSession(context, sessionId)
   if (session?.syncState !== 'synced' || !session.hasTrack) return {}
   const { trackId, sportId, source } = session
-  const description = { ...describeTrack(await readTrack(context, session), { sportId, source }), trackId }
+  const description = {
+    ...(await describeTrackInSlices(await readTrack(context, session), { sportId, source })),
+    trackId,
+  }
   await setUploadedBatchCount(context, trackId, 0)
   return { addedOperation: buildCreation(sessionId, session, description) }
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
@@ -39,6 +40,7 @@ export function ManualSessionForm({ session, initialSportId }) {
   const [suggestedSportId] = useSelector(selectSuggestedSportIds)
   const [createSession] = useCreateSessionMutation()
   const [updateSession] = useUpdateSessionMutation()
+  const [baseTrackId] = useState(session?.trackId)
   const storedFormatters = useFormatters(session && getSport(session.sportId))
   const getDistanceUnitM = (id) => getUnits(user, getSport(id).surface).distance.size
 
@@ -74,7 +76,7 @@ export function ManualSessionForm({ session, initialSportId }) {
   const submitForm = handleSubmit(async (values) => {
     const track = buildChangedTrack(values)
     const { data: createdId, error } = await (session
-      ? updateSession({ id: session.id, ...listChangedFields(values, formState.defaultValues), track })
+      ? updateSession({ id: session.id, ...listChangedFields(values, formState.defaultValues), track, baseTrackId })
       : createSession({
           source: 'manual',
           timeZone: locale.getTimeZone(),
