@@ -6,7 +6,7 @@ const MAX_PARAMETER_COUNT = 999
 
 /** Wraps a sql.js database, with the limits and the parameter binding of Android's SQLite. */
 export function createFakeDatabase(sqlite, { onCommit } = {}) {
-  let writeError = null
+  let isDiskFull = false
 
   function runStatement(sql, parameters = []) {
     if (UNSUPPORTED_SQL.test(sql)) throw new Error(`SQLite 3.9 does not support this statement: ${sql}`)
@@ -26,7 +26,7 @@ export function createFakeDatabase(sqlite, { onCommit } = {}) {
   return {
     query: async (sql, parameters) => runStatement(sql, parameters),
     async executeBatch(statements) {
-      if (writeError) throw writeError
+      if (isDiskFull) throw Object.assign(new Error('database or disk is full'), { code: 'storage' })
       sqlite.run('BEGIN')
       try {
         statements.forEach(([sql, parameters]) => runStatement(sql, parameters))
@@ -38,6 +38,6 @@ export function createFakeDatabase(sqlite, { onCommit } = {}) {
       onCommit?.()
     },
 
-    setDiskFull: (isFull) => void (writeError = isFull ? new Error('database or disk is full') : null),
+    setDiskFull: (isFull) => void (isDiskFull = isFull),
   }
 }

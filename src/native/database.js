@@ -21,5 +21,6 @@ export function createDatabase() {
 
 // The library rejects with strings and with plain `{ message, code }` objects.
 function throwAsError(reason) {
-  throw reason instanceof Error ? reason : new Error(reason.message ?? String(reason))
+  const error = reason instanceof Error ? reason : new Error(reason.message ?? String(reason))
+  throw Object.assign(error, { code: 'storage' })
 }

@@ -23,10 +23,10 @@ it('sends statements as one batch', async () => {
   ])
 })
 
-it('converts a plain rejection to an Error', async () => {
+it('converts a plain rejection to an Error with the code storage', async () => {
   connection.sqlBatch.mockRejectedValueOnce({ message: 'database or disk is full', code: 13 })
   await expect(createDatabase().executeBatch([['DELETE FROM t']])).rejects.toStrictEqual(
-    new Error('database or disk is full'),
+    Object.assign(new Error('database or disk is full'), { code: 'storage' }),
   )
 })
 

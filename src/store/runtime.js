@@ -10,6 +10,7 @@ import { migrateDatabase } from './db/migrateDatabase'
 import { MIGRATIONS } from './db/migrations'
 import { PERSISTED_SLICES, TRANSIENT_SLICES } from './slices'
 import { STARTUP_TASKS } from './startupTasks'
+import { showStorageError } from './toast/showStorageError'
 
 /**
  * The third argument of every thunk. A startup task may add the process that it starts, such as `recorder`.
@@ -41,7 +42,14 @@ async function createRuntime(services) {
     const loadingPersistor = persistStore(store, null, () => resolve(loadingPersistor))
   })
   store.dispatch(flushOnChange(persistor))
-  for (const startupTask of STARTUP_TASKS) await store.dispatch(startupTask())
+  for (const startupTask of STARTUP_TASKS) {
+    try {
+      await store.dispatch(startupTask())
+    } catch (error) {
+      // Rejecting would make the next call start a second runtime, and a second recorder on the same ride.
+      console.error(`the startup task ${startupTask.name} failed`, error)
+    }
+  }
   return { store, persistor, i18n }
 }
 
@@ -55,13 +63,14 @@ function flushOnChange(persistor) {
 }
 
 function createStore(extra) {
+  const onWriteFailure = () => store.dispatch(showStorageError())
   const persistConfig = {
     key: 'root',
-    storage: createKeyValueStorage(extra.services.database),
+    storage: createKeyValueStorage(extra.services, { onWriteFailure }),
     whitelist: PERSISTED_SLICES.map((slice) => slice.reducerPath),
     timeout: 0,
   }
-  return configureStore({
+  const store = configureStore({
     reducer: persistReducer(persistConfig, combineSlices(...PERSISTED_SLICES, ...TRANSIENT_SLICES)),
     // The two development checks walk the whole state on every action, which is too slow with a track in it.
     middleware: (getDefaults) =>
@@ -71,4 +80,5 @@ function createStore(extra) {
     // The default batching waits for an animation frame, and a locked phone draws none.
     enhancers: (getDefaults) => getDefaults({ autoBatch: { type: 'tick' } }),
   })
+  return store
 }

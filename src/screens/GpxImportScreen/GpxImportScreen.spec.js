@@ -113,3 +113,11 @@ describe('going back during an import', () => {
     expect(await readSessions(services)).toHaveLength(1)
   })
 })
+
+test('a full disk is named as the cause', async () => {
+  const { database } = await chooseFiles(RIDE)
+  await screen.findByRole('button', { name: 'Import 1 file' }, WAIT_OPTIONS)
+  database.setDiskFull(true)
+  await pressButton('Import 1 file')
+  expect(await findText(/Free some storage/)).toBeOnTheScreen()
+})

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { AppState } from 'react-native'
 
 import { pressButton } from '../../../dev/test/pressControls'
 import { renderApp } from '../../../dev/test/renderApp'
@@ -61,6 +62,32 @@ test('a typed title stays with the draft when the rider leaves', async () => {
   await pressButton('Back')
 
   expect(await readStoredSession()).toMatchObject({ state: 'finished', title: 'Half a thought' })
+})
+
+function setAppState(state) {
+  AppState.currentState = state
+  return act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)))
+}
+
+afterEach(() => void (AppState.currentState = 'active'))
+
+test('the form is stored when the app enters the background', async () => {
+  const { readStoredSession } = await renderSaveScreen()
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Half a thought')
+
+  await setAppState('background')
+
+  expect(await readStoredSession()).toMatchObject({ state: 'finished', title: 'Half a thought' })
+})
+
+test('leaving on a full disk tells that the form was not stored', async () => {
+  const { services } = await renderSaveScreen()
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Half a thought')
+  services.database.setDiskFull(true)
+
+  await pressButton('Back')
+
+  expect(await screen.findByText(/could not save/)).toBeOnTheScreen()
 })
 
 test('a failed save is shown and keeps the form', async () => {

@@ -1,5 +1,6 @@
 /**
  * SQLite 3.9, the version of Android 7. Android binds the parameters of a SELECT as text, and null as ''.
+ * A failure, such as a full disk, rejects with an Error whose `code` is `storage`.
  *
  * @typedef {[sql: string, parameters?: (string | number | null)[]]} Statement
  * @typedef {object} Database

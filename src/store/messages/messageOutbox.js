@@ -10,6 +10,7 @@ import { uploadSettled } from '../media/mediaUploads'
 import { realtimeConnected } from '../realtime/realtimeActions'
 import { readSession } from '../sessions/sessionQueries'
 import { createRetryLoop } from '../sync/createRetryLoop'
+import { showStorageError } from '../toast/showStorageError'
 import { toastShown } from '../toast/toastSlice'
 import { receiveMessage, refreshConversations } from './conversationSync'
 import { messageQueued } from './conversationsSlice'
@@ -18,7 +19,7 @@ import { rereadThread } from './threadApi'
 
 /** Stores a message with one of `text`, `mediaId` or `sessionId` for sending. Resolves to whether it was stored. */
 export function queueMessage({ conversationId, text = null, mediaId = null, sessionId = null }) {
-  return async (dispatch, getState, { services, i18n, messageOutbox }) => {
+  return async (dispatch, getState, { services, messageOutbox }) => {
     const { id: userId, displayName, avatarMediaId } = selectUser(getState())
     try {
       const media = mediaId && (await readMedia({ services, userId }, mediaId))
@@ -36,7 +37,7 @@ export function queueMessage({ conversationId, text = null, mediaId = null, sess
       await insertOutgoingMessage({ database: services.database, userId }, message)
       dispatch(messageQueued(message))
     } catch {
-      dispatch(toastShown(i18n.t('errors.storage')))
+      dispatch(showStorageError())
       return false
     }
     dispatch(rereadThread(conversationId))
@@ -47,7 +48,7 @@ export function queueMessage({ conversationId, text = null, mediaId = null, sess
 
 export function retryMessage({ id, conversationId }) {
   return async (dispatch, _getState, { services, messageOutbox }) => {
-    await setOutgoingError(services, id, null)
+    await setOutgoingError(services, id, null).catch(() => dispatch(showStorageError()))
     dispatch(rereadThread(conversationId))
     messageOutbox.wake()
   }
@@ -55,7 +56,7 @@ export function retryMessage({ id, conversationId }) {
 
 export function discardMessage({ id, conversationId }) {
   return async (dispatch, _getState, { services }) => {
-    await deleteOutgoingMessage(services, id)
+    await deleteOutgoingMessage(services, id).catch(() => dispatch(showStorageError()))
     dispatch(rereadThread(conversationId))
     // The list shows a queued message as the last one.
     dispatch(refreshConversations(conversationId))

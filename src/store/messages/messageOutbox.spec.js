@@ -7,7 +7,8 @@ import { serveConversation } from '../../../dev/test/testMessages'
 import { startTestRuntime, TEST_USER } from '../../../dev/test/testRuntime'
 import { signedIn } from '../auth/authSlice'
 import { queueUpload } from '../media/mediaUploads'
-import { queueMessage } from './messageOutbox'
+import { selectToastMessage } from '../toast/toastSlice'
+import { discardMessage, queueMessage, retryMessage } from './messageOutbox'
 import { readThread } from './messageRows'
 
 const mockApi = setUpMockApi()
@@ -77,4 +78,18 @@ test("another account on the phone does not send the first account's messages", 
   services.networkStatus.setOnline(true)
   await wakeOutbox(store)
   expect(server.messages).toEqual([])
+})
+
+test.each([
+  ['sending', queueMessage],
+  ['retrying', retryMessage],
+  ['discarding', discardMessage],
+])('%s a message on a full disk is told', async (_action, createThunk) => {
+  const { store, services } = await queueOffline('one')
+  const [message] = await readOwnThread(services)
+  services.database.setDiskFull(true)
+
+  await store.dispatch(createThunk(message))
+
+  expect(selectToastMessage(store.getState())).toMatch(/could not save/)
 })
