@@ -11,6 +11,7 @@ const SCREENS_BY_PATH = {
   'follow-requests': 'FollowRequests',
   'conversations/:conversationId': 'Conversation',
   safety: 'Safety',
+  sos: 'Sos',
   counter: 'LiveCounter',
   'linked-services': 'LinkedServices',
   'linked-services/:ticket': 'LinkedServices',
@@ -28,6 +29,10 @@ export function resolveAppLink(link) {
     if (params) return { name, params }
   }
   return null
+}
+
+export function buildAppUrl(link) {
+  return `${SCHEME_PREFIX}${link}`
 }
 
 function matchSegments(patternSegments, segments) {

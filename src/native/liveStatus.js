@@ -1,6 +1,8 @@
 import LiveStatus from 'gustline-live-status'
 import { PermissionsAndroid, Platform } from 'react-native'
 
+import { buildAppUrl } from '../domain/appLinks'
+
 const FIRST_API_LEVEL_WITH_PROMPT = 33
 
 /** @type {import('../services/interfaces/device').LiveStatus} */
@@ -13,6 +15,6 @@ export const liveStatus = {
   },
   show: (content) => LiveStatus.show(content),
   hide: () => LiveStatus.hide(),
-  showAlert: ({ id, title, body }) => LiveStatus.showAlert(id, title, body),
+  showAlert: ({ id, title, body, link }) => LiveStatus.showAlert(id, title, body, buildAppUrl(link)),
   dismissAlert: (id) => LiveStatus.dismissAlert(id),
 }

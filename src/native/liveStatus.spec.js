@@ -17,7 +17,7 @@ it.each([
   expect(request).toHaveBeenCalledTimes(expectedCount)
 })
 
-it('passes an alert as positional arguments', () => {
-  liveStatus.showAlert({ id: 'gps', title: 'GPS lost', body: 'Still recording' })
-  expect(LiveStatus.showAlert).toHaveBeenCalledWith('gps', 'GPS lost', 'Still recording')
+it('passes an alert as positional arguments, with its link as a URL', () => {
+  liveStatus.showAlert({ id: 'gps', title: 'GPS lost', body: 'Still recording', link: 'counter' })
+  expect(LiveStatus.showAlert).toHaveBeenCalledWith('gps', 'GPS lost', 'Still recording', 'gustline://counter')
 })

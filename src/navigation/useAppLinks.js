@@ -4,6 +4,9 @@ import { useDispatch, useSelector } from 'react-redux'
 import { useServices } from '../services/ServicesContext'
 import { openAppLink, routeOpened, selectPendingRoute } from '../store/appLinks/appLinksSlice'
 
+// A link returns to the open instance of these screens, and keeps its parameters.
+const SINGLE_INSTANCE_ROUTE_NAMES = ['LiveCounter', 'Sos']
+
 /** Opens each gustline:// link as soon as the root stack has its screen. */
 export function useAppLinks(navigationRef) {
   const dispatch = useDispatch()
@@ -23,7 +26,8 @@ export function useAppLinks(navigationRef) {
       if (!navigationRef.isReady() || !navigationRef.getRootState()?.routeNames.includes(pendingRoute.name)) return
       unsubscribe()
       dispatch(routeOpened())
-      navigationRef.navigate(pendingRoute.name, pendingRoute.params)
+      const isSingleInstance = SINGLE_INSTANCE_ROUTE_NAMES.includes(pendingRoute.name)
+      navigationRef.navigate(pendingRoute.name, pendingRoute.params, { pop: isSingleInstance, merge: isSingleInstance })
     }
     openPendingRoute()
     return unsubscribe

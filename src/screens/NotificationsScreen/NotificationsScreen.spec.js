@@ -74,6 +74,16 @@ describe('without a push vendor', () => {
     await waitFor(() => expect(listAlertTitles(services)).toEqual([NOTIFICATION.title]))
   })
 
+  it('a local alert has the link of its notification', async () => {
+    const { services, store } = await renderApp({ services: { push: null } })
+
+    await receiveNotification(api, store, NOTIFICATION)
+
+    await waitFor(() =>
+      expect(services.outputs).toContainEqual(expect.objectContaining({ type: 'alert', link: NOTIFICATION.link })),
+    )
+  })
+
   it('each of two notifications that arrive together gets a local alert', async () => {
     const { services, store } = await renderApp({ services: { push: null } })
     const sos = buildNotification({ id: 6, kind: 'safety', title: 'SOS from Léa' })

@@ -47,7 +47,8 @@
  * @property {() => Promise<boolean>} requestPermission Asks to post notifications; recording works without.
  * @property {(content: LiveStatusContent) => void} show Starts or updates the Live Activity or ongoing notification.
  * @property {() => void} hide
- * @property {(alert: { id: string, title: string, body: string }) => void} showAlert Posts a local notification.
+ * @property {(alert: { id: string, title: string, body: string, link: string }) => void} showAlert Posts a local
+ *   notification. A tap on it opens `link`, an app link such as `spots/<id>`.
  * @property {(id: string) => void} dismissAlert
  */
 

@@ -56,9 +56,9 @@ export function startNotifications() {
     }
 
     // Without a push vendor, the socket is the only way to reach a rider whose phone is locked during a ride.
-    function showAlert({ id, kind, title, body }) {
+    function showAlert({ id, kind, title, body, link }) {
       const isRedundant = kind === 'message' && linking.isAppActive()
-      if (!push && !isRedundant) liveStatus.showAlert({ id: `notification-${id}`, title, body })
+      if (!push && !isRedundant) liveStatus.showAlert({ id: `notification-${id}`, title, body, link })
     }
 
     async function handleNewNotification({ payload: event }) {

@@ -28,6 +28,7 @@ export function createRideNotifier({ services: { clock, liveStatus, vibration },
         id,
         title: i18n.t(`counter.alerts.${id}.title`),
         body: i18n.t(`counter.alerts.${id}.message`),
+        link: 'counter',
       })
     } else {
       activeAlertIds.delete(id)

@@ -44,7 +44,7 @@ describe('GPS lost', () => {
 
     await rider.wait(120)
 
-    expect(listOutputs(services, 'alert')).toMatchObject([{ id: 'gpsLost', title: 'GPS signal lost' }])
+    expect(listOutputs(services, 'alert')).toMatchObject([{ id: 'gpsLost', title: 'GPS signal lost', link: 'counter' }])
     expect(listOutputs(services, 'vibration')).toHaveLength(1)
   })
 

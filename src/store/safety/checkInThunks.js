@@ -77,6 +77,7 @@ export function startCheckInMonitor() {
         id,
         title: i18n.t(`checkIn.alerts.${id}.title`),
         body: i18n.t(`checkIn.alerts.${id}.message`),
+        link: 'safety',
       })
     }
 

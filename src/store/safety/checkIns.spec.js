@@ -75,7 +75,7 @@ test('the rider is warned until a cancellation reaches the server', async () => 
   await phone.store.dispatch(finishRecording())
   await flushPromises()
   phone.services.clock.advance(1000)
-  expect(listOutputs(phone, 'alert')).toMatchObject([{ title: 'Check-in not cancelled yet' }])
+  expect(listOutputs(phone, 'alert')).toMatchObject([{ title: 'Check-in not cancelled yet', link: 'safety' }])
 
   phone.services.networkStatus.setOnline(true)
   await waitFor(() => expect(listCheckIns(phone.store.getState())).toEqual([]))

@@ -193,7 +193,7 @@ test('with the screen locked, the request goes out and the composer waits for th
   await sendSos(phone)
   await waitFor(() => expect(requests).toHaveLength(1))
   expect(listOutputs(phone, 'sms')).toEqual([])
-  expect(listOutputs(phone, 'alert')).toMatchObject([{ title: 'Your SOS text is not sent' }])
+  expect(listOutputs(phone, 'alert')).toMatchObject([{ title: 'Your SOS text is not sent', link: 'sos' }])
 
   phone.services.linking.isAppActive = () => true
   phone.services.clock.advance(3000)

@@ -62,7 +62,12 @@ function activateSos(sos) {
     dispatch(dispatchForUser(sosActions.sosActivated, { id: sos.id, changes }))
     vibration.vibrate(ACTIVATION_VIBRATION_MS)
     if (!linking.isAppActive()) {
-      liveStatus.showAlert({ id: SMS_ALERT_ID, title: i18n.t('sos.locked.title'), body: i18n.t('sos.locked.message') })
+      liveStatus.showAlert({
+        id: SMS_ALERT_ID,
+        title: i18n.t('sos.locked.title'),
+        body: i18n.t('sos.locked.message'),
+        link: 'sos',
+      })
     }
   }
 }
