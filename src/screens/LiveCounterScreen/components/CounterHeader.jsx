@@ -8,6 +8,7 @@ import { LiveSharingButton } from '../../../ui/live/LiveSharingButton'
 import { useLiveSelector } from '../../../ui/recording/useLiveSelector'
 import { SosButton } from '../../../ui/safety/SosButton'
 import { useFormatters } from '../../../ui/useFormatters'
+import { useIsNarrowWindow } from '../../../ui/useIsNarrowWindow'
 
 // Below this window width, three pills and the SOS button do not fit on one line.
 const MIN_THREE_PILL_WIDTH = 460
@@ -38,7 +39,9 @@ export function CounterHeader({ sport, isLocked }) {
 function SportBadge({ sport }) {
   const { t } = useTranslation()
   const { width } = useWindowDimensions()
+  const isNarrow = useIsNarrowWindow()
   const name = t(`sports.${sport.id}`)
+  if (isNarrow) return null
   if (width >= MIN_THREE_PILL_WIDTH) return <Pill icon={sport.icon} label={name} />
   return (
     <View accessible role="img" aria-label={name}>

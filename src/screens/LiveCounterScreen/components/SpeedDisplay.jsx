@@ -13,6 +13,8 @@ const RESERVED_HEIGHT = 96
 const DIGIT_WIDTH_RATIO = 0.52
 const MIN_FONT_SIZE = 36
 const MAX_FONT_SIZE = 240
+// A single dash at the figure's size looks like a solid block.
+const MISSING_FIGURE = `${MISSING_VALUE} ${MISSING_VALUE}`
 // Until the rider is faster, a full gauge is this share of the sport's highest plausible speed.
 const INITIAL_GAUGE_SHARE = 0.3
 
@@ -42,6 +44,7 @@ function SpeedFigure({ sport, width, height }) {
     (height - RESERVED_HEIGHT) / 1.1,
   )
   const fontSize = clamp(Math.floor(fittingSize), MIN_FONT_SIZE, MAX_FONT_SIZE)
+  const isMissing = value === MISSING_VALUE
   return (
     <View
       accessible
@@ -54,11 +57,11 @@ function SpeedFigure({ sport, width, height }) {
       </AppText>
       <AppText
         variant="figureLarge"
-        color={value === MISSING_VALUE ? 'textSecondary' : 'text'}
+        color={isMissing ? 'textSecondary' : 'text'}
         allowFontScaling={false}
-        style={{ fontSize, lineHeight: fontSize * 1.1 }}
+        style={{ fontSize: isMissing ? fontSize / 2 : fontSize, lineHeight: fontSize * 1.1 }}
       >
-        {value}
+        {isMissing ? MISSING_FIGURE : value}
       </AppText>
       <AppText variant="title" color="textSecondary" allowFontScaling={false}>
         {speedText ? `${unit} · ${speedText}` : unit}
