@@ -93,6 +93,7 @@ export function createMap(container) {
   container.querySelector('#zoom-out').addEventListener('click', () => zoomBy(1 / 2))
   container.querySelector('#recenter').addEventListener('click', resumeFollowing)
   new ResizeObserver(requestDraw).observe(canvas)
+  matchMedia('(prefers-color-scheme: dark)').addEventListener('change', requestDraw)
 
   return function showRide({ position: { lon, lat, accuracyM }, trace, isLive }) {
     const lines = trace.map((line) => line.map((vertex) => projectPosition(vertex, lon)))

@@ -37,7 +37,7 @@
 .has-open-sos .success { background: var(--surface-variant); color: var(--text); }
 .success { background: var(--success-container); color: var(--success); font-weight: 600; }
 .update { align-items: end; padding-bottom: 12px; border-bottom: 1px solid var(--surface-variant); }
-.update .secondary { font-size: 14px; text-align: right; }
+.update .secondary { font-size: 14px; white-space: nowrap; text-align: right; }
 .label { color: var(--text-secondary); font-size: 13px; }
 .figure { font: 700 28px/1.15 Barlow, system-ui, sans-serif; font-variant-numeric: tabular-nums; }
 .metrics dd { align-self: end; }
