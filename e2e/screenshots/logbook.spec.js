@@ -116,6 +116,7 @@ test('session page without its track', async ({ phone, openPhone }) => {
   await signIn(secondPhone, user.email)
   const getSessionButton = () => secondPhone.getByRole('button', { name: /Levante/ }).last()
   await expect(getSessionButton()).toBeVisible()
+  await getSessionButton().scrollIntoViewIfNeeded()
   await captureScreen(secondPhone, 'feed-own-session')
   // A tablet opens the latest session with the list, before the phone goes offline.
   await secondPhone.route('**/api/sessions/*/track*', (route) => route.abort())

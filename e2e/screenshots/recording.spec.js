@@ -72,8 +72,9 @@ test('a kitesurf ride', async ({ phone }) => {
   await advanceTime(phone, 15)
   await captureScreen(phone, 'counter-map-gps-lost')
 
-  await pressButton(phone, 'Pause')
   await openPage(phone, 'Numbers')
+  await captureScreen(phone, 'counter-gps-lost')
+  await pressButton(phone, 'Pause')
   await captureScreen(phone, 'counter-paused')
   await pressButton(phone, 'Finish')
   await captureScreen(phone, 'counter-finish')

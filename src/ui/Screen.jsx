@@ -32,7 +32,7 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-safeArea.paddingBottom} style={styles.screen}>
       <View style={[styles.screen, safeArea]}>
         <View style={styles.column}>
-          <View style={[styles.header, hasBackButton && styles.headerWithBackButton]}>
+          <View style={[styles.header, hasBackButton && styles.headerWithBackButton, subtitle && styles.tallHeader]}>
             {hasBackButton && <BackButton />}
             <View style={styles.titles}>
               <AppText
@@ -81,6 +81,7 @@ const createStyles = ({ colors, spacing, maxContentWidth }) => ({
     paddingVertical: spacing.sm,
   },
   headerWithBackButton: { paddingLeft: spacing.sm },
+  tallHeader: { paddingBottom: spacing.md },
   titles: { flex: 1 },
   stackTitle: { fontSize: 24, lineHeight: 28 },
   body: { flex: 1 },

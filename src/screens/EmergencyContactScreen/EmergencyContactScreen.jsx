@@ -7,7 +7,7 @@ import { v4 as generateUuid } from 'uuid'
 import { parsePhoneNumber } from '../../domain/safety/phoneNumber'
 import { selectContacts } from '../../store/safety/contactsSlice'
 import { removeContact, saveContact } from '../../store/safety/contactSync'
-import { AppText, Banner, Button, ConfirmSheet, FormTextField, Screen } from '../../ui'
+import { Banner, Button, ConfirmSheet, FormTextField, Screen } from '../../ui'
 import { useDiscardPrompt } from '../../ui/useDiscardPrompt'
 
 /** Edits the contact `contactId`, or adds one: the app user `rider`, or else a phone number. */
@@ -53,11 +53,9 @@ export function EmergencyContactScreen({ route, navigation }) {
         name="phoneNumber"
         rules={{ validate: validatePhoneNumber }}
         label={isAppUser ? t('safety.form.optionalNumber') : t('safety.form.number')}
+        hint={t('safety.form.numberHint')}
         keyboardType="phone-pad"
       />
-      <AppText variant="caption" color="textSecondary">
-        {t('safety.form.numberHint')}
-      </AppText>
       <Banner
         tone={['none', 'reachable'].includes(contact.appStatus) ? 'info' : 'warning'}
         icon="information-outline"

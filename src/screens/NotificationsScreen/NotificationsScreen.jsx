@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { resolveAppLink } from '../../domain/appLinks'
 import { useMarkNotificationsReadMutation } from '../../store/api/generated/api'
 import { useNotificationPagesInfiniteQuery } from '../../store/notifications/notificationsApi'
-import { AppText, Card, EmptyState, Icon, PagedList, Screen, useStyles } from '../../ui'
+import { AppText, Button, Card, EmptyState, Icon, PagedList, Screen, useStyles } from '../../ui'
 import { useFormatters } from '../../ui/useFormatters'
 
 const ICONS_BY_KIND = {
@@ -49,7 +49,13 @@ export function NotificationsScreen({ navigation }) {
             icon="bell-outline"
             title={t('notifications.emptyTitle')}
             message={t('notifications.emptyMessage')}
-          />
+          >
+            <Button
+              icon="account-search-outline"
+              label={t('riders.find')}
+              onPress={() => navigation.navigate('RiderSearch')}
+            />
+          </EmptyState>
         }
       />
     </Screen>

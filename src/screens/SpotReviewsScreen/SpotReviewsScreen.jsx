@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 
 import { useListReviewPagesInfiniteQuery } from '../../store/spots/spotsApi'
-import { Card, EmptyState, PagedList, Screen } from '../../ui'
+import { Button, Card, EmptyState, PagedList, Screen } from '../../ui'
 import { ReviewItem } from '../../ui/spots/ReviewItem'
 
-export function SpotReviewsScreen({ route: { params } }) {
+export function SpotReviewsScreen({ route: { params }, navigation }) {
   const { t } = useTranslation()
   const query = useListReviewPagesInfiniteQuery(params.spotId, { refetchOnMountOrArgChange: true })
   return (
@@ -12,7 +12,11 @@ export function SpotReviewsScreen({ route: { params } }) {
       <PagedList
         query={query}
         itemHeight={110}
-        emptyState={<EmptyState icon="star-outline" message={t('reviews.none')} />}
+        emptyState={
+          <EmptyState icon="star-outline" message={t('reviews.none')}>
+            <Button label={t('reviews.add')} onPress={() => navigation.navigate('SpotReview', params)} />
+          </EmptyState>
+        }
         renderItem={(review) => (
           <Card>
             <ReviewItem review={review} />

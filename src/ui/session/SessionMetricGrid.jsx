@@ -11,7 +11,8 @@ export function SessionMetricGrid({ metrics }) {
   const { width, fontScale } = useWindowDimensions()
   const hasRoom =
     width / fontScale >= MIN_WIDTH_FOR_THREE_COLUMNS && metrics.every(({ value }) => value.length <= MAX_FIGURE_LENGTH)
-  if (hasRoom) return <MetricGrid metrics={metrics} />
+  // Three columns would leave the fourth of four metrics alone in its row.
+  if (hasRoom && metrics.length !== 4) return <MetricGrid metrics={metrics} />
   return metrics.length > 3 ? (
     <MetricGrid metrics={metrics} columnCount={2} />
   ) : (

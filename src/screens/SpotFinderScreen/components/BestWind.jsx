@@ -73,6 +73,6 @@ export function BestWind({ origin, onLocate }) {
 }
 
 const createStyles = ({ spacing }) => ({
-  intro: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  intro: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md, rowGap: spacing.xs },
   introText: { flexGrow: 1, flexBasis: 190 },
 })
