@@ -19,7 +19,7 @@ export function CounterBanners() {
     <>
       <SafetyBanners style={styles.banner} />
       {hasStorageError && <AlertBanner id="storageError" icon="database-alert-outline" tone="error" />}
-      {isGpsLost && !isPaused && <AlertBanner id="gpsLost" icon="crosshairs-off" />}
+      {isGpsLost && <AlertBanner id="gpsLost" icon="crosshairs-off" />}
       {isSignedOut && (
         <AlertBanner
           id="signedOut"
