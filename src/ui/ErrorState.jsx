@@ -9,7 +9,7 @@ export function ErrorState({ error, onRetry }) {
   const icon = error.code === 'offline' ? 'cloud-off-outline' : 'alert-circle-outline'
   return (
     <EmptyState icon={icon} title={t('common.loadFailed')} message={describeError(t, error)}>
-      <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={onRetry} />
+      <Button variant="filled" icon="refresh" label={t('common.retry')} onPress={onRetry} />
     </EmptyState>
   )
 }

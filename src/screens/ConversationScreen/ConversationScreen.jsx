@@ -78,7 +78,7 @@ function PendingConversation({ error, onRetry }) {
     <Screen title={t('tabs.messages')}>
       {error?.status === 404 && <EmptyState icon="message-off-outline" message={t(`errors.${error.code}`)} />}
       {error && error.status !== 404 && <ErrorState error={error} onRetry={onRetry} />}
-      {!error && <Skeleton heights={[56, 40, 72]} style={styles.skeleton} />}
+      {!error && <Skeleton heights={[56, 40, 56]} style={styles.skeleton} />}
     </Screen>
   )
 }

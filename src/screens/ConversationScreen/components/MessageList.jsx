@@ -22,7 +22,7 @@ export function MessageList({ thread, isGroup }) {
   if (messages.length === 0) {
     if (isEmpty) return <EmptyState icon="hand-wave-outline" message={t('messages.emptyThread')} />
     if (error) return <ErrorState error={error} onRetry={refetch} />
-    return <Skeleton heights={[56, 40, 72]} style={styles.skeleton} />
+    return <Skeleton heights={[56, 40, 56]} style={styles.skeleton} />
   }
   return (
     <>
