@@ -70,7 +70,13 @@ function ThresholdEditor({ alert, onDone }) {
 }
 
 const createStyles = ({ colors, spacing }) => ({
-  stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   stepButton: { width: 56, height: 56, backgroundColor: colors.surfaceVariant },
   threshold: { minWidth: 130, flexShrink: 1, alignItems: 'center' },
 })

@@ -15,6 +15,7 @@ const FUTURE_HOUR_COUNT = 24
 const MAX_LISTED_EXTREME_COUNT = 4
 const CURVE_HEIGHT = 68
 const DOT_RADIUS = 5
+const PARENTHESIZED_URL = / \(https?:[^)]+\)/g
 const WATER_UNITS = { surface: 'water' }
 
 export function TideCard({ spot }) {
@@ -73,7 +74,7 @@ function TidePrediction({ spot }) {
           {t('tides.gauge', { name: tideStation.name, distance, datum: tideStation.chartDatum })}
         </AppText>
         <AppText variant="footnote" color="textSecondary" numberOfLines={isCreditExpanded ? undefined : 1}>
-          {tideStation.attribution}
+          {isCreditExpanded ? tideStation.attribution : tideStation.attribution.replace(PARENTHESIZED_URL, '')}
         </AppText>
       </Touchable>
     </Card>
