@@ -14,6 +14,9 @@ from gustline.sessions.models import PointBatch, SessionDeletion, SportSession
 from gustline.sessions.point_encoding import Columns, decode_points, encode_points
 from gustline.sessions.track_schemas import POINTS_PER_BATCH, PointBatchRequest, TrackDescription
 
+# After `sleep(0)`, gevent resumes the caller many times before it polls its sockets.
+YIELD_DURATION_SEC = 1e-6
+
 
 def store_point_batch(
     *, user_id: UUID, session_id: UUID, track_id: UUID, batch_index: int, batch: PointBatchRequest
@@ -63,7 +66,7 @@ def read_point_batches(session: SportSession) -> Iterator[Columns]:
     for batch in batches:
         yield decode_points(batch.encoded_points)
         # Under gevent, this lets the other requests and sockets of the process run.
-        time.sleep(0)
+        time.sleep(YIELD_DURATION_SEC)
 
 
 def delete_track(*, user_id: UUID, session_id: UUID, track_id: UUID) -> None:

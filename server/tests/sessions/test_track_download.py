@@ -25,11 +25,11 @@ def test_track_that_is_masked_entirely_has_empty_columns(app, rider):
     assert download_track(create_rider(app), session["id"]).json["points"]["lat"] == []
 
 
-def test_other_greenlets_run_while_a_track_is_read(rider, monkeypatch):
+def test_event_loop_runs_while_a_track_is_read(rider, monkeypatch):
     session_id = create_repeating_session(rider, batch_count=2)
     monkeypatch.setattr("time.sleep", gevent.sleep)
-    other_request = gevent.spawn(lambda: None)
+    timer_greenlet = gevent.spawn_later(0, lambda: None)
 
     download_track(rider, session_id)
 
-    assert other_request.ready()
+    assert timer_greenlet.ready()
