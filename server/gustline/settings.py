@@ -35,6 +35,7 @@ class Settings(BaseSettings):
     trusted_proxy_count: int = Field(default=0, ge=0)
     rate_limits_enabled: bool = True
     media_directory: Path = Path("var/media")
+    media_quota_megabytes: int = Field(default=10_240, ge=0)
     tile_archive_path: Path = Path(__file__).parent.parent / "data" / "spots.pmtiles"
     smtp_host: str = "localhost"
     smtp_port: int = 587

@@ -6,6 +6,7 @@ import { startCacheReset } from './auth/authThunks'
 import { startRevocationRetry } from './auth/signOut'
 import { startBugReportUploads } from './bugReports/bugReportQueue'
 import { startReactionUpdates } from './community/reactions'
+import { startLinkReservation } from './live/linkReservation'
 import { startLiveRideUpdates } from './live/liveRidesApi'
 import { startLiveSharing } from './live/startLiveSharing'
 import { startMediaUploads } from './media/mediaUploads'
@@ -36,6 +37,7 @@ export const STARTUP_TASKS = [
   startRealtimeClient,
   startRideRecovery,
   startLiveSharing,
+  startLinkReservation,
   startLiveRideUpdates,
   startContactSync,
   startCheckInMonitor,

@@ -43,20 +43,26 @@ def _is_avatar_visible(viewer: User | None) -> ColumnElement[bool]:
 
 
 def _is_session_photo_visible(viewer: User | None) -> ColumnElement[bool]:
-    return or_(is_session_visible(viewer.id if viewer else None), _is_under_review_by(viewer, SportSession.id))
+    return or_(
+        is_session_visible(viewer.id if viewer else None), _is_under_review_by(viewer, "session", SportSession.id)
+    )
 
 
 def _is_attachment_visible(viewer: User | None) -> ColumnElement[bool]:
-    return or_(is_message_visible(viewer.id), _is_under_review_by(viewer, Message.id)) if viewer else false()
+    return or_(is_message_visible(viewer.id), _is_under_review_by(viewer, "message", Message.id)) if viewer else false()
 
 
 def _is_review_photo_visible(viewer: User | None) -> ColumnElement[bool]:
-    return or_(is_review_visible(viewer.id if viewer else None), _is_under_review_by(viewer, Review.id))
+    return or_(is_review_visible(viewer.id if viewer else None), _is_under_review_by(viewer, "review", Review.id))
 
 
-def _is_under_review_by(viewer: User | None, item_id: InstrumentedAttribute[Any]) -> ColumnElement[bool]:
+def _is_under_review_by(
+    viewer: User | None, item_type: str, item_id: InstrumentedAttribute[Any]
+) -> ColumnElement[bool]:
     """A moderator sees the media of an item in the moderation queue, and of no other."""
-    is_in_queue = exists().where(ModerationCase.item_id == item_id, ModerationCase.status != "restored")
+    is_in_queue = exists().where(
+        ModerationCase.item_type == item_type, ModerationCase.item_id == item_id, ModerationCase.status != "restored"
+    )
     return and_(_is_moderator(viewer), is_in_queue)
 
 

@@ -10,11 +10,13 @@ from sqlalchemy.orm import contains_eager
 from gustline.accounts.models import User
 from gustline.clock import get_now
 from gustline.database import get_db
+from gustline.errors import ConflictError
 from gustline.geography import Position
 from gustline.live.lifetimes import SIGNAL_LOST_AFTER, SILENCE_TIMEOUT, compute_age_sec, is_expired
 from gustline.live.models import LiveRide
 from gustline.live.schemas import TOKEN_PATTERN, LastPosition, LiveTotals, TrackedRide, TrackingState, TrackingStatus
 from gustline.live.traces import read_trace
+from gustline.reservations.service import reserve_ids
 from gustline.safety.models import SafetyAlert
 from gustline.settings import get_settings
 from gustline.sports.catalogue import SPORTS_BY_ID
@@ -44,6 +46,16 @@ class TrackingLink(NamedTuple):
 
 def build_tracking_url(token: str) -> str:
     return f"{get_settings().public_url}/live/{token}"
+
+
+def reserve_token(*, user_id: UUID, token: str) -> None:
+    """Keep whoever is sent the link from binding it to a ride of their own."""
+    if not reserve_ids(user_id=user_id, ids=[token]):
+        raise create_link_taken_error()
+
+
+def create_link_taken_error() -> ConflictError:
+    return ConflictError("live_link_taken", "This link belongs to another ride. Replace it to go on sharing.")
 
 
 def find_tracking_link(*, user_id: UUID, session_id: UUID) -> TrackingLink | None:

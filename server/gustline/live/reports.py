@@ -10,12 +10,14 @@ from gustline.access.live import create_position_filter
 from gustline.accounts.models import User
 from gustline.clock import convert_epoch_ms, get_now
 from gustline.database import get_db
-from gustline.errors import ConflictError, NotFoundError, RateLimitError
+from gustline.errors import NotFoundError, RateLimitError
 from gustline.geography import Position, is_within_distance, select_chord
 from gustline.live import audience
+from gustline.live.links import create_link_taken_error, reserve_token
 from gustline.live.models import LivePoint, LiveRide
 from gustline.live.schemas import LiveFix, LiveReportRequest, LiveReportResponse, LiveTotals, LiveTracePoint
 from gustline.live.traces import store_points
+from gustline.reservations.service import reserve_ids
 from gustline.sessions.models import SportSession
 from gustline.sessions.successors import collect_predecessor_ids, is_deleted_without_successor
 from gustline.spots.models import Spot
@@ -102,13 +104,17 @@ def _create_ride(user: User, session_id: UUID, sport_id: str) -> LiveRide:
     if ride_count >= MAX_UNEXPIRED_RIDE_COUNT:
         raise RateLimitError("rate_limited", "Too many live rides. Try again in a few hours.")
     fields = {"session_id": session_id, "user_id": user.id, "sport_id": sport_id}
-    get_db().execute(insert(LiveRide).values(**fields, sequence=-1, reported_at=get_now()).on_conflict_do_nothing())
+    if reserve_ids(user_id=user.id, ids=[session_id]):
+        get_db().execute(insert(LiveRide).values(**fields, sequence=-1, reported_at=get_now()).on_conflict_do_nothing())
     return _lock_own_ride(user, session_id)
 
 
 def _bind_token(ride: LiveRide, token: str) -> None:
-    if token != ride.token and get_db().scalar(select(LiveRide.session_id).where(LiveRide.token == token)):
-        raise ConflictError("live_link_taken", "This link belongs to another ride. Replace it to go on sharing.")
+    if token == ride.token:
+        return
+    reserve_token(user_id=ride.user_id, token=token)
+    if get_db().scalar(select(LiveRide.session_id).where(LiveRide.token == token)):
+        raise create_link_taken_error()
     ride.token = token
 
 

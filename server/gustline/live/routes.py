@@ -15,9 +15,10 @@ from gustline.live.schemas import (
     LiveRideDetail,
     LiveRideList,
     LiveSpotQuery,
+    TrackingLinkRequest,
 )
 from gustline.pages import PAGE_HEADERS, render_page
-from gustline.rate_limits.service import limit_by_ip_address
+from gustline.rate_limits.service import limit_by_ip_address, limit_by_user
 from gustline.sharing.cards import build_png_response
 from gustline.translation import get_request_language
 
@@ -36,6 +37,15 @@ def report_live_ride(session_id: UUID, json_data: LiveReportRequest) -> LiveRepo
 @blueprint.output(EmptySchema, status_code=204)
 def add_live_backlog(session_id: UUID, json_data: LiveBacklogRequest) -> None:
     reports.add_backlog(user=get_current_user(), session_id=session_id, points=json_data.points)
+
+
+@blueprint.post("/api/tracking-links")
+@blueprint.input(TrackingLinkRequest)
+@blueprint.output(EmptySchema, status_code=204)
+@limit_by_user("300 per hour")
+def reserve_tracking_link(json_data: TrackingLinkRequest) -> None:
+    """Reserve a token that the rider may hand out before its ride starts."""
+    links.reserve_token(user_id=get_current_user().id, token=json_data.token)
 
 
 @blueprint.get("/api/live/rides/<uuid:session_id>")

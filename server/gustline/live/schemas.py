@@ -67,6 +67,10 @@ class LiveBacklogRequest(ApiModel):
     points: list[LiveTracePoint] = Field(min_length=1, max_length=MAX_BACKLOG_POINT_COUNT)
 
 
+class TrackingLinkRequest(ApiModel):
+    token: TrackingToken
+
+
 class LiveFeedQuery(ApiModel):
     scope: Literal["following", "everyone"] = "following"
 

@@ -33,6 +33,10 @@ def get_file_path(media: Media, *, is_thumbnail: bool) -> Path:
     return get_directory(media.key) / (THUMBNAIL_FILE_NAME if is_thumbnail else FILE_NAMES_BY_KIND[media.kind])
 
 
+def count_directory_bytes(key: str) -> int:
+    return sum(path.stat().st_size for path in get_directory(key).iterdir())
+
+
 def delete_directory(key: str) -> None:
     with suppress(FileNotFoundError):
         shutil.rmtree(get_directory(key))

@@ -21,4 +21,6 @@ class Media(Base):
     width: Mapped[int]
     height: Mapped[int]
     duration_sec: Mapped[float | None]
+    # The size of its files on disk, which counts towards the owner's quota.
+    byte_count: Mapped[int]
     created_at: Mapped[datetime] = mapped_column(default=get_now)

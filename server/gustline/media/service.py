@@ -8,8 +8,7 @@ from uuid import UUID
 
 from gevent import get_hub, monkey
 from gevent.lock import BoundedSemaphore
-from sqlalchemy import delete, exists, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete, select
 from werkzeug.datastructures import FileStorage
 
 from gustline.access.media import is_media_attached, is_media_visible
@@ -17,19 +16,27 @@ from gustline.accounts.models import User
 from gustline.clock import get_now
 from gustline.database import get_db, run_after_commit
 from gustline.errors import ApiError, ForbiddenError, NotFoundError
-from gustline.media.files import ConvertedMedia, create_media_key, delete_directory, get_directory
+from gustline.media.files import (
+    ConvertedMedia,
+    count_directory_bytes,
+    create_media_key,
+    delete_directory,
+    get_directory,
+)
 from gustline.media.models import Media
 from gustline.media.photos import convert_photo
+from gustline.media.quota import check_quota, lock_quota
 from gustline.media.schemas import MediaKind
 from gustline.media.videos import convert_video
 from gustline.realtime.service import publish_event
+from gustline.reservations.service import reserve_ids
 from gustline.units import BYTES_PER_MEGABYTE
 
 MAX_MEGABYTES_BY_KIND = {"photo": 10, "video": 50}
 # Long enough for a parent record that waits on a phone without a connection.
 ORPHAN_LIFETIME = timedelta(days=28)
 
-# A PNG at the pixel limit decodes to several hundred megabytes, however small its file.
+# A PNG at the pixel limit decodes to over 200 MB, however small its file.
 _photo_decoding_semaphore = BoundedSemaphore(2)
 
 
@@ -38,15 +45,16 @@ def store_media(*, owner: User, media_id: UUID, kind: MediaKind, upload: FileSto
     key = create_media_key(owner.id)
     try:
         converted = _convert_upload(upload, kind=kind, output_directory=get_directory(key))
+        lock_quota(owner.id)
+        check_attachable_media(owner=owner, media_ids=[media_id])
+        media = get_db().get(Media, media_id) or _add_media(
+            Media(id=media_id, owner_id=owner.id, kind=kind, key=key, **asdict(converted))
+        )
     except Exception:
         delete_directory(key)
         raise
-    values = {"id": media_id, "owner_id": owner.id, "kind": kind, "key": key, **asdict(converted)}
-    get_db().execute(insert(Media).values(values).on_conflict_do_nothing())
-    media = get_db().get_one(Media, media_id)
     if media.key != key:
         delete_directory(key)
-    check_attachable_media(owner=owner, media_ids=[media_id])
     publish_event(user_ids=[owner.id], event_type="media.ready", payload={"mediaId": media_id})
     return media
 
@@ -59,8 +67,8 @@ def get_visible_media(*, viewer: User | None, media_id: UUID) -> Media:
 
 
 def check_attachable_media(*, owner: User, media_ids: Collection[UUID]) -> None:
-    """Raise if any of `media_ids` is another user's. An id that has not been uploaded yet passes."""
-    if media_ids and get_db().scalar(select(exists().where(Media.id.in_(media_ids), Media.owner_id != owner.id))):
+    """Raise if any of `media_ids` is another user's. An id that has not been uploaded yet is reserved for `owner`."""
+    if not reserve_ids(user_id=owner.id, ids=media_ids):
         raise ForbiddenError("media_not_yours", "You can only add your own photos and videos.")
 
 
@@ -72,6 +80,14 @@ def delete_orphaned_media() -> None:
 
 def create_size_error(kind: MediaKind) -> ApiError:
     return ApiError(f"{kind}_too_large", f"A {kind} can be up to {MAX_MEGABYTES_BY_KIND[kind]} MB.")
+
+
+def _add_media(media: Media) -> Media:
+    media.byte_count = count_directory_bytes(media.key)
+    check_quota(owner_id=media.owner_id, added_byte_count=media.byte_count)
+    get_db().add(media)
+    get_db().flush()
+    return media
 
 
 def _convert_upload(upload: FileStorage, *, kind: MediaKind, output_directory: Path) -> ConvertedMedia:

@@ -9,6 +9,7 @@ from gustline.accounts.models import User
 from gustline.clock import convert_epoch_ms, get_now
 from gustline.database import get_db
 from gustline.errors import ConflictError
+from gustline.reservations.service import reserve_ids
 from gustline.safety import wording
 from gustline.safety.delivery import (
     alert_contacts,
@@ -58,13 +59,15 @@ def _correct_times(request: SosRequest) -> SosRequest:
 
 def _create_sos(user: User, alert_id: UUID, request: SosRequest) -> SafetyAlert:
     position = request.position or find_live_position(user_id=user.id, session_id=request.session_id)
+    # A token that is another user's would lead to their ride. The SOS then goes out without a link.
+    is_own_token = request.tracking_token and reserve_ids(user_id=user.id, ids=[request.tracking_token])
     alert = SafetyAlert(
         id=alert_id,
         owner=user,
         kind="sos",
         occurred_at=min(convert_epoch_ms(request.occurred_t), get_now()),
         session_id=request.session_id,
-        tracking_token=request.tracking_token,
+        tracking_token=request.tracking_token if is_own_token else None,
         position=_dump_position(position) if position else None,
     )
     get_db().add(alert)

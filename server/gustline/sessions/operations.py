@@ -9,8 +9,8 @@ from sqlalchemy import select
 from gustline.accounts.models import User
 from gustline.database import get_db
 from gustline.errors import ConflictError, NotFoundError
-from gustline.live.models import LiveRide
 from gustline.realtime.service import publish_event
+from gustline.reservations.service import reserve_ids
 from gustline.sessions.changes import increment_change_counter
 from gustline.sessions.models import SessionDeletion, SessionOperation, SportSession
 from gustline.sessions.schemas import (
@@ -63,7 +63,5 @@ def find_own_session(user_id: UUID, session_id: UUID) -> SportSession | None:
 
 
 def check_id_is_free(user_id: UUID, session_id: UUID) -> None:
-    """A live ride reserves its id, which its viewers learn before the session is saved."""
-    live_ride = get_db().get(LiveRide, session_id)
-    if get_db().get(SportSession, session_id) or (live_ride and live_ride.user_id != user_id):
+    if not reserve_ids(user_id=user_id, ids=[session_id]) or get_db().get(SportSession, session_id) is not None:
         raise ConflictError("session_exists", "This session has already been uploaded.")

@@ -310,6 +310,14 @@ def upgrade() -> None:
     op.create_index(op.f("ix_mail_codes_email"), "mail_codes", ["email"], unique=False)
     op.create_index(op.f("ix_mail_codes_user_id"), "mail_codes", ["user_id"], unique=False)
     op.create_table(
+        "id_reservations",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_id_reservations_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_id_reservations")),
+    )
+    op.create_index(op.f("ix_id_reservations_user_id"), "id_reservations", ["user_id"], unique=False)
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -318,6 +326,7 @@ def upgrade() -> None:
         sa.Column("width", sa.Integer(), nullable=False),
         sa.Column("height", sa.Integer(), nullable=False),
         sa.Column("duration_sec", sa.Double(), nullable=True),
+        sa.Column("byte_count", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),

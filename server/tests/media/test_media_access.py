@@ -84,11 +84,13 @@ def test_another_riders_photo_cannot_be_attached(app, rider, attach):
     assert attach(create_rider(app), upload_photo(rider)).json["code"] == "media_not_yours"
 
 
-def test_naming_an_id_before_its_owner_uploads_it_grants_nothing(app, rider):
+@pytest.mark.parametrize(
+    "attach", [attach_to_session("public"), attach_as_avatar, attach_to_review, attach_to_bug_report]
+)
+def test_attaching_an_id_reserves_it_until_its_upload(app, rider, attach):
     media_id = str(uuid4())
-    attach_to_session("public")(create_rider(app), media_id)
-    send_upload(rider, encode_image(), media_id=media_id)
-    assert list_roles_with_access(app, rider, media_id) == {"owner"}
+    attach(rider, media_id)
+    assert send_upload(create_rider(app), encode_image(), media_id=media_id).json["code"] == "media_not_yours"
 
 
 def test_signed_path_stops_working_when_the_session_becomes_private(app, rider, client):

@@ -8,7 +8,7 @@ from PIL import ExifTags, Image, ImageChops
 
 from gustline.errors import ApiError
 from gustline.media.photos import convert_photo, flatten_image
-from tests.support.media import encode_image, encode_video, send_upload
+from tests.support.media import encode_image, encode_video, list_stored_files, send_upload
 from tests.support.riders import create_rider
 
 MEGABYTE = 1024 * 1024
@@ -16,10 +16,6 @@ MEGABYTE = 1024 * 1024
 
 def download_image(client, path):
     return Image.open(BytesIO(client.get(path).data))
-
-
-def list_stored_files(settings):
-    return [path for path in settings.media_directory.rglob("*") if path.is_file()]
 
 
 def probe_video(content):

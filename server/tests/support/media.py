@@ -28,3 +28,7 @@ def send_upload(rider, content, *, kind="photo", media_id=None):
 def upload_photo(rider):
     """Upload a small photo and return its id."""
     return send_upload(rider, encode_image()).json["id"]
+
+
+def list_stored_files(settings):
+    return [path for path in settings.media_directory.rglob("*") if path.is_file()]

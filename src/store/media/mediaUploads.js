@@ -24,6 +24,9 @@ const RULES_BY_KIND = {
   video: { maxByteCount: 50 * MEGABYTE, extension: 'mp4', timeoutMs: 900_000 },
 }
 
+const uploadQueued = createAction('media/uploadQueued')
+/** The payload is the ApiError. */
+const uploadRejected = createAction('media/uploadRejected')
 /** The server has accepted or rejected the upload whose id is the payload. */
 export const uploadSettled = createAction('media/uploadSettled')
 
@@ -33,7 +36,7 @@ export const uploadSettled = createAction('media/uploadSettled')
  * @param {import('../../services/interfaces/storage').PickedMedia} picked
  */
 export function queueUpload(picked) {
-  return async (dispatch, getState, { services, i18n, mediaUploads }) => {
+  return async (dispatch, getState, { services, i18n }) => {
     const showRefusal = (code) => {
       dispatch(toastShown(describeError(i18n.t, { code })))
       return null
@@ -49,19 +52,30 @@ export function queueUpload(picked) {
     } catch {
       return showRefusal('storage')
     }
-    mediaUploads.wake()
+    dispatch(uploadQueued())
     return id
   }
 }
 
 export function startMediaUploads() {
-  return (dispatch, _getState, extra) => {
+  return (dispatch, _getState, { services, i18n }) => {
     const refetchMedia = (tag) => dispatch(mediaApi.util.invalidateTags([tag]))
     const listenToAction = (matcher, effect) => dispatch(addListener({ matcher, effect }))
-    listenToAction(signedIn.match, () => deleteSignedPaths(extra.services.database).then(() => refetchMedia('Media')))
+    listenToAction(signedIn.match, () => deleteSignedPaths(services.database).then(() => refetchMedia('Media')))
     listenToAction(uploadSettled.match, ({ payload: id }) => refetchMedia({ type: 'Media', id }))
     listenToAction(isAnyOf(realtimeConnected, matchRealtimeEvent('media.ready')), () => refetchMedia('MissingMedia'))
-    extra.mediaUploads = dispatch(createRetryLoop({ runAttempt: (userId) => dispatch(uploadPendingFiles(userId)) }))
+
+    // A full quota rejects every queued file, so each reason is shown once until the rider picks another file.
+    const shownErrorCodes = new Set()
+    const { wake } = dispatch(createRetryLoop({ runAttempt: (userId) => dispatch(uploadPendingFiles(userId)) }))
+    listenToAction(uploadQueued.match, () => {
+      shownErrorCodes.clear()
+      wake()
+    })
+    listenToAction(uploadRejected.match, ({ payload: error }) => {
+      if (!shownErrorCodes.has(error.code)) dispatch(toastShown(describeError(i18n.t, error)))
+      shownErrorCodes.add(error.code)
+    })
   }
 }
 
@@ -76,7 +90,7 @@ function uploadPendingFiles(userId) {
 
 /** Resolves to false if the upload must be tried again. */
 function uploadFile(userId, { id, kind, fileName, mimeType }) {
-  return async (dispatch, _getState, { services, i18n }) => {
+  return async (dispatch, _getState, { services }) => {
     const file = { uri: services.fileSystem.getStoredFileUri(fileName), name: fileName, type: mimeType }
     const { timeoutMs } = RULES_BY_KIND[kind]
     const { data, error } = await dispatch(
@@ -85,7 +99,7 @@ function uploadFile(userId, { id, kind, fileName, mimeType }) {
     if (error && isRetryableError(error)) return false
     if (error) {
       await markUploadRejected({ services, userId }, id, error.code ?? 'unknown')
-      dispatch(toastShown(describeError(i18n.t, error)))
+      dispatch(uploadRejected(error))
     } else {
       await saveUploadedMedia({ services, userId }, data)
     }

@@ -1,10 +1,11 @@
+import { addListener } from '@reduxjs/toolkit'
 import { waitFor } from '@testing-library/react-native'
 import { HttpResponse } from 'msw'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { buildPickedPhoto, respondToUpload } from '../../../dev/test/testMedia'
 import { startTestRuntime, TEST_USER } from '../../../dev/test/testRuntime'
-import { selectToastMessage } from '../toast/toastSlice'
+import { selectToastMessage, toastShown } from '../toast/toastSlice'
 import { readMedia } from './mediaRows'
 import { queueUpload } from './mediaUploads'
 
@@ -45,6 +46,34 @@ test('a rejected upload is sent once, explained, and does not stop the queue', a
   await waitForState(runtime, await runtime.store.dispatch(queueUpload(buildPickedPhoto())), 'uploaded')
   expect(rejectUpload).toHaveBeenCalledTimes(1)
   expect(selectToastMessage(runtime.store.getState())).toMatch(/damaged/)
+})
+
+describe('with the storage quota used up', () => {
+  const QUOTA_MESSAGE = /photo and video storage is full/
+  const rejectOverQuota = () => HttpResponse.json({ code: 'media_quota_exceeded' }, { status: 422 })
+
+  /** Resolves, once `count` queued photos are rejected, to the runtime and a list that collects its toasts. */
+  async function rejectQueuedUploads(count) {
+    const { runtime, ids } = await queueOfflineUploads(count)
+    const messages = []
+    const effect = ({ payload }) => void messages.push(payload)
+    runtime.store.dispatch(addListener({ actionCreator: toastShown, effect }))
+    mockApi.respond('put', '/api/media/:id', rejectOverQuota)
+    runtime.services.networkStatus.setOnline(true)
+    for (const id of ids) await waitForState(runtime, id, 'rejected')
+    return { runtime, messages }
+  }
+
+  test('the rider is told once for all queued files', async () => {
+    const { messages } = await rejectQueuedUploads(3)
+    expect(messages).toEqual([expect.stringMatching(QUOTA_MESSAGE)])
+  })
+
+  test('the rider is told again after picking another file', async () => {
+    const { runtime, messages } = await rejectQueuedUploads(1)
+    await runtime.store.dispatch(queueUpload(buildPickedPhoto()))
+    await waitFor(() => expect(messages).toHaveLength(2))
+  })
 })
 
 test.each([
