@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { HttpResponse } from 'msw'
 
 import { setUpMockApi } from '../../../dev/test/mockApi'
@@ -66,7 +66,7 @@ it('sends a bug report written offline once the phone is online', async () => {
   await pressButton('Send report')
   await screen.findByText(/when you are back online/)
 
-  services.networkStatus.setOnline(true)
+  await act(async () => services.networkStatus.setOnline(true))
 
   await waitFor(() =>
     expect(reports).toEqual([

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { setUpMockApi } from '../../../../dev/test/mockApi'
 import { pressButton } from '../../../../dev/test/pressControls'
@@ -36,7 +36,7 @@ it('makes a private session public only after a confirmation', async () => {
   const { store, sessionId } = await openSession('private')
   const readVisibility = async () => (await runSessionQuery(store, 'getLocalSession', sessionId)).visibility
   await chooseShareLink()
-  expect(await readVisibility()).toBe('private')
+  expect(await act(readVisibility)).toBe('private')
 
   await pressButton('Make public and share')
 
