@@ -1,11 +1,13 @@
 """The feed's statements. They are built once, since building one takes longer than running it."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
     DateTime,
     Select,
+    Subquery,
     Text,
     Uuid,
     and_,
@@ -21,6 +23,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import aliased, defer, joinedload
 
+from gustline.access.riders import is_rider_visible
 from gustline.access.sessions import is_session_shared, is_session_visible
 from gustline.sessions.models import SportSession
 from gustline.social.models import Follow
@@ -34,19 +37,31 @@ _is_shared = SportSession.visibility != "private"
 _followee_ids = select(Follow.followee_id).where(Follow.follower_id == _viewer_id, Follow.is_approved)
 
 
-def _select_page_ids(*conditions: ColumnElement[bool]) -> Select[UUID]:
+def _select_newest(*conditions: ColumnElement[bool], count: int = PAGE_SIZE) -> Select[UUID, datetime]:
     is_on_page = tuple_(SportSession.start_at, SportSession.id) < _page_key
-    query = select(SportSession.id).where(*conditions, is_on_page, is_session_visible(_viewer_id))
-    return query.order_by(*_newest_first).limit(PAGE_SIZE)
+    query = select(SportSession.id, SportSession.start_at).where(*conditions, is_on_page)
+    return query.order_by(*_newest_first).limit(count)
 
 
-def _select_merged_page_ids() -> Select[UUID]:
-    """Read the newest sessions of each author, and merge them."""
-    authors = union_all(_followee_ids, select(cast(_viewer_id, Uuid))).subquery()
-    newest = _select_page_ids(_is_shared, SportSession.user_id == authors.c.followee_id)
-    newest_by_author = newest.add_columns(SportSession.start_at).lateral()
-    merged = select(newest_by_author.c.id).select_from(authors.join(newest_by_author, true()))
-    return merged.order_by(newest_by_author.c.start_at.desc(), newest_by_author.c.id.desc()).limit(PAGE_SIZE)
+def _select_page_ids(*conditions: ColumnElement[bool]) -> Select[UUID, datetime]:
+    return _select_newest(*conditions, is_session_visible(_viewer_id))
+
+
+def _merge_newest_sessions(authors: Subquery, *, count_per_author: int) -> Select[UUID, UUID]:
+    """Read the newest sessions of each of `authors`, and return `id` and `user_id` of the newest among those."""
+    is_by_author = SportSession.user_id == authors.c.user_id
+    is_visible = is_session_shared(_viewer_id, SportSession)
+    newest = _select_newest(_is_shared, is_by_author, is_visible, count=count_per_author).lateral()
+    merged = select(newest.c.id, authors.c.user_id).select_from(authors.join(newest, true()))
+    return merged.order_by(newest.c.start_at.desc(), newest.c.id.desc()).limit(PAGE_SIZE)
+
+
+def _select_merged_page_ids() -> Select[UUID, UUID]:
+    """Only the `PAGE_SIZE` authors whose newest session is latest can be on the page, so only theirs are merged."""
+    visible_followees = _followee_ids.where(is_rider_visible(_viewer_id, Follow.followee_id))
+    authors = union_all(select(cast(_viewer_id, Uuid).label("user_id")), visible_followees).subquery()
+    latest_authors = _merge_newest_sessions(authors, count_per_author=1).subquery()
+    return _merge_newest_sessions(latest_authors, count_per_author=PAGE_SIZE)
 
 
 def _has_record_jump() -> ColumnElement[bool]:
