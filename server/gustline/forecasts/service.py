@@ -1,8 +1,9 @@
 """Hourly forecasts for positions and spots."""
 
 import math
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from datetime import UTC, date, datetime, timedelta
+from typing import Any
 from zoneinfo import ZoneInfo
 
 from gustline.clock import get_now
@@ -17,6 +18,7 @@ from gustline.forecasts.schemas import (
     SpotForecastHour,
 )
 from gustline.forecasts.suitability import is_daylight, is_direction_ideal
+from gustline.forecasts.tiles import FloatArray
 from gustline.geography import Position
 from gustline.spots.models import Spot
 from gustline.spots.service import is_spot_open
@@ -56,16 +58,22 @@ def compute_spot_forecast(spot: Spot) -> SpotForecast:
 
 
 def compute_spot_hours(
-    spots: Sequence[Spot], times: Sequence[datetime], *, requires_fresh_run: bool = False
+    spots: Sequence[Spot], times: Sequence[datetime]
 ) -> tuple[list[ForecastSource], list[list[SpotForecastHour]]]:
     """Return the sources, and the hours of each of `spots`."""
-    lats, lons = [spot.lat for spot in spots], [spot.lon for spot in spots]
-    samples = sample_wind(lats=lats, lons=lons, times=times, requires_fresh_run=requires_fresh_run)
-    hours_by_spot = [
-        [_build_spot_hour(spot, hour) for hour in _build_hours(samples, times, spot, index)]
-        for index, spot in enumerate(spots)
-    ]
+    samples = _sample_spots(spots, times, requires_fresh_run=False)
+    hours_by_spot = [_build_spot_hours(samples, times, spot, index) for index, spot in enumerate(spots)]
     return describe_sources(samples.runs), hours_by_spot
+
+
+def find_good_hours(spots: Sequence[Spot], times: Sequence[datetime]) -> Iterator[list[SpotForecastHour]]:
+    """Yield the good hours of each of `spots`, from fresh runs only."""
+    samples = _sample_spots(spots, times, requires_fresh_run=True)
+    for index, spot in enumerate(spots):
+        # No object is built for an hour without a value, and most hours have the wrong speed.
+        winds_kn = samples.wind_kn[:, index]
+        winds_kn[~_is_speed_ideal(spot, winds_kn.round(1))] = math.nan
+        yield [hour for hour in _build_spot_hours(samples, times, spot, index) if hour.is_good]
 
 
 def summarize_day(hours: Iterable[SpotForecastHour], day: date) -> SpotDay:
@@ -78,6 +86,17 @@ def summarize_day(hours: Iterable[SpotForecastHour], day: date) -> SpotDay:
         last_good_at=good_hours[-1].at if good_hours else None,
         peak=max(good_hours or daylight_hours, key=lambda hour: hour.wind_kn, default=None),
     )
+
+
+def _sample_spots(spots: Sequence[Spot], times: Sequence[datetime], *, requires_fresh_run: bool) -> WindSamples:
+    lats, lons = [spot.lat for spot in spots], [spot.lon for spot in spots]
+    return sample_wind(lats=lats, lons=lons, times=times, requires_fresh_run=requires_fresh_run)
+
+
+def _build_spot_hours(
+    samples: WindSamples, times: Sequence[datetime], spot: Spot, spot_index: int
+) -> list[SpotForecastHour]:
+    return [_build_spot_hour(spot, hour) for hour in _build_hours(samples, times, spot, spot_index)]
 
 
 def _build_hours(
@@ -107,10 +126,14 @@ def _build_spot_hour(spot: Spot, hour: ForecastHour) -> SpotForecastHour:
 
 
 def _is_good_hour(spot: Spot, hour: ForecastHour) -> bool:
-    """Compare whole knots, as the forecast table shows them."""
     return (
         hour.is_daylight
-        and spot.ideal_min_kn - 0.5 <= hour.wind_kn < spot.ideal_max_kn + 0.5
+        and _is_speed_ideal(spot, hour.wind_kn)
         and is_direction_ideal(hour.dir_deg, spot.ideal_dirs_deg)
         and is_spot_open(spot, hour.at)
     )
+
+
+def _is_speed_ideal(spot: Spot, wind_kn: float | FloatArray) -> Any:
+    """Compare whole knots, as the forecast table shows them. The result has the shape of `wind_kn`."""
+    return (wind_kn >= spot.ideal_min_kn - 0.5) & (wind_kn < spot.ideal_max_kn + 0.5)

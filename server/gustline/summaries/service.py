@@ -14,7 +14,7 @@ from gustline.accounts.models import User
 from gustline.alerts.models import SpotAlert
 from gustline.database import get_db
 from gustline.forecasts.schemas import SpotDay
-from gustline.forecasts.service import compute_spot_hours, list_hours, summarize_day
+from gustline.forecasts.service import find_good_hours, list_hours, summarize_day
 from gustline.notifications.service import notify_users
 from gustline.sessions.models import SportSession
 from gustline.spots.models import Spot
@@ -25,13 +25,16 @@ from gustline.summaries.wording import build_summary_draft
 DUE_HOURS = range(19, 21)
 RECENT_SPOT_PERIOD = timedelta(days=30)
 MAX_SPOT_COUNT = 3
+# The number of users whose sessions and forecasts are in memory at once.
+USER_BATCH_SIZE = 1000
 
 
 def send_evening_summaries(now: datetime) -> None:
     for time_zone in get_db().scalars(select(User.time_zone).distinct()).all():
         local_now = now.astimezone(ZoneInfo(time_zone))
-        if local_now.hour in DUE_HOURS and (user_ids := _claim_users(time_zone, local_now.date())):
-            _send_summaries(user_ids, local_now)
+        user_ids = _claim_users(time_zone, local_now.date()) if local_now.hour in DUE_HOURS else []
+        for start in range(0, len(user_ids), USER_BATCH_SIZE):
+            _send_summaries(user_ids[start : start + USER_BATCH_SIZE], local_now)
 
 
 def _claim_users(time_zone: str, day: date) -> Sequence[UUID]:
@@ -78,7 +81,7 @@ def _group_tomorrows_good_days(user_ids: Sequence[UUID], local_now: datetime) ->
     ).subquery()
     pairs = get_db().execute(select(user_spots.c.user_id, Spot).join(Spot, Spot.id == user_spots.c.spot_id)).all()
     spots = list({spot for _, spot in pairs})
-    _, hours_by_spot = compute_spot_hours(spots, list_hours(local_now, 48), requires_fresh_run=True)
+    hours_by_spot = find_good_hours(spots, list_hours(local_now, 48))
     tomorrow = local_now.date() + timedelta(days=1)
     days = {spot: summarize_day(hours, tomorrow) for spot, hours in zip(spots, hours_by_spot, strict=True)}
 
