@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Any, ClassVar
 
 from flask import Flask, Response, current_app, g
-from pydantic_core import from_json
+from pydantic_core import from_json, to_json
 from sqlalchemy import URL, DateTime, Double, Engine, MetaData, Text, create_engine, make_url
 from sqlalchemy.orm import DeclarativeBase, Session
 
@@ -39,8 +39,10 @@ def init_database(app: Flask, settings: Settings) -> None:
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
+        json_serializer=lambda value: to_json(value).decode(),
         json_deserializer=from_json,
-        connect_args={"options": "-c timezone=UTC"},
+        # Compiling a statement takes longer than any of ours runs.
+        connect_args={"options": "-c timezone=UTC -c jit=off"},
     )
     app.after_request(_commit_successful_request)
     app.teardown_appcontext(_close_session)

@@ -1,10 +1,13 @@
 """Builds what a viewer receives of a session that they may see. Every trace leaves the server through here."""
 
 from itertools import compress, groupby
+from operator import itemgetter
+from typing import Any
 from uuid import UUID
 
 import numpy as np
 from pydantic_core import from_json, to_json
+from sqlalchemy import Row
 
 from gustline.access.masking import Mask, is_masked_sport
 from gustline.sessions.models import SportSession
@@ -13,6 +16,9 @@ from gustline.sessions.schemas import SessionView
 from gustline.sessions.track_json import serialize_track
 from gustline.sessions.track_schemas import Jump, PreviewVertex, Segment
 from gustline.sessions.tracks import read_point_batches
+
+# The columns `user_id`, `sport_id` and `endpoints` of a session, among others.
+SessionRow = Row[*tuple[Any, ...]]
 
 
 def build_session_view(session: SportSession, *, viewer_id: UUID | None) -> SessionView:
@@ -24,15 +30,11 @@ def build_session_view(session: SportSession, *, viewer_id: UUID | None) -> Sess
     return view
 
 
-def build_session_view_and_preview_json(
-    session: SportSession, preview_json: str, *, viewer_id: UUID | None
-) -> tuple[SessionView, str]:
-    """Like `build_session_view`, with the preview kept apart as JSON text, which is parsed only to be masked."""
-    view = SessionView.model_validate({**vars(session), "preview": []})
+def build_preview_json(session: SessionRow, stored_preview_json: str, *, viewer_id: UUID | None) -> str:
+    """Return the preview of `build_session_view` as JSON text, which is parsed only to be masked."""
     if mask := _create_mask(session, viewer_id):
-        view.jumps = _mask_jumps(view.jumps, mask)
-        preview_json = to_json(_mask_preview(from_json(preview_json), mask)).decode()
-    return view, preview_json
+        return to_json(_mask_preview(from_json(stored_preview_json), mask)).decode()
+    return stored_preview_json
 
 
 def build_track_json(session: SportSession, *, viewer_id: UUID | None) -> list[bytes]:
@@ -46,7 +48,7 @@ def build_track_json(session: SportSession, *, viewer_id: UUID | None) -> list[b
     return serialize_track(track_id=session.track_id, batches=batches, segments=segments, jumps=jumps)
 
 
-def _create_mask(session: SportSession, viewer_id: UUID | None) -> Mask | None:
+def _create_mask(session: SportSession | SessionRow, viewer_id: UUID | None) -> Mask | None:
     if viewer_id == session.user_id or not is_masked_sport(session.sport_id):
         return None
     return Mask(owner_id=session.user_id, endpoints=session.endpoints)
@@ -70,10 +72,13 @@ def _mask_jumps(jumps: list[Jump], mask: Mask) -> list[Jump]:
 
 def _mask_preview(lines: list[list[PreviewVertex]], mask: Mask) -> list[list[PreviewVertex]]:
     """Break each line where it enters the mask, and drop the parts that are too short to draw."""
+    vertices = [vertex for line in lines for vertex in line]
+    lats, lons = np.array([vertex[1] for vertex in vertices]), np.array([vertex[0] for vertex in vertices])
+    masked_flags = iter(mask.contains_position(lat=lats, lon=lons).tolist())
     parts = [
-        list(vertices)
+        [vertex for vertex, _ in pairs]
         for line in lines
-        for is_masked, vertices in groupby(line, lambda vertex: mask.contains_position(lon=vertex[0], lat=vertex[1]))
+        for is_masked, pairs in groupby(zip(line, masked_flags, strict=False), itemgetter(1))
         if not is_masked
     ]
     return [part for part in parts if len(part) > 1]

@@ -1,17 +1,16 @@
 """Comments and likes."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, bindparam, delete, exists, func, literal, select, update
+from sqlalchemy import delete, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload
 
 from gustline.access.comments import is_comment_visible
-from gustline.access.riders import is_rider_visible
 from gustline.access.sessions import find_visible_session, get_visible_session
 from gustline.accounts.models import User
 from gustline.comments.models import Comment, Like
+from gustline.comments.reactions import count_reactions
 from gustline.comments.schemas import CommentPage, CommentResponse, Reactions
 from gustline.database import get_db
 from gustline.errors import NotFoundError
@@ -25,32 +24,9 @@ from gustline.translation import load_translations
 PAGE_SIZE = 30
 
 
-def _select_reactions() -> Select[UUID, int, int, bool]:
-    viewer_id, is_session_like = bindparam("viewer_id", type_=Uuid), Like.session_id == SportSession.id
-    likes = select(func.count(Like.user_id)).where(is_session_like, is_rider_visible(viewer_id, Like.user_id))
-    comments = select(func.count(Comment.id)).where(
-        Comment.session_id == SportSession.id, is_comment_visible(viewer_id)
-    )
-    return select(
-        SportSession.id,
-        likes.scalar_subquery().label("like_count"),
-        comments.scalar_subquery().label("comment_count"),
-        exists().where(is_session_like, Like.user_id == viewer_id).label("is_liked"),
-    ).where(SportSession.id.in_(bindparam("session_ids", expanding=True)))
-
-
-_REACTIONS = _select_reactions()
-
-
-def count_reactions(*, viewer: User, session_ids: Sequence[UUID]) -> dict[UUID, Reactions]:
-    """Count, in one query, the likes and comments that `viewer` may see. The caller authorizes the sessions."""
-    rows = get_db().execute(_REACTIONS, {"viewer_id": viewer.id, "session_ids": session_ids})
-    return {row.id: Reactions.model_validate(row._asdict()) for row in rows}
-
-
 def get_reactions(*, viewer: User, session_id: UUID) -> Reactions:
     get_visible_session(viewer_id=viewer.id, session_id=session_id)
-    return count_reactions(viewer=viewer, session_ids=[session_id])[session_id]
+    return count_reactions(viewer_id=viewer.id, session_id=session_id)
 
 
 def like_session(*, user: User, session_id: UUID) -> None:
@@ -108,7 +84,7 @@ def add_comment(*, user: User, session_id: UUID, comment_id: UUID, text: str) ->
         notify_user(
             user=session.owner, kind="comment", title=title, body=text, link=f"sessions/{session_id}", actor_id=user.id
         )
-    return count_reactions(viewer=user, session_ids=[session_id])[session_id]
+    return count_reactions(viewer_id=user.id, session_id=session_id)
 
 
 def delete_comment(*, user: User, comment_id: UUID) -> Reactions:
@@ -121,7 +97,7 @@ def delete_comment(*, user: User, comment_id: UUID) -> Reactions:
     db.execute(delete(Comment).where(Comment.id == comment_id))
     if find_visible_session(viewer_id=user.id, session_id=row.SportSession.id) is None:
         return Reactions(like_count=0, comment_count=0, is_liked=False)
-    return count_reactions(viewer=user, session_ids=[row.SportSession.id])[row.SportSession.id]
+    return count_reactions(viewer_id=user.id, session_id=row.SportSession.id)
 
 
 def delete_comment_notification(comment: Comment) -> None:

@@ -1,6 +1,7 @@
 """The feed's statements. They are built once, since building one takes longer than running it."""
 
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -21,14 +22,20 @@ from sqlalchemy import (
     tuple_,
     union_all,
 )
-from sqlalchemy.orm import aliased, defer, joinedload
+from sqlalchemy.orm import Bundle, aliased
 
 from gustline.access.riders import is_rider_visible
 from gustline.access.sessions import is_session_shared, is_session_visible
+from gustline.accounts.models import User
+from gustline.comments.reactions import select_reactions
+from gustline.feed.schemas import SessionSummary
+from gustline.schemas import RiderSummary
 from gustline.sessions.models import SportSession
 from gustline.social.models import Follow
 
 PAGE_SIZE = 10
+
+PageStatement = Select[*tuple[Any, ...]]
 
 _viewer_id = bindparam("viewer_id", type_=Uuid)
 _page_key = tuple_(bindparam("before_at", type_=DateTime(timezone=True)), bindparam("before_id", type_=Uuid))
@@ -77,21 +84,33 @@ def _has_record_jump() -> ColumnElement[bool]:
     return and_(SportSession.best_jump_height_m.is_not(None), ~has_higher_jump, has_earlier_jump)
 
 
+def _select_page(page_ids: Select[UUID, Any]) -> PageStatement:
+    """Select the fields of each `FeedItem`, apart from `preview`, and what `build_preview_json` needs for that."""
+    page = page_ids.subquery()
+    return (
+        select(
+            *(getattr(SportSession, name) for name in SessionSummary.model_fields),
+            Bundle("owner", *(getattr(User, name) for name in RiderSummary.model_fields)),
+            select_reactions(_viewer_id),
+            _has_record_jump().label("has_record_jump"),
+            cast(SportSession.preview, Text).label("preview_json"),
+            SportSession.user_id,
+            SportSession.endpoints,
+        )
+        .select_from(SportSession)
+        .join(page, page.c.id == SportSession.id)
+        .join(SportSession.owner)
+        .order_by(*_newest_first)
+    )
+
+
 FOLLOWEE_COUNT = select(func.count()).select_from(_followee_ids.subquery())
 
 # Each takes `viewer_id`, `before_at` and `before_id`.
-EVERYONE_PAGE_IDS = _select_page_ids(_is_shared)
+EVERYONE_PAGE = _select_page(_select_page_ids(_is_shared))
 # Under an OR, PostgreSQL hashes the followees. As a join it compares each session with all of them.
-FILTERED_FOLLOWING_PAGE_IDS = _select_page_ids(
-    _is_shared, or_(SportSession.user_id == _viewer_id, SportSession.user_id.in_(_followee_ids))
+FILTERED_FOLLOWING_PAGE = _select_page(
+    _select_page_ids(_is_shared, or_(SportSession.user_id == _viewer_id, SportSession.user_id.in_(_followee_ids)))
 )
-MERGED_FOLLOWING_PAGE_IDS = _select_merged_page_ids()
-RIDER_PAGE_IDS = _select_page_ids(SportSession.user_id == bindparam("rider_id"))
-
-# Takes `viewer_id` and `session_ids`.
-PAGE_ROWS = (
-    select(SportSession, cast(SportSession.preview, Text), _has_record_jump())
-    .options(joinedload(SportSession.owner), defer(SportSession.preview))
-    .where(SportSession.id.in_(bindparam("session_ids", expanding=True)))
-    .order_by(*_newest_first)
-)
+MERGED_FOLLOWING_PAGE = _select_page(_select_merged_page_ids())
+RIDER_PAGE = _select_page(_select_page_ids(SportSession.user_id == bindparam("rider_id")))

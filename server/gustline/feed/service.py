@@ -3,12 +3,9 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select
-
-from gustline.access.views import build_session_view_and_preview_json
+from gustline.access.views import build_preview_json
 from gustline.accounts.models import User
 from gustline.clock import get_now
-from gustline.comments.service import count_reactions
 from gustline.database import get_db
 from gustline.feed import queries
 from gustline.feed.schemas import FeedItem, FeedPage, FeedScope
@@ -26,34 +23,36 @@ def build_feed_page_json(*, viewer: User, scope: FeedScope, cursor: str | None) 
     """A viewer who follows nobody gets everyone's sessions in both scopes."""
     following_count = get_db().execute(queries.FOLLOWEE_COUNT, {"viewer_id": viewer.id}).scalar_one()
     if scope == "everyone" or following_count == 0:
-        query = queries.EVERYONE_PAGE_IDS
+        query = queries.EVERYONE_PAGE
     elif following_count > MAX_MERGED_FOLLOWEE_COUNT:
-        query = queries.FILTERED_FOLLOWING_PAGE_IDS
+        query = queries.FILTERED_FOLLOWING_PAGE
     else:
-        query = queries.MERGED_FOLLOWING_PAGE_IDS
-    return _build_page_json(viewer, _find_page_ids(query, cursor, viewer_id=viewer.id), following_count)
+        query = queries.MERGED_FOLLOWING_PAGE
+    return _build_page_json(query, viewer=viewer, cursor=cursor, following_count=following_count)
 
 
 def build_rider_page_json(*, viewer: User, rider_id: UUID, cursor: str | None) -> str:
     get_visible_rider(viewer=viewer, rider_id=rider_id)
-    session_ids = _find_page_ids(queries.RIDER_PAGE_IDS, cursor, viewer_id=viewer.id, rider_id=rider_id)
-    return _build_page_json(viewer, session_ids, None)
+    return _build_page_json(queries.RIDER_PAGE, viewer=viewer, cursor=cursor, rider_id=rider_id)
 
 
-def _find_page_ids(query: Select[UUID], cursor: str | None, **parameters: UUID) -> list[UUID]:
+def _build_page_json(
+    query: queries.PageStatement,
+    *,
+    viewer: User,
+    cursor: str | None,
+    following_count: int | None = None,
+    **parameters: UUID,
+) -> str:
     before_at, before_id = decode_cursor(cursor) if cursor else (get_now() + MAX_CLOCK_SKEW, UUID(int=0))
-    return list(get_db().scalars(query, {**parameters, "before_at": before_at, "before_id": before_id}))
-
-
-def _build_page_json(viewer: User, session_ids: list[UUID], following_count: int | None) -> str:
-    reactions_by_id = count_reactions(viewer=viewer, session_ids=session_ids)
-    rows = get_db().execute(queries.PAGE_ROWS, {"viewer_id": viewer.id, "session_ids": list(reactions_by_id)}).all()
+    page_key = {"before_at": before_at, "before_id": before_id}
+    rows = get_db().execute(query, {"viewer_id": viewer.id, **page_key, **parameters}).all()
     item_jsons = []
-    for session, stored_preview_json, has_record_jump in rows:
-        view, preview_json = build_session_view_and_preview_json(session, stored_preview_json, viewer_id=viewer.id)
-        item = FeedItem(**vars(view), reactions=reactions_by_id[session.id], has_record_jump=has_record_jump)
+    for row in rows:
+        item = FeedItem.model_validate({**row._asdict(), "preview": []})
+        preview_json = build_preview_json(row, row.preview_json, viewer_id=viewer.id)
         item_jsons.append(_dump_with_field_json(item, "preview", preview_json))
-    next_cursor = build_next_cursor(rows, queries.PAGE_SIZE, lambda row: (row[0].start_at, row[0].id))
+    next_cursor = build_next_cursor(rows, queries.PAGE_SIZE, lambda row: (row.start_at, row.id))
     page = FeedPage(items=[], next_cursor=next_cursor, following_count=following_count)
     return _dump_with_field_json(page, "items", f"[{','.join(item_jsons)}]")
 

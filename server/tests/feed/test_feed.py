@@ -1,11 +1,14 @@
 from datetime import timedelta
+from itertools import cycle
 
 import pytest
 from sqlalchemy import event
 
+from gustline.accounts.models import User
 from gustline.clock import get_now
+from gustline.database import get_db, open_transaction
 from tests.support.riders import create_rider
-from tests.support.sessions import START_AT, START_LAT, add_follow, create_session
+from tests.support.sessions import START_AT, START_LAT, START_LON, add_follow, create_session
 from tests.support.viewers import ROLES_BY_VISIBILITY, VIEWER_ROLES, create_viewer
 
 
@@ -32,6 +35,16 @@ def test_private_session_is_in_no_feed(rider, role):
     assert list_feed(create_viewer(rider, role), "everyone") == []
 
 
+@pytest.mark.parametrize("role", VIEWER_ROLES)
+@pytest.mark.parametrize("visibility", ROLES_BY_VISIBILITY)
+def test_profile_lists_a_session_by_its_visibility(rider, role, visibility):
+    create_session(rider, point_count=2, visibility=visibility)
+
+    page = create_viewer(rider, role).get(f"/api/riders/{rider.id}/sessions").json
+
+    assert len(page.get("items", [])) == (role in ROLES_BY_VISIBILITY[visibility])
+
+
 @pytest.mark.parametrize("max_merged_count", [0, 120])
 def test_following_feed_pages_through_followees_and_own_sessions(app, rider, monkeypatch, max_merged_count):
     monkeypatch.setattr("gustline.feed.service.MAX_MERGED_FOLLOWEE_COUNT", max_merged_count)
@@ -47,6 +60,32 @@ def test_following_feed_pages_through_followees_and_own_sessions(app, rider, mon
     assert [item["id"] for item in first_page["items"] + second_page["items"]] == [item["id"] for item in expected]
 
 
+def test_following_feed_pages_through_more_followees_than_a_page_holds(app, rider):
+    followees = [create_rider(app) for _ in range(12)]
+    for followee in followees:
+        add_follow(rider, followee)
+    start_times = [START_AT - timedelta(days=index) for index in range(18)]
+    sessions = [create_session(owner, point_count=2, start_at=at) for at, owner in zip(start_times, cycle(followees))]
+
+    first_page = rider.get("/api/feed").json
+    second_page = rider.get(f"/api/feed?cursor={first_page['nextCursor']}").json
+
+    assert [item["id"] for item in first_page["items"] + second_page["items"]] == [item["id"] for item in sessions]
+
+
+@pytest.mark.parametrize("max_merged_count", [0, 120])
+def test_following_feed_leaves_out_a_deleted_account(app, rider, monkeypatch, max_merged_count):
+    monkeypatch.setattr("gustline.feed.service.MAX_MERGED_FOLLOWEE_COUNT", max_merged_count)
+    followee = create_rider(app)
+    add_follow(rider, followee)
+    create_session(followee)
+
+    with open_transaction(app):
+        get_db().get_one(User, followee.id).deleted_at = get_now()
+
+    assert list_feed(rider) == []
+
+
 def test_rider_who_follows_nobody_sees_public_sessions(app, rider):
     create_session(create_rider(app))
 
@@ -59,6 +98,17 @@ def test_feed_masks_the_start_of_a_run(app, rider):
     [item] = list_feed(rider)
 
     assert min(lat for line in item["preview"] for _, lat, _ in line) > START_LAT + 0.002
+
+
+def test_feed_breaks_each_line_of_a_run_at_the_mask(app, rider):
+    start, far, farther = ([START_LON, START_LAT + offset, 0] for offset in (0, 0.009, 0.01))
+    create_session(
+        create_rider(app), sportId="running", preview=[[far, farther, start, farther, far], [start, far, farther]]
+    )
+
+    [item] = list_feed(rider)
+
+    assert item["preview"] == [[far, farther], [farther, far], [far, farther]]
 
 
 def test_session_dated_far_ahead_is_left_out(app, rider):
