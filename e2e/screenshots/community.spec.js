@@ -1,4 +1,4 @@
-import { signIn, signInDemoRider, signUpRider } from '../support/accounts'
+import { createApiRider, signIn, signInDemoRider, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { expect, openScreen, restartApp, setAirplaneMode, test } from '../support/fixtures'
 import { pressButton } from '../support/pressButton'
@@ -61,6 +61,19 @@ test('follow requests', async ({ phone }) => {
   await openScreen(phone, 'FollowRequests')
   await expect(findButton(phone, 'Approve')).toBeVisible()
   await captureScreen(phone, 'follow-requests')
+})
+
+test('unfollowing a rider who requires approval', async ({ phone }) => {
+  const followee = await createApiRider(phone, { requiresFollowApproval: true })
+  const follower = await createApiRider(phone, { displayName: 'Léa Martin' })
+  await follower.request('PUT', `/api/follows/${followee.user.id}`)
+  await followee.request('PUT', `/api/followers/${follower.user.id}`)
+  await signIn(phone, follower.user.email)
+  await openScreen(phone, 'RiderProfile', { riderId: followee.user.id })
+  await expect(findButton(phone, 'Message')).toBeVisible()
+  await phone.getByRole('button', { name: 'Following', exact: true }).filter({ visible: true }).last().click()
+  await expect(findButton(phone, 'Unfollow')).toBeVisible()
+  await captureScreen(phone, 'rider-unfollow')
 })
 
 test('moderation queue', async ({ phone }) => {

@@ -73,6 +73,25 @@ test('an SOS during a ride, on both phones', async ({ phone, openPhone }) => {
   await captureScreen(contactPhone, 'sos-card-ended')
 })
 
+test('an SOS with an unverified contact, and a later one from another phone', async ({ phone }) => {
+  const { rider } = await signUpRiderWithContacts(phone)
+  const unverifiedContact = await createApiRider(phone)
+  await addContact(rider, { name: 'Alex', riderId: unverifiedContact.user.id })
+  await openScreen(phone, 'Safety')
+  await waitForText(phone, 'Alex')
+  await sendSos(phone)
+  await phone.getByText('No email: address not confirmed').scrollIntoViewIfNeeded()
+  await captureScreen(phone, 'sos-no-mail')
+  await rider.request('PUT', `/api/sos/${crypto.randomUUID()}`, { occurredT: Date.now() })
+  await pressButton(phone, 'I am safe')
+  await pressButton(phone, 'Yes, I am safe')
+  await waitForText(phone, 'from another phone')
+  await captureScreen(phone, 'sos-later-open')
+  await pressButton(phone, 'End that SOS too')
+  await pressButton(phone, 'Yes, I am safe')
+  await waitForText(phone, '“I am safe” sent on Gustline')
+})
+
 test('a check-in', async ({ phone }) => {
   await signUpRiderWithContacts(phone)
   await openRecordTab(phone)
