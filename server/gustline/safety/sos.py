@@ -124,7 +124,8 @@ def _list_open_sos(user_id: UUID) -> Sequence[SafetyAlert]:
 
 
 def _build_receipt(alert: SafetyAlert) -> SosReceipt:
-    recipients = get_db().scalars(select(AlertRecipient).filter_by(alert_id=alert.id)).all()
+    query = select(AlertRecipient).filter_by(alert_id=alert.id).order_by(AlertRecipient.rider_id)
+    recipients = get_db().scalars(query).all()
     return SosReceipt(
         recipients=[AlertedContact.model_validate(recipient) for recipient in recipients],
         is_ended=alert.resolved_at is not None,
