@@ -32,7 +32,7 @@ def record_change(session: SportSession) -> None:
     session.change_number = increment_change_counter(session.user_id)
 
 
-def record_deletion(*, user_id: UUID, session_id: UUID) -> None:
+def record_deletion(*, user_id: UUID, session_id: UUID, replacement_id: UUID | None = None) -> None:
     """Delete the user's session, if it exists, and all of its points."""
     db = get_db()
     session = db.get(SportSession, session_id)
@@ -40,7 +40,23 @@ def record_deletion(*, user_id: UUID, session_id: UUID) -> None:
         db.delete(session)
         db.execute(delete(Notification).filter_by(user_id=user_id, link=f"sessions/{session_id}"))
     delete_session_tracks(user_id=user_id, session_id=session_id)
-    db.merge(SessionDeletion(user_id=user_id, session_id=session_id, change_number=increment_change_counter(user_id)))
+    change_number = increment_change_counter(user_id)
+    db.merge(
+        SessionDeletion(
+            user_id=user_id, session_id=session_id, change_number=change_number, replacement_id=replacement_id
+        )
+    )
+
+
+def find_replacement(*, user_id: UUID, session_id: UUID) -> SportSession | None:
+    """Return the session that now holds the ride of the deleted `session_id`, through any number of merges."""
+    db, visited_ids = get_db(), set[UUID]()
+    while deletion := db.get(SessionDeletion, (user_id, session_id)):
+        if deletion.replacement_id is None or session_id in visited_ids:
+            return None
+        visited_ids.add(session_id)
+        session_id = deletion.replacement_id
+    return db.scalar(select(SportSession).where(SportSession.id == session_id, SportSession.user_id == user_id))
 
 
 def list_changes(*, user_id: UUID, after: int) -> SessionChanges:

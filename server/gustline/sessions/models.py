@@ -87,6 +87,8 @@ class SessionDeletion(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
     session_id: Mapped[UUID] = mapped_column(primary_key=True)
     change_number: Mapped[int] = mapped_column(BigInteger)
+    # The session that holds the ride after a merge or an undone split. None if the rider deleted it.
+    replacement_id: Mapped[UUID | None]
 
 
 class SessionOperation(Base):

@@ -38,7 +38,7 @@ def apply_split(user: User, session_id: UUID, request: SessionSplitRequest) -> b
     check_id_is_free(user.id, other_id)
     if session is None or session.revision != request.base_revision:
         _discard_track(session, request.track)
-        record_deletion(user_id=user.id, session_id=other_id)
+        record_deletion(user_id=user.id, session_id=other_id, replacement_id=session_id)
         record_successor(user_id=user.id, session_id=other_id, successor_id=session_id)
         return False
 
@@ -71,7 +71,7 @@ def apply_merge(user: User, session_id: UUID, request: SessionMergeRequest) -> b
     move_session_content(source=other_session, target=session)
     session.revision = request.operation_id
     record_change(session)
-    record_deletion(user_id=user.id, session_id=other_id)
+    record_deletion(user_id=user.id, session_id=other_id, replacement_id=session_id)
     record_successor(user_id=user.id, session_id=other_id, successor_id=session_id)
     return True
 

@@ -10,7 +10,7 @@ from gustline.database import get_db
 from gustline.errors import ApiError
 from gustline.live.reports import finish_ride, withdraw_rides
 from gustline.media.service import check_attachable_media
-from gustline.sessions.changes import record_change, record_deletion
+from gustline.sessions.changes import find_replacement, record_change, record_deletion
 from gustline.sessions.conflicts import restrict_visibility
 from gustline.sessions.models import SportSession
 from gustline.sessions.operations import check_id_is_free, find_own_session, is_deleted
@@ -47,6 +47,7 @@ def apply_update(user: User, session_id: UUID, request: SessionUpdateRequest) ->
     if request.visibility and not is_current:
         restrict_visibility(user_id=user.id, session_id=session_id, visibility=request.visibility)
     if session is None:
+        _update_replacement(user, session_id, request)
         return request.track is None
 
     _update_details(session, request)
@@ -89,7 +90,23 @@ def _update_details(session: SportSession, request: SessionUpdateRequest) -> Non
         session.title = request.title
     if request.spot:
         session.spot_id, session.spot_name = request.spot.spot_id, request.spot.spot_name
-    photo_ids = dict.fromkeys(session.photo_ids + request.added_photo_ids)
-    session.photo_ids = [photo_id for photo_id in photo_ids if photo_id not in request.removed_photo_ids]
+    _update_photos(session, request)
     if request.added_photo_ids and len(session.photo_ids) > MAX_PHOTO_COUNT:
         raise ApiError("too_many_photos", f"A session can have up to {MAX_PHOTO_COUNT} photos.")
+
+
+def _update_replacement(user: User, session_id: UUID, request: SessionUpdateRequest) -> None:
+    """Apply the edit of a session that another has absorbed, with the result that it would have had before a merge."""
+    session = find_replacement(user_id=user.id, session_id=session_id)
+    if session is None:
+        return
+    session.title = session.title or request.title or ""
+    if request.spot and session.spot_id is None:
+        session.spot_id, session.spot_name = request.spot.spot_id, request.spot.spot_name
+    _update_photos(session, request)
+    record_change(session)
+
+
+def _update_photos(session: SportSession, request: SessionUpdateRequest) -> None:
+    photo_ids = dict.fromkeys(session.photo_ids + request.added_photo_ids)
+    session.photo_ids = [photo_id for photo_id in photo_ids if photo_id not in request.removed_photo_ids]

@@ -436,6 +436,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
         sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.Column("replacement_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_session_deletions_user_id"), ondelete="CASCADE"
         ),

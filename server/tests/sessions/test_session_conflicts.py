@@ -53,6 +53,42 @@ def test_photo_changes_of_two_devices_are_combined(rider):
     assert update_session(rider, session, addedPhotoIds=[added_id]).json["sessions"][0]["photoIds"] == [added_id]
 
 
+def test_edit_of_a_session_that_was_merged_meanwhile_reaches_the_merged_session(rider):
+    photo_id = str(uuid4())
+    earlier, later = (
+        create_session(rider, details={"title": ""}),
+        create_session(rider, details={"title": ""}, start_at=LATER_AT),
+    )
+    merge_sessions(rider, earlier, later)
+
+    update_session(rider, later, title="Poniente", addedPhotoIds=[photo_id])
+
+    merged = rider.get("/api/session-changes?after=0").json["sessions"][0]
+    assert (merged["title"], merged["photoIds"]) == ("Poniente", [photo_id])
+
+
+def test_photo_added_to_the_second_half_of_an_undone_split_reaches_the_whole_session(rider):
+    photo_id, half_id = str(uuid4()), str(uuid4())
+    session = create_session(rider)
+    update_session(rider, session, title="Poniente")
+    split_session(rider, session, half_id)
+
+    update_session(rider, {"id": half_id, "revision": str(uuid4())}, addedPhotoIds=[photo_id])
+
+    assert get_session(rider, session["id"])["photoIds"] == [photo_id]
+
+
+def test_photo_added_to_a_deleted_first_half_does_not_reach_the_second(rider):
+    half_id = str(uuid4())
+    session = create_session(rider)
+    split_session(rider, session, half_id)
+    delete_session(rider, session)
+
+    update_session(rider, session, addedPhotoIds=[str(uuid4())])
+
+    assert get_session(rider, half_id)["photoIds"] == []
+
+
 def test_deletion_wins_over_an_earlier_edit(rider):
     session = create_session(rider)
     update_session(rider, session, title="Poniente")
