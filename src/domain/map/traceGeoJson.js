@@ -1,17 +1,18 @@
 import { unwrapLongitude } from '../geo'
+import { forEachIndex } from '../tasks'
 
 const MAX_VERTEX_COUNT = 12_000
 const MIN_GAP_MS = 15_000
 const GAP_SHADE_INDEX = -1
 
 /**
- * Returns a trace as one MultiLineString feature per `shadeIndex`. GPS gaps have the property `isGap`, and nothing
- * joins two segments. Longitudes stay within 180° of `referenceLon`.
+ * A Task that returns a trace as one MultiLineString feature per `shadeIndex`. GPS gaps have the property
+ * `isGap`, and nothing joins two segments. Longitudes stay within 180° of `referenceLon`.
  *
  * @param {import('../track/types').Point[]} points
  * @param {(pointIndex: number) => number} getPointShade
  */
-export function buildTraceGeoJson(points, getPointShade, referenceLon) {
+export function* buildTraceGeoJson(points, getPointShade, referenceLon) {
   const stride = Math.ceil(points.length / MAX_VERTEX_COUNT)
   const lines = createLineCollector()
   const getPosition = (index) => [unwrapLongitude(points[index].lon, referenceLon), points[index].lat]
@@ -20,16 +21,17 @@ export function buildTraceGeoJson(points, getPointShade, referenceLon) {
 
   let previousIndex = 0
   let previousPosition = points.length > 0 && getPosition(0)
-  for (let index = 1; index < points.length; index++) {
+  yield* forEachIndex(points.length, (index) => {
+    if (index === 0) return
     const isBreak = isSegmentEnd(index - 1) || isGapStart(index - 1)
-    if (!isBreak && index - previousIndex < stride && !isSegmentEnd(index) && !isGapStart(index)) continue
+    if (!isBreak && index - previousIndex < stride && !isSegmentEnd(index) && !isGapStart(index)) return
     const position = getPosition(index)
     if (!isSegmentEnd(index - 1)) {
       lines.addStep(previousPosition, position, isBreak ? GAP_SHADE_INDEX : getPointShade(index))
     }
     previousIndex = index
     previousPosition = position
-  }
+  })
   return lines.toGeoJson()
 }
 

@@ -1,9 +1,10 @@
+import { runTask } from '../tasks'
 import { buildTraceGeoJson } from './traceGeoJson'
 
 const createPoint = (lon, second, segmentIndex = 0) => ({ lon, lat: 36, t: second * 1000, segmentIndex })
 
 function listLines(points, getPointShade = () => 0) {
-  return buildTraceGeoJson(points, getPointShade, points[0].lon).features.flatMap(({ properties, geometry }) =>
+  return runTask(buildTraceGeoJson(points, getPointShade, points[0].lon)).features.flatMap(({ properties, geometry }) =>
     geometry.coordinates.map((line) => ({ ...properties, lons: line.map(([lon]) => lon) })),
   )
 }

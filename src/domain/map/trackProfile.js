@@ -1,29 +1,29 @@
 import { computeDistanceM } from '../geo'
-import { runTask } from '../tasks'
 import { computeCumulativeDistancesM } from '../track/distance'
 import { findFirstIndex } from '../track/findFirstIndex'
 import { computePointTimes } from '../track/pointTimes'
-import { computeSpeedSeries } from '../track/speedSeries'
 import { createTimeline } from './timeline'
+import { buildTrace } from './trace'
 
 const BIN_COUNT = 200
 // A point stands for the times this close to it, or further in a sparsely sampled track.
 const MIN_TOLERANCE_MS = 15_000
 
 /**
- * Prepares `track` for a chart over its timeline. `speedBinsMs` and `altitudeBinsM` are means over equal shares of
- * the timeline, and null where there is no value.
+ * A Task that prepares `track` for a map, and for a chart over its timeline. `speedBinsMs` and `altitudeBinsM` are
+ * means over equal shares of the timeline, and null where there is no value.
  *
  * @param {import('../track/types').Track} track
  */
-export function buildTrackProfile(track) {
+export function* buildTrackProfile(track) {
   const { points, segments } = track
   const timeline = createTimeline(segments)
-  const series = computeSpeedSeries(points)
-  const pointTimes = computePointTimes(track)
+  const trace = yield* buildTrace(points)
+  const { series } = trace
+  const pointTimes = yield* computePointTimes(track)
+  const distancesM = yield* computeCumulativeDistancesM(points)
   const findIndexFrom = (t) => findFirstIndex(0, points.length, (index) => pointTimes[index] >= t)
   const toleranceMs = Math.max(MIN_TOLERANCE_MS, (2 * timeline.durationMs) / points.length)
-  let distancesM = null
 
   /** Returns false in a GPS gap, in a manual segment, and in the part of a trace that is hidden from the viewer. */
   function hasPointNear(t) {
@@ -39,7 +39,6 @@ export function buildTrackProfile(track) {
 
   /** Returns the distance covered by the time `t`. A manual segment's distance is spread evenly over its time. */
   function getDistanceM(t) {
-    distancesM ??= runTask(computeCumulativeDistancesM(points))
     return segments.reduce(
       (sumM, segment) => sumM + (segment.manualDistanceM ?? 0) * createTimeline([segment]).getRatio(t),
       distancesM[findPointIndex(t)] ?? 0,
@@ -56,20 +55,29 @@ export function buildTrackProfile(track) {
     return nearest.t
   }
 
-  function computeBins(getValue) {
-    return Array.from({ length: BIN_COUNT }, (_, binIndex) => {
-      const [startT, middleT, endT] = [0, 0.5, 1].map((offset) => timeline.getTime((binIndex + offset) / BIN_COUNT))
-      const [startIndex, endIndex] = [startT, endT].map(findIndexFrom)
-      if (endIndex > startIndex) return computeMean(startIndex, endIndex, getValue)
-      return hasPointNear(middleT) ? getValue(findPointIndex(middleT)) : null
-    })
+  function computeBin(binIndex, getValue) {
+    const [startT, middleT, endT] = [0, 0.5, 1].map((offset) => timeline.getTime((binIndex + offset) / BIN_COUNT))
+    const [startIndex, endIndex] = [startT, endT].map(findIndexFrom)
+    if (endIndex > startIndex) return computeMean(startIndex, endIndex, getValue)
+    return hasPointNear(middleT) ? getValue(findPointIndex(middleT)) : null
+  }
+
+  function* computeBins(getValue) {
+    const bins = []
+    while (bins.length < BIN_COUNT) {
+      bins.push(computeBin(bins.length, getValue))
+      yield
+    }
+    return bins
   }
 
   return {
-    points,
+    track,
+    trace,
     timeline,
     series,
     pointTimes,
+    distancesM,
     findPointIndex,
     findNearestTime,
     getDistanceM,
@@ -78,8 +86,8 @@ export function buildTrackProfile(track) {
       const index = findPointIndex(t)
       return hasPointNear(t) ? { ...points[index], speedMs: series.speedsMs[index] } : null
     },
-    speedBinsMs: computeBins((index) => series.speedsMs[index]),
-    altitudeBinsM: computeBins((index) => points[index].altM),
+    speedBinsMs: yield* computeBins((index) => series.speedsMs[index]),
+    altitudeBinsM: yield* computeBins((index) => points[index].altM),
   }
 }
 

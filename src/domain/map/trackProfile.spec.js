@@ -1,5 +1,6 @@
 import { buildPointsAtSpeeds, buildTrack } from '../../../dev/test/buildTrack'
 import { METERS_PER_DEGREE } from '../geo'
+import { runTask } from '../tasks'
 import { buildTrackProfile } from './trackProfile'
 
 const MANUAL_SEGMENT = { startT: 900_000, endT: 1_000_000, manualDistanceM: 3000 }
@@ -14,10 +15,12 @@ function createProfile(...extraSegments) {
     altM: second,
     speedMs: 10,
   }))
-  return buildTrackProfile({
-    points,
-    segments: [{ startT: 0, endT: 100_000, manualDistanceM: null }, ...extraSegments],
-  })
+  return runTask(
+    buildTrackProfile({
+      points,
+      segments: [{ startT: 0, endT: 100_000, manualDistanceM: null }, ...extraSegments],
+    }),
+  )
 }
 
 test('the point at a time has its position and speed', () => {
@@ -48,5 +51,5 @@ test('a GPS gap has no speed on the chart', () => {
   const track = buildTrack(buildPointsAtSpeeds(Array(600).fill(5)))
   track.points.splice(200, 200)
 
-  expect(buildTrackProfile(track).speedBinsMs[100]).toBeNull()
+  expect(runTask(buildTrackProfile(track)).speedBinsMs[100]).toBeNull()
 })

@@ -1,10 +1,15 @@
 import { HOUR_MS } from '../durations'
+import { runTask } from '../tasks'
 import { findFirstIndex } from './findFirstIndex'
 import { computePointTimes } from './pointTimes'
 
 const MAX_MERGE_GAP_MS = 6 * HOUR_MS
 
 const hasDuration = (track) => track.segments.some(({ startT, endT }) => endT > startT)
+
+function shiftSegmentIndexes(points, offset) {
+  return offset === 0 ? points : points.map((point) => ({ ...point, segmentIndex: point.segmentIndex + offset }))
+}
 
 function sliceSegment(segment, fromT, toT) {
   const startT = Math.max(segment.startT, fromT)
@@ -32,26 +37,35 @@ function sliceTrack({ points, segments, jumps }, from, to) {
   const firstSegmentIndex = segments.findIndex(isKept)
   const keptSegments = segments.filter(isKept).map((segment) => sliceSegment(segment, from.t, to.t))
   if (keptSegments[0]?.isMergeBoundary) keptSegments[0].isMergeBoundary = false
+  const findSegmentStart = (segmentIndex) =>
+    findFirstIndex(0, points.length, (index) => points[index].segmentIndex >= segmentIndex)
+  const keptPoints = points.slice(
+    Math.max(from.pointIndex ?? 0, findSegmentStart(firstSegmentIndex)),
+    Math.min((to.pointIndex ?? points.length) + 1, findSegmentStart(firstSegmentIndex + keptSegments.length)),
+  )
   return {
     segments: keptSegments,
-    points: points
-      .slice(from.pointIndex ?? 0, (to.pointIndex ?? points.length) + 1)
-      .filter((point) => isKept(segments[point.segmentIndex]))
-      .map((point) => ({ ...point, segmentIndex: point.segmentIndex - firstSegmentIndex })),
+    points: shiftSegmentIndexes(keptPoints, -firstSegmentIndex),
     jumps: jumps.filter(({ takeoffT }) => takeoffT >= from.t && takeoffT < to.t),
   }
 }
 
-/** Returns the two tracks before and after the time `splitT`, or null if either would have no duration. */
-export function splitTrack(track, splitT) {
-  const cut = locateCut(track, computePointTimes(track), splitT)
+/**
+ * Returns the two tracks before and after the time `splitT`, or null if either would have no duration. A screen passes
+ * the `pointTimes` that it has, here and to `trimTrack`, since computing them for a long track blocks the UI.
+ */
+export function splitTrack(track, splitT, pointTimes = runTask(computePointTimes(track))) {
+  const cut = locateCut(track, pointTimes, splitT)
   const halves = [sliceTrack(track, { t: -Infinity }, cut), sliceTrack(track, cut, { t: Infinity })]
   return halves.every(hasDuration) ? halves : null
 }
 
 /** Returns the part of `track` from `startT` to `endT`, or null if it would have no duration. */
-export function trimTrack(track, { startT = -Infinity, endT = Infinity }) {
-  const pointTimes = computePointTimes(track)
+export function trimTrack(
+  track,
+  { startT = -Infinity, endT = Infinity },
+  pointTimes = runTask(computePointTimes(track)),
+) {
   const from = locateCut(track, pointTimes, startT)
   const to =
     endT >= track.segments[track.segments.length - 1].endT ? { t: Infinity } : locateCut(track, pointTimes, endT)
@@ -71,9 +85,8 @@ export function getDefaultSplitT({ segments }) {
 /** Returns one track with the segments of both, which must not overlap, in time order. */
 export function mergeTracks(firstTrack, secondTrack) {
   const [earlier, later] = [firstTrack, secondTrack].sort((a, b) => a.segments[0].startT - b.segments[0].startT)
-  const shiftPoint = (point) => ({ ...point, segmentIndex: point.segmentIndex + earlier.segments.length })
   return {
-    points: earlier.points.concat(later.points.map(shiftPoint)),
+    points: earlier.points.concat(shiftSegmentIndexes(later.points, earlier.segments.length)),
     segments: [...earlier.segments, { ...later.segments[0], isMergeBoundary: true }, ...later.segments.slice(1)],
     jumps: earlier.jumps.concat(later.jumps),
   }

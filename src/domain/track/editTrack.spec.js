@@ -9,8 +9,10 @@ import {
   trackArbitrary,
 } from '../../../dev/test/buildTrack'
 import { getSport } from '../sports'
+import { runTask } from '../tasks'
 import { findMergeRefusal, getDefaultSplitT, mergeTracks, splitTrack, trimTrack } from './editTrack'
 import { findImplausibleEnd } from './findImplausibleEnd'
+import { computeSpeedSamples } from './speedSamples'
 import { summarizeTrack } from './summarizeTrack'
 
 const RUNNING = getSport('running')
@@ -108,7 +110,8 @@ describe('trim', () => {
 
 describe('implausible end', () => {
   const buildDrive = (durationSec) => [5, 7, 9, 11, ...Array(durationSec).fill(14), 11, 9, 7, 5]
-  const findEndT = (...speedLists) => findImplausibleEnd(buildTrack(buildPointsAtSpeeds(speedLists.flat())), RUNNING)
+  const findEndT = (...speedLists) =>
+    findImplausibleEnd(runTask(computeSpeedSamples(buildPointsAtSpeeds(speedLists.flat()))), RUNNING)
 
   test('a drive with a stop is cut where it accelerates', () => {
     expect(findEndT(Array(600).fill(3), buildDrive(40), Array(30).fill(2), buildDrive(40))).toBe(getT(600))

@@ -1,13 +1,9 @@
-import { runTask } from '../tasks'
-import { computeSpeedSamples } from './speedSamples'
-
 const MIN_IMPLAUSIBLE_MS = 60_000
 // A drive includes traffic lights and parking, so slower stretches up to this long do not end it.
 const MAX_INTERRUPTION_MS = 300_000
 
-/** Returns the time at which `track` starts to end at a speed implausible for `sport` (the drive home), or null. */
-export function findImplausibleEnd(track, sport) {
-  const { count, times, getWindowSpeedMs } = runTask(computeSpeedSamples(track.points))
+/** Returns the time from which SpeedSamples end at a speed implausible for `sport` (the drive home), or null. */
+export function findImplausibleEnd({ count, times, getWindowSpeedMs }, sport) {
   let firstIndex = count - 1
   let implausibleMs = 0
   for (let index = firstIndex; index > 0; index -= 1) {

@@ -1,5 +1,4 @@
-import { runTask } from '../tasks'
-import { computeCumulativeDistancesM } from './distance'
+import { forEachIndex } from '../tasks'
 import { isLaterTime } from './speedFilter'
 
 // A position spike can add thousands of kilometers. The last lap takes whatever is beyond this count.
@@ -45,10 +44,10 @@ export function createLapCounter(lapDistanceM) {
   }
 }
 
-/** @returns {Lap[]} The complete laps, then the remainder if it is at least a meter. */
-export function computeLaps(points, lapDistanceM) {
+/** A Task that returns the complete Laps of a track profile, then the remainder if it is at least a meter. */
+export function* computeLaps({ track, distancesM }, lapDistanceM) {
   const counter = createLapCounter(lapDistanceM)
-  runTask(computeCumulativeDistancesM(points)).forEach((distanceM, index) => counter.addPoint(points[index], distanceM))
+  yield* forEachIndex(distancesM.length, (index) => counter.addPoint(track.points[index], distancesM[index]))
   const remainder = counter.getCurrentLap()
   return remainder.distanceM >= 1 ? [...counter.getCompleteLaps(), remainder] : counter.getCompleteLaps()
 }

@@ -1,8 +1,10 @@
+import { forEachIndex } from '../tasks'
+
 /**
- * Returns a time for every point, in non-decreasing order and inside the point's segment. A point whose own time is
- * missing or out of order gets one interpolated between its neighbors, so that any track can be cut by time.
+ * A Task that returns a time for every point, in non-decreasing order and inside the point's segment. A point whose own
+ * time is missing or out of order gets one interpolated between its neighbors, so that any track can be cut by time.
  */
-export function computePointTimes({ points, segments }) {
+export function* computePointTimes({ points, segments }) {
   const times = []
   let anchor = null
 
@@ -14,7 +16,8 @@ export function computePointTimes({ points, segments }) {
     anchor = { index, t }
   }
 
-  points.forEach(({ t, segmentIndex }, index) => {
+  yield* forEachIndex(points.length, (index) => {
+    const { t, segmentIndex } = points[index]
     const { startT, endT } = segments[segmentIndex]
     if (points[index - 1]?.segmentIndex !== segmentIndex) anchor = { index, t: startT }
     if (t !== null && t >= anchor.t && t <= endT) interpolateUntil(index, t)

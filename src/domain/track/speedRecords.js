@@ -1,9 +1,9 @@
 import { HOUR_MS } from '../durations'
-import { forEachIndex, runTask } from '../tasks'
+import { forEachIndex } from '../tasks'
 import { METERS_PER_NAUTICAL_MILE } from '../units/units'
 import { findBestAlpha } from './alphaRecord'
 import { TIME_TOLERANCE_MS } from './speedFilter'
-import { computeMeanSpeedMs, computeSpeedSamples } from './speedSamples'
+import { computeMeanSpeedMs } from './speedSamples'
 
 const AVERAGED_WINDOW_COUNT = 5
 
@@ -80,9 +80,4 @@ export function* findSpeedRecords(samples) {
     best1h: createRecord(yield* findBestHour(samples)),
     alpha500: createRecord(yield* findBestAlpha(samples)),
   }
-}
-
-/** @returns {Record<string, SpeedRecord | null>} Keyed like `TrackSummary.speedRecordsMs`. */
-export function computeSpeedRecords(points) {
-  return runTask(findSpeedRecords(runTask(computeSpeedSamples(points))))
 }

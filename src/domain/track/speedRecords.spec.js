@@ -2,8 +2,11 @@ import fc from 'fast-check'
 
 import { assertProperty, buildPoints, buildPointsAtSpeeds } from '../../../dev/test/buildTrack'
 import { computeDistanceM } from '../geo'
-import { computeSpeedRecords } from './speedRecords'
+import { runTask } from '../tasks'
+import { findSpeedRecords } from './speedRecords'
+import { computeSpeedSamples } from './speedSamples'
 
+const computeSpeedRecords = (points) => runTask(findSpeedRecords(runTask(computeSpeedSamples(points))))
 const repeatValue = (count, value) => Array(count).fill(value)
 
 test('the best 10 s names the points of its run', () => {

@@ -1,8 +1,7 @@
 import { clamp } from '../clamp'
 import { computeStepDistanceM } from './distance'
-import { forEachIndex, runTask } from '../tasks'
+import { forEachIndex } from '../tasks'
 import { isSpeedGap } from './speedFilter'
-import { computeSpeedSamples } from './speedSamples'
 
 const SHADE_COUNT = 18
 
@@ -55,11 +54,6 @@ export function* buildSpeedSeries(pointCount, samples) {
     speedsMs[index] ??= speedsMs[index - 1] ?? firstSpeedMs
   })
   return { speedsMs, ...range }
-}
-
-/** @returns {SpeedSeries} */
-export function computeSpeedSeries(points) {
-  return runTask(buildSpeedSeries(points.length, runTask(computeSpeedSamples(points))))
 }
 
 /** Returns the shade, 0 to 17, of `speedMs` in a speed range. An empty range and a null speed use the first. */

@@ -6,12 +6,16 @@ import {
   buildTrack,
   trackArbitrary,
 } from '../../../dev/test/buildTrack'
+import { buildTrace } from '../map/trace'
+import { buildTrackProfile } from '../map/trackProfile'
 import { getSport } from '../sports'
+import { runTask } from '../tasks'
 import { createTrackAccumulator } from './createTrackAccumulator'
 import { computeLaps } from './laps'
-import { computeSpeedSeries, getShadeIndex } from './speedSeries'
+import { getShadeIndex } from './speedSeries'
 import { summarizeTrack } from './summarizeTrack'
 
+const computeSpeedSeries = (points) => runTask(buildTrace(points)).series
 const summarizeRun = (...pointLists) => summarizeTrack(buildTrack(...pointLists), getSport('running'))
 const repeatValue = (count, value) => Array(count).fill(value)
 const SPIKED_WALK = buildPoints(60, (index) => ({ northM: index * 1.5 + (index === 30 ? 100 : 0) }))
@@ -154,7 +158,8 @@ describe('shades and preview', () => {
 
 describe('laps and live totals', () => {
   test('laps end at interpolated times, and the remainder comes last', () => {
-    const laps = computeLaps(buildPointsAtSpeeds(repeatValue(500, 3)), 1000)
+    const profile = runTask(buildTrackProfile(buildTrack(buildPointsAtSpeeds(repeatValue(500, 3)))))
+    const laps = runTask(computeLaps(profile, 1000))
     expect(laps).toMatchObject([
       { number: 1, distanceM: 1000, movingSec: expect.closeTo(333.33) },
       { number: 2, distanceM: expect.closeTo(500), movingSec: expect.closeTo(166.67) },

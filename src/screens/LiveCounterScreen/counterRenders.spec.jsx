@@ -7,14 +7,30 @@ import { AppText } from '../../ui'
 // A component that renders again gives its children new props objects.
 const listTextProps = () => screen.UNSAFE_getAllByType(AppText).map(({ props }) => props)
 
-test('a tick without a fix renders only the time', async () => {
+async function renderMovingCounter() {
   let phone
   await renderApp({ route: 'LiveCounter', prepare: async (runtime) => (phone = await startRideOn(runtime)) })
   await act(() => phone.rider.move(5, 10))
+  return phone.rider
+}
+
+/** Returns the first child of each text that `action` renders. */
+async function listRenderedTexts(action) {
   const earlierProps = listTextProps()
+  await act(action)
+  return listTextProps()
+    .filter((props) => !earlierProps.includes(props))
+    .map(({ children }) => [children].flat()[0])
+}
 
-  await act(() => phone.rider.wait(1))
+test('a tick without a fix renders only the time', async () => {
+  const rider = await renderMovingCounter()
 
-  const renderedTexts = listTextProps().filter((props) => !earlierProps.includes(props))
-  expect(renderedTexts.map(({ children }) => [children].flat()[0])).toEqual(['Time', '0:06'])
+  expect(await listRenderedTexts(() => rider.wait(1))).toEqual(['Time', '0:06'])
+})
+
+test('a fix at the same speed renders only the time and the distance', async () => {
+  const rider = await renderMovingCounter()
+
+  expect(await listRenderedTexts(() => rider.move(1, 10))).toEqual(['Time', '0:06', 'Distance', '0.06', ' km'])
 })

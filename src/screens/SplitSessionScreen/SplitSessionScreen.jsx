@@ -1,8 +1,7 @@
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { buildTrackProfile } from '../../domain/map/trackProfile'
 import { getSport } from '../../domain/sports'
 import { getDefaultSplitT, splitTrack } from '../../domain/track/editTrack'
 import { useSplitSessionMutation } from '../../store/sessions/sessionsApi'
@@ -22,18 +21,17 @@ export function SplitSessionScreen({ route, navigation }) {
   )
 }
 
-function SplitEditor({ session, track, onDone }) {
+function SplitEditor({ session, track, profile, onDone }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const { showMessage, showError } = useToast()
   const [splitSession, { isLoading }] = useSplitSessionMutation()
   const [splitT, setSplitT] = useState(() => getDefaultSplitT(track))
-  const profile = useMemo(() => buildTrackProfile(track), [track])
   const sport = getSport(session.sportId)
   const [startT, endT] = [0, 1].map(profile.timeline.getTime)
 
   const submitSplit = async () => {
-    const tracks = splitTrack(track, splitT)
+    const tracks = splitTrack(track, splitT, profile.pointTimes)
     if (!tracks) return showMessage(t('editing.emptyHalf'))
     const { error } = await splitSession({ id: session.id, tracks, baseTrackId: track.trackId })
     if (error) return showError(error)

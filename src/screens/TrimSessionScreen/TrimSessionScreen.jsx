@@ -1,8 +1,7 @@
-import { useMemo, useRef, useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { buildTrackProfile } from '../../domain/map/trackProfile'
 import { getSport } from '../../domain/sports'
 import { trimTrack } from '../../domain/track/editTrack'
 import { findImplausibleEnd } from '../../domain/track/findImplausibleEnd'
@@ -23,16 +22,15 @@ export function TrimSessionScreen({ route, navigation }) {
   )
 }
 
-function TrimEditor({ session, track, onDone }) {
+function TrimEditor({ session, track, profile, onDone }) {
   const { t } = useTranslation()
   const { showMessage, showError } = useToast()
   const [updateSession, { isLoading }] = useUpdateSessionMutation()
   const [isConfirming, setIsConfirming] = useState(false)
   const sport = getSport(session.sportId)
-  const profile = useMemo(() => buildTrackProfile(track), [track])
   const { timeline } = profile
   const { timeZone } = session
-  const [proposedEndT] = useState(() => findImplausibleEnd(track, sport))
+  const [proposedEndT] = useState(() => findImplausibleEnd(profile.trace.speedSamples, sport))
   const [range, setRange] = useState({ startT: timeline.getTime(0), endT: proposedEndT ?? timeline.getTime(1) })
   const keptRatio = timeline.getRatio(range.endT) - timeline.getRatio(range.startT)
 
@@ -45,7 +43,7 @@ function TrimEditor({ session, track, onDone }) {
   }
 
   const submitTrim = async () => {
-    const trimmedTrack = trimTrack(track, range)
+    const trimmedTrack = trimTrack(track, range, profile.pointTimes)
     if (!trimmedTrack) return showMessage(t('editing.emptyTrim'))
     const { error } = await updateSession({ id: session.id, track: trimmedTrack, baseTrackId: track.trackId })
     if (error) return showError(error)

@@ -2,8 +2,11 @@ import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
+import { clamp } from '../../domain/clamp'
 import { computeBounds } from '../../domain/geo'
+import { buildTrace } from '../../domain/map/trace'
 import { IconButton } from '..'
+import { useTaskResult } from '../useTaskResult'
 import { freezeWhileHidden } from './freezeWhileHidden'
 import { buildPositionMarker } from './PositionMarker'
 import { buildFittingCamera, TraceMap } from './TraceMap'
@@ -11,6 +14,7 @@ import { buildFittingCamera, TraceMap } from './TraceMap'
 // The whole trace is rebuilt when it has grown by this share, which keeps the mean cost of a fix constant.
 const REBUILD_GROWTH_RATIO = 0.01
 const MIN_REBUILD_POINT_COUNT = 10
+const MAX_TAIL_POINT_COUNT = 2000
 const FOLLOWED_POINT_COUNT = 600
 // The camera's bounds snap outwards to this step, so that it does not move at every fix.
 const BOUNDS_STEP_DEG = 0.001
@@ -25,8 +29,17 @@ export const LiveTraceMap = freezeWhileHidden(function LiveTraceMap({ points, po
   const { t } = useTranslation()
   const [settledPoints, setSettledPoints] = useState(() => points.slice())
   const newPointCount = points.length - settledPoints.length
-  const maxNewPointCount = Math.max(MIN_REBUILD_POINT_COUNT, settledPoints.length * REBUILD_GROWTH_RATIO)
+  const maxNewPointCount = clamp(
+    settledPoints.length * REBUILD_GROWTH_RATIO,
+    MIN_REBUILD_POINT_COUNT,
+    MAX_TAIL_POINT_COUNT / 2,
+  )
   if (points[0]?.t !== settledPoints[0]?.t || newPointCount > maxNewPointCount) setSettledPoints(points.slice())
+  const trace = useTaskResult(buildTrace, settledPoints).latestResult
+  // After a long time hidden, the new points are too many for a tail, and wait for the next trace.
+  const drawnPointCount = trace?.points.length ?? 0
+  const hasShortTail = points.length - drawnPointCount <= MAX_TAIL_POINT_COUNT
+  const tailStartIndex = hasShortTail ? drawnPointCount - 1 : points.length
 
   const [pinnedCamera, setPinnedCamera] = useState(null)
   const followedPositions = points.slice(-FOLLOWED_POINT_COUNT).concat(position ?? [])
@@ -35,8 +48,8 @@ export const LiveTraceMap = freezeWhileHidden(function LiveTraceMap({ points, po
   return (
     <TraceMap
       {...props}
-      points={settledPoints}
-      tailPoints={points.slice(Math.max(0, settledPoints.length - 1))}
+      trace={trace}
+      tailPoints={points.slice(Math.max(0, tailStartIndex))}
       camera={camera}
       markers={position ? [buildPositionMarker(position)] : []}
       isInteractive={pinnedCamera !== null}

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native'
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { I18nextProvider } from 'react-i18next'
 import { View } from 'react-native'
 import { Provider } from 'react-redux'
@@ -37,7 +37,7 @@ async function renderLiveMap() {
   )
   render(buildTree(2000))
   await screen.findByTestId('map')
-  return (...options) => screen.rerender(buildTree(...options))
+  return (...options) => act(async () => screen.rerender(buildTree(...options)))
 }
 
 function enableGestures() {
@@ -48,7 +48,7 @@ test('a new fix is drawn without reloading the whole trace', async () => {
   const showPoints = await renderLiveMap()
   const { trace } = getMapProps().sources
 
-  showPoints(2001)
+  await showPoints(2001)
 
   expect(getMapProps().sources.trace).toBe(trace)
   expect(getMapProps().sources.tail.data.features[0].geometry.coordinates).toEqual([
@@ -62,24 +62,38 @@ test('a new fix is drawn without reloading the whole trace', async () => {
 test('the tail joins the trace once it is 1 % of it', async () => {
   const showPoints = await renderLiveMap()
 
-  showPoints(2021)
+  await showPoints(2021)
 
   expect(getMapProps().sources.tail.data.features).toEqual([])
+})
+
+test('the tail stays until the longer trace is ready', async () => {
+  const showPoints = await renderLiveMap()
+  const { trace } = getMapProps().sources
+  // Every step of the task outlasts a time slice.
+  let nowT = Date.now()
+  const getNow = jest.spyOn(Date, 'now').mockImplementation(() => (nowT += 30))
+
+  await showPoints(2021)
+  getNow.mockRestore()
+
+  expect(getMapProps().sources.trace).toBe(trace)
+  expect(getMapProps().sources.tail.data.features[0].geometry.coordinates[0]).toHaveLength(22)
 })
 
 test('a hidden map is not updated', async () => {
   const showPoints = await renderLiveMap()
 
-  showPoints(2500, { isVisible: false })
+  await showPoints(2500, { isVisible: false })
 
   expect(getMapProps().markers).toMatchObject([{ position: [0, POINTS[1999].lat] }])
 })
 
 test('a map updates when it is shown again', async () => {
   const showPoints = await renderLiveMap()
-  showPoints(2500, { isVisible: false })
+  await showPoints(2500, { isVisible: false })
 
-  showPoints(2500)
+  await showPoints(2500)
 
   expect(getMapProps().markers).toMatchObject([{ position: [0, POINTS[2499].lat] }])
 })
@@ -98,7 +112,7 @@ test('the camera stays still while the rider moves the map', async () => {
   const { camera } = getMapProps()
 
   enableGestures()
-  showPoints(2500)
+  await showPoints(2500)
 
   expect(getMapProps().camera).toBe(camera)
 })
@@ -106,7 +120,7 @@ test('the camera stays still while the rider moves the map', async () => {
 test('the centre button follows the rider again', async () => {
   const showPoints = await renderLiveMap()
   enableGestures()
-  showPoints(2500)
+  await showPoints(2500)
 
   fireEvent.press(screen.getByRole('button', { name: 'Centre the map' }))
 

@@ -1,11 +1,13 @@
 import { useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { computeBounds, computePreviewBounds } from '../../domain/geo'
-import { buildPreviewGeoJson, buildTraceGeoJson } from '../../domain/map/traceGeoJson'
-import { computeSpeedSeries, getShadeIndex } from '../../domain/track/speedSeries'
+import { computePreviewBounds } from '../../domain/geo'
+import { buildRangesGeoJson, buildTailGeoJson, getCenterLon } from '../../domain/map/trace'
+import { buildPreviewGeoJson } from '../../domain/map/traceGeoJson'
+import { runTask } from '../../domain/tasks'
 import { useTheme } from '..'
 import { useFormatters } from '../useFormatters'
+import { useTaskResult } from '../useTaskResult'
 import { AppMap } from './AppMap'
 import { freezeWhileHidden } from './freezeWhileHidden'
 import { buildJumpGeoJson, buildJumpLayer, buildJumpMarkers } from './JumpMarker'
@@ -13,27 +15,26 @@ import { SpeedLegend } from './SpeedLegend'
 import { buildTraceLayers } from './traceLayers'
 
 const NO_ITEMS = []
+const NO_FEATURES = { type: 'FeatureCollection', features: [] }
 const MAX_FIT_ZOOM = 15
 const DEFAULT_PADDING = { top: 40, right: 32, bottom: 44, left: 32 }
 const WORLD_CAMERA = { center: [0, 20], zoom: 1 }
 
 /**
- * An AppMap with a trace in speed shades, its jumps and a legend. It draws `preview` while there are no `points`.
+ * An AppMap with a Trace in speed shades, its jumps and a legend. It draws `preview` while there is no `trace`.
  *
- * - `series` is the SpeedSeries of `points`, where the caller has it already.
  * - `highlightRanges`, each `{ startIndex, endIndex }`, stand out from the rest of the trace.
- * - `tailPoints` continue a live trace, in the shades of `points`.
+ * - `tailPoints` continue a live trace, in its shades.
  * - Without a `camera`, the trace is fitted inside `padding`. Memoise these objects and lists.
  */
 export const TraceMap = freezeWhileHidden(function TraceMap({
-  points = NO_ITEMS,
+  trace,
   preview = NO_ITEMS,
   tailPoints = NO_ITEMS,
   jumps = NO_ITEMS,
   highlightRanges = NO_ITEMS,
   markers = NO_ITEMS,
   padding = DEFAULT_PADDING,
-  series: givenSeries,
   selectedJump,
   sport,
   camera,
@@ -42,18 +43,14 @@ export const TraceMap = freezeWhileHidden(function TraceMap({
 }) {
   const theme = useTheme()
   const { formatHeight } = useFormatters(sport)
-  const series = useMemo(() => givenSeries ?? computeSpeedSeries(points), [givenSeries, points])
-  const bounds = useMemo(
-    () => (points.length > 0 ? computeBounds(points) : computePreviewBounds(preview)),
-    [points, preview],
-  )
-  const sources = useTraceSources({ points, preview, tailPoints, jumps, highlightRanges, series, bounds })
+  const bounds = useMemo(() => (trace ? trace.bounds : computePreviewBounds(preview)), [trace, preview])
+  const sources = useTraceSources({ trace, preview, tailPoints, jumps, highlightRanges, bounds })
   const fittedCamera = useMemo(() => (bounds ? buildFittingCamera(bounds, padding) : WORLD_CAMERA), [bounds, padding])
   const jumpMarkers = useMemo(
     () => (bounds ? buildJumpMarkers({ jumps, selectedJump, bounds, formatHeight }) : []),
     [jumps, selectedJump, bounds, formatHeight],
   )
-  const hasHighlight = highlightRanges.length > 0
+  const hasHighlight = sources.highlight.data.features.length > 0
   const layers = useMemo(
     () => [
       ...buildTraceLayers('trace', theme, { opacity: hasHighlight ? 0.2 : 1 }),
@@ -72,10 +69,10 @@ export const TraceMap = freezeWhileHidden(function TraceMap({
       camera={camera ?? fittedCamera}
       markers={[...jumpMarkers, ...markers]}
     >
-      {series.maxSpeedMs !== null && (
+      {trace && trace.series.maxSpeedMs !== null && (
         <SpeedLegend
-          minSpeedMs={series.minSpeedMs}
-          maxSpeedMs={series.maxSpeedMs}
+          minSpeedMs={trace.series.minSpeedMs}
+          maxSpeedMs={trace.series.maxSpeedMs}
           sport={sport}
           style={[styles.legend, { marginBottom: props.bottomInset }]}
         />
@@ -90,29 +87,26 @@ export function buildFittingCamera({ west, south, east, north }, padding) {
 }
 
 /** Each source keeps its identity until its own input changes, so that the map does not load it again. */
-function useTraceSources({ points, preview, tailPoints, jumps, highlightRanges, series, bounds }) {
-  const centerLon = bounds ? (bounds.west + bounds.east) / 2 : 0
-  const trace = useMemo(() => {
-    if (points.length === 0) return createSource(buildPreviewGeoJson(preview, centerLon))
-    return createSource(buildTraceGeoJson(points, (index) => getShadeIndex(series.speedsMs[index], series), centerLon))
-  }, [points, preview, series, centerLon])
-  const tail = useMemo(() => {
-    const { speedsMs } = computeSpeedSeries(tailPoints)
-    return createSource(buildTraceGeoJson(tailPoints, (index) => getShadeIndex(speedsMs[index], series), centerLon))
-  }, [tailPoints, series, centerLon])
-  const highlight = useMemo(() => {
-    const features = highlightRanges.flatMap(({ startIndex, endIndex }) => {
-      const getPointShade = (index) => getShadeIndex(series.speedsMs[startIndex + index], series)
-      return buildTraceGeoJson(points.slice(startIndex, endIndex + 1), getPointShade, centerLon).features
-    })
-    return createSource({ type: 'FeatureCollection', features })
-  }, [highlightRanges, points, series, centerLon])
-  const jumpPositions = useMemo(() => createSource(buildJumpGeoJson(jumps)), [jumps])
-  return useMemo(() => ({ trace, tail, highlight, jumps: jumpPositions }), [trace, tail, highlight, jumpPositions])
+function useTraceSources({ trace, preview, tailPoints, jumps, highlightRanges, bounds }) {
+  const lineGeoJson = useMemo(
+    () => trace?.geoJson ?? buildPreviewGeoJson(preview, getCenterLon(bounds)),
+    [trace, preview, bounds],
+  )
+  // A tail is short, and must appear in the same frame as the trace that it continues.
+  const tailGeoJson = useMemo(() => trace && runTask(buildTailGeoJson(tailPoints, trace)), [tailPoints, trace])
+  const hasRanges = trace && highlightRanges.length > 0
+  const highlightGeoJson = useTaskResult(buildRangesGeoJson, hasRanges && highlightRanges, trace).latestResult
+  const jumpGeoJson = useMemo(() => buildJumpGeoJson(jumps), [jumps])
+
+  const line = useSource(lineGeoJson)
+  const tail = useSource(tailGeoJson)
+  const highlight = useSource(highlightGeoJson)
+  const jumpPositions = useSource(jumpGeoJson)
+  return useMemo(() => ({ trace: line, tail, highlight, jumps: jumpPositions }), [line, tail, highlight, jumpPositions])
 }
 
-function createSource(data) {
-  return { type: 'geojson', data }
+function useSource(geoJson) {
+  return useMemo(() => ({ type: 'geojson', data: geoJson ?? NO_FEATURES }), [geoJson])
 }
 
 const styles = StyleSheet.create({

@@ -17,17 +17,15 @@ export function RangeMap({ profile, sport, startT, endT, markerTimes, onPressTim
     () => [{ startIndex: profile.findPointIndex(range.startT), endIndex: profile.findPointIndex(range.endT) }],
     [profile, range],
   )
-  if (profile.points.length === 0) return null
+  if (profile.track.points.length === 0) return null
 
   const markers = markerTimes
     .map(profile.findPoint)
     .filter(Boolean)
     .map((point, index) => buildPositionMarker(point, { id: `cursor-${index}` }))
-  const { points, series } = profile
   return (
     <TraceMap
-      points={points}
-      series={series}
+      trace={profile.trace}
       sport={sport}
       highlightRanges={highlightRanges}
       markers={markers}

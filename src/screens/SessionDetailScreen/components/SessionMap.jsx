@@ -28,8 +28,7 @@ export function SessionMap({ session, sport, profile, selection, onSelect }) {
   return (
     <TraceMap
       key={size}
-      points={profile?.points}
-      series={profile?.series}
+      trace={profile?.trace}
       preview={session.preview}
       jumps={session.jumps}
       selectedJump={selection.jump}

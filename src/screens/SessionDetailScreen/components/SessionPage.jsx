@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { buildTrackProfile } from '../../../domain/map/trackProfile'
@@ -12,6 +12,7 @@ import { HeldRecordsCard } from '../../../ui/records/HeldRecordsCard'
 import { SessionMetricGrid } from '../../../ui/session/SessionMetricGrid'
 import { listDetailMetrics } from '../../../ui/session/sessionMetrics'
 import { useFormatters } from '../../../ui/useFormatters'
+import { useTaskResult } from '../../../ui/useTaskResult'
 import { JumpsCard } from './JumpsCard'
 import { LapsCard } from './LapsCard'
 import { SessionFacts } from './SessionFacts'
@@ -28,9 +29,11 @@ export function SessionPage({ session, trackQuery, isEditable }) {
   const sport = getSport(session.sportId)
   const formatters = useFormatters(sport)
   const track = trackQuery.currentData
-  const profile = useMemo(() => (track?.points.length > 0 ? buildTrackProfile(track) : null), [track])
-  const [selection, setSelection] = useSelection(track)
+  const hasPoints = track?.points.length > 0
+  const profile = useTaskResult(buildTrackProfile, hasPoints && track).latestResult
+  const [selection, setSelection] = useSelection(profile)
   const hasTrace = session.pointCount > 0
+  const isLoadingProfile = track ? hasPoints && !profile : hasTrace && !trackQuery.error
   // Others get a land session without the points near its ends, from which laps would be wrong.
   const hasLaps = !sport.detectsJumps && (isEditable || sport.surface === 'water')
   const { timeZone } = session
@@ -58,7 +61,7 @@ export function SessionPage({ session, trackQuery, isEditable }) {
       </Card>
       {isEditable && <HeldRecordsCard session={session} />}
       {session.photoIds.length > 0 && <PhotoStrip photoIds={session.photoIds} />}
-      {hasTrace && !track && !trackQuery.error && <Skeleton heights={[200]} />}
+      {isLoadingProfile && <Skeleton heights={[200]} />}
       {profile && (
         <SpeedCard session={session} sport={sport} profile={profile} selection={selection} onSelect={setSelection} />
       )}
@@ -71,15 +74,15 @@ export function SessionPage({ session, trackQuery, isEditable }) {
           onSelect={(jump) => setSelection({ jump, cursorT: jump.takeoffT })}
         />
       )}
-      {profile && hasLaps && <LapsCard points={profile.points} sport={sport} />}
+      {profile && hasLaps && <LapsCard profile={profile} sport={sport} />}
       <SessionFacts session={session} isOwner={isEditable} />
       {session.syncState !== 'local' && <CommentsCard sessionId={session.id} />}
     </MapPageLayout>
   )
 }
 
-/** Holds the selection, `{ cursorT?, jump?, recordKey?, runs? }`, until an edit changes `track`. */
-function useSelection(track) {
-  const [state, setState] = useState({ track, selection: {} })
-  return [state.track === track ? state.selection : {}, (selection) => setState({ track, selection })]
+/** Holds the selection, `{ cursorT?, jump?, recordKey?, runs? }`, until an edit changes `profile`. */
+function useSelection(profile) {
+  const [state, setState] = useState({ profile, selection: {} })
+  return [state.profile === profile ? state.selection : {}, (selection) => setState({ profile, selection })]
 }

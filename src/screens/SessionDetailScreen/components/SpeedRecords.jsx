@@ -1,18 +1,21 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { computeSpeedRecords } from '../../../domain/track/speedRecords'
+import { runTaskInSlices } from '../../../domain/tasks'
+import { findSpeedRecords } from '../../../domain/track/speedRecords'
 import { Metric, Touchable, useStyles } from '../../../ui'
 import { useFormatters } from '../../../ui/useFormatters'
 
 const RECORD_KEYS = ['best2s', 'best10s', 'best5x10s', 'best500m', 'bestNauticalMile', 'best1h', 'alpha500']
 
 // A session stores only the speeds. The runs are found at the first tap, which keeps opening a session fast.
-const recordsByPoints = new WeakMap()
+const recordsBySamples = new WeakMap()
 
-function findRuns(points, recordKey) {
-  if (!recordsByPoints.has(points)) recordsByPoints.set(points, computeSpeedRecords(points))
-  return recordsByPoints.get(points)[recordKey]?.runs
+async function findRuns(speedSamples, recordKey) {
+  if (!recordsBySamples.has(speedSamples)) {
+    recordsBySamples.set(speedSamples, runTaskInSlices(findSpeedRecords(speedSamples)))
+  }
+  return (await recordsBySamples.get(speedSamples))[recordKey]?.runs
 }
 
 /** A tap selects a record's runs, and a second tap clears them. */
@@ -21,8 +24,8 @@ export function SpeedRecords({ speedRecordsMs, sport, profile, selectedKey, onSe
   const styles = useStyles(createStyles)
   const { formatSpeed } = useFormatters(sport)
 
-  const toggleRecord = (recordKey) => {
-    const runs = recordKey !== selectedKey && findRuns(profile.points, recordKey)
+  const toggleRecord = async (recordKey) => {
+    const runs = recordKey !== selectedKey && (await findRuns(profile.trace.speedSamples, recordKey))
     onSelect(runs ? { recordKey, runs, cursorT: profile.pointTimes[runs[0].startIndex] } : {})
   }
 

@@ -1,27 +1,26 @@
-import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { summarizeTrack } from '../../../domain/track/summarizeTrack'
-import { Card } from '../../../ui'
+import { Card, Skeleton } from '../../../ui'
 import { SessionMetricGrid } from '../../../ui/session/SessionMetricGrid'
 import { TraceMap } from '../../../ui/map/TraceMap'
 import { listDetailMetrics } from '../../../ui/session/sessionMetrics'
 import { useFormatters } from '../../../ui/useFormatters'
 
 const MAX_METRIC_COUNT = 3
+const MAP_HEIGHT = 250
 const MAP_PADDING = { top: 16, right: 24, bottom: 36, left: 24 }
 
-/** The draft holds the recorder's totals, so only a trimmed `track` is summarized. */
-export function RideSummary({ session, track, isTrimmed, sport }) {
+/** `trace` is null while it is being computed. `summary` replaces the recorder's totals for a trimmed ride. */
+export function RideSummary({ session, trace, summary, sport }) {
   const { t } = useTranslation()
   const formatters = useFormatters(sport)
-  const summary = useMemo(() => (isTrimmed ? summarizeTrack(track, sport) : null), [track, isTrimmed, sport])
   const metrics = listDetailMetrics({ session: { ...session, ...summary }, sport, formatters, t })
   return (
     <Card isFlush>
-      {track.points.length > 0 && (
-        <TraceMap points={track.points} sport={sport} padding={MAP_PADDING} isInteractive={false} style={styles.map} />
+      {!trace && <Skeleton heights={[MAP_HEIGHT]} />}
+      {trace?.points.length > 0 && (
+        <TraceMap trace={trace} sport={sport} padding={MAP_PADDING} isInteractive={false} style={styles.map} />
       )}
       <View style={styles.metrics}>
         <SessionMetricGrid metrics={metrics.slice(0, MAX_METRIC_COUNT)} />
@@ -31,6 +30,6 @@ export function RideSummary({ session, track, isTrimmed, sport }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 250 },
+  map: { height: MAP_HEIGHT },
   metrics: { paddingHorizontal: 16, paddingVertical: 12 },
 })

@@ -1,12 +1,10 @@
-import { useEffect, useMemo, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { getSport } from '../../../domain/sports'
-import { trimTrack } from '../../../domain/track/editTrack'
-import { findImplausibleEnd } from '../../../domain/track/findImplausibleEnd'
 import { selectRecordingSession } from '../../../store/recording/recordingSlice'
 import { Banner, Button, ConfirmSheet, Screen } from '../../../ui'
 import { SafetyBanners } from '../../../ui/safety/SafetyBanners'
@@ -17,6 +15,7 @@ import {
 } from '../../../ui/session/SessionDetailsFields'
 import { useFormatters } from '../../../ui/useFormatters'
 import { useDraftActions } from '../useDraftActions'
+import { usePreparedRide } from '../usePreparedRide'
 import { RideSummary } from './RideSummary'
 import { TrimProposal } from './TrimProposal'
 
@@ -31,7 +30,7 @@ export function SaveForm({ session, track, suggestedSpot }) {
   const { saveDraft, isSaving, continueDraft, discardDraft } = useDraftActions(session.id, getValues)
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
   const [isTrimmed, setIsTrimmed] = useState(false)
-  const trimmedTrack = useMemo(() => trimImplausibleEnd(track, sport), [track, sport])
+  const { trace, trimmedRide } = usePreparedRide(track, sport)
 
   const isSpotChosen = Boolean(session.spotId || formState.touchedFields.spot)
   useEffect(() => {
@@ -39,7 +38,7 @@ export function SaveForm({ session, track, suggestedSpot }) {
   }, [suggestedSpot, isSpotChosen, setValue])
 
   const submitForm = handleSubmit((values) =>
-    saveDraft({ ...convertToSessionFields(values), ...(isTrimmed && { track: trimmedTrack }) }),
+    saveDraft({ ...convertToSessionFields(values), ...(isTrimmed && { track: trimmedRide.track }) }),
   )
 
   return (
@@ -49,7 +48,12 @@ export function SaveForm({ session, track, suggestedSpot }) {
       footer={<Button label={t('sessionSave.save')} isLoading={isSaving} onPress={submitForm} />}
     >
       <SafetyBanners />
-      <RideSummary session={session} track={isTrimmed ? trimmedTrack : track} isTrimmed={isTrimmed} sport={sport} />
+      <RideSummary
+        session={session}
+        trace={isTrimmed ? trimmedRide.trace : trace}
+        summary={isTrimmed ? trimmedRide.summary : null}
+        sport={sport}
+      />
       {track.points.length === 0 && (
         <Banner
           icon="crosshairs-off"
@@ -57,9 +61,9 @@ export function SaveForm({ session, track, suggestedSpot }) {
           message={t('sessionSave.noPoints.message')}
         />
       )}
-      {trimmedTrack && (
+      {trimmedRide && (
         <TrimProposal
-          endT={trimmedTrack.segments.at(-1).endT}
+          endT={trimmedRide.track.segments.at(-1).endT}
           timeZone={session.timeZone}
           isAccepted={isTrimmed}
           onChange={setIsTrimmed}
@@ -95,11 +99,6 @@ export function SaveForm({ session, track, suggestedSpot }) {
       />
     </Screen>
   )
-}
-
-function trimImplausibleEnd(track, sport) {
-  const endT = findImplausibleEnd(track, sport)
-  return endT === null ? null : trimTrack(track, { startT: track.segments[0].startT, endT })
 }
 
 const styles = StyleSheet.create({
