@@ -7,7 +7,10 @@ const HEADER = `<?xml version="1.0" encoding="UTF-8"?>
 // XML 1.0 cannot hold control characters or unpaired surrogates, even as references.
 const INVALID_XML_CHARACTERS = /[^\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu
 
-const builder = new XMLBuilder({ ignoreAttributes: false, attributeNamePrefix: '@' })
+const BUILDER_OPTIONS = { ignoreAttributes: false, attributeNamePrefix: '@' }
+const builder = new XMLBuilder(BUILDER_OPTIONS)
+// A point holds only numbers and times, and escaping them takes a quarter of an export's time.
+const pointBuilder = new XMLBuilder({ ...BUILDER_OPTIONS, processEntities: false })
 
 // The builder omits undefined values. `toFixed` ignores the locale and writes no exponent.
 const formatNumber = (number, digitCount = 3) => number?.toFixed(digitCount).replace(/\.?0+$/, '')
@@ -56,13 +59,16 @@ function buildSegmentExtensions({ startT, endT, manualDistanceM }) {
 export function* writeGpx({ title, sportId }, { points, segments, jumps }) {
   const name = title.replace(INVALID_XML_CHARACTERS, ' ')
   yield HEADER + builder.build({ metadata: { name, time: formatTime(segments[0].startT) } })
-  yield builder.build({ wpt: jumps.map((jump) => buildJumpElement(jump, points)) })
+  for (let index = 0; index < jumps.length; index += POINTS_PER_CHUNK) {
+    const chunkJumps = jumps.slice(index, index + POINTS_PER_CHUNK)
+    yield pointBuilder.build({ wpt: chunkJumps.map((jump) => buildJumpElement(jump, points)) })
+  }
   yield `\n<trk>${builder.build({ name, type: sportId })}\n`
   let pointIndex = 0
   for (const [segmentIndex, segment] of segments.entries()) {
     let chunk = '<trkseg>\n'
     while (points[pointIndex]?.segmentIndex === segmentIndex) {
-      chunk += `${builder.build({ trkpt: buildPointElement(points[pointIndex]) })}\n`
+      chunk += `${pointBuilder.build({ trkpt: buildPointElement(points[pointIndex]) })}\n`
       pointIndex += 1
       if (pointIndex % POINTS_PER_CHUNK === 0) {
         yield chunk
