@@ -4,7 +4,7 @@ from typing import Annotated, Literal
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 
@@ -18,6 +18,14 @@ class ApiModel(BaseModel):
 StorableText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
 TIME_ZONE_NAMES = frozenset(available_timezones())
 
+
+def _check_time_zone(name: str) -> str:
+    if name not in TIME_ZONE_NAMES:
+        raise ValueError(f"{name!r} is not an IANA time zone")
+    return name
+
+
+TimeZone = Annotated[str, Field(max_length=100), AfterValidator(_check_time_zone)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 Visibility = Literal["public", "followers", "private"]

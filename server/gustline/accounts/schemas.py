@@ -6,19 +6,13 @@ from email_validator import validate_email
 from pydantic import AfterValidator, Field, StringConstraints, field_validator, model_validator
 
 from gustline.notifications.preferences import NotificationToggle
-from gustline.schemas import TIME_ZONE_NAMES, ApiModel, Language, Latitude, Longitude, StorableText, Visibility
+from gustline.schemas import ApiModel, Language, Latitude, Longitude, StorableText, TimeZone, Visibility
 from gustline.sports.schemas import SportId
 
 
 def normalize_email(email: str) -> str:
     """Return the ASCII, lower-case form of `email`. Raise ValueError if it is not an address."""
     return str(validate_email(email, check_deliverability=False, allow_smtputf8=False).ascii_email).lower()
-
-
-def _check_time_zone(time_zone: str) -> str:
-    if time_zone not in TIME_ZONE_NAMES:
-        raise ValueError("timeZone is not an IANA time zone name")
-    return time_zone
 
 
 Email = Annotated[str, StringConstraints(strip_whitespace=True, max_length=254), AfterValidator(normalize_email)]
@@ -31,7 +25,6 @@ DisplayName = Annotated[
         strip_whitespace=True, min_length=1, max_length=50, pattern=r"^[^\x00-\x1f\x7f-\x9f\u2028\u2029]*$"
     ),
 ]
-TimeZone = Annotated[str, Field(max_length=100), AfterValidator(_check_time_zone)]
 UnitsWater = Literal["kmh", "knots", "mph", "ms"]
 UnitsLand = Literal["kmh", "mph", "pace_km", "pace_mi"]
 Appearance = Literal["system", "light", "dark"]

@@ -1,23 +1,14 @@
 from typing import Annotated, Any, Literal, Self
-from zoneinfo import ZoneInfo, ZoneInfoNotFoundError
 
-from pydantic import AfterValidator, BeforeValidator, Field, model_validator
+from pydantic import BeforeValidator, Field, model_validator
 
 from gustline.geography import Position
-from gustline.schemas import ApiModel, Latitude, Longitude, StorableText
+from gustline.schemas import ApiModel, Latitude, Longitude, StorableText, TimeZone
 
 WaterType = Literal["flat", "chop", "waves", "none"]
 SpotLevel = Literal["beginner", "intermediate", "expert"]
 Month = Annotated[int, Field(ge=1, le=12)]
 ShortText = Annotated[StorableText, Field(min_length=1, max_length=200)]
-
-
-def _check_time_zone(name: str) -> str:
-    try:
-        ZoneInfo(name)
-    except (ZoneInfoNotFoundError, ValueError, OSError) as error:
-        raise ValueError(f"{name!r} is not an IANA time zone") from error
-    return name
 
 
 def _split_on_commas(value: Any) -> Any:
@@ -54,7 +45,7 @@ class SpotFields(ApiModel):
     country_code: str = Field(pattern=r"^[A-Z]{2}$")
     lat: Latitude
     lon: Longitude
-    time_zone: Annotated[str, AfterValidator(_check_time_zone)]
+    time_zone: TimeZone
     water_type: WaterType
     level: SpotLevel
     ideal_dirs_deg: list[Annotated[int, Field(ge=0, le=360)]] = Field(max_length=16)
