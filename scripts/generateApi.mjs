@@ -38,13 +38,14 @@ async function generateEndpointSource() {
   return ts.transpileModule(source, { compilerOptions: { target: 'esnext', module: 'esnext' } }).outputText
 }
 
-/** Returns `{ schemaName: { fieldName: { minLength, maxLength } } }` for the fields that have a length limit. */
+/** Returns `{ schemaName: { fieldName: { minLength, maxLength, maxItems } } }` for the fields that have a length limit. */
 function collectFieldLimits(schemas) {
   const limits = {}
   for (const [schemaName, { properties = {} }] of Object.entries(schemas)) {
     for (const [fieldName, property] of Object.entries(properties)) {
-      const { minLength, maxLength } = property.anyOf?.[0] ?? property
-      if (minLength || maxLength) limits[schemaName] = { ...limits[schemaName], [fieldName]: { minLength, maxLength } }
+      const { minLength, maxLength, maxItems } = property.anyOf?.[0] ?? property
+      if (!minLength && !maxLength && !maxItems) continue
+      limits[schemaName] = { ...limits[schemaName], [fieldName]: { minLength, maxLength, maxItems } }
     }
   }
   return limits

@@ -1,27 +1,32 @@
 import { DEMO_PASSWORD } from '../../dev/seed/apiClient'
 import { completeOnboarding, followMailedLink, getField, submitSignInForm, waitForMail } from '../support/accountForms'
 import { createApiRider, createEmailAddress, revokeTokens, signIn, signUpRider } from '../support/accounts'
-import { expect, openScreen, restartApp, setAirplaneMode, test } from '../support/fixtures'
+import { expect, openScreen, setAirplaneMode, test } from '../support/fixtures'
+import { pickFiles } from '../support/pickFiles'
 import { pressButton } from '../support/pressButton'
 
 const getFeedTab = (phone) => phone.getByRole('tab', { name: 'Feed', selected: true })
 
-test('a new rider signs up, sets the app up and confirms their address', async ({ phone }) => {
-  const email = createEmailAddress()
+test('a new rider signs up, and reaches the feed with their home region set', async ({ phone }) => {
   await pressButton(phone, 'Create an account')
   await getField(phone, 'Name').fill('Ana Costa')
-  await getField(phone, 'Email').fill(email)
+  await getField(phone, 'Email').fill(createEmailAddress())
   await getField(phone, 'Password').fill('twelve metre kite')
   await pressButton(phone, 'Create account')
+
   await completeOnboarding(phone)
+
   await expect(getFeedTab(phone)).toBeVisible()
-
-  await followMailedLink(phone, await waitForMail(phone, email, /Confirm your email/))
-  await expect(phone.getByText('Your email address is confirmed.')).toBeVisible()
-
-  await restartApp(phone)
   await openScreen(phone, 'Settings')
   await expect(phone.getByRole('button', { name: /Home region.*Valdevaqueros/ })).toBeVisible()
+})
+
+test('the mailed link confirms the address', async ({ phone }) => {
+  const { user } = await signUpRider(phone)
+
+  await followMailedLink(phone, await waitForMail(phone, user.email, /Confirm your email/))
+
+  await expect(phone.getByText('Your email address is confirmed.')).toBeVisible()
 })
 
 test('a rider resets a forgotten password', async ({ phone, openPhone }) => {
@@ -95,9 +100,7 @@ test("a moderator sees a rider's bug report with its screenshot", async ({ phone
   await openScreen(phone, 'BugReport')
   await getField(phone, 'What went wrong?').fill(text)
   const buffer = await phone.screenshot()
-  const fileChooser = phone.waitForEvent('filechooser')
-  await pressButton(phone, 'Add screenshots')
-  await (await fileChooser).setFiles({ name: 'screenshot.png', mimeType: 'image/png', buffer })
+  await pickFiles(phone, 'Add screenshots', [{ name: 'screenshot.png', mimeType: 'image/png', buffer }])
   await expect(phone.getByRole('button', { name: /Remove photo/ })).toBeEnabled()
   await pressButton(phone, 'Send report')
   await expect(phone.getByText('Your report is on its way to the team.')).toBeVisible()

@@ -33,16 +33,26 @@ test('a photo added to a session offline reaches a second device', async ({ phon
   await expect.poll(() => getImageWidth(getPhoto(secondDevice))).toBe(720)
 })
 
-test('the viewer moves to the next photo on a swipe, and zooms on a double tap', async ({ phone }) => {
-  const rider = await signUpRider(phone)
-  await openScreen(phone, 'MediaViewer', { mediaIds: [await uploadPhoto(rider), await uploadPhoto(rider)] })
-  const photo = phone.getByRole('img', { name: 'Photo' })
-  await photo.hover()
-  await phone.mouse.down()
-  await phone.mouse.move(20, 420, { steps: 10 })
-  await phone.mouse.up()
-  await expect(phone.getByText('2 / 2')).toBeVisible()
+test.describe('the viewer', () => {
+  const getPhoto = (phone) => phone.getByRole('img', { name: 'Photo' })
 
-  await photo.dblclick({ delay: 30 })
-  await expect.poll(async () => (await photo.boundingBox()).width).toBe(390 * 2.5)
+  test.beforeEach(async ({ phone }) => {
+    const rider = await signUpRider(phone)
+    await openScreen(phone, 'MediaViewer', { mediaIds: [await uploadPhoto(rider), await uploadPhoto(rider)] })
+  })
+
+  test('moves to the next photo on a swipe', async ({ phone }) => {
+    await getPhoto(phone).hover()
+    await phone.mouse.down()
+    await phone.mouse.move(20, 420, { steps: 10 })
+    await phone.mouse.up()
+
+    await expect(phone.getByText('2 / 2')).toBeVisible()
+  })
+
+  test('zooms on a double tap', async ({ phone }) => {
+    await getPhoto(phone).dblclick({ delay: 30 })
+
+    await expect.poll(async () => (await getPhoto(phone).boundingBox()).width).toBe(390 * 2.5)
+  })
 })

@@ -3,17 +3,17 @@ from flask import Response
 
 from gustline.accounts.authentication import allow_anonymous, get_current_user
 from gustline.billing.service import require_premium
-from gustline.clock import get_now
+from gustline.forecasts.local import compute_local_forecast
 from gustline.forecasts.ranking import rank_spots
 from gustline.forecasts.schemas import (
     BestWindQuery,
     BestWindRanking,
-    PointForecast,
+    LocalForecast,
     SpotForecast,
     WindMap,
     WindMapQuery,
 )
-from gustline.forecasts.service import FORECAST_HOUR_COUNT, compute_point_forecast, compute_spot_forecast, list_hours
+from gustline.forecasts.service import compute_spot_forecast
 from gustline.forecasts.wind_map import build_wind_map, render_wind_map_image
 from gustline.geography import Position
 from gustline.spots.service import load_spot
@@ -23,9 +23,9 @@ blueprint = APIBlueprint("forecasts", __name__, url_prefix="/api")
 
 @blueprint.get("/forecast")
 @blueprint.input(Position, location="query")
-@blueprint.output(PointForecast)
-def get_point_forecast(query_data: Position) -> PointForecast:
-    return compute_point_forecast(query_data, list_hours(get_now(), FORECAST_HOUR_COUNT))
+@blueprint.output(LocalForecast)
+def get_local_forecast(query_data: Position) -> LocalForecast:
+    return compute_local_forecast(query_data, time_zone=get_current_user().time_zone)
 
 
 @blueprint.get("/spots/<spot_id>/forecast")

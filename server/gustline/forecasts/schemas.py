@@ -24,10 +24,13 @@ class ForecastHour(ApiModel):
     is_daylight: bool
 
 
-class SpotForecastHour(ForecastHour):
-    # In the spot's time zone.
+class LocalForecastHour(ForecastHour):
+    # In the spot's time zone or, without a spot, in the rider's.
     local_date: date
     local_hour: int
+
+
+class SpotForecastHour(LocalForecastHour):
     # In daylight, in an open period, and within the spot's ideal speeds and directions.
     is_good: bool
 
@@ -37,6 +40,11 @@ class PointForecast(ApiModel):
 
     sources: list[ForecastSource]
     hours: list[ForecastHour]
+
+
+class LocalForecast(ApiModel):
+    sources: list[ForecastSource]
+    hours: list[LocalForecastHour]
 
 
 class SpotForecast(ApiModel):

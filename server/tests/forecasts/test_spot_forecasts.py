@@ -11,6 +11,7 @@ from gustline.forecasts.suitability import is_daylight, is_direction_ideal
 from gustline.forecasts.tiles import GridGeometry
 from tests.support.clock import START_AT
 from tests.support.forecasts import store_uniform_wind
+from tests.support.riders import create_rider
 from tests.support.spots import create_spot
 
 pytestmark = pytest.mark.usefixtures("clock")
@@ -48,6 +49,15 @@ def test_fresh_model_is_preferred_to_a_stale_finer_one(app, rider):
     store_uniform_wind(app, 10)
 
     assert get_wind_kn(rider) == 10
+
+
+def test_local_forecast_has_the_dates_and_hours_of_the_riders_time_zone(app):
+    store_uniform_wind(app, 20)
+    rider = create_rider(app, time_zone="Pacific/Auckland")
+
+    hour = rider.get("/api/forecast?lat=36&lon=-5.6").json["hours"][0]
+
+    assert (hour["localDate"], hour["localHour"]) == ("2026-07-16", 0)
 
 
 def test_stale_run_is_labelled(app, rider):

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
 import { useServices } from '../../services/ServicesContext'
+import fieldLimits from '../../store/api/generated/fieldLimits.json'
 import { queueBugReport } from '../../store/bugReports/bugReportQueue'
 import { AppText, Button, Card, EmptyState, FormTextField, ListRow, Screen } from '../../ui'
 import { FormError, setFormError } from '../../ui/FormError'
 import { PhotoPicker } from '../../ui/media/PhotoPicker'
 import { useDiscardPrompt } from '../../ui/useDiscardPrompt'
 
-const MAX_SCREENSHOT_COUNT = 4
+const MAX_SCREENSHOT_COUNT = fieldLimits.BugReportRequest.screenshotIds.maxItems
 
 export function BugReportScreen({ navigation }) {
   const { t } = useTranslation()

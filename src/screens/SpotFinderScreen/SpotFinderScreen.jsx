@@ -8,9 +8,10 @@ import { IconButton, Screen, SegmentedControl, useStyles } from '../../ui'
 import { useLocatePhone } from '../../ui/useLocatePhone'
 import { useMyPosition } from '../../ui/useMyPosition'
 import { BestWind } from './components/BestWind'
+import { LocalForecast } from './components/LocalForecast'
 import { SpotSearch } from './components/SpotSearch'
 
-const MODES = ['search', 'bestWind']
+const COMPONENTS_BY_MODE = { search: SpotSearch, bestWind: BestWind, forecast: LocalForecast }
 
 export function SpotFinderScreen({ route }) {
   const { t } = useTranslation()
@@ -24,6 +25,7 @@ export function SpotFinderScreen({ route }) {
     failureMessage: t('explore.locateFailed'),
   })
   const origin = position ? roundToNeighborhood(position) : home
+  const Content = COMPONENTS_BY_MODE[mode]
 
   return (
     <Screen
@@ -36,12 +38,12 @@ export function SpotFinderScreen({ route }) {
     >
       <SegmentedControl
         label={t('finder.title')}
-        options={MODES.map((value) => ({ value, label: t(`finder.modes.${value}`) }))}
+        options={Object.keys(COMPONENTS_BY_MODE).map((value) => ({ value, label: t(`finder.modes.${value}`) }))}
         value={mode}
         onChange={(newMode) => navigation.setParams({ mode: newMode })}
         style={styles.modes}
       />
-      {mode === 'search' ? <SpotSearch origin={origin} /> : <BestWind origin={origin} onLocate={locatePhone} />}
+      <Content origin={origin} onLocate={locatePhone} />
       {disclosureSheet}
     </Screen>
   )

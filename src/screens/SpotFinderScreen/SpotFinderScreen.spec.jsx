@@ -5,6 +5,7 @@ import { chooseFilter, pressButton, pressByRole } from '../../../dev/test/pressC
 import { recordRequests } from '../../../dev/test/recordRequests'
 import { renderApp } from '../../../dev/test/renderApp'
 import { TEST_USER } from '../../../dev/test/testRuntime'
+import { TEST_FORECAST } from '../../../dev/test/testSpots'
 import { navigationRef } from '../../navigation/RootNavigator'
 import { spotCacheApi } from '../../store/spots/spotCacheApi'
 
@@ -94,5 +95,24 @@ describe('best wind', () => {
     api.respond('get', '/api/best-wind', { sources: [], items: [] })
     await pressButton('Try again')
     expect(await screen.findByText('No spots nearby')).toBeVisible()
+  })
+})
+
+describe('the local forecast', () => {
+  it('is that of the home region', async () => {
+    const requests = recordRequests(api, '/api/forecast', TEST_FORECAST)
+    await renderFinder({ mode: 'forecast' })
+    expect(await screen.findByLabelText(/^14:00, 24 kn/)).toBeVisible()
+    expect(requests).toEqual([{ lat: '36.05', lon: '-5.65' }])
+  })
+
+  it('asks for a position when there is no home region', async () => {
+    await renderFinder({ mode: 'forecast', user: { homeLat: null, homeLon: null } })
+    expect(await screen.findByText('Where do you ride?')).toBeVisible()
+  })
+
+  it('offers a retry after a failure', async () => {
+    await renderFinder({ mode: 'forecast' })
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeVisible()
   })
 })

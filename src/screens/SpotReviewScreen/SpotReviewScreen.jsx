@@ -3,6 +3,7 @@ import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
+import fieldLimits from '../../store/api/generated/fieldLimits.json'
 import { useDeleteReviewMutation, useSaveReviewMutation } from '../../store/spots/spotsApi'
 import { AppText, Button, Card, ConfirmSheet, FormTextField, IconButton, Screen, useToast } from '../../ui'
 import { FormError, setFormError } from '../../ui/FormError'
@@ -10,7 +11,7 @@ import { PhotoPicker } from '../../ui/media/PhotoPicker'
 import { RatingInput } from '../../ui/spots/RatingStars'
 import { useDiscardPrompt } from '../../ui/useDiscardPrompt'
 
-const MAX_PHOTO_COUNT = 6
+const MAX_PHOTO_COUNT = fieldLimits.ReviewRequest.photoIds.maxItems
 
 /** Adds the rider's review of a spot, or edits `review`, their existing one. */
 export function SpotReviewScreen({ navigation, route }) {

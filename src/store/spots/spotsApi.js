@@ -5,6 +5,7 @@ import { storeForOfflineUse } from '../api/storedResponses'
 const spotsApi = api
   .enhanceEndpoints({
     endpoints: {
+      getLocalForecast: storeForOfflineUse,
       getSpot: storeForOfflineUse,
       getSpotForecast: storeForOfflineUse,
       getReviewSummary: storeForOfflineUse,
@@ -30,6 +31,7 @@ const spotsApi = api
 export const {
   useDeleteReviewMutation,
   useDeleteSpotAlertMutation,
+  useGetLocalForecastQuery,
   useGetReviewSummaryQuery,
   useGetSpotForecastQuery,
   useGetSpotQuery,

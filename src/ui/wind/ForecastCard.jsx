@@ -9,8 +9,8 @@ import { useNow } from '../useNow'
 import { ForecastTable } from './ForecastTable'
 import { SourceNote } from './SourceNote'
 
-/** A spot's forecast, one day at a time. */
-export function ForecastCard({ forecast, timeZone }) {
+/** A forecast, one day at a time. `isForSpot` adds the legend of the hours that suit the spot. */
+export function ForecastCard({ forecast, timeZone, isForSpot }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const { formatWeekday, formatWind } = useFormatters()
@@ -52,12 +52,14 @@ export function ForecastCard({ forecast, timeZone }) {
       </ScrollView>
       <ForecastTable key={selectedDay.date} hours={selectedDay.hours} timeZone={timeZone} />
       <View style={styles.footer}>
-        <View style={styles.legend}>
-          <View style={styles.goodMark} />
-          <AppText variant="footnote" color="textSecondary">
-            {t('wind.suitsSpot')}
-          </AppText>
-        </View>
+        {isForSpot && (
+          <View style={styles.legend}>
+            <View style={styles.goodMark} />
+            <AppText variant="footnote" color="textSecondary">
+              {t('wind.suitsSpot')}
+            </AppText>
+          </View>
+        )}
         <SourceNote sources={forecast.sources} />
       </View>
     </Card>

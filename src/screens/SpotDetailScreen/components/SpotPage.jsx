@@ -9,6 +9,7 @@ import { MapPageLayout } from '../../../ui/map/MapPageLayout'
 import { PhotoStrip } from '../../../ui/media/PhotoStrip'
 import { useRefreshControl } from '../../../ui/useRefreshControl'
 import { ForecastCard } from '../../../ui/wind/ForecastCard'
+import { StationsCard } from '../../../ui/wind/StationsCard'
 import { useWeatherQueryOptions } from '../../../ui/wind/useWeatherQueryOptions'
 import { GuideCard, HazardsBanner } from './GuideCard'
 import { LoadFailureBanner } from './LoadFailureBanner'
@@ -17,7 +18,6 @@ import { SessionsSection } from './SessionsSection'
 import { SpotActions } from './SpotActions'
 import { SpotHeading } from './SpotHeading'
 import { SpotMap } from './SpotMap'
-import { StationsCard } from './StationsCard'
 import { TideCard } from './TideCard'
 import { WindNowCard } from './WindNowCard'
 
@@ -47,7 +47,7 @@ export function SpotPage({ spot, spotQuery }) {
         <WindNowCard spot={spot} forecast={forecast} stations={stations?.items ?? []} />
       )}
       <RidingNowCard spotId={spot.id} />
-      {forecast && <ForecastCard forecast={forecast} timeZone={spot.timeZone} />}
+      {forecast && <ForecastCard isForSpot forecast={forecast} timeZone={spot.timeZone} />}
       {spot.hasTide && <TideCard spot={spot} />}
       <HazardsBanner hazards={spot.hazards} />
       <GuideCard spot={spot} />

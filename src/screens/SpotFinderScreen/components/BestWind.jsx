@@ -1,14 +1,14 @@
-import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { useListBestWindQuery } from '../../../store/api/generated/api'
-import { AppText, Button, EmptyState, ErrorState, FilterChip, Skeleton, useStyles } from '../../../ui'
+import { AppText, ErrorState, FilterChip, Skeleton, useStyles } from '../../../ui'
 import { useFormatters } from '../../../ui/useFormatters'
 import { useRefreshControl } from '../../../ui/useRefreshControl'
 import { SourceNote } from '../../../ui/wind/SourceNote'
 import { useWeatherQueryOptions } from '../../../ui/wind/useWeatherQueryOptions'
 import { useSearchRadius } from '../useSearchRadius'
+import { NoOriginState } from './NoOriginState'
 import { RankedSpotCard } from './RankedSpotCard'
 import { ResultList } from './ResultList'
 import { WidenSearchState } from './WidenSearchState'
@@ -19,7 +19,6 @@ const HALF_EQUATOR_KM = 20_040
 export function BestWind({ origin, onLocate }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const navigation = useNavigation()
   const { formatWind } = useFormatters()
   const radius = useSearchRadius({ origin, initialRadius: INITIAL_RADIUS })
   const query = useListBestWindQuery(
@@ -43,20 +42,7 @@ export function BestWind({ origin, onLocate }) {
       )
     }
     if (radius.maxDistanceKm) return <WidenSearchState radius={radius} />
-    return (
-      <EmptyState
-        icon="weather-windy"
-        title={t('finder.bestWind.noOriginTitle')}
-        message={t('finder.bestWind.noOrigin')}
-      >
-        <Button icon="crosshairs-gps" label={t('finder.locate')} onPress={onLocate} />
-        <Button
-          variant="secondary"
-          label={t('finder.bestWind.chooseHome')}
-          onPress={() => navigation.navigate('HomeRegion')}
-        />
-      </EmptyState>
-    )
+    return <NoOriginState onLocate={onLocate} />
   }
 
   return (

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { getAverageWind, isReadingStale } from '../../../domain/wind/wind'
-import { AppText, Card, ListRow } from '../../../ui'
-import { useFormatters } from '../../../ui/useFormatters'
-import { useNow } from '../../../ui/useNow'
-import { WindPill } from '../../../ui/wind/WindPill'
+import { getAverageWind, isReadingStale } from '../../domain/wind/wind'
+import { AppText, Card, ListRow } from '..'
+import { useFormatters } from '../useFormatters'
+import { useNow } from '../useNow'
+import { WindPill } from './WindPill'
 
 export function StationsCard({ stations }) {
   const { t } = useTranslation()
