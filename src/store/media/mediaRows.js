@@ -19,7 +19,7 @@ export const mediaMigration = {
     `CREATE TABLE media (
       user_id TEXT NOT NULL, id TEXT NOT NULL, kind TEXT NOT NULL,
       width INTEGER NOT NULL, height INTEGER NOT NULL, duration_sec REAL,
-      file_name TEXT, mime_type TEXT, byte_count INTEGER, rejection_code TEXT,
+      file_name TEXT, mime_type TEXT, byte_count INTEGER, rejection_code TEXT, draft_id TEXT,
       file_path TEXT, thumbnail_path TEXT,
       PRIMARY KEY (user_id, id)
     )`,
@@ -42,22 +42,27 @@ function locateFiles({ config, fileSystem }, row) {
   return { state: 'pending', uri, thumbnailUri: row.kind === 'photo' ? uri : null }
 }
 
-/** Smallest first, so that a video on a weak signal does not block photos. */
+/**
+ * Smallest first, so that a video on a weak signal does not block photos. The photos of a draft wait for its save,
+ * since the server deletes a file that nothing uses.
+ */
 export function listPendingUploads({ services, userId }) {
   return services.database.query(
     `SELECT id, kind, file_name AS fileName, mime_type AS mimeType FROM media
-     WHERE user_id = ? AND file_name IS NOT NULL ORDER BY byte_count`,
+     WHERE user_id = ? AND file_name IS NOT NULL
+       AND NOT EXISTS (SELECT 1 FROM sessions WHERE sessions.id = draft_id AND state <> 'saved')
+     ORDER BY byte_count`,
     [userId],
   )
 }
 
 export function insertPendingUpload({ services, userId }, upload) {
-  const { id, kind, width, height, durationSec, fileName, mimeType, byteCount } = upload
+  const { id, kind, width, height, durationSec, fileName, mimeType, byteCount, draftId = null } = upload
   return services.database.executeBatch([
     [
-      `INSERT INTO media (user_id, id, kind, width, height, duration_sec, file_name, mime_type, byte_count)
-       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-      [userId, id, kind, width, height, durationSec, fileName, mimeType, byteCount],
+      `INSERT INTO media (user_id, id, kind, width, height, duration_sec, file_name, mime_type, byte_count, draft_id)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      [userId, id, kind, width, height, durationSec, fileName, mimeType, byteCount, draftId],
     ],
   ])
 }

@@ -6,6 +6,7 @@ import { requestApi } from '../api/requestApi'
 import { isRetryableError } from '../api/sendApiRequest'
 import { selectUserId, signedIn } from '../auth/authSlice'
 import { matchRealtimeEvent, realtimeConnected } from '../realtime/realtimeActions'
+import { sessionsApi } from '../sessions/sessionsApi'
 import { createRetryLoop } from '../sync/createRetryLoop'
 import { toastShown } from '../toast/toastSlice'
 import { mediaApi } from './mediaApi'
@@ -34,8 +35,9 @@ export const uploadSettled = createAction('media/uploadSettled')
  * Stores a picked file and queues its upload. Resolves to its id, or to null after showing why it was rejected.
  *
  * @param {import('../../services/interfaces/storage').PickedMedia} picked
+ * @param {{ draftId?: string }} [options] The unsaved session for which it was picked.
  */
-export function queueUpload(picked) {
+export function queueUpload(picked, { draftId } = {}) {
   return async (dispatch, getState, { services, i18n }) => {
     const showRefusal = (code) => {
       dispatch(toastShown(describeError(i18n.t, { code })))
@@ -48,8 +50,9 @@ export function queueUpload(picked) {
     const fileName = `${id}.${RULES_BY_KIND[picked.kind].extension}`
     try {
       await services.fileSystem.storeFile(picked.uri, fileName)
-      await insertPendingUpload({ services, userId: selectUserId(getState()) }, { ...picked, id, fileName })
+      await insertPendingUpload({ services, userId: selectUserId(getState()) }, { ...picked, id, fileName, draftId })
     } catch {
+      await services.fileSystem.deleteStoredFile(fileName).catch(() => {})
       return showRefusal('storage')
     }
     dispatch(uploadQueued())
@@ -72,6 +75,8 @@ export function startMediaUploads() {
       shownErrorCodes.clear()
       wake()
     })
+    const { saveSession, deleteSession } = sessionsApi.endpoints
+    listenToAction(isAnyOf(saveSession.matchFulfilled, deleteSession.matchFulfilled), wake)
     listenToAction(uploadRejected.match, ({ payload: error }) => {
       if (!shownErrorCodes.has(error.code)) dispatch(toastShown(describeError(i18n.t, error)))
       shownErrorCodes.add(error.code)

@@ -2,9 +2,13 @@ import { addListener } from '@reduxjs/toolkit'
 import { waitFor } from '@testing-library/react-native'
 import { HttpResponse } from 'msw'
 
+import { createFakeFileSystem } from '../../../dev/fakes/fakeStorage'
 import { setUpMockApi } from '../../../dev/test/mockApi'
 import { buildPickedPhoto, respondToUpload } from '../../../dev/test/testMedia'
+import { startTestRide } from '../../../dev/test/testRide'
 import { startTestRuntime, TEST_USER } from '../../../dev/test/testRuntime'
+import { runSessionMutation } from '../../../dev/test/testSessions'
+import { finishRecording } from '../recording/recordingThunks'
 import { selectToastMessage, toastShown } from '../toast/toastSlice'
 import { readMedia } from './mediaRows'
 import { queueUpload } from './mediaUploads'
@@ -84,4 +88,37 @@ test.each([
   const { store } = await startTestRuntime()
   expect(await store.dispatch(queueUpload(buildPickedPhoto(changes)))).toBeNull()
   expect(selectToastMessage(store.getState())).toBe(expectedMessage)
+})
+
+test('a photo that cannot be queued on a full disk is told, and leaves no file', async () => {
+  const entries = new Map()
+  const { store, services } = await startTestRuntime({ services: { fileSystem: createFakeFileSystem({ entries }) } })
+  services.database.setDiskFull(true)
+  await store.dispatch(queueUpload(buildPickedPhoto()))
+  expect(selectToastMessage(store.getState())).toMatch(/could not save/)
+  expect(entries.size).toBe(0)
+})
+
+describe('a photo of a draft', () => {
+  async function queueDraftPhoto() {
+    mockApi.respond('put', '/api/media/:id', respondToUpload)
+    const runtime = await startTestRide()
+    const draftId = await runtime.store.dispatch(finishRecording())
+    const id = await runtime.store.dispatch(queueUpload(buildPickedPhoto(), { draftId }))
+    // It is larger, so the queue reaches it after the draft's photo.
+    const laterId = await runtime.store.dispatch(queueUpload(buildPickedPhoto({ byteCount: 4 })))
+    await waitForState(runtime, laterId, 'uploaded')
+    return { runtime, draftId, id }
+  }
+
+  test('stays on the phone, where no cleanup of unused files removes it', async () => {
+    const { runtime, id } = await queueDraftPhoto()
+    expect(await readOwnMedia(runtime, id)).toMatchObject({ state: 'pending' })
+  })
+
+  test('is uploaded once the draft is saved', async () => {
+    const { runtime, draftId, id } = await queueDraftPhoto()
+    await runSessionMutation(runtime.store, 'saveSession', { id: draftId, photoIds: [id] })
+    await waitFor(async () => expect(await readOwnMedia(runtime, id)).toMatchObject({ state: 'uploaded' }))
+  })
 })

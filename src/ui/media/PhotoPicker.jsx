@@ -13,7 +13,7 @@ import { usePickMedia } from './usePickMedia'
 const TILE_SIZE = 92
 
 /** A form field for up to `maxCount` photos. A picked photo is already stored and queued when `onChange` names it. */
-export function PhotoPicker({ photoIds, onChange, maxCount = 10, label, isLibraryOnly }) {
+export function PhotoPicker({ photoIds, onChange, maxCount = 10, label, isLibraryOnly, draftId }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const styles = useStyles(createStyles)
@@ -22,6 +22,7 @@ export function PhotoPicker({ photoIds, onChange, maxCount = 10, label, isLibrar
     title: addLabel,
     maxCount: maxCount - photoIds.length,
     isLibraryOnly,
+    draftId,
     onPicked: (addedIds) => onChange([...photoIds, ...addedIds]),
   })
   return (

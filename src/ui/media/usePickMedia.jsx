@@ -10,8 +10,9 @@ import { useToast } from '../useToast'
 /**
  * `pickMedia` offers the camera and the library in `sourceSheet`, which the caller renders under `title`. With
  * `isLibraryOnly` it opens the library at once. `onPicked` receives the ids of the files, already queued for upload.
+ * With `draftId`, the upload waits until that session is saved.
  */
-export function usePickMedia({ title, maxCount = 1, allowsVideo = false, isLibraryOnly = false, onPicked }) {
+export function usePickMedia({ title, maxCount = 1, allowsVideo = false, isLibraryOnly = false, draftId, onPicked }) {
   const { t } = useTranslation()
   const { mediaPicker } = useServices()
   const dispatch = useDispatch()
@@ -24,7 +25,7 @@ export function usePickMedia({ title, maxCount = 1, allowsVideo = false, isLibra
     const mediaIds = []
     try {
       for (const file of await pendingFiles) {
-        const mediaId = await dispatch(queueUpload(file))
+        const mediaId = await dispatch(queueUpload(file, { draftId }))
         if (mediaId) mediaIds.push(mediaId)
       }
     } catch {

@@ -34,7 +34,7 @@ export function listChangedFields(values, defaultValues) {
 }
 
 /** A session's title, spot, visibility and photos, in a react-hook-form. Spots near `position` are listed first. */
-export function SessionDetailsFields({ control, position, titlePlaceholder }) {
+export function SessionDetailsFields({ control, position, titlePlaceholder, draftId }) {
   const { t } = useTranslation()
   const [isPickingSpot, setIsPickingSpot] = useState(false)
   const spot = useController({ control, name: 'spot' }).field
@@ -64,7 +64,7 @@ export function SessionDetailsFields({ control, position, titlePlaceholder }) {
         />
         <VisibilityRow value={visibility.value} onChange={visibility.onChange} />
       </Card>
-      <PhotoPicker photoIds={photoIds.value} onChange={photoIds.onChange} />
+      <PhotoPicker photoIds={photoIds.value} onChange={photoIds.onChange} draftId={draftId} />
       <SpotPickerSheet
         isVisible={isPickingSpot}
         position={position}

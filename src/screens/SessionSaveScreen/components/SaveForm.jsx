@@ -69,7 +69,12 @@ export function SaveForm({ session, track, suggestedSpot }) {
           onChange={setIsTrimmed}
         />
       )}
-      <SessionDetailsFields control={control} position={track.points[0]} titlePlaceholder={t(`sports.${sport.id}`)} />
+      <SessionDetailsFields
+        control={control}
+        draftId={session.id}
+        position={track.points[0]}
+        titlePlaceholder={t(`sports.${sport.id}`)}
+      />
       <View style={styles.actions}>
         {!isRecordingAnotherRide && (
           <Button
