@@ -13,10 +13,11 @@ from gustline.comments.models import Comment, Like
 from gustline.comments.reactions import count_reactions
 from gustline.comments.schemas import CommentPage, CommentResponse, Reactions
 from gustline.database import get_db
-from gustline.errors import NotFoundError
+from gustline.errors import ConflictError, NotFoundError
 from gustline.notifications.models import Notification
 from gustline.notifications.service import notify_user
 from gustline.pagination import build_next_cursor, is_after_cursor
+from gustline.reservations.service import reserve_ids
 from gustline.schemas import RiderSummary
 from gustline.sessions.models import SportSession
 from gustline.translation import load_translations
@@ -76,6 +77,9 @@ def list_comments(*, viewer: User, session_id: UUID, cursor: str | None) -> Comm
 
 def add_comment(*, user: User, session_id: UUID, comment_id: UUID, text: str) -> Reactions:
     session = _lock_visible_session(user, session_id)
+    # A moderation case outlasts its comment, and would pass to another user's comment with the same id.
+    if not reserve_ids(user_id=user.id, ids=[comment_id]):
+        raise ConflictError("message_id_taken", "That message could not be sent. Write it again.")
     statement = insert(Comment).values(id=comment_id, session_id=session_id, user_id=user.id, text=text)
     is_new = get_db().scalar(statement.on_conflict_do_nothing().returning(Comment.id)) is not None
     if is_new and session.user_id != user.id:

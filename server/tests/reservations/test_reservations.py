@@ -9,6 +9,7 @@ from gustline.clock import get_now
 from gustline.database import open_transaction
 from gustline.live.jobs import purge_live_rides
 from gustline.reservations.service import reserve_ids
+from tests.support.comments import add_comment, list_comment_texts
 from tests.support.live import SharedRide
 from tests.support.media import encode_image, send_upload, upload_photo
 from tests.support.messages import open_direct_conversation
@@ -149,6 +150,16 @@ def test_message_id_cannot_be_reused(rider, stranger):
     rider.put(path, json={"text": "Wind is up"})
 
     assert stranger.put(path, json={"text": "No wind"}).json["code"] == "message_id_taken"
+
+
+def test_id_of_a_deleted_comment_cannot_be_reused(rider, stranger):
+    session = create_session(rider)
+    comment_id = add_comment(rider, session)
+    rider.delete(f"/api/comments/{comment_id}")
+
+    stranger.post(f"/api/sessions/{session['id']}/comments", json={"id": comment_id, "text": "Spam"})
+
+    assert list_comment_texts(rider, session) == []
 
 
 def test_reported_message_with_the_id_of_a_private_session_reveals_none_of_its_photos(app, rider, stranger, moderator):
