@@ -10,6 +10,8 @@ worker_class = "gevent"
 worker_connections = 10_000
 # gunicorn's access log would hold the tokens in tracking links and station uploads; the application logs requests.
 accesslog = None
+# gunicorn would otherwise open a control socket in the user's home directory, at one path for every server.
+control_socket_disable = True
 
 
 def post_worker_init(_worker: object) -> None:

@@ -1,7 +1,9 @@
 """The production entry point as docs/server.md runs it: two API processes, the job process and an SMTP server."""
 
 import re
+import shutil
 import subprocess
+import sys
 from contextlib import closing
 from types import SimpleNamespace
 from uuid import uuid4
@@ -51,6 +53,12 @@ def deployment(tmp_path_factory):
 def sign_up(server):
     details = {"email": f"{uuid4().hex}@example.com", "password": "twelve metre kite", "displayName": "Léa"}
     return HttpClient(server, HttpClient(server).post("/api/auth/sign-up", json=details).json)
+
+
+def test_development_package_cannot_be_imported(deployment):
+    result = subprocess.run([sys.executable, "-c", "import dev"], cwd=deployment.directory, capture_output=True)
+
+    assert b"ModuleNotFoundError" in result.stderr
 
 
 def test_link_mailed_by_the_job_process_creates_an_account(deployment):
@@ -107,9 +115,10 @@ def restoration(deployment):
     rider, friend = sign_up(deployment.server), sign_up(deployment.server)
     session = create_session(rider)
     send_message(rider, open_direct_conversation(rider, friend), "Wind is up 🪁")
-    rider.put(f"/api/media/{uuid4()}?kind=photo", files={"file": encode_image()})
+    photo = rider.put(f"/api/media/{uuid4()}?kind=photo", files={"file": encode_image()}).json
     SharedRide(rider).report()
     source_url, dump_path = deployment.settings.database_url, deployment.directory / "gustline.dump"
+    media_directory = shutil.copytree(deployment.directory / "var/media", deployment.directory / "restored-media")
     import_feature_modules("models")
     with open_empty_database() as restored_url:
         subprocess.run(["pg_dump", "--format=custom", f"--file={dump_path}", source_url], check=True)
@@ -117,11 +126,14 @@ def restoration(deployment):
             ["pg_restore", "--no-owner", "--single-transaction", f"--dbname={restored_url}", dump_path], check=True
         )
         yield SimpleNamespace(
-            settings=deployment.settings.model_copy(update={"database_url": restored_url}),
+            settings=deployment.settings.model_copy(
+                update={"database_url": restored_url, "media_directory": media_directory}
+            ),
             source_rows=read_rows_by_table(source_url),
             restored_rows=read_rows_by_table(restored_url),
             rider=rider,
             session=session,
+            photo=photo,
         )
 
 
@@ -136,3 +148,4 @@ def test_restored_database_serves_a_rider_who_was_signed_in(deployment, restorat
 
         assert rider.get("/api/session-changes").json["sessions"] == [restoration.session]
         assert rider.get("/api/spots?text=tarifa&lat=36&lon=-5.6").json["items"]
+        assert rider.get(restoration.photo["filePath"]).mimetype == "image/jpeg"
