@@ -8,6 +8,7 @@ from uuid import UUID
 
 from gevent import get_hub, monkey
 from gevent.lock import BoundedSemaphore
+from gevent.util import wrap_errors
 from sqlalchemy import delete, select
 from werkzeug.datastructures import FileStorage
 
@@ -100,7 +101,17 @@ def _convert_upload(upload: FileStorage, *, kind: MediaKind, output_directory: P
         if kind == "video":
             return convert_video(source_path, output_directory)
         if monkey.is_module_patched("threading"):
-            # Under gevent, decoding on the request's greenlet would stall every socket of the process.
-            with _photo_decoding_semaphore:
-                return get_hub().threadpool.apply(convert_photo, (source_path, output_directory))
+            return _convert_photo_in_thread(source_path, output_directory)
         return convert_photo(source_path, output_directory)
+
+
+def _convert_photo_in_thread(source_path: Path, output_directory: Path) -> ConvertedMedia:
+    """Under gevent, decoding on the request's greenlet would stall every socket of the process."""
+    with _photo_decoding_semaphore:
+        # The pool prints a traceback for each exception, so a refusal comes back as a value.
+        result: ConvertedMedia | ApiError = get_hub().threadpool.apply(
+            wrap_errors((ApiError,), convert_photo), (source_path, output_directory)
+        )
+    if isinstance(result, ApiError):
+        raise result
+    return result

@@ -48,6 +48,16 @@ def build_message(name, values, *, step_hours=0, run_at=START_AT, lats=GLOBAL_LA
     return content
 
 
+def claim_grid_size(content, *, column_count, row_count):
+    """Return the message with another Ni and Nj in its header, and its few values unchanged."""
+    message = eccodes.codes_new_from_message(content)
+    eccodes.codes_set(message, "Ni", column_count)
+    eccodes.codes_set(message, "Nj", row_count)
+    changed_content = eccodes.codes_get_message(message)
+    eccodes.codes_release(message)
+    return changed_content
+
+
 def build_wind(u, v=0, **options):
     return build_message("u", u, **options) + build_message("v", v, **options)
 
@@ -163,8 +173,9 @@ def test_newer_run_replaces_every_step_of_the_previous_one(rider, import_files):
         (build_message("u", 7, step_hours=3), "file1.grib2: no file has the v wind component"),
         (build_wind(500, step_hours=3), "file1.grib2: u has values beyond"),
         (build_wind(7, run_at=START_AT + timedelta(hours=6)), "file1.grib2: its run time differs"),
+        (claim_grid_size(build_message("u", 7), column_count=6001, row_count=5000), "the grid is 6001 x 5000"),
     ],
-    ids=["empty", "web page", "truncated", "missing component", "wrong unit", "two runs"],
+    ids=["empty", "web page", "truncated", "missing component", "wrong unit", "two runs", "too many points"],
 )
 def test_bad_file_is_refused_by_name_and_leaves_the_stored_run(rider, import_files, content, expected_message):
     import_files(build_wind(5))

@@ -1,47 +1,24 @@
 """Input past a limit is refused by a gunicorn process whose memory is capped."""
 
 import json
-import re
-import resource
 import struct
-import sys
 import zlib
 from http.client import HTTPConnection
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
-import requests
 from PIL import Image
+from wsproto.frame_protocol import CloseReason
 
 from dev.gunicorn_server import run_gunicorn
+from tests.release.capped_server import TIMEOUT_SEC, send_request
 from tests.support.long_tracks import create_repeating_session
 from tests.support.media import encode_image, encode_video
 from tests.support.riders import create_rider
 from tests.support.sessions import build_points, describe_track
-
-pytestmark = pytest.mark.skipif(sys.platform != "linux", reason="prlimit and /proc are specific to Linux")
+from tests.support.sockets import RiderSocket
 
 MEGABYTE = 1024 * 1024
-MEMORY_HEADROOM_BYTES = 150 * MEGABYTE
-TIMEOUT_SEC = 30
-
-
-@pytest.fixture(scope="module")
-def server(shared_app, tmp_path_factory):
-    settings = shared_app.extensions["settings"].model_copy(
-        update={"media_directory": tmp_path_factory.mktemp("media")}
-    )
-    with run_gunicorn(settings) as server:
-        worker_pid = int(Path(f"/proc/{server.process.pid}/task/{server.process.pid}/children").read_text())
-        used_bytes = int(re.search(r"VmData:\s+(\d+) kB", Path(f"/proc/{worker_pid}/status").read_text())[1]) * 1024
-        resource.prlimit(worker_pid, resource.RLIMIT_DATA, (used_bytes + MEMORY_HEADROOM_BYTES,) * 2)
-        yield server
-
-
-def send_request(server, rider, method, path, **options):
-    headers = {"Authorization": f"Bearer {rider.issue_token()}", **options.pop("headers", {})}
-    return requests.request(method, server.url + path, headers=headers, timeout=TIMEOUT_SEC, **options)
 
 
 def build_creation(**track_fields):
@@ -122,6 +99,16 @@ def test_track_of_the_most_points_downloads_under_the_cap(app, server, rider, is
     assert (len(response.json()["points"]["lat"]) < 1_000_000) == is_masked
 
 
+def test_batch_index_past_the_most_points_is_refused(server, rider):
+    path = f"/api/sessions/{uuid4()}/tracks/{uuid4()}/batches/1001"
+
+    assert send_request(server, rider, "PUT", path, json=build_points(1)).status_code == 404
+
+
+def test_oversized_socket_frame_closes_the_socket(server):
+    assert RiderSocket(server.port, "a" * 4097).wait_for_close_code() == CloseReason.MESSAGE_TOO_BIG
+
+
 def test_deeply_nested_json_is_refused(server, rider):
     assert send_request(server, rider, "PATCH", "/api/me", data="[" * 1_000_000).json()["code"] == "bad_request"
 
@@ -132,6 +119,8 @@ def test_deeply_nested_json_is_refused(server, rider):
         ("photo", lambda _: encode_png_claiming_size(8000, 8000), "photo_too_many_pixels"),
         ("photo", lambda _: encode_png_claiming_size(100_000, 100_000), "photo_too_many_pixels"),
         ("photo", lambda _: encode_image(Image.new("L", (8000, 8000))), "photo_too_many_pixels"),
+        ("photo", lambda _: encode_png_claiming_size(1, 52_000_000), "photo_too_many_pixels"),
+        ("photo", lambda _: encode_image(Image.new("L", (4001, 4000)), progressive=True), "photo_too_many_pixels"),
         ("video", lambda directory: encode_video(directory, duration_sec=120, an=None), "video_too_long"),
         ("video", lambda directory: encode_video(directory, s="4200x2400", vframes=1), "video_too_many_pixels"),
     ],
@@ -142,3 +131,11 @@ def test_oversized_media_is_refused(server, rider, tmp_path, kind, create_conten
     response = send_request(server, rider, "PUT", f"/api/media/{uuid4()}?kind={kind}", files=files)
 
     assert response.json()["code"] == expected_code
+
+
+def test_refused_photo_logs_no_traceback(settings, rider, capfd):
+    with run_gunicorn(settings) as server:
+        response = send_request(server, rider, "PUT", f"/api/media/{uuid4()}?kind=photo", files={"file": b"text"})
+
+    assert response.json()["code"] == "photo_unreadable"
+    assert "Traceback" not in capfd.readouterr().err
