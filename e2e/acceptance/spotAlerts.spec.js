@@ -3,10 +3,10 @@ import { expect, openScreen, test } from '../support/fixtures'
 import { pressButton } from '../support/pressButton'
 
 const FREE_SPOTS = [
-    ['los-lances', 'Los Lances'],
-    ['valdevaqueros', 'Valdevaqueros'],
-    ['balneario', 'Balneario'],
-  ]
+  ['los-lances', 'Los Lances'],
+  ['valdevaqueros', 'Valdevaqueros'],
+  ['balneario', 'Balneario'],
+]
 
 const getActiveBell = (phone) => phone.getByRole('button', { name: /^Alert from/ })
 

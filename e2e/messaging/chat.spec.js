@@ -18,7 +18,11 @@ async function openChat(phone, otherPhone) {
 async function openChatWithApiRider(phone, earlierTexts = []) {
   const [ana, ben] = [await signUpRider(phone), await createApiRider(phone, { displayName: 'Ben Holt' })]
   const conversationId = await openDirectConversation(ana, ben)
-  const sendAsBen = (texts) => sendMessages(conversationId, texts.map((text) => [ben, text]))
+  const sendAsBen = (texts) =>
+    sendMessages(
+      conversationId,
+      texts.map((text) => [ben, text]),
+    )
   await sendAsBen(earlierTexts)
   await openScreen(phone, 'Conversation', { conversationId })
   return { conversationId, sendAsBen }
