@@ -47,6 +47,6 @@ export function roundPosition({ lat, lon }, fractionDigitCount) {
 }
 
 /** Rounds to about 1 km, which is enough to search around `position` and does not reveal the rider's address. */
-export function roundToNeighborhood(position) {
+export function roundToKilometer(position) {
   return roundPosition(position, 2)
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { roundToNeighborhood } from '../../domain/geo'
+import { roundToKilometer } from '../../domain/geo'
 import { selectHomePosition } from '../../store/spots/spotDownloads'
 import { IconButton, Screen, SegmentedControl, useStyles } from '../../ui'
 import { useLocatePhone } from '../../ui/useLocatePhone'
@@ -24,7 +24,7 @@ export function SpotFinderScreen({ route }) {
     onLocated: setPosition,
     failureMessage: t('explore.locateFailed'),
   })
-  const origin = position ? roundToNeighborhood(position) : home
+  const origin = position ? roundToKilometer(position) : home
   const Content = COMPONENTS_BY_MODE[mode]
 
   return (

@@ -3,7 +3,7 @@ import { bugReportsMigration } from '../bugReports/bugReportQueue'
 import { mediaMigration } from '../media/mediaRows'
 import { messagesMigration } from '../messages/messagesMigration'
 import { sessionsMigration } from '../sessions/sessionsMigration'
-import { spotsMigration } from '../spots/spotsDb'
+import { spotsMigration } from '../spots/spotRows'
 import { statsMigration } from '../stats/statsQueries'
 import { keyValueMigration } from './keyValueStorage'
 

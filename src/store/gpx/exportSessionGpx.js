@@ -1,7 +1,7 @@
 import dayjs from 'dayjs'
 
 import { writeGpx } from '../../domain/gpx/writeGpx'
-import { selectUserId } from '../auth/authSlice'
+import { createLocalContext } from '../db/localApi'
 import { loadTrack } from '../sessions/loadTrack'
 import { createSessionError, requireSession } from '../sessions/sessionQueries'
 
@@ -10,7 +10,7 @@ export const GPX_MIME_TYPE = 'application/gpx+xml'
 /** Writes the GPX file of one of the rider's sessions, and resolves to its URI. */
 export function writeSessionGpx(sessionId) {
   return async (dispatch, getState, { services }) => {
-    const context = { services, database: services.database, userId: selectUserId(getState()), dispatch }
+    const context = createLocalContext({ services, dispatch, getState })
     const session = await requireSession(context, sessionId)
     if (session.pointCount === 0) throw createSessionError('gpx_no_trace', `session ${sessionId} has no points`)
     const track = await loadTrack(context, session)

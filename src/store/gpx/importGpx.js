@@ -6,11 +6,11 @@ import { assignTrackTimes, checkGpxByteCount, readGpx } from '../../domain/gpx/r
 import { getSport } from '../../domain/sports'
 import { runTaskInSlices } from '../../domain/tasks'
 import { buildTrackSummary } from '../../domain/track/summarizeTrack'
-import { selectUserId } from '../auth/authSlice'
+import { createLocalContext } from '../db/localApi'
 import { createSession } from '../sessions/sessionCreation'
 import { buildChangeTags, sessionsApi } from '../sessions/sessionsApi'
 import { downloadSpotsAround } from '../spots/spotDownloads'
-import { readSpots } from '../spots/spotsDb'
+import { readSpots } from '../spots/spotRows'
 import { MAX_SUGGESTION_DISTANCE_M } from '../spots/useNearestSpots'
 
 // Other apps round times to whole seconds, and coordinates to a few digits.
@@ -66,7 +66,7 @@ async function findNearestSpot(context, { lat, lon }) {
  */
 export function importGpx(gpx, { sportId, visibility, times, signal }) {
   return async (dispatch, getState, { services }) => {
-    const context = { services, database: services.database, userId: selectUserId(getState()), dispatch }
+    const context = createLocalContext({ services, dispatch, getState })
     const timedTrack = times ? assignTrackTimes(gpx.track, times) : gpx.track
     const track = { ...timedTrack, jumps: timedTrack.jumps.map((jump) => ({ ...jump, id: generateUuid() })) }
     const summary = await runTaskInSlices(buildTrackSummary(track, getSport(sportId)), { signal })

@@ -30,7 +30,7 @@ const OUTDATED_TAGS_BY_KIND = { follow: ['Social', 'Feed'], comment: ['Comments'
 const ARRIVAL_WINDOW_MS = MINUTE_MS
 
 /** Returns the newest of `notifications` and the unread ones just before it, oldest first. One event can announce several. */
-function listArrivals([newest, ...others]) {
+function listNewNotifications([newest, ...others]) {
   if (!newest) return []
   const windowStartT = Date.parse(newest.createdAt) - ARRIVAL_WINDOW_MS
   const recentOthers = others.filter(({ isRead, createdAt }) => !isRead && Date.parse(createdAt) >= windowStartT)
@@ -64,7 +64,7 @@ export function startNotifications() {
     async function handleNewNotification({ payload: event }) {
       invalidateTags(['Notifications'])
       const { data: inbox } = await dispatch(requestApi({ url: '/api/notifications' }))
-      for (const notification of listArrivals(inbox?.items ?? [])) {
+      for (const notification of listNewNotifications(inbox?.items ?? [])) {
         if (handledIds.has(notification.id)) continue
         handledIds.add(notification.id)
         reloadSubject(notification)

@@ -16,7 +16,7 @@ export function startRealtimeClient() {
     let connection = null
     let refusedToken
 
-    async function connect() {
+    async function ensureConnection() {
       if (connection) return true
       const token = await dispatch(getAccessToken({ refusedToken }))
       if (!token) return false
@@ -39,10 +39,10 @@ export function startRealtimeClient() {
       })
     }
 
-    const disconnect = () => connection?.close()
-    dispatch(addListener({ matcher: isAnyOf(signedIn, signedOut, tokenRevoked), effect: disconnect }))
-    services.networkStatus.onChange((isOnline) => isOnline || disconnect())
-    const loop = dispatch(createRetryLoop({ runAttempt: connect }))
+    const closeConnection = () => connection?.close()
+    dispatch(addListener({ matcher: isAnyOf(signedIn, signedOut, tokenRevoked), effect: closeConnection }))
+    services.networkStatus.onChange((isOnline) => isOnline || closeConnection())
+    const loop = dispatch(createRetryLoop({ runAttempt: ensureConnection }))
   }
 }
 

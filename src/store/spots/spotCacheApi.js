@@ -1,5 +1,5 @@
 import { localApi } from '../db/localApi'
-import { readSpots, writeSpots } from './spotsDb'
+import { readSpots, writeSpots } from './spotRows'
 
 export const spotCacheApi = localApi.enhanceEndpoints({ addTagTypes: ['CachedSpots'] }).injectEndpoints({
   endpoints: (build) => ({

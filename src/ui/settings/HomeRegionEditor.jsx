@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { roundToNeighborhood } from '../../domain/geo'
+import { roundToKilometer } from '../../domain/geo'
 import { describeError } from '../../i18n/describeError'
 import { useSearchSpotsQuery } from '../../store/api/generated/api'
 import { selectHomePosition } from '../../store/spots/spotDownloads'
@@ -24,7 +24,7 @@ export function HomeRegionEditor() {
   const [user, changeSettings] = useAccountSettings()
   const [text, setText] = useState('')
   const setHome = (position) => {
-    const { lat, lon } = roundToNeighborhood(position)
+    const { lat, lon } = roundToKilometer(position)
     changeSettings({ homeName: position.name ?? null, homeLat: lat, homeLon: lon })
     setText('')
   }

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { computeDistanceM, roundToNeighborhood } from '../../domain/geo'
+import { computeDistanceM, roundToKilometer } from '../../domain/geo'
 import { useSearchSpotsQuery } from '../../store/api/generated/api'
 import { spotCacheApi } from '../../store/spots/spotCacheApi'
 import { selectHomePosition } from '../../store/spots/spotDownloads'
@@ -71,7 +71,7 @@ function useSpotChoices({ isVisible, position, text }) {
   const cached = spotCacheApi.useListCachedSpotsQuery(
     isVisible ? { position: origin, text, limit: SPOT_COUNT } : skipToken,
   )
-  const remoteSearch = { ...(origin && roundToNeighborhood(origin)), text: useDebouncedValue(text), limit: SPOT_COUNT }
+  const remoteSearch = { ...(origin && roundToKilometer(origin)), text: useDebouncedValue(text), limit: SPOT_COUNT }
   const remote = useSearchSpotsQuery(isVisible ? remoteSearch : skipToken)
   const isDebouncing = remoteSearch.text !== text
   const remoteSpots = isDebouncing ? undefined : remote.currentData?.items
