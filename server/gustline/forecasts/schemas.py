@@ -66,7 +66,6 @@ class SpotDay(ApiModel):
     date: date
     good_hour_count: int
     first_good_at: datetime | None
-    last_good_at: datetime | None
     peak: SpotForecastHour | None
 
 

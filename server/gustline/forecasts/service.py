@@ -83,7 +83,6 @@ def summarize_day(hours: Iterable[SpotForecastHour], day: date) -> SpotDay:
         date=day,
         good_hour_count=len(good_hours),
         first_good_at=good_hours[0].at if good_hours else None,
-        last_good_at=good_hours[-1].at if good_hours else None,
         peak=max(good_hours or daylight_hours, key=lambda hour: hour.wind_kn, default=None),
     )
 
