@@ -12,7 +12,7 @@ export default defineConfig(baseConfig, {
   workers: '100%',
   timeout: 600_000,
   projects: [
-    { name: 'tablet', use: TABLET },
+    { name: 'tablet', use: TABLET, grepInvert: /@phone-only/ },
     { name: 'phone', use: PHONE, testIgnore: 'splitView.spec.js' },
     {
       name: 'translated',

@@ -3,6 +3,7 @@ import { createEmailAddress, revokeTokens, signInDemoRider, signUpRider } from '
 import { captureScreen } from '../support/captureScreen'
 import { expect, openScreen, test } from '../support/fixtures'
 import { pressButton } from '../support/pressButton'
+import { resizeToSmallPhone } from '../support/resizeToSmallPhone'
 
 const NAMES_BY_SCREEN = {
   EditProfile: 'profile',
@@ -67,11 +68,11 @@ test('settings', async ({ phone }) => {
 })
 
 test('a narrow phone with a long name, signed out by the server', async ({ phone }) => {
-  await phone.setViewportSize({ width: 320, height: 568 })
+  await resizeToSmallPhone(phone, 568)
   await signUpRider(phone, { displayName: 'Maximiliane Schwarzenberger-Fernández de la Vega' })
   await openScreen(phone, 'Settings')
   await captureScreen(phone, 'settings-narrow')
-  await pressButton(phone, 'Back')
+  await phone.getByRole('button', { name: 'Back' }).first().click()
   await phone.getByRole('tab', { name: 'You' }).click()
   await revokeTokens(phone)
   await captureScreen(phone, 'you-signed-out')

@@ -2,9 +2,8 @@ import { signInDemoRider, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { openScreen, setAirplaneMode, test } from '../support/fixtures'
 import { chooseFilter, openMapTab } from '../support/map'
+import { resizeToSmallPhone } from '../support/resizeToSmallPhone'
 import { setLocationPermission } from '../support/rides'
-
-const SMALL_PHONE = { width: 320, height: 568 }
 
 const pressFirstByRole = (phone, role, name) => phone.getByRole(role, { name }).first().click()
 
@@ -77,7 +76,7 @@ test('a new rider without a home region', async ({ phone }) => {
 })
 
 test('small phone, and offline', async ({ phone }) => {
-  await phone.setViewportSize(SMALL_PHONE)
+  await resizeToSmallPhone(phone, 568)
   await signInDemoRider(phone)
   await openMapTab(phone)
   await pressFirstByRole(phone, 'button', /^Valdevaqueros$/)

@@ -3,6 +3,7 @@ import { captureScreen } from '../support/captureScreen'
 import { expect, getApiUrl, openScreen, setAirplaneMode, test } from '../support/fixtures'
 import { addSilence, followEachOther, openBrowser, shareSimulatedRide } from '../support/live'
 import { pressButton } from '../support/pressButton'
+import { resizeToSmallPhone } from '../support/resizeToSmallPhone'
 import { advanceTime, openRecordTab, startRide } from '../support/rides'
 import { saveShareCard } from '../support/saveShareCard'
 
@@ -29,7 +30,7 @@ test('Tracking page', async ({ phone, browser }) => {
   await capturePage('tracking-none')
   await report({ fix: null })
   await capturePage('tracking-waiting')
-  await page.setViewportSize({ width: 320, height: 640 })
+  await resizeToSmallPhone(page, 640)
   await report({ fix: { t: Date.now(), lat: 47.1, lon: 19.4, ageSec: 0, accuracyM: 300, batteryLevel: 0.08 } })
   await capturePage('tracking-narrow-inland')
   for (let count = 0; count < 9; count++) await pressButton(page, 'Zoom out')

@@ -8,6 +8,7 @@ import { addManualSession, addSession, chooseSessionAction } from '../support/lo
 import { createPhotoFile } from '../support/messages'
 import { pickFromLibrary } from '../support/pickFiles'
 import { pressButton } from '../support/pressButton'
+import { resizeToSmallPhone } from '../support/resizeToSmallPhone'
 
 const START_T = Date.UTC(2026, 7, 8, 11, 5)
 const KITE_RIDE = {
@@ -114,22 +115,21 @@ test('session page without its track', async ({ phone, openPhone }) => {
   await expect(phone.getByRole('img', { name: 'Only on this phone' })).toHaveCount(0)
   const secondPhone = await openPhone()
   await signIn(secondPhone, user.email)
-  const getSessionButton = () => secondPhone.getByRole('button', { name: /Levante/ }).last()
-  await expect(getSessionButton()).toBeVisible()
-  await getSessionButton().scrollIntoViewIfNeeded()
-  await captureScreen(secondPhone, 'feed-own-session')
   // A tablet opens the latest session with the list, before the phone goes offline.
   await secondPhone.route('**/api/sessions/*/track*', (route) => route.abort())
   await openScreen(secondPhone, 'MySessions')
   await expect(secondPhone.getByText(/^1 session/)).toBeVisible()
   await setAirplaneMode(secondPhone, true)
-  await getSessionButton().click()
+  await secondPhone
+    .getByRole('button', { name: /Levante at last/ })
+    .first()
+    .click()
   await expect(secondPhone.getByText('Trace not downloaded yet')).toBeVisible()
   await captureScreen(secondPhone, 'session-detail-no-track')
 })
 
-test('a 40 h session on a narrow phone', async ({ phone }) => {
-  await phone.setViewportSize({ width: 320, height: 640 })
+test('a 40 h session on a narrow phone', { tag: '@phone-only' }, async ({ phone }) => {
+  await resizeToSmallPhone(phone, 640)
   await signUpRider(phone, { unitsLand: 'pace_km' })
   const title = 'Ultra-trail of the Strait, through the night and the next one'
   await addSession(phone, { title, sportId: 'trail_running', startT: START_T, durationSec: 144_725 })

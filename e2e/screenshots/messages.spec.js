@@ -5,6 +5,7 @@ import { captureScreen } from '../support/captureScreen'
 import { expect, openScreen, setAirplaneMode, test } from '../support/fixtures'
 import { createVideoFile, getBubble, getImageWidth, sendText } from '../support/messages'
 import { pickFromLibrary } from '../support/pickFiles'
+import { resizeToSmallPhone } from '../support/resizeToSmallPhone'
 
 const pressLastButton = (phone, name) => phone.getByRole('button', { name }).last().click()
 
@@ -43,7 +44,7 @@ test('conversations', async ({ phone }) => {
 })
 
 test('empty, failed and offline states on a small phone', async ({ phone }) => {
-  if (test.info().project.name !== 'tablet') await phone.setViewportSize({ width: 320, height: 700 })
+  await resizeToSmallPhone(phone, 700)
   const rider = await signUpRider(phone)
   await phone.getByRole('tab', { name: 'Messages' }).click()
   await expect(phone.getByRole('button', { name: 'Find riders' })).toBeVisible()

@@ -3,6 +3,7 @@ import { revokeTokens, signUpRider } from '../support/accounts'
 import { captureScreen } from '../support/captureScreen'
 import { expect, restartApp, test } from '../support/fixtures'
 import { pressButton } from '../support/pressButton'
+import { resizeToSmallPhone } from '../support/resizeToSmallPhone'
 import {
   advanceTime,
   finishRide,
@@ -101,7 +102,7 @@ test('a long run, and a small phone', async ({ phone }) => {
   await pressButton(phone, 'Hide the counter and keep recording')
   await captureScreen(phone, 'record-in-progress')
 
-  await phone.setViewportSize({ width: 320, height: 640 })
+  await resizeToSmallPhone(phone, 640)
   await pressButton(phone, 'Back to the counter')
   await captureScreen(phone, 'counter-small')
   await revokeTokens(phone)

@@ -3,6 +3,7 @@ import { captureScreen } from '../support/captureScreen'
 import { expect, openScreen, restartApp, setAirplaneMode, test } from '../support/fixtures'
 import { addSession } from '../support/logbook'
 import { pressButton } from '../support/pressButton'
+import { resizeToSmallPhone } from '../support/resizeToSmallPhone'
 
 const getHeading = (phone, name) => phone.getByRole('heading', { name, exact: true })
 const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView())
@@ -92,8 +93,8 @@ test('free rider: station, alerts and paywall', async ({ phone }) => {
   }
 })
 
-test('narrow phone', async ({ phone }) => {
-  await phone.setViewportSize({ width: 320, height: 640 })
+test('narrow phone', { tag: '@phone-only' }, async ({ phone }) => {
+  await resizeToSmallPhone(phone, 640)
   const rider = await signUpRider(phone, { unitsWater: 'kmh' })
   await openSpot(phone, 'hood-river-event-site')
   await captureScreen(phone, 'spot-narrow')
