@@ -29,6 +29,7 @@ async function listServerScreens(phone) {
     'bug-reports': ['BugReports'],
     'live-ride': ['LiveRide', { sessionId: randomUUID() }],
     'finder-best-wind': ['SpotFinder', { mode: 'bestWind' }],
+    'finder-forecast': ['SpotFinder', { mode: 'forecast' }],
     spot: ['SpotDetail', { spotId: 'valdevaqueros' }],
     reviews: ['SpotReviews', { spotId: 'valdevaqueros', spotName: 'Valdevaqueros' }],
     station: ['StationDetail', { stationId: stations.items[0].id }],

@@ -73,7 +73,7 @@ function SplitStackView({ state, descriptors, navigation, describe }) {
       </View>
       <View style={paneStyles.detail}>
         {detailStacks}
-        {hasList && !openDetail && <EmptyState icon="page-layout-sidebar-left" message={t('common.emptyDetail')} />}
+        {hasList && !openDetail && <EmptyState icon="weather-windy" message={t('common.emptyDetail')} />}
       </View>
     </View>
   )

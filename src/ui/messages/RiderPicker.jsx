@@ -31,7 +31,7 @@ export function RiderPicker({ selectedRiders, onChange, onPick, excludedIds = []
   }
 
   const renderRiders = () => {
-    if (!riders) return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton heights={[240]} />
+    if (!riders) return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton heights={[64, 64, 64]} />
     if (riders.length === 0) {
       const message = query ? t('riders.noMatch', { query }) : t('riders.searchHint')
       return <EmptyState icon="account-search-outline" message={message} />

@@ -73,7 +73,7 @@ function SpotChoices({ text, onSelect }) {
     return (
       <Banner icon="cloud-off-outline" title={describeError(t, error)} message={t('common.retry')} onPress={refetch} />
     )
-  if (!data) return <Skeleton heights={[280]} />
+  if (!data) return <Skeleton heights={[64, 64, 64]} />
   if (data.items.length === 0) return <EmptyState icon="magnify" message={t('settings.homeNoMatch')} />
   return (
     <Card isFlush>

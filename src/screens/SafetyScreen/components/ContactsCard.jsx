@@ -17,7 +17,7 @@ export function ContactsCard() {
   const styles = useStyles(createStyles)
   const contacts = useSelector(selectContacts)
   const { isLoaded, hasFailed, loadContacts } = useContactLoading()
-  if (!isLoaded && !hasFailed && contacts.length === 0) return <Skeleton heights={[170]} />
+  if (!isLoaded && !hasFailed && contacts.length === 0) return <Skeleton heights={[64, 64]} />
   const isFull = contacts.length >= MAX_CONTACT_COUNT
   return (
     <>
