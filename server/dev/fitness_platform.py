@@ -79,5 +79,6 @@ class FakeFitnessPlatform:
         if request.headers["Authorization"].removeprefix("Bearer ") not in self.access_tokens_by_refresh_token.values():
             return {}, 401
         if self.upload_status == 201:
-            self.uploads.append({"name": request.form["name"], "start": request.files["file"].read(200).decode()})
+            start = request.files["file"].read(200).decode(errors="replace")
+            self.uploads.append({"name": request.form["name"], "start": start})
         return {}, self.upload_status

@@ -11,6 +11,8 @@ from gustline.accounts.authentication import is_anonymous_view
 from gustline.schemas import ErrorResponse
 
 _NESTED_SCHEMA_PREFIX = re.compile(r"(?<=#/components/schemas/)(\w+\.)+")
+_FILE_SCHEMA = {"type": "object", "properties": {"file": {"type": "string", "format": "binary"}}, "required": ["file"]}
+_FILE_REQUEST_BODY = {"required": True, "content": {"multipart/form-data": {"schema": _FILE_SCHEMA}}}
 
 
 def init_openapi(app: APIFlask) -> None:
@@ -38,7 +40,17 @@ def _describe_operations(app: APIFlask, document: Any) -> dict[str, Any]:
             )
             operation["operationId"] = to_camel(view.__name__)
             operation["security"] = [] if is_anonymous_view(view) else [{"accessToken": []}]
+            _describe_list_parameters(operation)
+    # This view reads its body itself, since the size limit depends on the query.
+    document["paths"]["/api/media/{media_id}"]["put"]["requestBody"] = _FILE_REQUEST_BODY
     return dict(document)
+
+
+def _describe_list_parameters(operation: dict[str, Any]) -> None:
+    """A list in a query is one comma-separated value. OpenAPI's default is a repeated parameter."""
+    for parameter in operation.get("parameters", []):
+        if parameter["schema"].get("type") == "array":
+            parameter["explode"] = False
 
 
 def _flatten_schema_names(document: dict[str, Any]) -> dict[str, Any]:

@@ -1,50 +1,23 @@
-import html
-import re
 from datetime import timedelta
 from io import BytesIO
-from threading import Thread
 
 import pytest
-import requests
-from flask import Flask
 from sqlalchemy import event, select
-from werkzeug.serving import make_server
 
-from dev.fitness_platform import FakeFitnessPlatform, build_platform_settings
 from gustline.accounts.deletion import mark_account_deleted
 from gustline.accounts.models import User
 from gustline.clock import get_now
 from gustline.database import get_db, open_transaction
 from gustline.linked_services.models import LinkedService
+from tests.support.linked_services import connect_platform, get_callback_url, get_ticket, serve_fitness_platform
 from tests.support.riders import create_rider
 from tests.support.sessions import create_session
 
 
 @pytest.fixture(autouse=True)
 def platform(settings):
-    platform, platform_app = FakeFitnessPlatform(), Flask("platform")
-    platform.register_routes(platform_app)
-    server = make_server("127.0.0.1", 0, platform_app)
-    Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
-    settings.fitness_a = build_platform_settings(name="Stride", server_url=f"http://127.0.0.1:{server.port}")
-    yield platform
-    server.shutdown()
-
-
-def find_button_link(page):
-    return html.unescape(re.search(r'class="button" href="([^"]+)"', page.text)[1])
-
-
-def get_callback_url(rider):
-    return find_button_link(requests.get(rider.post("/api/linked-services/fitnessA/authorization").json["url"]))
-
-
-def get_ticket(rider, callback_url):
-    return find_button_link(rider.application.test_client().get(callback_url)).rpartition("/")[2]
-
-
-def connect_platform(rider):
-    return rider.post("/api/linked-services", json={"ticket": get_ticket(rider, get_callback_url(rider))})
+    with serve_fitness_platform(settings) as platform:
+        yield platform
 
 
 def is_connected(rider):

@@ -5,11 +5,16 @@ from uuid import uuid4
 
 from pydantic.alias_generators import to_camel
 
+from dev.fakes import FAKE_RECEIPT_PREFIX
+from gustline.accounts.mail_codes import issue_mail_code
+from gustline.accounts.passwords import hash_password
 from gustline.clock import get_now
+from gustline.database import open_transaction
 from tests.support.comments import add_comment
 from tests.support.forecasts import store_uniform_wind
+from tests.support.linked_services import connect_platform, get_callback_url, get_ticket
 from tests.support.live import SharedRide
-from tests.support.media import upload_photo
+from tests.support.media import encode_image, upload_photo
 from tests.support.messages import create_group, open_direct_conversation, send_message
 from tests.support.riders import create_rider
 from tests.support.safety import add_contact, send_sos
@@ -18,11 +23,15 @@ from tests.support.spots import create_spot
 from tests.support.stations import add_reading, create_station
 
 SUBSTITUTION_PROBABILITY = 0.9
+PASSWORD = "twelve metre kite"
+PASSWORD_HASH = hash_password(PASSWORD)
 
 
 def create_records(app):
     """Return a premium moderator, and real values by the camelCase name of the parameter that takes them."""
-    rider = create_rider(app, role="moderator", premium_until=get_now() + timedelta(days=1))
+    rider = create_rider(
+        app, role="moderator", premium_until=get_now() + timedelta(days=1), password_hash=PASSWORD_HASH
+    )
     friend, stranger = create_rider(app), create_rider(app)
     add_follow(rider, friend)
     spot_id, station_id, photo_id = create_spot(app), create_station(app), upload_photo(rider)
@@ -74,7 +83,28 @@ def create_records(app):
     }
     strings_by_name = {name: [str(value) for value in values] for name, values in values_by_name.items()}
     # A track without points needs no uploaded batch.
-    return rider, {**strings_by_name, "pointCount": [0], "email": [rider.user.email, "new@example.com"]}
+    return rider, {**strings_by_name, **create_credentials(rider), "pointCount": [0], "file": [encode_image()]}
+
+
+def create_credentials(rider):
+    """Return the secrets that no generator can guess. The fake fitness platform must be running."""
+    email = rider.user.email
+    with open_transaction(rider.application):
+        code_fields = {"email": email, "lifetime": timedelta(hours=1), "language": "en", "user_id": rider.id}
+        codes = [issue_mail_code(purpose=purpose, **code_fields) for purpose in ("signIn", "verifyEmail")]
+    tokens = rider.post("/api/auth/sign-in", json={"email": email, "password": PASSWORD}).json["tokens"]
+    connect_platform(rider)
+    return {
+        "code": codes,
+        "currentPassword": [PASSWORD],
+        "email": [email, "new@example.com"],
+        "expectedEmail": [email],
+        "password": [PASSWORD],
+        "provider": ["fitnessA"],
+        "receipt": [FAKE_RECEIPT_PREFIX],
+        "refreshToken": [tokens["refreshToken"]],
+        "ticket": [get_ticket(rider, get_callback_url(rider))],
+    }
 
 
 def substitute_real_values(value, values_by_name, random, name=""):
