@@ -36,6 +36,7 @@ test('contacts, and an SOS after a 401', async ({ phone }) => {
   await pressButton(phone, 'Add a Gustline rider')
   await expect(phone.getByRole('progressbar', { name: 'Loading' }).last()).not.toBeInViewport()
   await captureScreen(phone, 'safety-contact-rider')
+  await phone.getByRole('searchbox').fill('noah de')
   await phone.getByRole('button', { name: 'Noah de Vries', exact: true }).last().click()
   await captureScreen(phone, 'safety-contact-rider-form')
   await startRide(phone)
