@@ -29,6 +29,9 @@ test('feed, comments and inbox', async ({ phone }) => {
   await restartApp(phone)
   await expect(phone.getByText(/You are offline/)).toBeVisible()
   await captureScreen(phone, 'feed-stored')
+  await phone.getByRole('tab', { name: 'Messages' }).click()
+  await expect(phone.getByText(/conversations are stored on your phone/)).toBeVisible()
+  await captureScreen(phone, 'messages-stored')
 })
 
 test('finding riders', async ({ phone }) => {
