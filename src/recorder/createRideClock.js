@@ -7,29 +7,29 @@ const MAX_IGNORED_CHANGE_MS = 2000
  */
 export function createRideClock(clock, { offsetMs, minT }) {
   const bootT = Math.max(clock.now() + offsetMs, minT) - clock.getUptimeMs()
-  const offsetsMs = [offsetMs]
   const now = () => Math.round(bootT + clock.getUptimeMs())
 
   /** Returns the ride's time minus the phone's. */
   function getOffsetMs() {
-    const currentOffsetMs = now() - clock.now()
-    if (Math.abs(currentOffsetMs - offsetsMs.at(-1)) > MAX_IGNORED_CHANGE_MS) offsetsMs.push(currentOffsetMs)
-    return offsetsMs.at(-1)
+    const measuredOffsetMs = now() - clock.now()
+    if (Math.abs(measuredOffsetMs - offsetMs) > MAX_IGNORED_CHANGE_MS) offsetMs = measuredOffsetMs
+    return offsetMs
   }
 
   /**
-   * Returns a fix or a sensor sample that has just arrived, with its `t` in the ride's time. Its timestamp can predate
-   * a change of the phone's clock, or be satellite time, so it takes the offset that puts it nearest to the present.
+   * Returns a function that puts the `t` of each sample of one source in the ride's time, as it arrives. After a change
+   * of the phone's clock, a timestamp can still predate it, or be satellite time. So the source keeps its offset until
+   * the new one puts a sample nearer to the present, and a late sample after that does not switch it back.
    */
-  function convertSample(sample) {
-    const ageMs = now() - sample.t
-    const nearestOffsetMs = offsetsMs.reduce(
-      (nearestMs, candidateMs) =>
-        Math.abs(ageMs - candidateMs) < Math.abs(ageMs - nearestMs) ? candidateMs : nearestMs,
-      getOffsetMs(),
-    )
-    return nearestOffsetMs === 0 ? sample : { ...sample, t: sample.t + nearestOffsetMs }
+  function createSampleConverter() {
+    let sourceOffsetMs = offsetMs
+    return (sample) => {
+      const ageMs = now() - sample.t
+      const currentOffsetMs = getOffsetMs()
+      if (Math.abs(ageMs - currentOffsetMs) < Math.abs(ageMs - sourceOffsetMs)) sourceOffsetMs = currentOffsetMs
+      return sourceOffsetMs === 0 ? sample : { ...sample, t: sample.t + sourceOffsetMs }
+    }
   }
 
-  return { now, getOffsetMs, convertSample }
+  return { now, getOffsetMs, createSampleConverter }
 }

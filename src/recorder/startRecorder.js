@@ -20,6 +20,9 @@ export function startRecorder(options) {
   const { session, ride, storedPointCount, services, writeChanges, onChange, onAutoResume } = options
   const { clock, location, sensors } = services
   const rideClock = createRideClock(clock, { offsetMs: options.clockOffsetMs, minT: ride.getEndT() })
+  const convertFix = rideClock.createSampleConverter()
+  const convertPressure = rideClock.createSampleConverter()
+  const convertAcceleration = rideClock.createSampleConverter()
   const writer = createTrackWriter({
     ride,
     storedPointCount,
@@ -73,7 +76,7 @@ export function startRecorder(options) {
     if (isFinishing) return
     const wasPaused = ride.isPaused()
     lastFix = fix
-    if (ride.addFix(rideClock.convertSample(fix))) lastAcceptedT = rideClock.now()
+    if (ride.addFix(convertFix(fix))) lastAcceptedT = rideClock.now()
     const hasResumed = wasPaused && !ride.isPaused()
     if (hasResumed) onAutoResume()
     if (hasResumed || isCommitDue()) commitAndPublish()
@@ -92,7 +95,7 @@ export function startRecorder(options) {
   }
 
   function handleAcceleration(sample) {
-    if (ride.addAcceleration(rideClock.convertSample(sample))) commitAndPublish()
+    if (ride.addAcceleration(convertAcceleration(sample))) commitAndPublish()
   }
 
   function stop() {
@@ -105,7 +108,7 @@ export function startRecorder(options) {
     clock.keepTicking(),
     clock.onTick(handleTick),
     location.onFix(handleFix),
-    sensors.onPressure((sample) => ride.addPressure(rideClock.convertSample(sample))),
+    sensors.onPressure((sample) => ride.addPressure(convertPressure(sample))),
   ]
   if (getSport(session.sportId).detectsJumps) subscriptions.push(sensors.onAcceleration(handleAcceleration))
   commitAndPublish()

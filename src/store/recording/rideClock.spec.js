@@ -1,3 +1,4 @@
+import { emitJump } from '../../../dev/fakes/emitJump'
 import { startTestRide } from '../../../dev/test/testRide'
 import { HOUR_MS } from '../../domain/durations'
 import { continueRecording, finishRecording, getLiveTrack } from './recordingThunks'
@@ -69,4 +70,33 @@ test('time during which the process was suspended counts', async () => {
   await rider.move(1, 3)
 
   expect(getRecording().totals.movingSec).toBe(61)
+})
+
+describe('after a correction of the clock by 3 s', () => {
+  async function correctClockInMidRide() {
+    const phone = await startTestRide()
+    await phone.rider.move(10, 3)
+    phone.services.clock.shiftTime(3000)
+    await phone.rider.move(10, 3)
+    return phone
+  }
+
+  test('fixes that arrive 2 s late are all kept', async () => {
+    const { rider, services, getRecording } = await correctClockInMidRide()
+    await rider.wait(3)
+
+    for (const delayMs of [2000, 1000, 0]) rider.emitFix({ t: services.clock.now() - delayMs })
+
+    expect(getRecording().totals).toMatchObject({ movingSec: 23, pointCount: 24 })
+  })
+
+  test('a jump whose samples arrive late keeps its air time', async () => {
+    const { rider, services, getRecording } = await correctClockInMidRide()
+    services.sensors.emitAcceleration({ t: services.clock.now(), magnitudeG: 1 })
+    await rider.move(5, 3)
+
+    emitJump(services.sensors, { endT: services.clock.now() - 1000, airtimeSec: 1 })
+
+    expect(getRecording().jumps).toMatchObject([{ airtimeSec: 1 }])
+  })
 })
