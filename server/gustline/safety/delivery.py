@@ -74,7 +74,7 @@ def alert_contacts(alert: SafetyAlert, describe_alert: DescribeAlert) -> None:
         if db.get(AlertRecipient, (alert.id, rider.id)):
             continue
         notice = describe_alert(rider, alert.owner, view)
-        mail_status = determine_mail_status(owner=alert.owner, contact=rider)
+        mail_status = determine_mail_status(alert=alert, contact=rider)
         if _send_notice(alert.owner, rider, notice, alert.kind, details, sends_mail=mail_status == "queued"):
             has_push = _has_push_device(rider)
             db.add(AlertRecipient(alert_id=alert.id, rider_id=rider.id, has_push=has_push, mail_status=mail_status))

@@ -16,15 +16,18 @@ MAX_MAILED_ALERTS_PER_CONTACT = 10
 MAX_MAILED_ALERTS_PER_OWNER = 100
 
 
-def determine_mail_status(*, owner: User, contact: User) -> MailStatus:
-    """Return `queued` if the next alert of `owner` may be mailed to `contact`, and otherwise the reason."""
+def determine_mail_status(*, alert: SafetyAlert, contact: User) -> MailStatus:
+    """Return `queued` if `alert` may be mailed to `contact`, and otherwise the reason.
+
+    Each kind of alert is counted separately, so that missed check-ins cannot exhaust the limit of an SOS.
+    """
     if not contact.is_email_verified:
         return "unverified"
     query = (
         select(AlertRecipient.rider_id)
         .join(SafetyAlert)
-        .where(SafetyAlert.user_id == owner.id, AlertRecipient.mail_status == "queued")
-        .where(AlertRecipient.created_at > get_now() - MAIL_WINDOW)
+        .where(SafetyAlert.user_id == alert.user_id, SafetyAlert.kind == alert.kind)
+        .where(AlertRecipient.mail_status == "queued", AlertRecipient.created_at > get_now() - MAIL_WINDOW)
     )
     mailed_ids = get_db().scalars(query).all()
     if len(mailed_ids) >= MAX_MAILED_ALERTS_PER_OWNER or mailed_ids.count(contact.id) >= MAX_MAILED_ALERTS_PER_CONTACT:

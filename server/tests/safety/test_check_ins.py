@@ -200,13 +200,24 @@ def test_the_limit_never_refuses_a_cancellation_or_an_extension(rider, ride, min
     assert set_check_in(ride, revision=2, minutes=minutes).status_code == 204
 
 
-def test_missed_check_ins_count_towards_the_mail_limit(app, services, rider, contact, ride, advance_time):
+def miss_ten_check_ins(rider, advance_time):
     for _ in range(10):
-        send_sos(rider)
+        set_check_in(SharedRide(rider), revision=1, minutes=60)
     advance_time(minutes=75)
 
+
+def test_a_contact_is_mailed_ten_missed_check_ins_of_one_rider(app, services, rider, contact, advance_time):
+    miss_ten_check_ins(rider, advance_time)
+    miss_ten_check_ins(rider, advance_time)
+
     assert len(list_mail_texts(app, services)) == 10
-    assert list_message_kinds(contact, rider)[-1] == "overdue"
+    assert list_message_kinds(contact, rider) == ["overdue"] * 20
+
+
+def test_missed_check_ins_do_not_exhaust_the_mail_limit_of_an_sos(rider, contact, advance_time):
+    miss_ten_check_ins(rider, advance_time)
+
+    assert send_sos(rider).json["recipients"][0]["mailStatus"] == "queued"
 
 
 def test_two_processes_alert_once(database_url, settings, rider, contact, ride):
