@@ -45,15 +45,16 @@ export function buildNotification(fields) {
     body: '',
     link: 'sessions/levante',
     isRead: false,
+    isSilent: false,
     createdAt: '2026-07-14T12:00:00Z',
     ...fields,
   }
 }
 
 /** Makes `notifications`, one or a list, the inbox of the mock `api`, and sends the socket's event. */
-export function receiveNotification(api, store, notifications, { isSilent = false } = {}) {
+export function receiveNotification(api, store, notifications) {
   api.respond('get', '/api/notifications', buildPage([notifications].flat(), { unreadCount: 1 }))
-  return act(async () => store.dispatch(realtimeEventReceived({ type: 'notification.new', payload: { isSilent } })))
+  return act(async () => store.dispatch(realtimeEventReceived({ type: 'notification.new', payload: {} })))
 }
 
 export function pullToRefresh() {

@@ -20,6 +20,7 @@ class Notification(Base):
     title: Mapped[str]
     body: Mapped[str]
     link: Mapped[str]
+    is_silent: Mapped[bool]
     is_read: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_now, index=True)
 

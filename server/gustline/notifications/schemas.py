@@ -18,6 +18,7 @@ class NotificationResponse(ApiModel):
     title: str
     body: str
     link: str
+    is_silent: bool
     is_read: bool
     created_at: datetime
 

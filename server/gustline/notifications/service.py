@@ -77,7 +77,7 @@ def notify_users(drafts: Sequence[NotificationDraft]) -> None:
         return
     _delete_replaced_rows(drafts)
     insert_rows(Notification, [_build_row(draft) for draft in drafts])
-    _publish_events(drafts)
+    _publish_event(drafts)
     if get_services().push is not None:
         _queue_push_messages(drafts)
     for draft in drafts:
@@ -105,14 +105,13 @@ def _build_row(draft: NotificationDraft) -> dict[str, object]:
         "title": draft.title,
         "body": draft.body,
         "link": draft.link,
+        "is_silent": draft.is_silent,
     }
 
 
-def _publish_events(drafts: Sequence[NotificationDraft]) -> None:
+def _publish_event(drafts: Sequence[NotificationDraft]) -> None:
     """The event holds no text, which could exceed the size of a NOTIFY payload; the app fetches its inbox."""
-    for is_silent in {draft.is_silent for draft in drafts}:
-        user_ids = list({draft.user.id for draft in drafts if draft.is_silent == is_silent})
-        publish_event(user_ids=user_ids, event_type="notification.new", payload={"isSilent": is_silent})
+    publish_event(user_ids=list({draft.user.id for draft in drafts}), event_type="notification.new", payload={})
 
 
 def _queue_push_messages(drafts: Sequence[NotificationDraft]) -> None:

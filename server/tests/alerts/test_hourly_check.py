@@ -116,6 +116,16 @@ def test_push_is_silent_during_the_riders_night(app, services, time_zone, is_sil
     assert [message.is_silent for message in services.push.messages] == [is_silent]
 
 
+def test_the_inbox_marks_an_alert_of_the_riders_night_as_silent(app):
+    rider = create_rider(app, time_zone="Australia/Sydney")
+    watch_spot(app, rider)
+    store_uniform_wind(app, 20)
+
+    run_check(app)
+
+    assert [item["isSilent"] for item in rider.get("/api/notifications").json["items"]] == [True]
+
+
 def test_does_not_fire_without_a_forecast_at_a_spot_that_accepts_any_direction(app, rider):
     watch_spot(app, rider, idealDirsDeg=[])
 

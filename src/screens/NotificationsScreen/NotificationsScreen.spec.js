@@ -62,11 +62,11 @@ describe('without a push vendor', () => {
   const listAlertTitles = ({ outputs }) => outputs.filter(({ type }) => type === 'alert').map(({ title }) => title)
 
   it.each([
-    ['a silent notification', buildNotification({ id: 6 }), { isSilent: true }],
-    ['a chat message while the app is open', buildNotification({ id: 6, kind: 'message' }), {}],
-  ])('a local alert shows a notification, but not %s', async (_description, skippedNotification, options) => {
+    ['a silent notification', buildNotification({ id: 6, isSilent: true })],
+    ['a chat message while the app is open', buildNotification({ id: 6, kind: 'message' })],
+  ])('a local alert shows a notification, but not %s', async (_description, skippedNotification) => {
     const { services, store } = await renderApp({ services: { push: null } })
-    await receiveNotification(api, store, skippedNotification, options)
+    await receiveNotification(api, store, skippedNotification)
     await screen.findByText('1')
 
     await receiveNotification(api, store, NOTIFICATION)
@@ -91,6 +91,15 @@ describe('without a push vendor', () => {
     await receiveNotification(api, store, [NOTIFICATION, sos])
 
     await waitFor(() => expect(listAlertTitles(services)).toEqual([sos.title, NOTIFICATION.title]))
+  })
+
+  it('an SOS that arrives together with a silent notification gets a local alert', async () => {
+    const { services, store } = await renderApp({ services: { push: null } })
+    const sos = buildNotification({ id: 8, kind: 'safety', title: 'SOS from Léa' })
+
+    await receiveNotification(api, store, [sos, buildNotification({ isSilent: true })])
+
+    await waitFor(() => expect(listAlertTitles(services)).toEqual([sos.title]))
   })
 
   it('an older unread notification gets no local alert', async () => {

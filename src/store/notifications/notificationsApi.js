@@ -56,19 +56,20 @@ export function startNotifications() {
     }
 
     // Without a push vendor, the socket is the only way to reach a rider whose phone is locked during a ride.
-    function showAlert({ id, kind, title, body, link }) {
+    function showAlert({ id, kind, title, body, link, isSilent }) {
       const isRedundant = kind === 'message' && linking.isAppActive()
-      if (!push && !isRedundant) liveStatus.showAlert({ id: `notification-${id}`, title, body, link })
+      if (push || isSilent || isRedundant) return
+      liveStatus.showAlert({ id: `notification-${id}`, title, body, link })
     }
 
-    async function handleNewNotification({ payload: event }) {
+    async function handleNewNotification() {
       invalidateTags(['Notifications'])
       const { data: inbox } = await dispatch(requestApi({ url: '/api/notifications' }))
       for (const notification of listNewNotifications(inbox?.items ?? [])) {
         if (handledIds.has(notification.id)) continue
         handledIds.add(notification.id)
         reloadSubject(notification)
-        if (!event.payload.isSilent) showAlert(notification)
+        showAlert(notification)
       }
     }
 
