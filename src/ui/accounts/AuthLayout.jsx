@@ -1,10 +1,8 @@
 import { KeyboardAvoidingView, ScrollView, StatusBar, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { ThemeProvider, useStyles } from '../../styles/ThemeProvider'
-import { AppText } from '../AppText'
-import { BackButton } from '../BackButton'
-import { WindLines } from '../WindLines'
+import { ThemeProvider } from '../../styles/ThemeProvider'
+import { AppText, BackButton, WindLines, useStyles } from '..'
 
 const PICTURE_HEIGHT_RATIOS = { brand: 0.3, step: 0.19 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { FormTextField } from '../FormTextField'
+import { FormTextField } from '..'
 
 export function DisplayNameField(props) {
   const { t } = useTranslation()

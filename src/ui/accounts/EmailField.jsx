@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { FormTextField } from '../FormTextField'
+import { FormTextField } from '..'
 
 // This catches typing errors only; the server validates the address.
 const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { useGetLegalLinksQuery } from '../../store/api/generated/api'
-import { AppText } from '../AppText'
-import { Button } from '../Button'
+import { AppText, Button } from '..'
 import { useOpenUrl } from '../useOpenUrl'
 
 /** Links to the pages that the operator has set, under `introduction`. Without any it shows nothing. */

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { describeError } from '../../i18n/describeError'
 import { isRetryableError } from '../../store/api/sendApiRequest'
-import { Button } from '../Button'
-import { Skeleton } from '../Skeleton'
+import { Button, Skeleton } from '..'
 import { AuthLayout } from './AuthLayout'
 
 /** Calls `redeemLink` on arrival, and shows its progress or the reason for its rejection. */

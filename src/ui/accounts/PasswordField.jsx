@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import fieldLimits from '../../store/api/generated/fieldLimits.json'
-import { FormTextField } from '../FormTextField'
+import { FormTextField } from '..'
 
 /** With `isNew`, the field states the minimum length and a password manager offers to make one. */
 export function PasswordField({ isNew, ...props }) {

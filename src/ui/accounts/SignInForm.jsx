@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux'
 
 import { useSignInMutation } from '../../store/api/generated/api'
 import { completeSignIn } from '../../store/auth/authThunks'
-import { Button } from '../Button'
+import { Button } from '..'
 import { FormError, setFormError } from '../FormError'
 import { EmailField } from './EmailField'
 import { PasswordField } from './PasswordField'

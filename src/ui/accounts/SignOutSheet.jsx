@@ -6,8 +6,7 @@ import { signOut } from '../../store/auth/signOut'
 import { selectRecordingSession } from '../../store/recording/recordingSlice'
 import { selectHasUndeliveredSafetyChange } from '../../store/safety/safetyDelivery'
 import { useCountUnsyncedSessionsQuery } from '../../store/sessions/sessionsApi'
-import { ConfirmSheet } from '../ConfirmSheet'
-import { useToast } from '../useToast'
+import { ConfirmSheet, useToast } from '..'
 
 export function SignOutSheet({ isVisible, onClose }) {
   const { t } = useTranslation()

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectIsTokenRevoked } from '../../store/auth/authSlice'
-import { Banner } from '../Banner'
+import { Banner } from '..'
 
 /** Shows while the server refuses the rider's token, and leads to the sign-in form. */
 export function SignedOutBanner() {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { Pill } from '../Pill'
+import { Pill } from '..'
 import { useLiveRideStatus } from './useLiveRides'
 
 export const LIVE_PILL_PROPS = { tone: 'live', icon: 'circle', iconSize: 10 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectHasDelayedChange, selectSharingStatus, setLiveSharing } from '../../store/live/liveSharing'
-import { SwitchRow } from '../SwitchRow'
+import { SwitchRow } from '..'
 
 /** The main switch of live sharing, for a flush Card. Its subtitle says what viewers can see now, then `note`. */
 export function LiveSharingRow({ note, ...props }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { Sheet } from '../Sheet'
+import { Sheet } from '..'
 import { LiveSharingCard } from './LiveSharingCard'
 
 export function LiveSharingSheet(props) {

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux'
 
 import { useServices } from '../../services/ServicesContext'
 import { getTrackingUrl } from '../../store/live/liveSharing'
-import { useToast } from '../useToast'
+import { useToast } from '..'
 
 export function useTrackingLink() {
   const { t } = useTranslation()

@@ -1,6 +1,6 @@
 import { memo } from 'react'
 
-import { useIsScreenVisible } from '../screenVisibility'
+import { useIsScreenVisible } from '..'
 
 /** Returns `Component` such that new props do not render it while its screen is hidden. */
 export function freezeWhileHidden(Component) {

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Image, StyleSheet, View } from 'react-native'
 
 import { useResolveMediaQuery } from '../../store/media/mediaApi'
-import { useStyles } from '../../styles/ThemeProvider'
-import { Icon } from '../Icon'
+import { Icon, useStyles } from '..'
 import { useIsOnline } from '../useIsOnline'
 
 /** The thumbnail of a photo or video, cropped to the size in `style`. A queued photo shows from its local file. */

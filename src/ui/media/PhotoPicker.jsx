@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, View } from 'react-native'
 
 import { useResolveMediaQuery } from '../../store/media/mediaApi'
-import { useStyles, useTheme } from '../../styles/ThemeProvider'
-import { AppText } from '../AppText'
-import { Icon } from '../Icon'
-import { Touchable } from '../Touchable'
+import { AppText, Icon, Touchable, useStyles, useTheme } from '..'
 import { MediaImage } from './MediaImage'
 import { usePickMedia } from './usePickMedia'
 

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 
-import { useStyles } from '../../styles/ThemeProvider'
-import { Touchable } from '../Touchable'
+import { Touchable, useStyles } from '..'
 import { MediaImage } from './MediaImage'
 
 /** A scrolling row of square photos that open the viewer. Renders nothing without photos. */

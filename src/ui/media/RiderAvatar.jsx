@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query'
 
 import { useResolveMediaQuery } from '../../store/media/mediaApi'
-import { Avatar } from '../Avatar'
+import { Avatar } from '..'
 
 /** @param {{ rider: { id: string, displayName: string, avatarMediaId?: string | null }, size?: number }} props */
 export function RiderAvatar({ rider, ...props }) {

@@ -4,8 +4,7 @@ import { useDispatch } from 'react-redux'
 
 import { useServices } from '../../services/ServicesContext'
 import { MAX_VIDEO_DURATION_SEC, queueUpload } from '../../store/media/mediaUploads'
-import { ActionSheet } from '../ActionSheet'
-import { useToast } from '../useToast'
+import { ActionSheet, useToast } from '..'
 
 /**
  * `pickMedia` offers the camera and the library in `sourceSheet`, which the caller renders under `title`. With

@@ -2,10 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { useServices } from '../../services/ServicesContext'
-import { AppText } from '../AppText'
-import { Button } from '../Button'
-import { Icon } from '../Icon'
-import { Sheet } from '../Sheet'
+import { AppText, Button, Icon, Sheet } from '..'
 
 const DISCLOSURE_ICONS = { tracking: 'map-marker-path', duration: 'timer-outline', privacy: 'eye-outline' }
 

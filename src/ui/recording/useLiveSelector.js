@@ -1,7 +1,7 @@
 import { shallowEqual, useSelector } from 'react-redux'
 
 import { selectRecording } from '../../store/recording/recordingSlice'
-import { useIsScreenVisible } from '../screenVisibility'
+import { useIsScreenVisible } from '..'
 
 const ignoreChanges = () => true
 

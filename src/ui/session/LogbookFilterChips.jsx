@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { getSport } from '../../domain/sports'
-import { FilterChip } from '../FilterChip'
+import { FilterChip } from '..'
 
 /** Other props go to the FilterChip. */
 export function YearFilterChip({ years, ...props }) {

@@ -1,9 +1,7 @@
 import { Fragment, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { EmptyState } from '../EmptyState'
-import { SearchField } from '../SearchField'
-import { SectionHeader } from '../SectionHeader'
+import { EmptyState, SearchField, SectionHeader } from '..'
 import { SportGrid } from '../sports/SportGrid'
 import { useSportSearch } from '../sports/useSportSearch'
 import { useAccountSettings } from './useAccountSettings'

@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { getSport } from '../../domain/sports'
-import { AppText } from '../AppText'
-import { Card } from '../Card'
-import { Icon } from '../Icon'
-import { MetricGrid } from '../Metric'
-import { SegmentedControl } from '../SegmentedControl'
+import { AppText, Card, Icon, MetricGrid, SegmentedControl } from '..'
 import { useFormatters } from '../useFormatters'
 import { useAccountSettings } from './useAccountSettings'
 

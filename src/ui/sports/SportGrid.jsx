@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { useStyles } from '../../styles/ThemeProvider'
-import { AppText } from '../AppText'
-import { Icon } from '../Icon'
-import { Touchable } from '../Touchable'
-import { useIsNarrowWindow } from '../useIsNarrowWindow'
+import { AppText, Icon, Touchable, useIsNarrowWindow, useStyles } from '..'
 
 /** Tiles of `sports` in three columns: radio buttons or, with `isMultiSelect`, checkboxes. `onPress` gets a sport id. */
 export function SportGrid({ sports, selectedIds, isMultiSelect, onPress }) {

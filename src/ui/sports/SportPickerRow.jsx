@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { getSport } from '../../domain/sports'
-import { ListRow } from '../ListRow'
+import { ListRow } from '..'
 import { SportPickerSheet } from './SportPickerSheet'
 
 /** A row of a flush Card that shows the sport with the id `value`, and opens the picker. */

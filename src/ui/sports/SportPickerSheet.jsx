@@ -2,12 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 
-import { useStyles } from '../../styles/ThemeProvider'
-import { AppText } from '../AppText'
-import { EmptyState } from '../EmptyState'
-import { RadioRow } from '../RadioRow'
-import { SearchField } from '../SearchField'
-import { Sheet } from '../Sheet'
+import { AppText, EmptyState, RadioRow, SearchField, Sheet, useStyles } from '..'
 import { useSportSearch } from './useSportSearch'
 
 /** Picks one sport and closes. `value` and the argument of `onChange` are sport ids. */

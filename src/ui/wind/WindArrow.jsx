@@ -1,6 +1,6 @@
 import Svg, { Path } from 'react-native-svg'
 
-import { useTheme } from '../../styles/ThemeProvider'
+import { useTheme } from '..'
 
 /** Points north from the centre of a square of 24 units around the origin. */
 export const ARROW_PATH = 'M0 -10.5L7.5 9.5L0 5L-7.5 9.5Z'
