@@ -74,11 +74,12 @@ def _mask_preview(lines: list[list[PreviewVertex]], mask: Mask) -> list[list[Pre
     """Break each line where it enters the mask, and drop the parts that are too short to draw."""
     vertices = [vertex for line in lines for vertex in line]
     lats, lons = np.array([vertex[1] for vertex in vertices]), np.array([vertex[0] for vertex in vertices])
-    masked_flags = iter(mask.contains_position(lat=lats, lon=lons).tolist())
-    parts = [
-        [vertex for vertex, _ in pairs]
-        for line in lines
-        for is_masked, pairs in groupby(zip(line, masked_flags, strict=False), itemgetter(1))
-        if not is_masked
-    ]
+    masked_flags = mask.contains_position(lat=lats, lon=lons).tolist()
+    parts, start_index = [], 0
+    for line in lines:
+        flagged_vertices = zip(line, masked_flags[start_index : start_index + len(line)], strict=True)
+        start_index += len(line)
+        for is_masked, pairs in groupby(flagged_vertices, itemgetter(1)):
+            if not is_masked:
+                parts.append([vertex for vertex, _ in pairs])
     return [part for part in parts if len(part) > 1]
