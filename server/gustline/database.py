@@ -41,7 +41,7 @@ def init_database(app: Flask, settings: Settings) -> None:
         hide_parameters=True,
         json_serializer=lambda value: to_json(value).decode(),
         json_deserializer=from_json,
-        # Compiling a statement takes longer than any of ours runs.
+        # JIT compilation takes longer than any statement of this application runs without it.
         connect_args={"options": "-c timezone=UTC -c jit=off"},
     )
     app.after_request(_commit_successful_request)

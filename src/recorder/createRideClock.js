@@ -1,4 +1,4 @@
-// A smaller change of the phone's clock cannot be told from a sample's delivery delay.
+// A smaller change of the phone's clock cannot be distinguished from a sample's delivery delay.
 const MAX_IGNORED_CHANGE_MS = 2000
 
 /**

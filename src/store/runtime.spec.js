@@ -24,13 +24,13 @@ describe('a change of the persisted state on a full disk', () => {
     return runtime
   }
 
-  test('is told', async () => {
+  test('shows an error', async () => {
     const { store } = await changeStateOnFullDisk()
 
     expect(selectToastMessage(store.getState())).toMatch(/could not save/)
   })
 
-  test('is stored once there is room again', async () => {
+  test('is stored once the disk has free space', async () => {
     const { database, clock } = (await changeStateOnFullDisk()).services
 
     database.setDiskFull(false)

@@ -44,7 +44,7 @@ def add_live_backlog(session_id: UUID, json_data: LiveBacklogRequest) -> None:
 @blueprint.output(EmptySchema, status_code=204)
 @limit_by_user("300 per hour")
 def reserve_tracking_link(json_data: TrackingLinkRequest) -> None:
-    """Reserve a token that the rider may hand out before its ride starts."""
+    """Reserve a token that the rider may share before its ride starts."""
     links.reserve_token(user_id=get_current_user().id, token=json_data.token)
 
 

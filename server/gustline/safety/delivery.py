@@ -92,12 +92,12 @@ def send_follow_up(
     mailed_ids = set(get_db().scalars(recipient_ids.where(AlertRecipient.mail_status == "queued")))
     declined_ids = select(ContactRefusal.rider_id).filter_by(user_id=owner.id)
     riders = _list_riders(User.id.in_(recipient_ids.except_(declined_ids)))
-    told_ids = []
+    notified_ids = []
     for rider in riders:
         if _send_notice(owner, rider, describe(rider), message_kind, details, sends_mail=rider.id in mailed_ids):
-            told_ids.append(rider.id)
+            notified_ids.append(rider.id)
     publish_alert_update(user_ids=[owner.id, *(rider.id for rider in riders)])
-    return told_ids
+    return notified_ids
 
 
 def publish_alert_update(*, user_ids: Sequence[UUID]) -> None:

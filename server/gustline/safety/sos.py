@@ -107,12 +107,12 @@ def _send_all_clear(owner: User) -> None:
     all_clear_at = get_now()
     for alert in alerts:
         alert.all_clear_at = all_clear_at
-    told_ids = send_follow_up(
+    notified_ids = send_follow_up(
         alerts, lambda reader: wording.describe_safe(reader, owner), message_kind="safe", details={}
     )
     db.execute(
         update(AlertRecipient)
-        .where(AlertRecipient.alert_id.in_([alert.id for alert in alerts]), AlertRecipient.rider_id.in_(told_ids))
+        .where(AlertRecipient.alert_id.in_([alert.id for alert in alerts]), AlertRecipient.rider_id.in_(notified_ids))
         .values(has_all_clear=True)
     )
 

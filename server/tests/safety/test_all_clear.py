@@ -18,7 +18,7 @@ def first_sos(clock, rider, contact):
     clock.shift(timedelta(minutes=5))
 
 
-def test_the_receipt_lists_the_contacts_who_were_told(rider, contact):
+def test_the_receipt_lists_the_contacts_who_were_notified(rider, contact):
     receipt = send_sos(rider, FIRST_ID, isSafe=True).json
 
     assert (receipt["allClearRiderIds"], receipt["laterSos"]) == ([str(contact.id)], None)

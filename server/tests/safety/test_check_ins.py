@@ -102,7 +102,7 @@ def test_a_ride_without_a_position_still_alerts(app, services, rider, contact, a
     assert "No position is known." in list_mail_texts(app, services)[0]
 
 
-def test_the_rider_is_not_told_of_an_alert_that_reached_nobody(rider, ride, advance_time):
+def test_the_rider_is_not_notified_of_an_alert_that_reached_nobody(rider, ride, advance_time):
     advance_time(minutes=60)
     advance_time(minutes=15)
 
@@ -126,7 +126,7 @@ def test_a_delayed_request_does_not_restart_a_cancelled_check_in(rider, contact,
     assert list_message_kinds(contact, rider) == []
 
 
-def test_alerted_contacts_are_told_once_of_the_finish(rider, contact, ride, advance_time):
+def test_alerted_contacts_are_notified_once_of_the_finish(rider, contact, ride, advance_time):
     advance_time(minutes=75)
     set_check_in(ride, revision=2, minutes=None)
     set_check_in(ride, revision=2, minutes=None)

@@ -25,7 +25,7 @@ def test_saving_the_same_id_edits_the_contact(rider):
     assert [(item["name"], item["phoneNumber"]) for item in list_contacts(rider)] == [("Mother", "+34600111333")]
 
 
-def test_an_app_user_is_told_once(app, rider):
+def test_an_app_user_is_notified_once(app, rider):
     contact = create_rider(app)
     contact_id = add_contact(rider, contact)
     save_contact(rider, contact_id, riderId=str(contact.id))
@@ -34,7 +34,7 @@ def test_an_app_user_is_told_once(app, rider):
     assert contact.get("/api/emergency-contacts").json["roles"][0]["rider"]["displayName"] == "Léa"
 
 
-def test_a_contact_who_is_removed_and_added_again_is_told_once(app, rider):
+def test_a_contact_who_is_removed_and_added_again_is_notified_once(app, rider):
     contact = create_rider(app)
     rider.delete(f"/api/emergency-contacts/{add_contact(rider, contact)}")
     add_contact(rider, contact)
@@ -42,7 +42,7 @@ def test_a_contact_who_is_removed_and_added_again_is_told_once(app, rider):
     assert len(list_notification_titles(contact)) == 1
 
 
-def test_the_rider_is_told_of_a_refusal_once(rider, contact):
+def test_the_rider_is_notified_of_a_refusal_once(rider, contact):
     set_declined(contact, rider)
     set_declined(contact, rider)
 

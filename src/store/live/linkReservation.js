@@ -17,7 +17,7 @@ export function startLinkReservation() {
         requestApi({ url: '/api/tracking-links', method: 'POST', body: { token }, userId }),
       )
       if (error && isRetryableError(error)) return false
-      // The first report of the ride meets the same refusal, and shows it.
+      // The first report of the ride gets the same error, and shows it.
       sentToken = token
       return true
     }

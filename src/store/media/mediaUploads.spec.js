@@ -68,12 +68,12 @@ describe('with the storage quota used up', () => {
     return { runtime, messages }
   }
 
-  test('the rider is told once for all queued files', async () => {
+  test('the error is shown once for all queued files', async () => {
     const { messages } = await rejectQueuedUploads(3)
     expect(messages).toEqual([expect.stringMatching(QUOTA_MESSAGE)])
   })
 
-  test('the rider is told again after picking another file', async () => {
+  test('the error is shown again after picking another file', async () => {
     const { runtime, messages } = await rejectQueuedUploads(1)
     await runtime.store.dispatch(queueUpload(buildPickedPhoto()))
     await waitFor(() => expect(messages).toHaveLength(2))
@@ -90,7 +90,7 @@ test.each([
   expect(selectToastMessage(store.getState())).toBe(expectedMessage)
 })
 
-test('a photo that cannot be queued on a full disk is told, and leaves no file', async () => {
+test('a photo that cannot be queued on a full disk shows an error, and leaves no file', async () => {
   const entries = new Map()
   const { store, services } = await startTestRuntime({ services: { fileSystem: createFakeFileSystem({ entries }) } })
   services.database.setDiskFull(true)

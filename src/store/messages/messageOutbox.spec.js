@@ -84,7 +84,7 @@ test.each([
   ['sending', queueMessage],
   ['retrying', retryMessage],
   ['discarding', discardMessage],
-])('%s a message on a full disk is told', async (_action, createThunk) => {
+])('%s a message on a full disk shows an error', async (_action, createThunk) => {
   const { store, services } = await queueOffline('one')
   const [message] = await readOwnThread(services)
   services.database.setDiskFull(true)

@@ -106,7 +106,7 @@ describe('a full disk', () => {
     return phone
   }
 
-  test('is told at the first failed write', async () => {
+  test('alerts at the first failed write', async () => {
     const { rider, services } = await startRideOnFullDisk()
 
     await rider.move(4, 3)
@@ -114,7 +114,7 @@ describe('a full disk', () => {
     expect(listOutputs(services, 'alert')).toMatchObject([{ id: 'storageError' }])
   })
 
-  test('loses no point once there is room again', async () => {
+  test('loses no point once the disk has free space', async () => {
     const { rider, services, readUnsavedSessions, getRecording } = await startRideOnFullDisk()
     await rider.move(60, 3)
 

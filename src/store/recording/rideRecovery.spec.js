@@ -129,13 +129,13 @@ describe('a sign-out on a full disk', () => {
     return phone
   }
 
-  test('is told', async () => {
+  test('shows an error', async () => {
     const { store } = await signOutOnFullDisk()
 
     expect(selectToastMessage(store.getState())).toMatch(/could not save/)
   })
 
-  test('loses no point once there is room again', async () => {
+  test('loses no point once the disk has free space', async () => {
     const { rider, services, readUnsavedSessions } = await signOutOnFullDisk()
 
     services.database.setDiskFull(false)
