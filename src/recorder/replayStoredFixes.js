@@ -3,6 +3,8 @@ import { MINUTE_MS } from '../domain/durations'
 const MAX_BRIDGED_GAP_MS = 5000
 // After a longer outage the ride is probably over, so recording waits for movement or for the rider.
 const MAX_UNPAUSED_OUTAGE_MS = 30 * MINUTE_MS
+// A fix can be a few seconds ahead of the phone's clock.
+const MAX_IGNORED_SETBACK_MS = 15_000
 
 /**
  * Brings a `ride` that was loaded after a crash up to the present, with the fixes that the location library kept meanwhile.
@@ -28,5 +30,8 @@ export async function replayStoredFixes({ ride, services: { clock, location }, c
     ride.addFix({ ...fix, t })
     ride.extendSegment(t)
   }
-  skipOutageUntil(clock.now() + clockOffsetMs)
+  const nowT = clock.now() + clockOffsetMs
+  // A reboot can reset the clock, after which the outage may have had any length.
+  if (nowT < ride.getEndT() - MAX_IGNORED_SETBACK_MS) ride.pause(ride.getEndT())
+  else skipOutageUntil(nowT)
 }

@@ -81,6 +81,16 @@ test('after a night with a flat battery, the ride waits paused', async () => {
   expect(getRecording()).toMatchObject({ isPaused: true, totals: { movingSec: 20 } })
 })
 
+test('after a reboot that reset the clock, the distance to the next fix does not count', async () => {
+  const phone = await startTestRide()
+  await phone.rider.move(20, 3)
+  const { rider, getRecording } = await relaunch(phone, { outageSec: -365 * 24 * 3600 })
+
+  await rider.move(10, 0, { lat: 36.5 })
+
+  expect(getRecording()).toMatchObject({ isPaused: true, totals: { distanceM: expect.closeTo(60, 1) } })
+})
+
 test('a paused ride stays paused', async () => {
   const phone = await startTestRide()
   phone.store.dispatch(pauseRecording())
