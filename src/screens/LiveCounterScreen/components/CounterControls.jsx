@@ -8,6 +8,7 @@ import { selectIsPaused } from '../../../store/recording/recordingSlice'
 import { pauseRecording, resumeRecording } from '../../../store/recording/recordingThunks'
 import { AppText, Button, ConfirmSheet, Icon, Touchable, useStyles } from '../../../ui'
 import { getPressProps } from '../../../ui/getPressProps'
+import { useIsNarrowWindow } from '../../../ui/useIsNarrowWindow'
 
 const UNLOCK_VIBRATION_MS = 50
 
@@ -16,6 +17,7 @@ export function CounterControls({ isLocked, onLockChange, onFinish }) {
   const styles = useStyles(createStyles)
   const dispatch = useDispatch()
   const isPaused = useSelector(selectIsPaused)
+  const isNarrow = useIsNarrowWindow()
   const [isConfirmingFinish, setIsConfirmingFinish] = useState(false)
 
   if (isLocked) return <UnlockControl onUnlock={() => onLockChange(false)} />
@@ -29,7 +31,7 @@ export function CounterControls({ isLocked, onLockChange, onFinish }) {
         icon={isPaused ? 'play' : 'pause'}
         label={isPaused ? t('counter.resume') : t('counter.pause')}
         onPress={() => dispatch(isPaused ? resumeRecording() : pauseRecording())}
-        style={styles.mainControl}
+        style={[styles.mainControl, isNarrow && styles.stackedControl]}
       />
       <Touchable
         aria-label={t('counter.finish')}
@@ -90,4 +92,5 @@ const createStyles = ({ colors, spacing, radius }) => ({
   },
   finish: { width: '27%' },
   mainControl: { flex: 1, minHeight: CONTROL_SIZE, paddingHorizontal: spacing.sm },
+  stackedControl: { flexDirection: 'column', gap: 0 },
 })
