@@ -1,4 +1,4 @@
-import { Image } from 'react-native'
+import { Image, Platform } from 'react-native'
 import { getVideoMetaData, Image as ImageCompressor, Video as VideoCompressor } from 'react-native-compressor'
 import RNFS from 'react-native-fs'
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker'
@@ -7,6 +7,8 @@ import { convertUriToPath } from './fileUris'
 
 const PHOTO_OPTIONS = { compressionMethod: 'manual', maxWidth: 2048, maxHeight: 2048, quality: 0.8, output: 'jpg' }
 const VIDEO_OPTIONS = { compressionMethod: 'auto', maxSize: 1280 }
+// Android 9 and earlier save to the library only with a storage permission, which the app does not request.
+const MIN_LIBRARY_SAVING_API_LEVEL = 29
 
 /** @type {import('../services/interfaces/storage').MediaPicker} */
 export const mediaPicker = {
@@ -27,6 +29,8 @@ export const mediaPicker = {
       mediaType: kind,
       durationLimit: maxDurationSec,
       presentationStyle: 'fullScreen',
+      // The original outlasts a refused upload.
+      saveToPhotos: Platform.OS === 'ios' || Platform.Version >= MIN_LIBRARY_SAVING_API_LEVEL,
     })
     return prepareAssets(readAssets(response), maxDurationSec)
   },

@@ -1,6 +1,6 @@
 import '../../dev/test/nativeLibraries'
 
-import { Image } from 'react-native'
+import { Image, Platform } from 'react-native'
 import { getVideoMetaData, Image as ImageCompressor, Video as VideoCompressor } from 'react-native-compressor'
 import RNFS from 'react-native-fs'
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker'
@@ -68,6 +68,19 @@ it('rejects when the picker resolves with an error code', async () => {
 
 it('compresses a photo from the camera', async () => {
   expect(await captureMedia('photo', { assets: [PHOTO] })).toMatchObject([{ kind: 'photo', uri: 'file:///tmp/b.jpg' }])
+})
+
+it.each([
+  ['ios', '17.0', true],
+  ['android', 29, true],
+  ['android', 28, false],
+])('sets saveToPhotos on %s %s to %s', async (os, version, saveToPhotos) => {
+  jest.replaceProperty(Platform, 'OS', os)
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version)
+
+  await captureMedia('photo', { didCancel: true })
+
+  expect(launchCamera).toHaveBeenLastCalledWith(expect.objectContaining({ saveToPhotos }))
 })
 
 it('makes the camera stop a video at maxDurationSec', async () => {

@@ -83,9 +83,8 @@ def test_fields_in_separate_files_become_knots_degrees_and_celsius(rider, import
     forecast = rider.get("/api/forecast?lat=36&lon=-5.6").json
 
     assert forecast["sources"] == [{"name": "NOAA/NCEP", "runAt": "2026-07-15T12:00:00Z", "isStale": False}]
-    assert forecast["hours"] == [
-        {"at": "2026-07-15T12:00:00Z", "windKn": 9.7, "dirDeg": 37, "gustKn": 19.4, "tempC": 20, "isDaylight": True}
-    ]
+    hour_fields = {"at": "2026-07-15T12:00:00Z", "localDate": "2026-07-15", "localHour": 12, "isDaylight": True}
+    assert forecast["hours"] == [{**hour_fields, "windKn": 9.7, "dirDeg": 37, "gustKn": 19.4, "tempC": 20}]
 
 
 @pytest.mark.parametrize(

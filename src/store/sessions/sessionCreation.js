@@ -9,7 +9,7 @@ import { describeTrack } from './describeTrack'
 import { createSessionError, requireSession } from './sessionQueries'
 import { buildTrackDeletion, readTrack, writeIncompleteTrack } from './trackRows'
 
-export async function describeTrackInSlices(track, options) {
+async function describeTrackInSlices(track, options) {
   const summary = options.summary ?? (await runTaskInSlices(buildTrackSummary(track, getSport(options.sportId))))
   return describeTrack(track, { ...options, summary })
 }

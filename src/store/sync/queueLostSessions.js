@@ -1,5 +1,6 @@
 import { commitChanges } from '../sessions/commitChanges'
-import { buildCreation, describeTrackInSlices } from '../sessions/sessionCreation'
+import { describeTrack } from '../sessions/describeTrack'
+import { buildCreation } from '../sessions/sessionCreation'
 import { readSession } from '../sessions/sessionQueries'
 import { readTrack } from '../sessions/trackRows'
 import { pullChanges } from './pullChanges'
@@ -29,10 +30,8 @@ async function planUpload(context, sessionId) {
   const session = await readSession(context, sessionId)
   if (session?.syncState !== 'synced' || !session.hasTrack) return {}
   const { trackId, sportId, source } = session
-  const description = {
-    ...(await describeTrackInSlices(await readTrack(context, session), { sportId, source })),
-    trackId,
-  }
+  // Not in time slices: those wait for a timer, which Android stops while the screen is locked.
+  const description = { ...describeTrack(await readTrack(context, session), { sportId, source }), trackId }
   await setUploadedBatchCount(context, trackId, 0)
   return { addedOperation: buildCreation(sessionId, session, description) }
 }
