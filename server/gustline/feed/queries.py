@@ -1,4 +1,4 @@
-"""The feed's statements. They are built once, since building one takes longer than running it."""
+"""The feed's statements. Each page takes the viewer's id, and the `start_at` and `id` that it starts before."""
 
 from datetime import datetime
 from typing import Any
@@ -12,7 +12,6 @@ from sqlalchemy import (
     Text,
     Uuid,
     and_,
-    bindparam,
     cast,
     exists,
     func,
@@ -22,23 +21,22 @@ from sqlalchemy import (
     tuple_,
     union_all,
 )
-from sqlalchemy.orm import Bundle, aliased
+from sqlalchemy.orm import aliased
 
 from gustline.access.riders import is_rider_visible
 from gustline.access.sessions import is_session_shared, is_session_visible
 from gustline.accounts.models import User
 from gustline.comments.reactions import select_reactions
 from gustline.feed.schemas import SessionSummary
-from gustline.schemas import RiderSummary
+from gustline.prepared_statements import PreparedStatement, create_parameter
 from gustline.sessions.models import SportSession
 from gustline.social.models import Follow
 
 PAGE_SIZE = 10
 
-PageStatement = Select[*tuple[Any, ...]]
 
-_viewer_id = bindparam("viewer_id", type_=Uuid)
-_page_key = tuple_(bindparam("before_at", type_=DateTime(timezone=True)), bindparam("before_id", type_=Uuid))
+_viewer_id = create_parameter(1, Uuid())
+_page_key = tuple_(create_parameter(2, DateTime(timezone=True)), create_parameter(3, Uuid()))
 _newest_first = (SportSession.start_at.desc(), SportSession.id.desc())
 _is_shared = SportSession.visibility != "private"
 _followee_ids = select(Follow.followee_id).where(Follow.follower_id == _viewer_id, Follow.is_approved)
@@ -66,7 +64,7 @@ def _merge_newest_sessions(authors: Subquery, *, count_per_author: int) -> Selec
 def _select_merged_page_ids() -> Select[UUID, UUID]:
     """Only the `PAGE_SIZE` authors whose newest session is latest can be on the page, so only theirs are merged."""
     visible_followees = _followee_ids.where(is_rider_visible(_viewer_id, Follow.followee_id))
-    authors = union_all(select(cast(_viewer_id, Uuid).label("user_id")), visible_followees).subquery()
+    authors = union_all(select(_viewer_id.label("user_id")), visible_followees).subquery()
     latest_authors = _merge_newest_sessions(authors, count_per_author=1).subquery()
     return _merge_newest_sessions(latest_authors, count_per_author=PAGE_SIZE)
 
@@ -84,14 +82,15 @@ def _has_record_jump() -> ColumnElement[bool]:
     return and_(SportSession.best_jump_height_m.is_not(None), ~has_higher_jump, has_earlier_jump)
 
 
-def _select_page(page_ids: Select[UUID, Any]) -> PageStatement:
+def _prepare_page(name: str, page_ids: Select[UUID, Any]) -> PreparedStatement:
     """Select the fields of each `FeedItem`, apart from `preview`, and what `build_preview_json` needs for that."""
     page = page_ids.subquery()
-    return (
+    query = (
         select(
-            *(getattr(SportSession, name) for name in SessionSummary.model_fields),
-            Bundle("owner", *(getattr(User, name) for name in RiderSummary.model_fields)),
-            select_reactions(_viewer_id),
+            *(getattr(SportSession, field) for field in SessionSummary.model_fields),
+            User.display_name,
+            User.avatar_media_id,
+            *select_reactions(_viewer_id),
             _has_record_jump().label("has_record_jump"),
             cast(SportSession.preview, Text).label("preview_json"),
             SportSession.user_id,
@@ -102,15 +101,17 @@ def _select_page(page_ids: Select[UUID, Any]) -> PageStatement:
         .join(SportSession.owner)
         .order_by(*_newest_first)
     )
+    return PreparedStatement(name, query)
 
 
-FOLLOWEE_COUNT = select(func.count()).select_from(_followee_ids.subquery())
+FOLLOWEE_COUNT = PreparedStatement("followee_count", select(func.count()).select_from(_followee_ids.subquery()))
 
-# Each takes `viewer_id`, `before_at` and `before_id`.
-EVERYONE_PAGE = _select_page(_select_page_ids(_is_shared))
+EVERYONE_PAGE = _prepare_page("everyone_page", _select_page_ids(_is_shared))
 # Under an OR, PostgreSQL hashes the followees. As a join it compares each session with all of them.
-FILTERED_FOLLOWING_PAGE = _select_page(
-    _select_page_ids(_is_shared, or_(SportSession.user_id == _viewer_id, SportSession.user_id.in_(_followee_ids)))
+FILTERED_FOLLOWING_PAGE = _prepare_page(
+    "filtered_following_page",
+    _select_page_ids(_is_shared, or_(SportSession.user_id == _viewer_id, SportSession.user_id.in_(_followee_ids))),
 )
-MERGED_FOLLOWING_PAGE = _select_page(_select_merged_page_ids())
-RIDER_PAGE = _select_page(_select_page_ids(SportSession.user_id == bindparam("rider_id")))
+MERGED_FOLLOWING_PAGE = _prepare_page("merged_following_page", _select_merged_page_ids())
+# Takes the rider's id as well.
+RIDER_PAGE = _prepare_page("rider_page", _select_page_ids(SportSession.user_id == create_parameter(4, Uuid())))
