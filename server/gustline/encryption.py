@@ -2,7 +2,6 @@
 
 import hashlib
 import secrets
-from collections.abc import Iterable
 from functools import cache
 
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
@@ -19,23 +18,13 @@ def hash_secret(secret: str) -> str:
 
 def encrypt_text(text: str) -> bytes:
     """Return a random nonce followed by the AES-GCM ciphertext."""
-    return _encrypt_with_cipher(_get_cipher(), text)
-
-
-def encrypt_texts(texts: Iterable[str]) -> list[bytes]:
-    """Apply `encrypt_text` to each of `texts`, with one lookup of the key."""
-    cipher = _get_cipher()
-    return [_encrypt_with_cipher(cipher, text) for text in texts]
+    nonce = secrets.token_bytes(NONCE_BYTE_COUNT)
+    return nonce + _get_cipher().encrypt(nonce, text.encode(), None)
 
 
 def decrypt_text(ciphertext: bytes) -> str:
     """Raise `cryptography.exceptions.InvalidTag` if SECRET_KEY has changed since `ciphertext` was made."""
     return _get_cipher().decrypt(ciphertext[:NONCE_BYTE_COUNT], ciphertext[NONCE_BYTE_COUNT:], None).decode()
-
-
-def _encrypt_with_cipher(cipher: AESGCM, text: str) -> bytes:
-    nonce = secrets.token_bytes(NONCE_BYTE_COUNT)
-    return nonce + cipher.encrypt(nonce, text.encode(), None)
 
 
 def _get_cipher() -> AESGCM:

@@ -4,6 +4,7 @@ import math
 from collections.abc import Collection
 from datetime import datetime, timedelta
 from typing import NamedTuple
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, Double, Subquery, Text, and_, exists, func, literal, or_, select, update
@@ -27,6 +28,8 @@ MIN_FIRING_INTERVAL = timedelta(hours=12)
 AUDIBLE_HOURS = range(7, 22)
 # The number of users whose notifications are in memory at once.
 USER_BATCH_SIZE = 1000
+# Each shard of the users has a job of its own, so that the work of Python and that of PostgreSQL overlap.
+SHARD_COUNT = 3
 
 
 class _SpotWind(NamedTuple):
@@ -37,10 +40,11 @@ class _SpotWind(NamedTuple):
     dir_deg: float
 
 
-def check_spot_alerts(hour_at: datetime) -> int:
-    """Fire the alerts that match the forecast for `hour_at`, and return their number."""
-    winds_by_spot_id = _sample_ideal_winds(hour_at)
-    fired = _build_firing_subquery(winds_by_spot_id.values(), hour_at)
+def check_spot_alerts(hour_at: datetime, *, shard_index: int) -> int:
+    """Fire the shard's alerts that match the forecast for `hour_at`, and return their number."""
+    is_due = _select_is_due(hour_at, shard_index)
+    winds_by_spot_id = _sample_ideal_winds(hour_at, is_due)
+    fired = _build_firing_subquery(winds_by_spot_id.values(), hour_at, is_due)
     query = select(User, fired.c.spot_ids).join(fired, fired.c.user_id == User.id).order_by(User.id)
     fired_count = 0
     for rows in get_db().execute(query).yield_per(USER_BATCH_SIZE).partitions():
@@ -53,10 +57,10 @@ def check_spot_alerts(hour_at: datetime) -> int:
     return fired_count
 
 
-def _sample_ideal_winds(hour_at: datetime) -> dict[str, _SpotWind]:
+def _sample_ideal_winds(hour_at: datetime, is_due: ColumnElement[bool]) -> dict[str, _SpotWind]:
     """Return the wind, by spot id, at each open spot that has a due alert and a forecast from an ideal direction."""
     query = select(Spot.id, Spot.name, Spot.ideal_max_kn, Spot.ideal_dirs_deg, Spot.lat, Spot.lon).where(
-        select_is_open(hour_at), exists().where(SpotAlert.spot_id == Spot.id, _select_is_due(hour_at))
+        select_is_open(hour_at), exists().where(SpotAlert.spot_id == Spot.id, is_due)
     )
     spots = get_db().execute(query).all()
     lats, lons = [spot.lat for spot in spots], [spot.lon for spot in spots]
@@ -71,12 +75,13 @@ def _sample_ideal_winds(hour_at: datetime) -> dict[str, _SpotWind]:
     }
 
 
-def _select_is_due(hour_at: datetime) -> ColumnElement[bool]:
+def _select_is_due(hour_at: datetime, shard_index: int) -> ColumnElement[bool]:
     is_past_interval = or_(SpotAlert.last_fired_at.is_(None), SpotAlert.last_fired_at <= hour_at - MIN_FIRING_INTERVAL)
-    return and_(SpotAlert.is_on, is_past_interval)
+    first_id, end_id = (index * 2**128 // SHARD_COUNT for index in (shard_index, shard_index + 1))
+    return and_(SpotAlert.is_on, is_past_interval, SpotAlert.user_id.between(UUID(int=first_id), UUID(int=end_id - 1)))
 
 
-def _build_firing_subquery(winds: Collection[_SpotWind], hour_at: datetime) -> Subquery:
+def _build_firing_subquery(winds: Collection[_SpotWind], hour_at: datetime, is_due: ColumnElement[bool]) -> Subquery:
     """Return a subquery that sets `last_fired_at` of the alerts that `winds` fire, and yields `spot_ids` by user."""
     forecasts = select(
         func.unnest(literal([wind.spot_id for wind in winds], ARRAY(Text))).label("spot_id"),
@@ -92,7 +97,7 @@ def _build_firing_subquery(winds: Collection[_SpotWind], hour_at: datetime) -> S
     alerts = (
         update(SpotAlert)
         .where(
-            _select_is_due(hour_at),
+            is_due,
             SpotAlert.spot_id == forecasts.c.spot_id,
             SpotAlert.min_kn <= forecasts.c.wind_kn,
             SpotAlert.user_id == User.id,

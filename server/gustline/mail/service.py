@@ -7,7 +7,7 @@ from urllib.parse import urlsplit
 from uuid import UUID
 
 from gustline.clock import get_now
-from gustline.outbox.service import OutboxDraft, queue_drafts
+from gustline.outbox.service import queue_mail_text
 from gustline.settings import get_settings
 from gustline.translation import render_translated_template
 
@@ -44,4 +44,4 @@ def queue_mail(
         message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
     message.set_content(render_translated_template("mail.txt", language=language, **context))
     message.add_alternative(render_translated_template("mail.html", language=language, **context), subtype="html")
-    queue_drafts([OutboxDraft("mail", user_id, message.as_string(), is_urgent=unsubscribe_url is None)])
+    queue_mail_text(text=message.as_string(), user_id=user_id, is_urgent=unsubscribe_url is None)

@@ -1,24 +1,22 @@
 """Delivers a notification by every channel: inbox, socket, push and mail."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from pydantic_core import to_json
-from sqlalchemy import ARRAY, Uuid, any_, delete, literal, select, tuple_
+from sqlalchemy import Insert, Subquery, delete, select, tuple_
 from sqlalchemy.dialects.postgresql import insert as upsert
 
 from gustline.accounts.models import Login, User
-from gustline.bulk_insert import insert_rows
+from gustline.bulk_insert import build_bulk_insert
 from gustline.database import get_db
 from gustline.mail.service import MailAction, queue_mail
 from gustline.notifications.models import Notification, PushDevice
 from gustline.notifications.preferences import NotificationKind, is_kind_enabled, is_mail_enabled
 from gustline.notifications.unsubscribe import build_unsubscribe_url
-from gustline.outbox.service import OutboxDraft, queue_drafts
+from gustline.outbox.service import queue_push_messages
 from gustline.realtime.service import publish_event
-from gustline.services import PushMessage, get_services
+from gustline.services import get_services
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -76,10 +74,12 @@ def notify_users(drafts: Sequence[NotificationDraft]) -> None:
     if not drafts:
         return
     _delete_replaced_rows(drafts)
-    insert_rows(Notification, [_build_row(draft) for draft in drafts])
+    insertion = build_bulk_insert(Notification, [_build_row(draft) for draft in drafts])
+    if get_services().push is None:
+        get_db().execute(insertion)
+    else:
+        queue_push_messages(_select_push_messages(insertion))
     _publish_event(drafts)
-    if get_services().push is not None:
-        _queue_push_messages(drafts)
     for draft in drafts:
         if draft.sends_mail and is_mail_enabled(draft.user, draft.kind):
             _queue_notification_mail(draft)
@@ -114,19 +114,12 @@ def _publish_event(drafts: Sequence[NotificationDraft]) -> None:
     publish_event(user_ids=list({draft.user.id for draft in drafts}), event_type="notification.new", payload={})
 
 
-def _queue_push_messages(drafts: Sequence[NotificationDraft]) -> None:
-    user_ids = literal(list({draft.user.id for draft in drafts}), ARRAY(Uuid))
-    query = select(Login.user_id, PushDevice.token).join(Login).where(Login.user_id == any_(user_ids))
-    tokens_by_user_id = defaultdict(list)
-    for user_id, token in get_db().execute(query):
-        tokens_by_user_id[user_id].append(token)
-    queue_drafts([_build_push_draft(draft, token) for draft in drafts for token in tokens_by_user_id[draft.user.id]])
-
-
-def _build_push_draft(draft: NotificationDraft, device_token: str) -> OutboxDraft:
-    message = PushMessage(device_token, draft.title, draft.body, draft.link, draft.is_silent)
-    payload = to_json(vars(message)).decode()
-    return OutboxDraft("push", draft.user.id, payload, is_urgent=draft.kind in ("safety", "message"))
+def _select_push_messages(insertion: Insert) -> Subquery:
+    """Return a subquery that runs `insertion`, and yields each new notification once for each device of its user."""
+    notifications = insertion.returning(Notification).cte()
+    is_urgent = notifications.c.kind.in_(("safety", "message"))
+    query = select(notifications, PushDevice.token.label("device_token"), is_urgent.label("is_urgent"))
+    return query.join(Login, Login.user_id == notifications.c.user_id).join(PushDevice).subquery()
 
 
 def _queue_notification_mail(draft: NotificationDraft) -> None:

@@ -16,7 +16,7 @@ class OutboxEntry(Base):
     id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     channel: Mapped[str]
-    # Encrypted, because a mail can hold a sign-in link.
+    # A mail is encrypted, because it can hold a sign-in link. A push message is JSON, with the text of an inbox row.
     payload: Mapped[bytes]
     # Sign-in links and safety alerts do not wait behind a batch of summaries.
     is_urgent: Mapped[bool]

@@ -3,20 +3,17 @@
 import email.policy
 import json
 import logging
-from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import fields
 from datetime import timedelta
 from email import message_from_string
-from typing import Literal
 from uuid import UUID
 
 from flask import Flask
-from sqlalchemy import select
+from sqlalchemy import Subquery, Text, cast, func, insert, literal, select
 
-from gustline.bulk_insert import insert_rows
 from gustline.clock import get_now
 from gustline.database import get_db, open_transaction
-from gustline.encryption import decrypt_text, encrypt_texts
+from gustline.encryption import decrypt_text, encrypt_text
 from gustline.outbox.models import OutboxEntry
 from gustline.services import PushMessage, get_services
 
@@ -29,20 +26,26 @@ _STORED_MAIL_POLICY = email.policy.default.clone(refold_source="none")
 logger = logging.getLogger(__name__)
 
 
-@dataclass(frozen=True)
-class OutboxDraft:
-    """`payload` is a whole mail in its wire format, or the fields of a PushMessage as JSON."""
-
-    channel: Literal["mail", "push"]
-    user_id: UUID | None
-    payload: str
-    is_urgent: bool
+def queue_mail_text(*, text: str, user_id: UUID | None, is_urgent: bool) -> None:
+    """`text` is a whole mail in its wire format."""
+    entry = {"channel": "mail", "user_id": user_id, "payload": encrypt_text(text), "is_urgent": is_urgent}
+    get_db().execute(insert(OutboxEntry), entry)
 
 
-def queue_drafts(drafts: Sequence[OutboxDraft]) -> None:
-    payloads = encrypt_texts(draft.payload for draft in drafts)
-    rows = [{**vars(draft), "payload": payload} for draft, payload in zip(drafts, payloads, strict=True)]
-    insert_rows(OutboxEntry, rows)
+def queue_push_messages(messages: Subquery) -> None:
+    """`messages` has the columns `user_id` and `is_urgent`, and one for each field of PushMessage."""
+    names_and_columns = [part for field in fields(PushMessage) for part in (field.name, messages.c[field.name])]
+    payload = func.convert_to(cast(func.json_build_object(*names_and_columns), Text), "UTF8")
+    # SQLAlchemy leaves the columns' defaults null when `messages` holds an INSERT of its own.
+    values = {
+        "channel": literal("push"),
+        "user_id": messages.c.user_id,
+        "payload": payload,
+        "is_urgent": messages.c.is_urgent,
+        "attempt_count": literal(0),
+        "next_attempt_at": literal(get_now()),
+    }
+    get_db().execute(insert(OutboxEntry).from_select(list(values), select(*values.values())))
 
 
 def deliver_outbox(app: Flask) -> None:
@@ -78,8 +81,7 @@ def _attempt_delivery(entry: OutboxEntry) -> None:
 
 def _send_entry(entry: OutboxEntry) -> None:
     services = get_services()
-    payload = decrypt_text(entry.payload)
     if entry.channel == "mail":
-        services.mailer.send(message_from_string(payload, policy=_STORED_MAIL_POLICY))
+        services.mailer.send(message_from_string(decrypt_text(entry.payload), policy=_STORED_MAIL_POLICY))
     elif services.push is not None:
-        services.push.send(PushMessage(**json.loads(payload)))
+        services.push.send(PushMessage(**json.loads(entry.payload)))

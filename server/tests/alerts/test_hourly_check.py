@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
 from sqlalchemy import select
@@ -22,8 +23,9 @@ def watch_spot(app, rider, slug="bay", **spot_fields):
 
 
 def run_check(app):
-    """Run the job if it is due, and return every notification so far."""
-    run_job_if_due(app, JOBS[0])
+    """Run the jobs if they are due, and return every notification so far."""
+    for job in JOBS:
+        run_job_if_due(app, job)
     with open_transaction(app):
         return get_db().scalars(select(Notification)).all()
 
@@ -36,6 +38,14 @@ def test_fires_at_the_threshold_within_a_north_sector(app, rider, wind_kn, dir_d
     store_uniform_wind(app, wind_kn, dir_deg)
 
     assert len(run_check(app)) == expected_count
+
+
+@pytest.mark.parametrize("id_number", [1, 2**128 // 3 - 1, 2**128 // 3, 2**129 // 3 - 1, 2**129 // 3, 2**128 - 1])
+def test_fires_once_for_a_user_at_the_edge_of_a_shard(app, id_number):
+    watch_spot(app, create_rider(app, id=UUID(int=id_number)), idealDirsDeg=[])
+    store_uniform_wind(app, 20)
+
+    assert len(run_check(app)) == 1
 
 
 @pytest.mark.parametrize(("now", "expected_count"), [("2027-01-15T12:00Z", 1), ("2026-07-15T12:00Z", 0)])
