@@ -123,6 +123,17 @@ test('a check-in warns that switching sharing off removes its position', async (
   expect(screen.getByText(/the alert has no position/)).toBeOnTheScreen()
 })
 
+test('a replaced link is confirmed without a toast over Copy and Share', async () => {
+  const phone = await renderApp({ route: 'Safety' })
+  await act(async () => phone.store.dispatch(setLiveSharing(true)))
+
+  await pressButton('Replace link')
+  await pressButton('Replace')
+
+  expect(await screen.findByText(/New link ready/)).toBeOnTheScreen()
+  expect(screen.queryByTestId('toast')).not.toBeOnTheScreen()
+})
+
 test('if the composer does not open, the rider is told and can text one contact', async () => {
   const prepare = (phone) => {
     storeContacts(phone)

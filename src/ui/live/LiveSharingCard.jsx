@@ -12,7 +12,7 @@ import {
   setShowsInFeed,
 } from '../../store/live/liveSharing'
 import { selectIsShownInFeed } from '../../store/live/liveSharingSlice'
-import { AppText, Banner, Button, Card, ConfirmSheet, SwitchRow, useStyles, useToast } from '..'
+import { AppText, Banner, Button, Card, ConfirmSheet, SwitchRow, useStyles } from '..'
 import { LiveSharingRow } from './LiveSharingRow'
 import { useTrackingLink } from './useTrackingLink'
 
@@ -58,15 +58,15 @@ function LinkActions() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const styles = useStyles(createStyles)
-  const { showMessage } = useToast()
   const { copyLink, shareLink } = useTrackingLink()
   const hasDelayedChange = useSelector(selectHasDelayedChange)
   const isLinkTaken = useSelector(selectDeliveryError)?.code === 'live_link_taken'
   const [isConfirming, setIsConfirming] = useState(false)
+  const [isReplaced, setIsReplaced] = useState(false)
 
   function replaceLink() {
     dispatch(replaceTrackingLink())
-    showMessage(t('live.link.replaced'))
+    setIsReplaced(true)
   }
 
   const buttonProps = { variant: 'secondary', size: 'small', style: styles.button }
@@ -75,6 +75,7 @@ function LinkActions() {
       {hasDelayedChange && (
         <Banner icon="cloud-off-outline" message={t(isLinkTaken ? 'errors.live_link_taken' : 'live.sharing.delayed')} />
       )}
+      {isReplaced && <Banner tone="success" icon="link-variant" message={t('live.link.replaced')} />}
       <View style={styles.buttons}>
         <Button {...buttonProps} icon="content-copy" label={t('live.link.copy')} onPress={copyLink} />
         <Button {...buttonProps} icon="share-variant" label={t('live.link.share')} onPress={shareLink} />
