@@ -19,6 +19,7 @@ export function LiveFeedCard({ ride }) {
   const { sessionId, position, isExact } = ride
   const sport = getSport(ride.sportId)
   const status = useLiveRideStatus(ride)
+  const markerColor = status === 'signalLost' ? 'textSecondary' : 'live'
   const metrics = buildLiveMetrics({ ride, status, formatters: useFormatters(sport), t })
   const trace = useLiveRideDetail(sessionId).currentData?.trace
   const preview = useMemo(() => buildLivePreview({ trace, position, isExact }), [trace, position, isExact])
@@ -29,7 +30,7 @@ export function LiveFeedCard({ ride }) {
         aria-label={t('live.ride.open', { name: ride.owner.displayName })}
         onPress={() => navigation.navigate('LiveRide', { sessionId })}
       >
-        <TraceThumbnail preview={preview} sport={sport} isLive={position !== null} style={styles.trace}>
+        <TraceThumbnail preview={preview} sport={sport} markerColor={position && markerColor} style={styles.trace}>
           {!(position && isExact) && (
             <Pill
               tone="surface"

@@ -12,9 +12,9 @@ const SMALL_SIZE = 100
 
 /**
  * A session's `preview` over the coastline, or the icon of its `sport` if it has no trace. `style` gives the size,
- * `isLive` marks the end of the trace, and `children` lie over the picture.
+ * `markerColor`, a theme colour name, marks the end of the trace, and `children` lie over the picture.
  */
-export function TraceThumbnail({ preview, sport, isLive, style, children }) {
+export function TraceThumbnail({ preview, sport, markerColor, style, children }) {
   const { colors } = useTheme()
   const [size, setSize] = useState(null)
   const hasTrace = preview.some((line) => line.length > 0)
@@ -24,14 +24,16 @@ export function TraceThumbnail({ preview, sport, isLive, style, children }) {
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout)}
       style={[styles.thumbnail, { backgroundColor: hasTrace ? groundColor : colors.primaryContainer }, style]}
     >
-      {hasTrace && size && <TracePicture preview={preview} isLive={isLive} width={size.width} height={size.height} />}
+      {hasTrace && size && (
+        <TracePicture preview={preview} markerColor={markerColor} width={size.width} height={size.height} />
+      )}
       {!hasTrace && <Icon name={sport.icon} color="primary" size={size?.height > SMALL_SIZE ? 56 : 28} />}
       {children}
     </View>
   )
 }
 
-const TracePicture = memo(function TracePicture({ preview, isLive, width, height }) {
+const TracePicture = memo(function TracePicture({ preview, markerColor, width, height }) {
   const { t } = useTranslation()
   const { colors, speedShades } = useTheme()
   const layout = useMemo(() => layOutThumbnail(preview, { width, height }), [preview, width, height])
@@ -62,8 +64,10 @@ const TracePicture = memo(function TracePicture({ preview, isLive, width, height
             <Path key={shadeIndex} d={path} stroke={speedShades[shadeIndex]} />
           ))}
         </G>
-        {isLive && <Circle cx={cx} cy={cy} r={18} fill={colors.live} opacity={0.25} />}
-        {isLive && <Circle cx={cx} cy={cy} r={7} fill={colors.live} stroke={colors.onLive} strokeWidth={3} />}
+        {markerColor && <Circle cx={cx} cy={cy} r={18} fill={colors[markerColor]} opacity={0.25} />}
+        {markerColor && (
+          <Circle cx={cx} cy={cy} r={7} fill={colors[markerColor]} stroke={colors.onLive} strokeWidth={3} />
+        )}
       </Svg>
       {coastline?.isCovered && !isSmall && (
         <AppText variant="footnote" color="textSecondary" allowFontScaling={false} style={styles.attribution}>
