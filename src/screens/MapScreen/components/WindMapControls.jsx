@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { HOUR_MS } from '../../../domain/durations'
+import { describeError } from '../../../i18n/describeError'
 import { getDateTimeFormat } from '../../../i18n/intlFormats'
 import { selectUser } from '../../../store/auth/authSlice'
 import { AppText, Button, useStyles } from '../../../ui'
@@ -64,9 +65,9 @@ export function WindMapControls({ windMap, hasDivider, onTomorrow }) {
 function Status({ query }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const { currentData: windMap, isError } = query
+  const { currentData: windMap, isError, error } = query
   if (windMap?.arrows.length > 0) return <SourceNote sources={windMap.sources} style={styles.note} />
-  const warning = windMap ? t('explore.windMap.noForecast') : isError && t('common.loadFailed')
+  const warning = windMap ? t('explore.windMap.noForecast') : isError && describeError(t, error)
   return (
     <AppText variant="footnote" color={warning ? 'warning' : 'textSecondary'} style={styles.note}>
       {warning || t('common.loading')}
