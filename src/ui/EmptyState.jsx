@@ -6,7 +6,7 @@ import { Icon } from './Icon'
 import { WindLines } from './WindLines'
 
 /** A picture, a sentence and, as `children`, what to do next. An `icon` replaces the large picture. */
-export function EmptyState({ icon, title, message, children }) {
+export function EmptyState({ icon, title, message, messageStyle, children }) {
   const styles = useStyles(createStyles)
   return (
     <View style={styles.state}>
@@ -24,7 +24,7 @@ export function EmptyState({ icon, title, message, children }) {
           {title}
         </AppText>
       )}
-      <AppText color="textSecondary" style={styles.text}>
+      <AppText color="textSecondary" style={[styles.text, messageStyle]}>
         {message}
       </AppText>
       <View style={styles.actions}>{children}</View>

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 
 import { Card, useStyles } from '../../../ui'
 import { LiveMetric } from '../../../ui/recording/LiveMetric'
+import { useLiveSelector } from '../../../ui/recording/useLiveSelector'
 import { useFormatters } from '../../../ui/useFormatters'
 import { SpeedDisplay } from './SpeedDisplay'
 
@@ -13,6 +14,7 @@ const MIN_REGULAR_HEIGHT = 440
 export function NumbersPage({ sport }) {
   const styles = useStyles(createStyles)
   const { showsPace } = useFormatters(sport)
+  const hasJumps = useLiveSelector(({ jumps }) => jumps.length > 0)
   const [isCompact, setIsCompact] = useState(false)
   const handleLayout = ({ nativeEvent: { layout } }) =>
     setIsCompact(layout.width < MIN_REGULAR_WIDTH || layout.height < MIN_REGULAR_HEIGHT)
@@ -27,7 +29,7 @@ export function NumbersPage({ sport }) {
                 sport={sport}
                 name={name}
                 size={isCompact ? 'medium' : 'large'}
-                color={name === 'lastJump' ? 'accentText' : 'text'}
+                color={name === 'lastJump' && hasJumps ? 'accentText' : 'text'}
               />
             </Card>
           ))}

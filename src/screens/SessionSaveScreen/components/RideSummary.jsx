@@ -9,7 +9,8 @@ import { useFormatters } from '../../../ui/useFormatters'
 
 const MAX_METRIC_COUNT = 3
 const MAP_HEIGHT = 250
-const MAP_PADDING = { top: 16, right: 24, bottom: 36, left: 24 }
+// The bottom padding clears the speed legend.
+const MAP_PADDING = { top: 16, right: 24, bottom: 54, left: 24 }
 
 /** `trace` is null while it is being computed. `summary` replaces the recorder's totals for a trimmed ride. */
 export function RideSummary({ session, trace, summary, sport }) {
