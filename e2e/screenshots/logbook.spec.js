@@ -124,7 +124,7 @@ test('session page without its track', async ({ phone, openPhone }) => {
     .getByRole('button', { name: /Levante at last/ })
     .first()
     .click()
-  await expect(secondPhone.getByText('Trace not downloaded yet')).toBeVisible()
+  await expect(secondPhone.getByRole('button', { name: /^Trace not downloaded yet/ })).toBeVisible()
   await captureScreen(secondPhone, 'session-detail-no-track')
 })
 
