@@ -12,7 +12,7 @@ export function ConversationAvatar({ conversation, size = 48 }) {
   if (conversation.kind === 'group') {
     return (
       <View style={[styles.group, { width: size, height: size }]}>
-        <Icon name="account-group" size={size * 0.54} color="primary" />
+        <Icon name="account-group" size={size * 0.54} color="onPrimary" />
       </View>
     )
   }
@@ -31,7 +31,7 @@ const createStyles = ({ colors, radius }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.chip,
-    backgroundColor: colors.primaryContainer,
+    backgroundColor: colors.primary,
   },
   presence: {
     position: 'absolute',

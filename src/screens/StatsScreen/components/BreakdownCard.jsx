@@ -60,8 +60,8 @@ const createStyles = ({ colors, spacing, minTouchSize }) => ({
     minHeight: minTouchSize,
     paddingVertical: spacing.xs,
   },
-  text: { flex: 1 },
-  track: { width: '24%' },
+  text: { width: '50%', maxWidth: 220 },
+  track: { flex: 1 },
   bar: { height: 8, minWidth: 8, borderRadius: 4, backgroundColor: colors.primary },
   count: { minWidth: 32, textAlign: 'right' },
 })
