@@ -72,5 +72,6 @@ function isDetailRoute({ name }) {
 
 function getTabsOptions({ route }) {
   const selectedName = getFocusedRouteNameFromRoute(route)
-  return { pane: (TAB_ROUTES.find((tab) => tab.name === selectedName) ?? TAB_ROUTES[0]).pane }
+  const { pane, emptyDetail } = TAB_ROUTES.find((tab) => tab.name === selectedName) ?? TAB_ROUTES[0]
+  return { pane, emptyDetail }
 }

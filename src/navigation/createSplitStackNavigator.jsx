@@ -34,6 +34,7 @@ function SplitStackView({ state, descriptors, navigation, describe }) {
   const primaryPane = getPane(topGroup.primaryRoute)
   const hasList = isWide && primaryPane === 'list'
   const openDetail = topGroup.detailRoutes[0] ?? null
+  const { emptyDetail } = descriptors[topGroup.primaryRoute.key].options
   const hasDetailPane = hasList || openDetail !== null
   const isPrimaryVisible = isWide || !hasDetailPane
   const visibleRoutes = [isPrimaryVisible && topGroup.primaryRoute, topGroup.detailRoutes.at(-1)]
@@ -73,7 +74,7 @@ function SplitStackView({ state, descriptors, navigation, describe }) {
       </View>
       <View style={paneStyles.detail}>
         {detailStacks}
-        {hasList && !openDetail && <EmptyState icon="weather-windy" message={t('common.emptyDetail')} />}
+        {hasList && !openDetail && <EmptyState icon={emptyDetail.icon} message={t(emptyDetail.messageKey)} />}
       </View>
     </View>
   )

@@ -32,6 +32,12 @@ test('a closed initial detail stays closed', async () => {
   expect(listRouteNames()).toEqual(['Tabs', 'Settings'])
 })
 
+test('an empty detail pane describes the items of its list', async () => {
+  setWindowWidth(768)
+  await renderApp({ route: 'Tabs', params: { screen: 'Messages' } })
+  expect(screen.getByText('Choose a conversation, or start a new one.')).toBeVisible()
+})
+
 test('selecting a row replaces the open detail', async () => {
   await renderSettings(768)
   await act(async () => fireEvent.press(screen.getByText('Units')))

@@ -56,12 +56,23 @@ import { PaywallScreen } from '../screens/PaywallScreen/PaywallScreen'
 import { SafetyScreen } from '../screens/SafetyScreen/SafetyScreen'
 import { SosScreen } from '../screens/SosScreen/SosScreen'
 
+// The `emptyDetail` of a `list` route fills the detail pane while no detail is open.
+const NO_OPEN_SESSION = { icon: 'map-marker-path', messageKey: 'common.emptyDetail.session' }
+const NO_OPEN_CONVERSATION = { icon: 'message-outline', messageKey: 'common.emptyDetail.conversation' }
+const NO_OPEN_SECTION = { icon: 'gesture-tap', messageKey: 'common.emptyDetail.section' }
+
 /**
  * The tabs, in order. `pane` is explained in `splitRoutes.js`; `selectBadgeCount` is an optional selector.
- * For example `{ name: 'Feed', component: FeedScreen, labelKey: 'tabs.feed', icon: 'home', pane: 'list' }`.
  */
 export const TAB_ROUTES = [
-  { name: 'Feed', component: FeedScreen, labelKey: 'tabs.feed', icon: 'home', pane: 'list' },
+  {
+    name: 'Feed',
+    component: FeedScreen,
+    labelKey: 'tabs.feed',
+    icon: 'home',
+    pane: 'list',
+    emptyDetail: NO_OPEN_SESSION,
+  },
   { name: 'Map', component: MapScreen, labelKey: 'tabs.map', icon: 'map', pane: 'main' },
   { name: 'Record', component: RecordScreen, labelKey: 'tabs.record', icon: 'record-circle-outline', pane: 'sidebar' },
   {
@@ -70,12 +81,20 @@ export const TAB_ROUTES = [
     labelKey: 'tabs.messages',
     icon: 'message',
     pane: 'list',
+    emptyDetail: NO_OPEN_CONVERSATION,
     selectBadgeCount: selectUnreadMessageCount,
   },
-  { name: 'You', component: YouScreen, labelKey: 'tabs.you', icon: 'account-circle', pane: 'list' },
+  {
+    name: 'You',
+    component: YouScreen,
+    labelKey: 'tabs.you',
+    icon: 'account-circle',
+    pane: 'list',
+    emptyDetail: NO_OPEN_SECTION,
+  },
 ]
 
-/** The screens of a signed-in rider. `pane` defaults to `detail`; other keys are native-stack options. */
+/** The screens of a signed-in rider. `pane` defaults to `detail`; other keys are screen options. */
 export const STACK_ROUTES = [
   { name: 'MediaViewer', component: MediaViewerScreen, pane: 'main', animation: 'fade' },
   {
@@ -92,7 +111,7 @@ export const STACK_ROUTES = [
   { name: 'LiveRide', component: LiveRideScreen },
   { name: 'SessionSave', component: SessionSaveScreen, pane: 'main' },
   { name: 'ManualSession', component: ManualSessionScreen },
-  { name: 'MySessions', component: MySessionsScreen, pane: 'list' },
+  { name: 'MySessions', component: MySessionsScreen, pane: 'list', emptyDetail: NO_OPEN_SESSION },
   { name: 'GpxImport', component: GpxImportScreen },
   { name: 'Stats', component: StatsScreen },
   { name: 'SessionDetail', component: SessionDetailScreen },
@@ -100,7 +119,7 @@ export const STACK_ROUTES = [
   { name: 'TrimSession', component: TrimSessionScreen },
   { name: 'SplitSession', component: SplitSessionScreen },
   { name: 'MergeSession', component: MergeSessionScreen },
-  { name: 'Settings', component: SettingsScreen, pane: 'list' },
+  { name: 'Settings', component: SettingsScreen, pane: 'list', emptyDetail: NO_OPEN_SECTION },
   { name: 'EditProfile', component: EditProfileScreen },
   { name: 'SportSettings', component: SportSettingsScreen },
   { name: 'HomeRegion', component: HomeRegionScreen },
