@@ -21,6 +21,8 @@ class PreparedStatement:
         self._query = query
 
     def execute(self, *arguments: object) -> Result[*tuple[Any, ...]]:
+        # The session flushes by itself only before its own queries.
+        get_db().flush()
         connection = get_db().connection()
         # `info` lives as long as the database connection. A prepared statement does too, even after a rollback.
         prepared_names = connection.info.setdefault("prepared_names", set())

@@ -2,14 +2,14 @@
 
 import math
 from collections.abc import Callable
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, or_
+from sqlalchemy import ColumnElement, and_, or_
 
 from gustline.access.masking import Mask, is_masked_sport
 from gustline.access.riders import RiderId, is_following, is_in_audience, is_rider_visible
 from gustline.accounts.models import User
-from gustline.clock import get_now
 from gustline.geography import Position, wrap_angle_deg
 from gustline.live.lifetimes import LIVE_DURATION
 from gustline.live.models import LiveRide
@@ -18,7 +18,7 @@ from gustline.live.models import LiveRide
 GRID_STEP_DEG = 0.01
 
 
-def is_live_ride_visible(viewer_id: RiderId) -> ColumnElement[bool]:
+def is_live_ride_visible(viewer_id: RiderId, now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
     """Return the SQL condition on `LiveRide` joined with its owner.
 
     The phone and the account each have a visibility. Both must admit the viewer, since either can be the newer one.
@@ -30,8 +30,7 @@ def is_live_ride_visible(viewer_id: RiderId) -> ColumnElement[bool]:
     return and_(
         LiveRide.visibility != "private",
         LiveRide.finished_at.is_(None),
-        # Evaluated at each execution, so that a query with this condition can be built once.
-        LiveRide.last_at > bindparam(None, callable_=lambda: get_now() - LIVE_DURATION, type_=LiveRide.last_at.type),
+        LiveRide.last_at > now - LIVE_DURATION,
         or_(LiveRide.user_id == viewer_id, is_admitted),
         is_rider_visible(viewer_id, LiveRide.user_id),
     )

@@ -1,14 +1,14 @@
 """Live rides as signed-in riders see them. Followers get socket events; the app polls for everyone else."""
 
-from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, exists, or_, select, true
+from sqlalchemy import ColumnElement, DateTime, Uuid, exists, or_, select, true
 from sqlalchemy.orm import contains_eager
 
 from gustline.access.live import create_position_filter, is_live_ride_visible, is_position_exact
 from gustline.access.riders import is_following
 from gustline.accounts.models import User
+from gustline.clock import get_now
 from gustline.database import get_db
 from gustline.errors import NotFoundError
 from gustline.geography import Viewport, is_in_viewport
@@ -16,6 +16,7 @@ from gustline.live.lifetimes import compute_age_sec
 from gustline.live.models import LiveRide
 from gustline.live.schemas import LiveRideDetail, LiveRideList, LiveRideView
 from gustline.live.traces import read_trace
+from gustline.prepared_statements import PreparedStatement, create_parameter
 from gustline.realtime.models import SocketLease
 from gustline.realtime.service import publish_event, publish_event_variants
 from gustline.social.models import Follow
@@ -24,6 +25,19 @@ MAX_FEED_RIDE_COUNT = 10
 MAX_MAP_RIDE_COUNT = 200
 
 _STORED_FIELD_NAMES = LiveRideView.model_fields.keys() - {"position", "is_exact", "age_sec"}
+
+# Takes the ride's id, its owner's id and the current time. The owner's id follows from the ride's, but as an argument
+# it turns each join into an index lookup; without it, stale table statistics make PostgreSQL scan every user.
+_RECIPIENTS = PreparedStatement(
+    "live_recipients",
+    select(Follow.follower_id, is_position_exact(Follow.follower_id))
+    .select_from(LiveRide)
+    .join(LiveRide.owner)
+    .join(Follow, Follow.followee_id == LiveRide.user_id)
+    .where(LiveRide.session_id == create_parameter(1, Uuid()), LiveRide.user_id == create_parameter(2, Uuid()))
+    .where(Follow.is_approved, exists().where(SocketLease.user_id == Follow.follower_id))
+    .where(is_live_ride_visible(Follow.follower_id, create_parameter(3, DateTime(timezone=True)))),
+)
 
 
 def list_feed_rides(*, viewer: User, scope: str) -> LiveRideList:
@@ -70,26 +84,7 @@ def _list_recipients(ride: LiveRide) -> dict[UUID, bool]:
     """Return, for each connected follower who may see `ride` now, whether they get the exact position."""
     if ride.visibility == "private":
         return {}
-    parameters = {"ride_id": ride.session_id, "owner_id": ride.user_id}
-    return dict(get_db().execute(_build_recipients_query(), parameters).all())
-
-
-@cache
-def _build_recipients_query() -> Select[UUID, bool]:
-    """Building it takes longer than running it, and every report runs it.
-
-    `owner_id` follows from `ride_id`. As a constant it turns each join into an index lookup; without it, stale
-    table statistics make PostgreSQL scan every user.
-    """
-    return (
-        select(Follow.follower_id, is_position_exact(Follow.follower_id))
-        .select_from(LiveRide)
-        .join(LiveRide.owner)
-        .join(Follow, Follow.followee_id == LiveRide.user_id)
-        .where(LiveRide.session_id == bindparam("ride_id"), LiveRide.user_id == bindparam("owner_id"))
-        .where(Follow.is_approved)
-        .where(is_live_ride_visible(Follow.follower_id), exists().where(SocketLease.user_id == Follow.follower_id))
-    )
+    return dict(_RECIPIENTS.execute(ride.session_id, ride.user_id, get_now()).all())
 
 
 def _is_own_or_followed(viewer: User) -> ColumnElement[bool]:
@@ -107,7 +102,7 @@ def _load_rides(viewer: User, *conditions: ColumnElement[bool], limit: int) -> l
         select(LiveRide, is_position_exact(viewer.id))
         .join(LiveRide.owner)
         .options(contains_eager(LiveRide.owner))
-        .where(*conditions, is_live_ride_visible(viewer.id))
+        .where(*conditions, is_live_ride_visible(viewer.id, get_now()))
         .order_by(_is_own_or_followed(viewer).desc(), User.display_name, LiveRide.session_id)
     )
     return [(ride, is_exact) for ride, is_exact in get_db().execute(query.limit(limit))]
