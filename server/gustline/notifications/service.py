@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import Insert, Subquery, delete, select, tuple_
 from sqlalchemy.dialects.postgresql import insert as upsert
 
+from gustline.accounts.authentication import lock_login
 from gustline.accounts.models import Login, User
 from gustline.bulk_insert import build_bulk_insert
 from gustline.database import get_db
@@ -86,6 +87,7 @@ def notify_users(drafts: Sequence[NotificationDraft]) -> None:
 
 
 def register_push_device(*, login: Login, token: str) -> None:
+    lock_login(login)
     statement = upsert(PushDevice).values(token=token, login_id=login.id)
     get_db().execute(statement.on_conflict_do_update(index_elements=[PushDevice.token], set_={"login_id": login.id}))
 
